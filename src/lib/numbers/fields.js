@@ -1,0 +1,20 @@
+// What each number field accepts, declared once for every screen that shows it.
+export const AMOUNT_UNITS = ['mcg', 'mg', 'IU'];
+export const CONCENTRATION_UNITS = ['mcg/mL', 'mg/mL', 'IU/mL'];
+
+export const FIELDS = {
+  dose: { label: 'Dose', units: AMOUNT_UNITS },
+  vialAmount: { label: 'Vial amount', units: AMOUNT_UNITS },
+  diluent: { label: 'Diluent', units: ['mL'] },
+  concentration: { label: 'Concentration', units: CONCENTRATION_UNITS },
+  labelConcentration: { label: 'Label concentration', units: CONCENTRATION_UNITS },
+  iuPerMg: { label: 'IU per mg' },
+  deadSpace: { label: 'Dead space', units: ['mL'], allowZero: true, range: [0, 1] },
+  price: { label: 'Vial price', allowZero: true },
+  partAmount: { label: 'Part amount', units: ['mcg', 'mg'] },
+  amountLeft: { label: 'Amount left', units: AMOUNT_UNITS, allowZero: true },
+  lowStock: { label: 'Low-stock alert at', units: AMOUNT_UNITS, allowZero: true },
+  vialCount: { label: 'Number of vials', whole: true, range: [1, 100] },
+  useWithin: { label: 'Use within', units: ['days'], whole: true, allowZero: true, range: [0, 3650] },
+  halfLife: { label: 'Half-life', units: ['hours'] },
+};

@@ -1,0 +1,95 @@
+import { listOf } from '../words';
+import { exact, toDecimal } from './exact';
+import { measureOf, unitNamed } from './unit-names';
+import { writeTyped } from './write';
+
+const MAX_CHARACTERS = 30;
+const MAX_VALUE = 10_000_000;
+
+const AMBIGUOUS = /^[1-9]\d{0,2}(,\d{3}|\.\d{2}0)$/;
+const UNGROUPED = /^(\d*)[.,]?(\d*)$/;
+const GROUPED = /^([1-9]\d{0,2}([ ,.'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+const shifted = (offset) => (character) => String.fromCharCode(character.charCodeAt(0) - offset);
+
+// Not Unicode's NFKC, which would read "10²" as 102.
+const plainText = (text) =>
+  text
+    .replace(/[\uFF01-\uFF5E]/g, shifted(0xfee0))
+    .replace(/[\u0660-\u0669]/g, shifted(0x0630))
+    .replace(/[\u06F0-\u06F9]/g, shifted(0x06c0))
+    .replace(/\u066B/g, '.')
+    .replace(/[\u200B-\u200F\uFEFF]/g, '')
+    .replace(/\u2019/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Splits typed text into its leading figure and whatever follows. */
+export function splitTyped(text) {
+  const [, figure, suffix] = plainText(text).match(/^([\d.,' ]*)(.*)$/);
+  return { figure: figure.trim(), suffix };
+}
+
+function valueOf(figure) {
+  const plain = figure.match(UNGROUPED);
+  if (plain) return exact(`${plain[1] || 0}.${plain[2] || 0}`);
+  const grouped = figure.match(GROUPED);
+  return grouped && exact(`${grouped[1].replace(/\D/g, '')}.${grouped[3] || 0}`);
+}
+
+function suffixProblem(figure, suffix, { label, units = [] }) {
+  if (!figure && /^[-−–]/.test(suffix)) return `${label} cannot be negative.`;
+  if (!/\d/.test(figure)) return `${label} must be a number, in digits.`;
+  if (!suffix) return null;
+  if (/^[/⁄]\s?\d/.test(suffix)) return `${label} must be a decimal, not a fraction.`;
+  if (/^e[-+]?\d/i.test(suffix)) return `${label} must be written out, with no exponent.`;
+  const unit = unitNamed(suffix);
+  if (units.includes(unit)) return null;
+  const wanted = units.length ? `in ${listOf(units, 'or')}` : 'a plain number';
+  const found = unit ? `is ${measureOf(unit)}` : 'is not a unit';
+  return `“${unit ?? suffix}” ${found}. ${label} must be ${wanted}.`;
+}
+
+function rangeProblem(value, unit, { label, allowZero, whole, range }) {
+  const bounds = typeof range === 'function' ? range(unit) : range;
+  if (bounds && (value.lt(exact(bounds[0])) || value.gt(exact(bounds[1])))) {
+    return `${label} must be from ${writeTyped(bounds[0])} to ${writeTyped(bounds[1], unit)}.`;
+  }
+  if (value.gt(MAX_VALUE)) return `${label} cannot be over ${writeTyped(MAX_VALUE)}.`;
+  if (value.equals(0) && !allowZero) return `${label} must be more than 0.`;
+  return whole && value.d !== 1n ? `${label} must be a whole number.` : null;
+}
+
+/**
+ * Reads a number field. `entry` is {text, unit}; `field` is {label, units?, allowZero?, whole?,
+ * range?: [least, most] or a function of the unit}. The reading's status is 'ok' (with `value`),
+ * or 'empty', 'error' or 'ambiguous' (with `message`, and `choices` of text for the last).
+ */
+export function readNumber(entry, field) {
+  const { figure, suffix } = splitTyped(entry.text.slice(0, MAX_CHARACTERS * 10));
+  const typedUnit = unitNamed(suffix);
+  const unit = field.units?.includes(typedUnit) ? typedUnit : (entry.unit ?? field.units?.[0]);
+  const refuse = (message, status = 'error') => ({ status, value: null, unit, message });
+
+  if (entry.text.trim().length > MAX_CHARACTERS) {
+    return refuse(`${field.label} is over ${MAX_CHARACTERS} characters long.`);
+  }
+  if (!figure && !suffix) return refuse(`${field.label} is needed.`, 'empty');
+  const problem = suffixProblem(figure, suffix, field);
+  if (problem) return refuse(problem);
+
+  const value = valueOf(figure);
+  if (!value) return refuse(`${field.label} has a point, comma or space out of place.`);
+  if (AMBIGUOUS.test(figure)) {
+    const choices = [figure.replace(/\D/, ''), toDecimal(value)];
+    return { ...refuse(`Do you mean ${choices[0]} or ${choices[1]}?`, 'ambiguous'), choices };
+  }
+  const outOfRange = rangeProblem(value, unit, field);
+  return outOfRange ? refuse(outOfRange) : { status: 'ok', value, unit };
+}
+
+/** A field's entry that reads back as exactly this value; blank where no typed text could. */
+export function entryOf(value, unit) {
+  const text = (value != null && toDecimal(value)) || '';
+  return { text: text.length > MAX_CHARACTERS ? '' : text, unit };
+}
