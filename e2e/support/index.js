@@ -1,0 +1,3 @@
+export { expectAccessible } from './accessibility';
+export { onboard } from './onboard';
+export { expect, test } from './test';

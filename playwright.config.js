@@ -1,0 +1,24 @@
+const { defineConfig } = require('@playwright/test');
+const { chromiumLaunchOptions } = require('./scripts/support/chromium');
+
+const port = process.env.E2E_PORT || '4173';
+const baseURL = `http://127.0.0.1:${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  // Playwright empties this folder first, so runs side by side each need their own.
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumLaunchOptions(),
+  },
+  webServer: { command: 'node scripts/serve.mjs', env: { PORT: port }, url: baseURL },
+});
