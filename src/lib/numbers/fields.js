@@ -15,6 +15,12 @@ export const FIELDS = {
   amountLeft: { label: 'Amount left', units: AMOUNT_UNITS, allowZero: true },
   lowStock: { label: 'Low-stock alert at', units: AMOUNT_UNITS, allowZero: true },
   vialCount: { label: 'Number of vials', whole: true, range: [1, 100] },
-  useWithin: { label: 'Use within', units: ['days'], whole: true, allowZero: true, range: [0, 3650] },
+  useWithin: {
+    label: 'Use within',
+    units: ['days'],
+    whole: true,
+    allowZero: true,
+    range: [0, 3650],
+  },
   halfLife: { label: 'Half-life', units: ['hours'] },
 };

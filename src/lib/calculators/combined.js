@@ -1,0 +1,29 @@
+import { ZERO } from '../numbers/exact';
+import { planDraw } from './draw';
+import { syringeThatHits } from './marks';
+
+export const MAX_DRAWS = 4;
+
+const isAboutTotal = ({ code }) => code === 'over-1-ml' || code === 'over-syringe';
+
+/** Several {dose, mix} pulled in turn into one syringe. Null if any of them has no volume. */
+export function planCombined(draws, syringe) {
+  const plans = [];
+  for (const draw of draws) {
+    const plan = planDraw({ ...draw, syringe, startMl: plans.at(-1)?.endMl ?? ZERO });
+    if (!plan?.volumeMl) return null;
+    plans.push(plan);
+  }
+  const levelsMl = plans.map((plan) => plan.endMl);
+  return {
+    pulls: plans.map((plan) => ({
+      ...plan,
+      exactOn: null,
+      warnings: plan.warnings.filter((warning) => !isAboutTotal(warning)),
+    })),
+    levelsMl,
+    totalMl: levelsMl.at(-1),
+    exactOn: plans.some((plan) => plan.marks.length) ? syringeThatHits(levelsMl, syringe) : null,
+    warnings: plans.at(-1).warnings.filter(isAboutTotal),
+  };
+}

@@ -1,0 +1,14 @@
+import { convert } from '../doses/amounts';
+import { exact } from '../numbers/exact';
+import { writeDerived } from '../numbers/write';
+
+/** Amount per mL, in the vial's own unit. A label's figure wins, since powder takes up room. */
+export function concentrationOf({ total, diluentMl, labelConcentration }) {
+  if (labelConcentration != null) return exact(labelConcentration);
+  return total != null && diluentMl != null ? exact(total).div(exact(diluentMl)) : null;
+}
+
+export function writeConcentration(concentration, stockUnit, write = writeDerived) {
+  const unit = stockUnit === 'IU' ? 'IU' : 'mcg';
+  return write(convert(concentration, stockUnit, unit), `${unit}/mL`);
+}

@@ -1,0 +1,34 @@
+import catalogue from '../../data/syringes.json';
+import { exact } from '../numbers/exact';
+import { writeDerived } from '../numbers/write';
+
+// The catalogue gives `holds`, `mark`, `longMark` and `numeral` as printed on the barrel.
+export const SYRINGES = catalogue.map((syringe) => ({
+  ...syringe,
+  unit: syringe.scale ? 'units' : 'mL',
+  capacityMl: exact(syringe.holds).div(syringe.perMl),
+  markMl: exact(syringe.mark).div(syringe.perMl),
+}));
+
+export const syringeById = (id) => SYRINGES.find((syringe) => syringe.id === id) ?? SYRINGES[0];
+
+/** The figure that a volume reads on this syringe. */
+export const onScale = (volumeMl, syringe) => exact(volumeMl).mul(syringe.perMl);
+
+/** The volume of a field's reading in mL, or in this syringe's units. */
+export const volumeOf = ({ value, unit }, syringe) =>
+  unit === 'mL' ? value : value.div(syringe.perMl);
+
+export const fits = (volumeMl, syringe) => volumeMl.lte(syringe.capacityMl);
+
+export const writeDraw = (volumeMl, syringe) =>
+  writeDerived(onScale(volumeMl, syringe), syringe.unit);
+
+/** "a U-100 syringe", "a 3 mL syringe". */
+export const nameScale = (syringe) => `a ${syringe.scale ?? syringe.name} syringe`;
+
+export const writeDrawInFull = (volumeMl, syringe) =>
+  `${writeDraw(volumeMl, syringe)} on ${nameScale(syringe)}`;
+
+export const describeSyringe = (syringe) =>
+  `Holds ${writeDraw(syringe.capacityMl, syringe)}, a mark every ${writeDraw(syringe.markMl, syringe)}`;

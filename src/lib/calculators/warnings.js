@@ -1,0 +1,80 @@
+import { withdrawal } from '../doses/amounts';
+import { exact } from '../numbers/exact';
+import { writeDerived, writeTyped } from '../numbers/write';
+import { nearestOf } from './marks';
+import { fits, writeDraw } from './syringes';
+import { writeGivenDose, writeHandy, writePercent } from './wording';
+
+const LEAST_ML = exact('0.02');
+const MOST_ML = exact(1);
+const MARK_TOLERANCE = exact('0.05');
+const SWAPPED_UNIT = { mg: 'mcg', mcg: 'mg' };
+
+const isUsualSize = (volumeMl) => volumeMl.gte(LEAST_ML) && volumeMl.lte(MOST_ML);
+const exceedsVial = (cost, mix) => (mix.left ?? mix.total)?.lt(cost) ?? false;
+
+function unitSlip({ dose, mix, volumeMl }) {
+  const unit = SWAPPED_UNIT[dose.unit];
+  if (!unit || dose.derived || isUsualSize(volumeMl)) return null;
+  const swapped = withdrawal({ ...dose, unit }, mix);
+  if (!isUsualSize(swapped.volumeMl) || exceedsVial(swapped.cost, mix)) return null;
+  const size = volumeMl.gt(MOST_ML) ? 'large' : 'small';
+  return {
+    message: `Check the unit: ${writeGivenDose(dose)} makes a very ${size} draw, and 1 mg is 1,000 mcg.`,
+    // One tap may lower a dose a thousandfold, but never raise it.
+    ...(unit === 'mcg' && {
+      fix: { label: `Did you mean ${writeTyped(dose.amount, unit)}?`, unit },
+    }),
+  };
+}
+
+function overVial({ mix, amount, cost }) {
+  if (!exceedsVial(cost, mix)) return null;
+  const subject = cost.equals(amount) ? 'This dose' : 'With dead space, this dose';
+  const available = writeHandy(mix.left ?? mix.total, mix.unit);
+  const isFull = !mix.left || mix.total?.equals(mix.left);
+  return {
+    message: `${subject} takes ${writeHandy(cost, mix.unit)}. The vial ${isFull ? `holds only ${available}` : `has ${available} left`}.`,
+  };
+}
+
+const overOneMl = ({ endMl }) =>
+  endMl.gt(MOST_ML) && {
+    message: `${writeDerived(endMl, 'mL')} is more than 1 mL, which is a large injection. Check each figure.`,
+  };
+
+const overSyringe = ({ endMl, syringe }) =>
+  !fits(endMl, syringe) && {
+    message: `This does not fit the syringe, which holds ${writeDraw(syringe.capacityMl, syringe)}. Mixing with less diluent makes a smaller draw.`,
+  };
+
+const tooSmall = ({ volumeMl }) =>
+  volumeMl.lt(LEAST_ML) && {
+    message: `${writeDerived(volumeMl, 'mL')} is below 0.02 mL, too little to measure well. Mixing with more diluent makes a larger draw.`,
+  };
+
+function offMark({ marks }) {
+  const nearest = nearestOf(marks);
+  if (!nearest?.error.abs().gt(MARK_TOLERANCE)) return null;
+  return {
+    message: `This falls between marks, and the nearest is ${writePercent(nearest.error)} off.`,
+  };
+}
+
+// The likeliest cause comes first.
+const CHECKS = {
+  'unit-slip': unitSlip,
+  'over-vial': overVial,
+  'over-1-ml': overOneMl,
+  'over-syringe': overSyringe,
+  'too-small': tooSmall,
+  'off-mark': offMark,
+};
+
+export function warningsFor(draw) {
+  const codes = draw.volumeMl ? Object.keys(CHECKS) : ['over-vial'];
+  return codes.flatMap((code) => {
+    const warning = CHECKS[code](draw);
+    return warning ? [{ code, ...warning }] : [];
+  });
+}
