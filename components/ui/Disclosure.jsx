@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** A card that opens on request. `forceOpen` holds it open, as when an error is inside. */
+export function Disclosure({ title, summary, initiallyOpen = false, forceOpen, children }) {
+  const [opened, setOpened] = useState(initiallyOpen);
+  if (forceOpen && !opened) setOpened(true);
+  return (
+    <Card style={styles.card}>
+      <Tappable aria-expanded={opened} style={styles.header} onPress={() => setOpened(!opened)}>
+        <Text variant="strong" grow>
+          {title}
+          {summary ? <Text variant="caption" tone="muted">{`  ${summary}`}</Text> : null}
+        </Text>
+        <Icon name={opened ? 'chevron-up' : 'chevron-down'} />
+      </Tappable>
+      {opened ? <Column style={styles.body}>{children}</Column> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  body: { padding: space.lg, paddingTop: 0 },
+});

@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { readNumber, splitTyped } from '@/src/lib/numbers/read';
+import { Button } from './Button';
+import { Field } from './Field';
+import { Row } from './layout';
+import { Segmented } from './Segmented';
+import { Text } from './Text';
+import { TextBox } from './TextField';
+
+const INLINE_MIN_WIDTH = 360;
+const TYPING_PAUSE_MS = 700;
+// "0." is on its way to "0.5", so its error waits for a pause in the typing.
+const UNFINISHED = /^\s*0?[.,]?0*$/;
+
+function useSettled(text) {
+  const [settledText, setSettledText] = useState(text);
+  const unfinished = text !== '' && UNFINISHED.test(text);
+  useEffect(() => {
+    if (!unfinished) return undefined;
+    const timer = setTimeout(setSettledText, TYPING_PAUSE_MS, text);
+    return () => clearTimeout(timer);
+  }, [text, unfinished]);
+  return !unfinished || settledText === text;
+}
+
+/**
+ * The one number input. `field` says what it accepts (see readNumber) and `value` is {text, unit}.
+ * It shows its own reading's error; an emptied field is an error unless `optional`. `error` adds a
+ * message from outside, `inline` puts the label beside the box, and `accessory` follows the unit.
+ */
+export function NumberField(props) {
+  const { field, value, onChange, optional, inline, hint, accessory, error, ref } = props;
+  const { label = field.label, autoFocus, placeholder, onBlur } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const [edited, setEdited] = useState(false);
+  const settled = useSettled(value.text);
+
+  const reading = readNumber(value, field);
+  const quiet = reading.status === 'empty' ? optional || !edited : !settled;
+  const message = (!quiet && reading.message) || error;
+  const labelBeside = inline && width / fontScale >= INLINE_MIN_WIDTH;
+  const { units = [] } = field;
+
+  function type(text) {
+    setEdited(true);
+    onChange({ text, unit: readNumber({ ...value, text }, field).unit });
+  }
+
+  return (
+    <Field label={labelBeside ? null : label} hint={hint} error={message}>
+      <Row nowrap={labelBeside}>
+        {labelBeside ? <Text style={styles.label}>{label}</Text> : null}
+        <TextBox
+          ref={ref}
+          label={label}
+          value={value.text}
+          onChangeText={type}
+          onBlur={onBlur}
+          invalid={Boolean(message)}
+          inputMode={field.whole ? 'numeric' : 'decimal'}
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus={autoFocus}
+          placeholder={placeholder}
+          style={styles.box}
+        />
+        {units.length > 1 ? (
+          <Segmented
+            label={`Unit of ${label.toLowerCase()}`}
+            options={units}
+            value={reading.unit}
+            onChange={(unit) => onChange({ text: splitTyped(value.text).figure, unit })}
+          />
+        ) : (
+          <Row spread nowrap style={(inline || units.length > 0) && styles.unit}>
+            {units.length ? <Text tone="muted">{units[0]}</Text> : null}
+            {accessory}
+          </Row>
+        )}
+      </Row>
+      {reading.choices ? (
+        <Row>
+          {reading.choices.map((choice) => (
+            <Button key={choice} title={choice} grow onPress={() => type(choice)} />
+          ))}
+        </Row>
+      ) : null}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: 88 },
+  box: { flexGrow: 1, flexShrink: 1, width: 64, minWidth: 64 },
+  unit: { minWidth: 134 },
+});

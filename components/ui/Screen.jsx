@@ -1,0 +1,85 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT } from '@/constants/tokens';
+import { themedStyles } from '@/context/palette';
+import { Button } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+/**
+ * A screen's frame: the header (with `action` at its end), scrolling content, and a `footer` that
+ * stays above the keyboard. With `list` (FlatList's props), `children` head a virtualised list.
+ */
+export function Screen({ title, overline, action, footer, list, scrollRef, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isStacked = Boolean(navigation) && !isTab;
+
+  const clearance = (footer ? 0 : insets.bottom) + (isTab ? TAB_BAR_HEIGHT + space.lg : 0);
+  const scrolling = {
+    ref: scrollRef,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.column, styles.content, { paddingBottom: clearance + space.lg }],
+  };
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <Row nowrap style={[styles.column, styles.header, isStacked && styles.stackedHeader]}>
+        {isStacked ? (
+          <Button icon="arrow-back" label="Back" kind="quiet" onPress={navigation.goBack} />
+        ) : null}
+        <View style={styles.titles}>
+          {overline ? (
+            <Text variant="caption" tone="muted">
+              {overline}
+            </Text>
+          ) : null}
+          <Text variant={isStacked ? 'heading' : 'title'} level={1}>
+            {title}
+          </Text>
+        </View>
+        {action}
+      </Row>
+      {list ? (
+        <FlatList
+          initialNumToRender={8}
+          windowSize={5}
+          ListHeaderComponent={children ? <Column>{children}</Column> : null}
+          {...scrolling}
+          {...list}
+        />
+      ) : (
+        <ScrollView {...scrolling}>{children}</ScrollView>
+      )}
+      {footer ? (
+        <View style={[styles.column, styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.ground },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: space.lg,
+  },
+  header: { minHeight: 72, paddingTop: space.md, paddingBottom: space.sm },
+  stackedHeader: { minHeight: 52, paddingTop: space.sm, paddingBottom: 0, paddingLeft: space.xs },
+  titles: { flex: 1 },
+  content: { gap: space.md, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingTop: space.sm },
+}));

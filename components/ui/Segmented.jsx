@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { radius, space } from '@/constants/tokens';
+import { themedStyles } from '@/context/palette';
+import { tick } from '@/src/services/haptics';
+import { asOption } from './options';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** One choice among a few. `options` are strings or {value, label}. */
+export function Segmented({ label, options, value, onChange, style }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(asOption).map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            style={[styles.segment, chosen && styles.chosen]}
+            onPress={() => {
+              tick();
+              onChange(option.value);
+            }}
+          >
+            <Text variant="captionStrong" tone={chosen ? 'accent' : 'muted'} centred>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: palette.sunken },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 3,
+    borderColor: palette.sunken,
+  },
+  chosen: { backgroundColor: palette.card },
+}));

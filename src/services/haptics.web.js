@@ -1,0 +1,3 @@
+// A browser page has no haptics to give.
+export const tick = () => {};
+export const thud = tick;
