@@ -5,6 +5,7 @@ export function supplyOf({ mix, cost }, price = null) {
   const full = mix.total ? wholeDoses(mix.total, cost) : null;
   const isPartUsed = mix.left && !mix.total?.equals(mix.left);
   return {
+    price,
     full,
     left: isPartUsed ? wholeDoses(mix.left, cost) : null,
     // What is left over is paid for too, so the price is spread over whole doses only.

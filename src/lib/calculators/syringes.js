@@ -32,3 +32,14 @@ export const writeDrawInFull = (volumeMl, syringe) =>
 
 export const describeSyringe = (syringe) =>
   `Holds ${writeDraw(syringe.capacityMl, syringe)}, a mark every ${writeDraw(syringe.markMl, syringe)}`;
+
+/** The spoken description of a syringe drawn to each of these levels in turn. */
+export function describeFill(levelsMl, syringe) {
+  const subject = `Syringe, ${syringe.name}`;
+  if (!levelsMl.length) return `${subject}, empty`;
+  const levels = levelsMl.map((level) => writeDraw(level, syringe)).join(', then ');
+  const capacity = writeDraw(syringe.capacityMl, syringe);
+  return fits(levelsMl.at(-1), syringe)
+    ? `${subject}, drawn to ${levels} of ${capacity}`
+    : `${subject}, too small for ${levels}: it holds ${capacity}`;
+}

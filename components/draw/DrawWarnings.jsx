@@ -1,0 +1,19 @@
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+
+const ALARMING = ['unit-slip', 'over-vial'];
+
+/** `onFix(unit)` is called when the user takes an offered change of the dose's unit. */
+export function DrawWarnings({ warnings, onFix }) {
+  return warnings.map(({ code, message, fix }) => (
+    <Notice
+      key={code}
+      testID={`warning-${code}`}
+      aria-live="polite"
+      tone={ALARMING.includes(code) ? 'alarm' : 'caution'}
+      text={message}
+    >
+      {fix && onFix ? <Button title={fix.label} onPress={() => onFix(fix.unit)} /> : null}
+    </Notice>
+  ));
+}

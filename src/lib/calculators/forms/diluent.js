@@ -1,0 +1,52 @@
+import { withdrawal } from '../../doses/amounts';
+import { FIELDS } from '../../numbers/fields';
+import { diluentForDraw, suggestDiluents } from '../diluent';
+import { readDraw } from './draw';
+import { blank, formReader } from './reader';
+
+export const MAX_DOSES = 5;
+
+export const BLANK_FINDER = {
+  goal: 'marks',
+  otherDoses: [],
+  capacity: { text: '3', unit: 'mL' },
+  wantedDraw: blank('units'),
+};
+
+export const otherDoseField = (index) => ({ ...FIELDS.dose, label: `Dose ${index + 2}` });
+
+/** Answers "How much diluent?" for the powder and dose on the reconstitution form. */
+export function solveDiluent(finder, { form, powder, syringe }) {
+  const reader = formReader();
+  if (!powder.total) reader.missing.push(FIELDS.vialAmount.label);
+  const wantsMarks = finder.goal === 'marks';
+  const readings = [
+    reader.needed(form.dose, FIELDS.dose),
+    ...(wantsMarks ? finder.otherDoses : []).map((entry, index) =>
+      reader.optional(entry, otherDoseField(index)),
+    ),
+  ];
+  const drawMl = wantsMarks
+    ? null
+    : readDraw(reader, finder.wantedDraw, FIELDS.wantedDraw, syringe);
+  const capacityMl = reader.needed(finder.capacity, FIELDS.vialCapacity).value;
+  const answer = { missing: reader.missing, wrong: reader.wrong };
+  if (!reader.isComplete()) return answer;
+
+  const part = powder.parts ? form.dosePart : null;
+  const doses = readings.flatMap(({ value, unit }) =>
+    value ? [{ amount: value, unit, part }] : [],
+  );
+  const amounts = doses.map((dose) => withdrawal(dose, powder)?.amount);
+  if (!amounts.every(Boolean)) {
+    return { ...answer, missing: [FIELDS.iuPerMg.label], needsIuPerMg: true };
+  }
+  const { total } = powder;
+  return {
+    ...answer,
+    doses,
+    capacityMl,
+    suggested: wantsMarks && suggestDiluents({ total, amounts, syringe, capacityMl }),
+    solved: !wantsMarks && diluentForDraw({ total, amount: amounts[0], drawMl, capacityMl }),
+  };
+}

@@ -1,0 +1,49 @@
+import { convert, stockUnit } from '../../doses/amounts';
+import { FIELDS } from '../../numbers/fields';
+import { readNumber } from '../../numbers/read';
+import { drawSteps } from '../working';
+import { supplyOf } from '../supply';
+
+export const blank = (unit) => ({ text: '', unit });
+
+/**
+ * Reads a form field by field. Each call gives the reading, with a null `value` unless it is good,
+ * and notes the labels of fields that are `missing` or `wrong`, which hold back the result.
+ */
+export function formReader() {
+  const missing = [];
+  const wrong = [];
+  function read(entry, field, isNeeded) {
+    const reading = readNumber(entry, field);
+    if (reading.status === 'empty' && isNeeded) missing.push(field.label);
+    if (reading.status === 'error' || reading.status === 'ambiguous') wrong.push(field.label);
+    return reading;
+  }
+  return {
+    missing,
+    wrong,
+    needed: (entry, field) => read(entry, field, true),
+    optional: (entry, field) => read(entry, field, false),
+    isComplete: () => !missing.length && !wrong.length,
+  };
+}
+
+export const crossesIu = (...units) => new Set(units.map(stockUnit)).size > 1;
+
+/** An amount or concentration that was read, in mg or IU. Null if absent or not convertible. */
+export const valueIn = ({ value, unit }, stock, iuPerMg) =>
+  value && convert(value, unit.replace('/mL', ''), stock, iuPerMg);
+
+export const NO_EXTRAS = { iuPerMg: blank(), deadSpace: blank('mL'), price: blank() };
+
+export const readExtras = (reader, form) => ({
+  iuPerMg: reader.optional(form.iuPerMg, FIELDS.iuPerMg).value,
+  deadSpaceMl: reader.optional(form.deadSpace, FIELDS.deadSpace).value,
+  price: reader.optional(form.price, FIELDS.price).value,
+});
+
+/** What every calculator adds to its answer once it has a plan. */
+export function drawAnswer(plan, price, earlierSteps) {
+  const supply = plan && supplyOf(plan, price);
+  return { plan, supply, steps: [...earlierSteps, ...(plan ? drawSteps(plan, supply) : [])] };
+}

@@ -1,0 +1,86 @@
+import { stockUnit } from '../../doses/amounts';
+import { sum } from '../../numbers/exact';
+import { FIELDS } from '../../numbers/fields';
+import { concentrationOf } from '../concentration';
+import { planDraw } from '../draw';
+import { mixingSteps } from '../working';
+import { blank, crossesIu, drawAnswer, formReader, NO_EXTRAS, readExtras, valueIn } from './reader';
+
+export const BLEND_SIZE = { least: 2, most: 5 };
+
+export const BLANK_PART = { name: '', amount: blank('mg') };
+
+export const BLANK_RECONSTITUTION = {
+  vialAmount: blank('mg'),
+  diluent: blank('mL'),
+  dose: blank('mcg'),
+  label: blank('mg/mL'),
+  parts: null,
+  dosePart: null,
+  ...NO_EXTRAS,
+};
+
+export const partName = ({ name }, index) => name.trim() || `Part ${index + 1}`;
+
+export const partField = (index) => ({ ...FIELDS.partAmount, label: `Part ${index + 1} amount` });
+
+/** The powder: one labelled amount, or the parts of a blend. `total` is null until all are read. */
+function readContents(reader, form) {
+  const contents = form.parts?.map((part, index) =>
+    reader.needed(part.amount, partField(index)),
+  ) ?? [reader.needed(form.vialAmount, FIELDS.vialAmount)];
+  const unit = stockUnit(contents[0].unit);
+  const amounts = contents.map((reading) => valueIn(reading, unit));
+  return {
+    contents,
+    unit,
+    total: amounts.every(Boolean) ? sum(amounts) : null,
+    parts: form.parts?.map((part, index) => ({
+      name: partName(part, index),
+      amount: amounts[index],
+    })),
+  };
+}
+
+/**
+ * Answers the reconstitution form: a `mix` once the vial is described, and a `plan` once there is
+ * a dose too. `powder` is what the diluent finder needs, and is known before any diluent is.
+ */
+export function solveReconstitution(form, syringe, leftIn = () => null) {
+  const reader = formReader();
+  const { contents, unit, total, parts = null } = readContents(reader, form);
+  const label = reader.optional(form.label, FIELDS.labelConcentration);
+  const diluent = (label.value ? reader.optional : reader.needed)(form.diluent, FIELDS.diluent);
+  const { price, ...extras } = readExtras(reader, form);
+  const labelConcentration = valueIn(label, unit, extras.iuPerMg);
+  const labelNeedsIu = Boolean(label.value && !labelConcentration);
+  const hasMix = reader.isComplete() && !labelNeedsIu;
+
+  const dose = reader.needed(form.dose, FIELDS.dose);
+  const needsIuPerMg =
+    crossesIu(unit, dose.unit) || (Boolean(label.value) && crossesIu(unit, label.unit));
+  if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
+  const powder = { unit, total, parts, ...extras };
+  const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg, powder };
+  if (!hasMix) return answer;
+
+  const diluentMl = diluent.value;
+  const concentration = concentrationOf({ total, diluentMl, labelConcentration });
+  const typedMix = { ...powder, concentration, left: null };
+  const mix = { ...typedMix, left: leftIn(typedMix) };
+  const given = { amount: dose.value, unit: dose.unit, part: parts ? form.dosePart : null };
+  const plan = dose.value && planDraw({ dose: given, mix, syringe });
+  return {
+    ...answer,
+    mix,
+    diluentMl,
+    price,
+    isStated: Boolean(labelConcentration),
+    byFormula: labelConcentration && concentrationOf({ total, diluentMl }),
+    ...drawAnswer(
+      plan,
+      price,
+      mixingSteps({ contents, diluent, label: label.value && label, mix }),
+    ),
+  };
+}

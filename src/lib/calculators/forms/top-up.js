@@ -1,0 +1,74 @@
+import { stockUnit } from '../../doses/amounts';
+import { FIELDS } from '../../numbers/fields';
+import { writeConcentration } from '../concentration';
+import { planDraw } from '../draw';
+import { concentrationAfterTopUp, diluentToReach } from '../top-up';
+import { topUpSteps } from '../working';
+import { blank, crossesIu, drawAnswer, formReader, valueIn } from './reader';
+
+export const BLANK_TOP_UP = {
+  vialId: null,
+  by: 'volume',
+  left: blank('mg'),
+  concentration: blank('mcg/mL'),
+  added: blank('mL'),
+  wanted: blank('mcg/mL'),
+  dose: blank('mcg'),
+  dosePart: null,
+  iuPerMg: blank(),
+};
+
+// An empty vial can be recorded, but there is nothing in it to dilute.
+export const LEFT_TO_DILUTE = { ...FIELDS.amountLeft, allowZero: false };
+
+function readBefore(reader, form, savedMix, iuPerMg) {
+  if (savedMix) return { before: { ...savedMix, iuPerMg }, units: [savedMix.unit] };
+  const left = reader.needed(form.left, LEFT_TO_DILUTE);
+  const stated = reader.needed(form.concentration, FIELDS.concentration);
+  const unit = stockUnit(left.unit);
+  const concentration = valueIn(stated, unit, iuPerMg);
+  return {
+    before: { unit, concentration, left: valueIn(left, unit), total: null, parts: null, iuPerMg },
+    units: [unit, stated.unit],
+  };
+}
+
+export function solveTopUp(form, syringe, savedMix) {
+  const reader = formReader();
+  const iuPerMg = reader.optional(form.iuPerMg, FIELDS.iuPerMg).value;
+  const { before, units } = readBefore(reader, form, savedMix, iuPerMg);
+  const isByVolume = form.by === 'volume';
+  const goal = isByVolume
+    ? reader.needed(form.added, FIELDS.addedDiluent)
+    : reader.needed(form.wanted, FIELDS.wantedConcentration);
+  const mixUnits = isByVolume ? units : [...units, goal.unit];
+  const hasMix = reader.isComplete() && (iuPerMg || !crossesIu(...mixUnits));
+
+  const dose = reader.optional(form.dose, FIELDS.dose);
+  const needsIuPerMg = crossesIu(...mixUnits, ...(dose.value ? [dose.unit] : []));
+  if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
+  const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg };
+  if (!hasMix) return answer;
+
+  const addedMl = isByVolume
+    ? goal.value
+    : diluentToReach(before, valueIn(goal, before.unit, iuPerMg));
+  if (!addedMl) {
+    const now = writeConcentration(before.concentration, before.unit);
+    return {
+      ...answer,
+      wrong: [FIELDS.wantedConcentration.label],
+      refusal: `Diluent can only lower the concentration, which is ${now} now.`,
+    };
+  }
+  const mix = { ...before, concentration: concentrationAfterTopUp(before, addedMl) };
+  const given = { amount: dose.value, unit: dose.unit, part: mix.parts ? form.dosePart : null };
+  const plan = dose.value && planDraw({ dose: given, mix, syringe });
+  return {
+    ...answer,
+    before,
+    addedMl,
+    mix,
+    ...drawAnswer(plan, null, topUpSteps({ before, addedMl, mix })),
+  };
+}

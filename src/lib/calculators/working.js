@@ -1,0 +1,138 @@
+import { convert, wholeAmount } from '../doses/amounts';
+import { sum } from '../numbers/exact';
+import { writeDerived, writeTyped } from '../numbers/write';
+import { writeConcentration } from './concentration';
+import { fits, nameScale, writeDraw, writeDrawInFull } from './syringes';
+import { DISCLAIMER, writeGivenDose, writeHandy } from './wording';
+
+/* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
+
+const workingUnit = (stockUnit) => (stockUnit === 'IU' ? 'IU' : 'mcg');
+const writeStock = (amount, unit) =>
+  writeDerived(convert(amount, unit, workingUnit(unit)), workingUnit(unit));
+const isRounded = (text) => text.startsWith('≈');
+const term = (text) => (isRounded(text) ? `(${text})` : text);
+const equation = (left, right) => `${left} ${isRounded(right) ? '' : '= '}${right}`;
+const restate = (given, worked) => (given === worked ? given : equation(given, worked));
+const step = (title, text) => ({ title, text });
+const strengthOf = (mix) => writeConcentration(mix.concentration, mix.unit);
+const writeReading = ({ value, unit }) => writeTyped(value, unit);
+
+export const statedConcentrationStep = (title, reading, mix) =>
+  step(title, reading ? restate(writeReading(reading), strengthOf(mix)) : strengthOf(mix));
+
+/** From the readings of what is in the vial (`contents`), and its diluent or label. */
+export function mixingSteps({ contents, diluent, label, mix }) {
+  const total = writeStock(mix.total, mix.unit);
+  return [
+    step('In the vial', restate(contents.map(writeReading).join(' + '), total)),
+    label
+      ? statedConcentrationStep('Concentration, from the label', label, mix)
+      : step(
+          'Concentration',
+          equation(`${term(total)} ÷ ${writeReading(diluent)}`, strengthOf(mix)),
+        ),
+  ];
+}
+
+function doseSteps({ dose, mix, amount }) {
+  const steps = [];
+  let given = writeGivenDose(dose);
+  if (dose.part != null) {
+    const part = mix.parts[dose.part];
+    const share = `${writeTyped(sum(mix.parts.map((each) => each.amount)), 'mg')} ÷ ${writeTyped(part.amount, 'mg')}`;
+    const whole = writeDerived(wholeAmount(dose, mix.parts), dose.unit);
+    steps.push(
+      step(`Whole blend for this much ${part.name}`, equation(`${given} × ${share}`, whole)),
+    );
+    given = whole;
+  }
+  if ((dose.unit === 'IU') !== (mix.unit === 'IU')) {
+    given = `${given} at ${writeTyped(mix.iuPerMg)} IU per mg`;
+  }
+  return [...steps, step('Dose', restate(given, writeStock(amount, mix.unit)))];
+}
+
+function describeMark({ endMl, marks, syringe }) {
+  const level = writeDraw(endMl, syringe);
+  if (!fits(endMl, syringe)) {
+    return `${level} is past the last mark, ${writeDraw(syringe.capacityMl, syringe)}`;
+  }
+  const spacing = `with a mark every ${writeDraw(syringe.markMl, syringe)}`;
+  if (!marks.length) return `${level} is exactly on a mark, ${spacing}`;
+  const [below, above] = marks.map((mark) => writeDraw(mark.volumeMl, syringe));
+  return `${level} is between ${below} and ${above}, ${spacing}`;
+}
+
+function volumeSteps(plan) {
+  const { mix, syringe, amount, volumeMl } = plan;
+  const volume = writeDerived(volumeMl, 'mL');
+  const division = `${term(writeStock(amount, mix.unit))} ÷ ${term(strengthOf(mix))}`;
+  const scaling = `${term(volume)} × ${syringe.perMl} units per mL`;
+  return [
+    ...doseSteps(plan),
+    step('Volume', equation(division, volume)),
+    syringe.scale && step('Syringe units', equation(scaling, writeDrawInFull(volumeMl, syringe))),
+  ];
+}
+
+function readBackSteps({ mix, syringe, amount, volumeMl }) {
+  const volume = writeDerived(volumeMl, 'mL');
+  const scaling = `${term(writeDraw(volumeMl, syringe))} ÷ ${syringe.perMl} units per mL`;
+  return [
+    syringe.scale && step(`Volume, on ${nameScale(syringe)}`, equation(scaling, volume)),
+    step(
+      'Dose',
+      equation(`${term(volume)} × ${term(strengthOf(mix))}`, writeStock(amount, mix.unit)),
+    ),
+  ];
+}
+
+function supplySteps({ mix, amount, cost }, { full, left, price, pricePerDose }) {
+  const each = writeStock(cost, mix.unit);
+  const division = (available, { count, leftOver }) =>
+    `${term(writeStock(available, mix.unit))} ÷ ${term(each)} = ${writeTyped(count, 'doses')}` +
+    (leftOver.gt(0) ? `, with ${writeHandy(leftOver, mix.unit)} left over` : '');
+  const withDeadSpace = () =>
+    `${term(writeStock(amount, mix.unit))} + ${writeTyped(mix.deadSpaceMl, 'mL')} × ${term(strengthOf(mix))}`;
+  const sharedPrice = () => `${writeTyped(price)} ÷ ${writeTyped(full.count, 'doses')}`;
+  return [
+    cost.gt(amount) && step('Each draw, with dead space', equation(withDeadSpace(), each)),
+    full && step('Doses per vial', division(mix.total, full)),
+    left && step('Doses left', division(mix.left, left)),
+    pricePerDose && step('Cost per dose', equation(sharedPrice(), writeDerived(pricePerDose))),
+  ];
+}
+
+export const drawSteps = (plan, supply) =>
+  [
+    ...(plan.dose.derived ? readBackSteps(plan) : volumeSteps(plan)),
+    step('Mark', describeMark(plan)),
+    ...supplySteps(plan, supply),
+  ].filter(Boolean);
+
+export const combinedSteps = ({ pulls }) =>
+  pulls.flatMap((pull, index) =>
+    [...volumeSteps(pull), step('Pull to', describeMark(pull))]
+      .filter(Boolean)
+      .map(({ title, text }) => step(`Draw ${index + 1}: ${title}`, text)),
+  );
+
+export function topUpSteps({ before, addedMl, mix }) {
+  const left = term(writeStock(before.left, mix.unit));
+  const volumeMl = before.left.div(before.concentration);
+  const [was, now] = [volumeMl, volumeMl.add(addedMl)].map((ml) => writeDerived(ml, 'mL'));
+  return [
+    step('Liquid left', equation(`${left} ÷ ${term(strengthOf(before))}`, was)),
+    step('After the top-up', equation(`${term(was)} + ${term(writeDerived(addedMl, 'mL'))}`, now)),
+    step('New concentration', equation(`${left} ÷ ${term(now)}`, strengthOf(mix))),
+  ];
+}
+
+/** The working as text to paste. Its warnings go with it, so the figures never travel alone. */
+export const workingAsText = (steps, warnings) =>
+  [
+    ...steps.map(({ title, text }, index) => `${index + 1}. ${title}: ${text}`),
+    ...warnings.map(({ message }) => `Warning: ${message}`),
+    DISCLAIMER,
+  ].join('\n');
