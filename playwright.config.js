@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test');
-const { chromiumLaunchOptions } = require('./scripts/support/chromium');
+const { PHONE_PAGE, chromiumLaunchOptions } = require('./scripts/support/chromium');
 
 const port = process.env.E2E_PORT || '4173';
 const baseURL = `http://127.0.0.1:${port}`;
@@ -14,9 +14,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: 'UTC',
+    ...PHONE_PAGE,
     screenshot: 'only-on-failure',
     launchOptions: chromiumLaunchOptions(),
   },

@@ -2,6 +2,8 @@ const which = require('which');
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+const PHONE_PAGE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+
 const findChromium = () =>
   process.env.CHROMIUM_PATH ||
   COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -23,4 +25,4 @@ function chromiumLaunchOptions() {
   };
 }
 
-module.exports = { chromiumLaunchOptions };
+module.exports = { PHONE_PAGE, chromiumLaunchOptions };
