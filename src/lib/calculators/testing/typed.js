@@ -1,0 +1,24 @@
+import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '../forms/draw';
+import { BLANK_RECONSTITUTION, solveReconstitution } from '../forms/reconstitution';
+import { syringeById } from '../syringes';
+
+/** A form with these texts typed into it. Anything but text is set as it is. */
+export function typedInto(form, texts) {
+  const entries = Object.entries(texts).map(([name, text]) => [
+    name,
+    typeof text === 'string' && form[name]?.text === '' ? { ...form[name], text } : text,
+  ]);
+  return { ...form, ...Object.fromEntries(entries) };
+}
+
+const solver = (solve, form) => (texts, syringeId) =>
+  solve(typedInto(form, texts), syringeById(syringeId));
+
+export const reconstitute = solver(solveReconstitution, BLANK_RECONSTITUTION);
+export const doseToDraw = solver(solveDoseToDraw, BLANK_DRAW);
+export const drawToDose = solver(solveDrawToDose, BLANK_DRAW);
+
+export const blendOf = (...amounts) =>
+  amounts.map((text) => ({ name: '', amount: { text, unit: 'mg' } }));
+
+export const codesOf = ({ warnings }) => warnings.map(({ code }) => code).sort();
