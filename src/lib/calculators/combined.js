@@ -15,15 +15,21 @@ export function planCombined(draws, syringe) {
     plans.push(plan);
   }
   const levelsMl = plans.map((plan) => plan.endMl);
+  const pulls = plans.map((plan) => ({
+    ...plan,
+    exactOn: null,
+    warnings: plan.warnings.filter((warning) => !isAboutTotal(warning)),
+  }));
+  const warnings = plans.at(-1).warnings.filter(isAboutTotal);
+  const numbered = pulls.flatMap((pull, index) =>
+    pull.warnings.map(({ code, message }) => ({ code, message: `Draw ${index + 1}: ${message}` })),
+  );
   return {
-    pulls: plans.map((plan) => ({
-      ...plan,
-      exactOn: null,
-      warnings: plan.warnings.filter((warning) => !isAboutTotal(warning)),
-    })),
+    pulls,
     levelsMl,
     totalMl: levelsMl.at(-1),
     exactOn: plans.some((plan) => plan.marks.length) ? syringeThatHits(levelsMl, syringe) : null,
-    warnings: plans.at(-1).warnings.filter(isAboutTotal),
+    warnings,
+    allWarnings: [...numbered, ...warnings],
   };
 }

@@ -3,18 +3,17 @@ import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { nearestOf } from './marks';
 import { fits, writeDraw } from './syringes';
-import { writeGivenDose, writeHandy, writePercent } from './wording';
+import { OTHER_MASS_UNIT, writeGivenDose, writeHandy, writePercent } from './wording';
 
 const LEAST_ML = exact('0.02');
 const MOST_ML = exact(1);
 const MARK_TOLERANCE = exact('0.05');
-const SWAPPED_UNIT = { mg: 'mcg', mcg: 'mg' };
 
 const isUsualSize = (volumeMl) => volumeMl.gte(LEAST_ML) && volumeMl.lte(MOST_ML);
 const exceedsVial = (cost, mix) => (mix.left ?? mix.total)?.lt(cost) ?? false;
 
 function unitSlip({ dose, mix, volumeMl }) {
-  const unit = SWAPPED_UNIT[dose.unit];
+  const unit = OTHER_MASS_UNIT[dose.unit];
   if (!unit || dose.derived || isUsualSize(volumeMl)) return null;
   const swapped = withdrawal({ ...dose, unit }, mix);
   if (!isUsualSize(swapped.volumeMl) || exceedsVial(swapped.cost, mix)) return null;

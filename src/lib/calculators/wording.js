@@ -5,6 +5,8 @@ export const DISCLAIMER = 'Education only — not medical advice';
 export const IU_IS_NOT_UNITS =
   'IU measure the peptide and syringe units measure volume. They are different things.';
 
+export const OTHER_MASS_UNIT = { mg: 'mcg', mcg: 'mg' };
+
 /** An amount in mg or IU, restated in the unit people read it in: mcg below 1 mg. */
 export function inHandyUnit(amount, stockUnit) {
   const unit = stockUnit === 'mg' && amount.lt(1) ? 'mcg' : stockUnit;

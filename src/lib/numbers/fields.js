@@ -13,7 +13,7 @@ export const FIELDS = {
   price: { label: 'Vial price', allowZero: true },
   partAmount: { label: 'Part amount', units: ['mcg', 'mg'] },
   draw: { label: 'Draw', units: ['units', 'mL'] },
-  wantedDraw: { label: 'Make my dose', units: ['units', 'mL'] },
+  wantedDraw: { label: 'Wanted draw', units: ['units', 'mL'] },
   vialCapacity: { label: 'Vial capacity', units: ['mL'], range: [0.5, 50] },
   addedDiluent: { label: 'Diluent to add', units: ['mL'] },
   wantedConcentration: { label: 'New concentration', units: CONCENTRATION_UNITS },

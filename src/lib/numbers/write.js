@@ -11,7 +11,7 @@ function written(decimal, unit) {
   return `${figure} ${(decimal === '1' && SINGULAR[unit]) || unit}`;
 }
 
-function roundToSignificant(value, digits) {
+export function roundToSignificant(value, digits = SIGNIFICANT_DIGITS) {
   const size = value.abs();
   let places = 0;
   while (size.n !== 0n && size.mul(10n ** BigInt(places)).lt(10 ** (digits - 1))) places++;

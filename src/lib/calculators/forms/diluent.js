@@ -46,6 +46,7 @@ export function solveDiluent(finder, { form, powder, syringe }) {
     ...answer,
     doses,
     capacityMl,
+    drawMl,
     suggested: wantsMarks && suggestDiluents({ total, amounts, syringe, capacityMl }),
     solved: !wantsMarks && diluentForDraw({ total, amount: amounts[0], drawMl, capacityMl }),
   };

@@ -28,12 +28,12 @@ export const numberedFields = (index) =>
 /** A syringe marked in mL has no units, so on one the draw can only be typed in mL. */
 export const drawField = (field, syringe) => (syringe.scale ? field : { ...field, units: ['mL'] });
 
+/** Digits typed as units must not turn into as many mL because the syringe changed. */
+export const drawEntry = (entry, syringe) =>
+  syringe.scale || entry.unit === 'mL' ? entry : blank('mL');
+
 export function readDraw(reader, entry, field, syringe) {
-  // Digits typed as units must not turn into as many mL because the syringe changed.
-  const reading = reader.needed(
-    syringe.scale || entry.unit === 'mL' ? entry : blank('mL'),
-    drawField(field, syringe),
-  );
+  const reading = reader.needed(drawEntry(entry, syringe), drawField(field, syringe));
   return reading.value && volumeOf(reading, syringe);
 }
 

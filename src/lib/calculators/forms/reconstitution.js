@@ -1,16 +1,17 @@
 import { stockUnit } from '../../doses/amounts';
+import { BLEND_PARTS } from '../../limits';
 import { sum } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
 import { concentrationOf } from '../concentration';
 import { planDraw } from '../draw';
+import { isInVial } from '../vial-match';
 import { mixingSteps } from '../working';
 import { blank, crossesIu, drawAnswer, formReader, NO_EXTRAS, readExtras, valueIn } from './reader';
-
-export const BLEND_SIZE = { least: 2, most: 5 };
 
 export const BLANK_PART = { name: '', amount: blank('mg') };
 
 export const BLANK_RECONSTITUTION = {
+  vialId: null,
   vialAmount: blank('mg'),
   diluent: blank('mL'),
   dose: blank('mcg'),
@@ -44,9 +45,10 @@ function readContents(reader, form) {
 
 /**
  * Answers the reconstitution form: a `mix` once the vial is described, and a `plan` once there is
- * a dose too. `powder` is what the diluent finder needs, and is known before any diluent is.
+ * a dose too. `powder` is what the diluent finder needs, and is known before any diluent is. While
+ * the form describes the saved `vialMix`, what is left in that vial counts.
  */
-export function solveReconstitution(form, syringe, leftIn = () => null) {
+export function solveReconstitution(form, syringe, vialMix = null) {
   const reader = formReader();
   const { contents, unit, total, parts = null } = readContents(reader, form);
   const label = reader.optional(form.label, FIELDS.labelConcentration);
@@ -67,7 +69,7 @@ export function solveReconstitution(form, syringe, leftIn = () => null) {
   const diluentMl = diluent.value;
   const concentration = concentrationOf({ total, diluentMl, labelConcentration });
   const typedMix = { ...powder, concentration, left: null };
-  const mix = { ...typedMix, left: leftIn(typedMix) };
+  const mix = { ...typedMix, left: vialMix && isInVial(vialMix, typedMix) ? vialMix.left : null };
   const given = { amount: dose.value, unit: dose.unit, part: parts ? form.dosePart : null };
   const plan = dose.value && planDraw({ dose: given, mix, syringe });
   return {
@@ -84,3 +86,16 @@ export function solveReconstitution(form, syringe, leftIn = () => null) {
     ),
   };
 }
+
+// A dose of one part is cleared along with that part, or it would come to mean the whole.
+const withParts = (form, parts) =>
+  form.dosePart === null || parts?.[form.dosePart]
+    ? { parts }
+    : { parts, dosePart: null, dose: blank(form.dose.unit) };
+
+export const withoutLastPart = (form) => withParts(form, form.parts.slice(0, -1));
+
+export const toggleBlend = (form) =>
+  form.parts
+    ? { ...withParts(form, null), shelvedParts: form.parts }
+    : { parts: form.shelvedParts ?? Array(BLEND_PARTS.least).fill(BLANK_PART) };

@@ -1,0 +1,88 @@
+import { convert, partAmounts, wholeAmount } from '../doses/amounts';
+import { exact } from '../numbers/exact';
+import { writeDerived, writeTyped } from '../numbers/write';
+import { listOf } from '../words';
+import { writeConcentration } from './concentration';
+import { writeDraw } from './syringes';
+import { OTHER_MASS_UNIT, writeHandy } from './wording';
+
+/* A fact is a figure for the result card: {id, figure, caption}. */
+
+function perStep({ concentration, unit }, syringe) {
+  const stepMl = syringe.scale ? exact(1).div(syringe.perMl) : syringe.markMl;
+  return {
+    id: 'amount-per-unit',
+    figure: writeHandy(concentration.mul(stepMl), unit),
+    caption: syringe.scale ? `Per ${syringe.scale} unit` : `Per ${writeDraw(stepMl, syringe)} mark`,
+  };
+}
+
+export const concentrationFact = ({ concentration, unit }, write = writeDerived) => ({
+  id: 'concentration',
+  figure: writeConcentration(concentration, unit, write),
+  caption: unit === 'mg' ? `or ${write(concentration, 'mg/mL')}` : 'Concentration',
+});
+
+function supplyFacts({ full, left, pricePerDose }, unit) {
+  const leftOver = (left ?? full)?.leftOver;
+  return [
+    full && { id: 'doses-per-vial', figure: writeTyped(full.count, 'doses'), caption: 'Per vial' },
+    left && { id: 'doses-left', figure: writeTyped(left.count, 'doses'), caption: 'Still in it' },
+    leftOver?.gt(0) && {
+      id: 'left-over',
+      figure: writeHandy(leftOver, unit),
+      caption: 'Left over',
+    },
+    pricePerDose && {
+      id: 'cost-per-dose',
+      figure: writeDerived(pricePerDose),
+      caption: 'Cost per dose',
+    },
+  ].filter(Boolean);
+}
+
+/** The figures under a result, the concentration first. One that was typed is never rounded. */
+export const factsOf = ({ mix, supply, isStated }, syringe) => [
+  concentrationFact(mix, isStated ? writeTyped : writeDerived),
+  perStep(mix, syringe),
+  ...(supply ? supplyFacts(supply, mix.unit) : []),
+];
+
+/** What a dose of a blend delivers: each part, then the whole. */
+export function blendLines({ dose, mix, amount }) {
+  const parts = partAmounts(dose, mix.parts).map((part, index) => ({
+    name: part.name,
+    figure: (index === dose.part ? writeTyped : writeDerived)(part.amount, dose.unit),
+  }));
+  const whole =
+    dose.unit === 'IU'
+      ? writeDerived(wholeAmount(dose, mix.parts), 'IU')
+      : writeHandy(amount, mix.unit);
+  return [...parts, { name: 'In all', figure: whole }];
+}
+
+/** "250 mcg = 0.25 mg", for a good reading of a mass or of a mass per mL. */
+export function inBothUnits({ value, unit }) {
+  const [amountUnit] = unit.split('/');
+  const other = OTHER_MASS_UNIT[amountUnit];
+  if (!value || !other) return null;
+  const restated = writeTyped(convert(value, amountUnit, other), unit.replace(amountUnit, other));
+  return `${writeTyped(value, unit)} = ${restated}`;
+}
+
+/** Says that a label's figure is in use, and what the formula would have given. */
+export function describeLabel({ mix, byFormula }) {
+  const used = `Using the label’s ${writeConcentration(mix.concentration, mix.unit, writeTyped)}`;
+  return byFormula && !byFormula.equals(mix.concentration)
+    ? `${used}, not amount ÷ diluent (${writeConcentration(byFormula, mix.unit)}).`
+    : `${used}.`;
+}
+
+const inSentence = (labels) =>
+  listOf(labels.map((label) => label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())));
+
+/** Why there is no result yet. */
+export function describeWait({ missing, wrong }) {
+  if (wrong.length) return `Check ${inSentence(wrong)} to see the result.`;
+  return missing.length ? `Enter ${inSentence(missing)}.` : null;
+}

@@ -1,0 +1,78 @@
+import { partAmounts } from '../../doses/amounts';
+import { exactOrNull } from '../../numbers/exact';
+import { entryOf } from '../../numbers/read';
+import { concentrationOf } from '../concentration';
+import { BLANK_DRAW } from './draw';
+import { BLANK_RECONSTITUTION } from './reconstitution';
+import { BLANK_TOP_UP } from './top-up';
+
+/*
+ * Each fills a calculator from `saved`: a vial, its mix, and the user's `usual` dose of its
+ * peptide, if any. A dose that the user typed into the `current` form is kept instead.
+ */
+
+function doseFor({ usual }, current) {
+  const isTyped = current.dose.text && current.dose !== current.filledDose;
+  // A dose of one part of a blend would mean something else with another vial.
+  if (isTyped && current.dosePart === null) return { dose: current.dose };
+  if (!usual) return {};
+  const dose = entryOf(usual.amount, usual.unit);
+  return { dose, filledDose: dose, dosePart: usual.part ?? null };
+}
+
+const sharedFields = (saved, current) => ({
+  vialId: saved.vial.id,
+  iuPerMg: entryOf(saved.mix.iuPerMg),
+  ...doseFor(saved, current),
+});
+
+const vialFields = ({ vial, mix }) => ({
+  vialAmount: entryOf(mix.total, mix.unit),
+  deadSpace: entryOf(mix.deadSpaceMl?.gt(0) ? mix.deadSpaceMl : null, 'mL'),
+  price: entryOf(vial.price),
+});
+
+/** The diluent, and the label's figure where that is what the vial goes by. */
+function liquidFields({ vial, mix }) {
+  const diluent = entryOf(vial.diluentMl, 'mL');
+  const byFormula = concentrationOf({ total: mix.total, diluentMl: exactOrNull(vial.diluentMl) });
+  if (!mix.concentration || byFormula?.equals(mix.concentration)) return { diluent };
+  // After a top-up the first diluent no longer explains the vial, and would give a wrong draw.
+  if (vial.topUps.length) return {};
+  const label = entryOf(mix.concentration, `${mix.unit}/mL`);
+  return label.text ? { diluent, label } : {};
+}
+
+/** A blend's parts in this vial, which may be a larger or smaller one than the recipe. */
+function partsField({ mix }) {
+  if (!mix.parts?.length || mix.unit !== 'mg') return { dosePart: null };
+  const parts = partAmounts({ amount: mix.total, part: null }, mix.parts);
+  return { parts: parts.map(({ name, amount }) => ({ name, amount: entryOf(amount, 'mg') })) };
+}
+
+export const reconstitutionFromVial = (saved, current) => ({
+  ...BLANK_RECONSTITUTION,
+  ...sharedFields(saved, current),
+  ...vialFields(saved),
+  ...liquidFields(saved),
+  ...partsField(saved),
+});
+
+export const drawFromVial = (saved, current) => ({
+  ...BLANK_DRAW,
+  draw: current.draw,
+  ...sharedFields(saved, current),
+  ...vialFields(saved),
+});
+
+export const topUpFromVial = (saved, current) => ({
+  ...BLANK_TOP_UP,
+  by: current.by,
+  ...sharedFields(saved, current),
+});
+
+/** Lets go of the vial, keeping only a dose that the user typed. */
+export const withoutVial = (blankForm, current) => ({
+  ...blankForm,
+  ...doseFor({}, current),
+});

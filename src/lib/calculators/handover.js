@@ -1,0 +1,46 @@
+import { wholeAmount } from '../doses/amounts';
+import { toDecimal, toSaved } from '../numbers/exact';
+import { entryOf } from '../numbers/read';
+import { roundToSignificant, writeTyped } from '../numbers/write';
+import { canHold, isInVial } from './vial-match';
+
+/**
+ * The `params` that open Log Dose on this same draw. `saved` is the vial that the figures came
+ * from, if any. A dose that no typed text could hold is rounded, and the `note` says so.
+ */
+export function handOverToLog({ dose, mix, syringe }, saved) {
+  const peptideId = saved && canHold(saved.mix, mix) ? saved.vial.peptideId : null;
+  const vialId = saved && isInVial(saved.mix, mix) ? saved.vial.id : null;
+  // Without its peptide, Log Dose knows nothing of a blend's parts, so it gets the whole.
+  const part = peptideId ? dose.part : null;
+  const amount = part === dose.part ? dose.amount : wholeAmount(dose, mix.parts);
+  const exactText = entryOf(amount).text;
+  const text = exactText || toDecimal(roundToSignificant(amount));
+  const params = {
+    peptideId,
+    vialId,
+    amount: text,
+    unit: dose.unit,
+    part,
+    iuPerMg: toSaved(mix.iuPerMg),
+    syringeId: syringe.id,
+    ...(!vialId && { concentration: toSaved(mix.concentration), mixUnit: mix.unit }),
+  };
+  return {
+    params: Object.fromEntries(Object.entries(params).filter(([, value]) => value != null)),
+    note: exactText ? null : `The log will round this dose to ${writeTyped(text, dose.unit)}.`,
+  };
+}
+
+/** The mix to save on a new vial, or on a `saved` one, which keeps whatever is left undefined. */
+export function handOverToVial({ mix, diluentMl, price }, syringe, saved) {
+  const isSameLiquid = saved && isInVial(saved.mix, mix);
+  return {
+    diluentMl: diluentMl ?? (isSameLiquid ? undefined : null),
+    concentration: mix.concentration,
+    syringeId: syringe.id,
+    deadSpaceMl: mix.deadSpaceMl,
+    iuPerMg: mix.iuPerMg ?? undefined,
+    price: price ?? undefined,
+  };
+}

@@ -1,0 +1,110 @@
+import { TABLES } from '../../store/schema';
+import { mixOf } from '../vials/mix';
+import { BLANK_DRAW } from './forms/draw';
+import { drawFromVial, reconstitutionFromVial } from './forms/from-vial';
+import { BLANK_RECONSTITUTION, solveReconstitution, toggleBlend } from './forms/reconstitution';
+import { handOverToLog, handOverToVial } from './handover';
+import { syringeById } from './syringes';
+import { blendOf, codesOf, drawToDose, reconstitute, typedInto } from './testing/typed';
+import { canHold } from './vial-match';
+
+const syringe = syringeById(null);
+const usual = { amount: '250', unit: 'mcg', part: null };
+const PARTS = [
+  { name: 'A', amount: '8' },
+  { name: 'B', amount: '2' },
+];
+
+function savedVial(fields, parts = []) {
+  const mixed = { total: '5', balance: '5', diluentMl: '2', concentration: '2.5' };
+  const vial = { ...TABLES.vials.columns, id: 'v', peptideId: 'p', ...mixed, ...fields };
+  return { vial, mix: mixOf(vial, { parts }), usual };
+}
+
+const reopen = (saved) =>
+  solveReconstitution(reconstitutionFromVial(saved, BLANK_RECONSTITUTION), syringe, saved.mix);
+
+describe('a calculator filled from a vial', () => {
+  test.each([
+    ['a plain mix', savedVial()],
+    ['a concentration that never ends', savedVial({ diluentMl: '3', concentration: '5/3' })],
+    ['a label’s figure', savedVial({ concentration: '2' })],
+    ['a pre-mixed vial', savedVial({ diluentMl: null })],
+    ['a blend at half the recipe’s size', savedVial({}, PARTS)],
+  ])('gives back the vial’s concentration: %s', (_, saved) => {
+    const { plan } = reopen(saved);
+    expect(plan.mix.concentration).toEqual(saved.mix.concentration);
+    expect(handOverToLog(plan, saved).params.vialId).toBe('v');
+  });
+
+  test('gives no answer rather than the one from before a top-up', () => {
+    expect(reopen(savedVial({ concentration: '15/11', topUps: [{}] })).mix).toBeUndefined();
+  });
+
+  test('warns by what is left', () => {
+    expect(codesOf(reopen(savedVial({ balance: '0.1' })).plan)).toEqual(['over-vial']);
+  });
+
+  test('keeps a typed dose, but never carries one peptide’s usual dose to another', () => {
+    const other = { ...savedVial(), usual: null };
+    expect(drawFromVial(other, typedInto(BLANK_DRAW, { dose: '300' })).dose.text).toBe('300');
+    expect(drawFromVial(other, drawFromVial(savedVial(), BLANK_DRAW)).dose.text).toBe('');
+  });
+});
+
+test('a mix goes only on a vial of its amount, and a blend only on its proportions', () => {
+  const blend = (...amounts) => reconstitute({ parts: blendOf(...amounts), diluent: '2' }).mix;
+  const { mix } = savedVial({}, PARTS);
+  expect(
+    [blend('4', '1'), blend('1', '4'), blend('8', '2')].map((each) => canHold(mix, each)),
+  ).toEqual([true, false, false]);
+  expect(canHold(savedVial().mix, blend('4', '1'))).toBe(false);
+  expect(canHold(mix, reconstitute({ vialAmount: '5 IU', diluent: '2' }).mix)).toBe(false);
+});
+
+test('a dose of one part does not outlive its blend', () => {
+  const form = typedInto(BLANK_RECONSTITUTION, {
+    parts: blendOf('4', '1'),
+    dosePart: 1,
+    dose: '9',
+  });
+  expect(toggleBlend(form)).toMatchObject({ parts: null, dosePart: null, dose: { text: '' } });
+});
+
+describe('handing over', () => {
+  test('figures that left their vial behind go to the log as a concentration', () => {
+    const { plan } = reconstitute({ vialAmount: '5', diluent: '3', dose: '250' });
+    expect(handOverToLog(plan, savedVial()).params).toEqual({
+      peptideId: 'p',
+      amount: '250',
+      unit: 'mcg',
+      concentration: '5/3',
+      mixUnit: 'mg',
+      syringeId: 'u100-1ml',
+    });
+  });
+
+  test('an unsaved blend goes to the log as the whole', () => {
+    const { plan } = reconstitute({
+      parts: blendOf('4', '1'),
+      dosePart: 1,
+      diluent: '2',
+      dose: '100',
+    });
+    expect(handOverToLog(plan, null).params).toMatchObject({ amount: '500' });
+  });
+
+  test('a dose that has to be rounded says so', () => {
+    const { plan } = drawToDose({ draw: '8' }, null, savedVial({ concentration: '10/3' }).mix);
+    expect(handOverToLog(plan, null)).toMatchObject({
+      params: { amount: '266.7' },
+      note: 'The log will round this dose to 266.7 mcg.',
+    });
+  });
+
+  test('a vial keeps its diluent only while its concentration stands', () => {
+    const diluentAfter = (label) =>
+      handOverToVial(reconstitute({ vialAmount: '5', label }), syringe, savedVial()).diluentMl;
+    expect([diluentAfter('2.5'), diluentAfter('2')]).toEqual([undefined, null]);
+  });
+});

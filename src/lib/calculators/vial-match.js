@@ -1,0 +1,16 @@
+import { shareOfBlend } from '../doses/amounts';
+
+/** Whether a peptide's parts are in the same proportions, and order, as a calculated blend's. */
+export const isSameBlend = (parts, peptideParts) =>
+  parts.length === peptideParts?.length &&
+  parts.every((_, index) => shareOfBlend(parts, index).equals(shareOfBlend(peptideParts, index)));
+
+/** A mix can go only on a vial of the same labelled amount, where the mix states one. */
+export const canHold = (vialMix, mix) =>
+  vialMix.unit === mix.unit &&
+  (!mix.total || mix.total.equals(vialMix.total)) &&
+  (!mix.parts?.length || isSameBlend(mix.parts, vialMix.parts));
+
+/** Whether a calculated mix is the one that is in this vial now. */
+export const isInVial = (vialMix, mix) =>
+  canHold(vialMix, mix) && Boolean(vialMix.concentration?.equals(mix.concentration));
