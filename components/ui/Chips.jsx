@@ -16,7 +16,9 @@ export function Chips({ label, options, value, onChange, multiple, fill }) {
   function choose(picked) {
     tick();
     if (!multiple) return onChange(picked);
-    return onChange(value.includes(picked) ? value.filter((v) => v !== picked) : [...value, picked]);
+    return onChange(
+      value.includes(picked) ? value.filter((v) => v !== picked) : [...value, picked],
+    );
   }
 
   return (

@@ -19,7 +19,11 @@ export function MomentField({ label, mode = 'date', value, onChange, optional, h
           />
         </Column>
         {optional && value ? (
-          <Button icon="close" label={`Clear ${label.toLowerCase()}`} onPress={() => onChange('')} />
+          <Button
+            icon="close"
+            label={`Clear ${label.toLowerCase()}`}
+            onPress={() => onChange('')}
+          />
         ) : null}
       </Row>
     </Field>

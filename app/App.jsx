@@ -1,0 +1,46 @@
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { palettes } from '@/constants/palettes';
+import { StoreContext } from '@/context/data';
+import { DialogsProvider } from '@/context/dialogs';
+import { PaletteContext } from '@/context/palette';
+import { ToastProvider } from '@/context/toast';
+import { claimRevision } from '@/src/services/other-tabs';
+import { storage } from '@/src/services/storage';
+import { createStore } from '@/src/store/store';
+import { ErrorBoundary } from './recovery/ErrorBoundary';
+import { Startup } from './Startup';
+
+const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Ionicons.font };
+
+preventAutoHideAsync();
+
+export function App() {
+  const [store] = useState(() => createStore({ storage, claimRevision }));
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+
+  return (
+    <SafeAreaProvider>
+      <PaletteContext value={palette}>
+        <StoreContext value={store}>
+          <DialogsProvider>
+            <ToastProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary>
+                <Startup fontsSettled={fontsLoaded || Boolean(fontError)} />
+              </ErrorBoundary>
+            </ToastProvider>
+          </DialogsProvider>
+        </StoreContext>
+      </PaletteContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { DoseFields } from '@/components/doses/DoseFields';
+import { screenOfRecord } from '@/components/screenOfRecord';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useData } from '@/context/data';
+import { useDoseActions } from '@/hooks/useDoseActions';
+import { useNow } from '@/hooks/useNow';
+import { useScreenForm } from '@/hooks/useScreenForm';
+import { doseSchema, draftOf, editValues, newValues } from '@/src/lib/doses/form';
+import { reviewDose } from '@/src/lib/doses/review';
+import { DrawPreview } from './components/DrawPreview';
+import { SiteCard } from './components/SiteCard';
+import { SourceFields } from './components/SourceFields';
+import { WhenField } from './components/WhenField';
+
+function LogForm({ dose: edited, route }) {
+  const given = route.params ?? {};
+  const state = useData();
+  const now = useNow();
+  const doses = useDoseActions();
+  const [defaultValues] = useState(() =>
+    edited ? editValues(edited) : newValues(state, given, now),
+  );
+
+  const { form, submit, leave } = useScreenForm({
+    schema: doseSchema,
+    defaultValues,
+    context: { now },
+    save: () => doses.save(draftOf(form.getValues(), { given, edited })),
+  });
+
+  const draft = draftOf(form.watch(), { given, edited });
+  const peptide = state.peptides.get(draft.peptideId);
+  const review = peptide && reviewDose(state, { ...draft, takenAt: draft.takenAt ?? now }, now);
+
+  async function remove() {
+    if (await doses.remove(edited.id)) leave();
+  }
+
+  return (
+    <Screen
+      title={edited ? 'Edit dose' : 'Log Dose'}
+      action={edited && <Button title="Delete dose" kind="danger" onPress={remove} />}
+      footer={<Button title="Save dose" kind="primary" onPress={submit} />}
+    >
+      <Card>
+        <SourceFields form={form} state={state} now={now} />
+        <DoseFields form={form} peptide={peptide} />
+        {review ? <DrawPreview form={form} review={review} /> : null}
+      </Card>
+      <SiteCard form={form} warnings={review?.warnings} />
+      <Card>
+        <WhenField form={form} now={now} />
+        <FormField as={TextField} form={form} name="note" label="Note" multiline />
+      </Card>
+    </Screen>
+  );
+}
+
+export const LogScreen = screenOfRecord('dose', 'doseLogs', LogForm);

@@ -1,0 +1,38 @@
+import { DrawSummary } from '@/components/draw/DrawSummary';
+import { DrawWarnings } from '@/components/draw/DrawWarnings';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { NumberField } from '@/components/ui/NumberField';
+import { stockUnit } from '@/src/lib/doses/amounts';
+import { writeDose } from '@/src/lib/doses/describe';
+import { doseEntry } from '@/src/lib/doses/form';
+import { usualDose } from '@/src/lib/doses/history';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { splitTyped } from '@/src/lib/numbers/read';
+
+/** What follows from the dose as typed: its draw, its warnings, and any figure still needed. */
+export function DrawPreview({ form, review }) {
+  const { state, draft, peptide, vial, mix, plan, syringe } = review;
+  const { dose, iuPerMg } = form.getValues();
+  const usual = !dose.text && usualDose(state, peptide.id);
+  const needsIuPerMg = stockUnit(draft.unit) !== mix.unit && !vial?.iuPerMg;
+
+  return (
+    <>
+      {usual ? (
+        <Button
+          title={`Use my usual ${writeDose(usual, peptide)}`}
+          onPress={() => form.setValues(doseEntry(usual))}
+        />
+      ) : null}
+      {needsIuPerMg || iuPerMg.text ? (
+        <FormField as={NumberField} form={form} name="iuPerMg" field={FIELDS.iuPerMg} optional />
+      ) : null}
+      <DrawSummary plan={plan} syringe={syringe} />
+      <DrawWarnings
+        warnings={review.warnings.filter(({ code }) => code !== 'same-site')}
+        onFix={(unit) => form.setValue('dose', { text: splitTyped(dose.text).figure, unit })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import appConfig from '@/app.json';
+import { usePalette } from '@/context/palette';
+import { linking } from './linking';
+import { STACKED, TABS } from './routes';
+import { TabDock } from './TabDock';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const OWN_HEADERS = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => appConfig.expo.name };
+
+const screensOf = (navigator, routes) =>
+  Object.entries(routes).map(([name, { screen }]) => (
+    <navigator.Screen key={name} name={name} component={screen} />
+  ));
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
+      {screensOf(Tab, TABS)}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { ground } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
+  );
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={OWN_HEADERS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screensOf(Stack, STACKED)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { BodyMapScreen } from '../body-map/BodyMapScreen';
+import { CalculatorsScreen } from '../calculators/CalculatorsScreen';
+import { HistoryScreen } from '../history/HistoryScreen';
+import { CorrectAmountScreen } from '../inventory/CorrectAmountScreen';
+import { InventoryScreen } from '../inventory/InventoryScreen';
+import { RestockScreen } from '../inventory/RestockScreen';
+import { StartVialScreen } from '../inventory/StartVialScreen';
+import { VialFormScreen } from '../inventory/VialFormScreen';
+import { VialScreen } from '../inventory/VialScreen';
+import { LogScreen } from '../log/LogScreen';
+import { TodayScreen } from '../today/TodayScreen';
+
+export const TABS = {
+  Today: { screen: TodayScreen, path: 'today', icon: 'today' },
+  Inventory: { screen: InventoryScreen, path: 'inventory', icon: 'flask' },
+};
+
+export const STACKED = {
+  Calculators: { screen: CalculatorsScreen, path: 'calculators/:kind?' },
+  Log: { screen: LogScreen, path: 'log' },
+  History: { screen: HistoryScreen, path: 'history' },
+  BodyMap: { screen: BodyMapScreen, path: 'body-map' },
+  Vial: { screen: VialScreen, path: 'vials/:vialId' },
+  VialForm: { screen: VialFormScreen, path: 'edit-vial/:vialId?' },
+  StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },
+  Restock: { screen: RestockScreen, path: 'vials/:vialId/restock' },
+  CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
+};

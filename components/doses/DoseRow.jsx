@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { CardRow } from '@/components/ui/CardRow';
+import { useData } from '@/context/data';
+import { writeBlendBreakdown, writeDose, writeLoggedDraw } from '@/src/lib/doses/describe';
+import { siteById } from '@/src/lib/sites/rotation';
+import { writeMoment } from '@/src/lib/time/write';
+import { capitalise, factLine } from '@/src/lib/words';
+
+/** A logged dose, which opens for editing. */
+export const DoseRow = memo(function DoseRow({ log, now }) {
+  const navigation = useNavigation();
+  const peptide = useData((state) => state.peptides.get(log.peptideId));
+  const lines = [
+    factLine(capitalise(writeMoment(log.takenAt, now)), siteById(log.siteId)?.label),
+    factLine(writeLoggedDraw(log), log.vialId && !log.deducted && 'not deducted'),
+    writeBlendBreakdown(log, peptide),
+    log.note,
+  ];
+  return (
+    <CardRow
+      testID="dose-row"
+      title={`${peptide.name} · ${writeDose(log, peptide)}`}
+      detail={lines.filter(Boolean).join('\n')}
+      onPress={() => navigation.navigate('Log', { doseId: log.id })}
+    />
+  );
+});

@@ -1,0 +1,82 @@
+import { useFieldArray } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Column } from '@/components/ui/layout';
+import { NumberField } from '@/components/ui/NumberField';
+import { TextField } from '@/components/ui/TextField';
+import { Toggle } from '@/components/ui/Toggle';
+import { useAct, useData } from '@/context/data';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { BLEND_PARTS } from '@/src/lib/limits';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { isInUse } from '@/src/lib/peptides/catalogue';
+import { partValues, peptideInput, peptideSchema, peptideValues } from '@/src/lib/peptides/form';
+import { savePeptide } from '@/src/store/actions/peptides';
+
+function BlendParts({ form }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Column key={id} gap="sm">
+          <FormField
+            as={TextField}
+            form={form}
+            name={`parts.${index}.name`}
+            label={`Part ${index + 1} name`}
+          />
+          <FormField
+            as={NumberField}
+            form={form}
+            name={`parts.${index}.amount`}
+            field={FIELDS.partAmount}
+            label={`Part ${index + 1} amount in a vial`}
+          />
+          {fields.length > BLEND_PARTS.least ? (
+            <Button title={`Remove part ${index + 1}`} kind="quiet" onPress={() => remove(index)} />
+          ) : null}
+        </Column>
+      ))}
+      {fields.length < BLEND_PARTS.most ? (
+        <Button title="Add a part" icon="add" onPress={() => append(partValues())} />
+      ) : null}
+    </>
+  );
+}
+
+/** Adds a custom peptide, or edits `peptide` if it has an id. */
+export function PeptideForm({ peptide, onSaved }) {
+  const act = useAct();
+  const partsAreFixed = useData((state) => isInUse(state, peptide.id));
+  const form = useSchemaForm({ schema: peptideSchema, defaultValues: peptideValues(peptide) });
+
+  const submit = form.handleSubmit(async (values) => {
+    const { ok, result } = await act(savePeptide, { id: peptide.id, ...peptideInput(values) });
+    if (ok) onSaved(result.peptideId);
+  });
+
+  return (
+    <>
+      <FormField as={TextField} form={form} name="name" label="Name" />
+      <FormField
+        as={NumberField}
+        form={form}
+        name="halfLife"
+        field={FIELDS.halfLife}
+        optional
+        hint="Optional. It is used only for the educational curve."
+      />
+      {partsAreFixed ? null : (
+        <FormField
+          as={Toggle}
+          form={form}
+          name="isBlend"
+          label="It is a blend"
+          detail="Several peptides in one vial"
+        />
+      )}
+      {form.watch('isBlend') && !partsAreFixed ? <BlendParts form={form} /> : null}
+      <Button title="Save peptide" kind="primary" onPress={submit} />
+    </>
+  );
+}

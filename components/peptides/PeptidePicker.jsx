@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { Field } from '@/components/ui/Field';
+import { PickerBox } from '@/components/ui/Select';
+import { Sheet } from '@/components/ui/Sheet';
+import { useData } from '@/context/data';
+import { PeptideForm } from './PeptideForm';
+import { PeptideSearch } from './PeptideSearch';
+
+/** Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id. */
+export function PeptidePicker({ value, onChange, error }) {
+  const peptide = useData((state) => state.peptides.get(value));
+  const [open, setOpen] = useState(false);
+  const [editing, setEditing] = useState(null);
+
+  function pick(peptideId) {
+    setOpen(false);
+    setEditing(null);
+    if (peptideId !== value) onChange(peptideId);
+  }
+
+  return (
+    <Field label="Peptide" error={error}>
+      <PickerBox
+        label="Peptide"
+        text={peptide?.name}
+        placeholder="Choose"
+        invalid={Boolean(error)}
+        onPress={() => setOpen(true)}
+      />
+      {open ? (
+        <Sheet
+          title={editing ? 'Custom peptide' : 'Choose a peptide'}
+          onClose={() => (editing ? setEditing(null) : setOpen(false))}
+        >
+          {editing ? (
+            <PeptideForm peptide={editing} onSaved={pick} />
+          ) : (
+            <PeptideSearch onPick={pick} onEdit={setEditing} />
+          )}
+        </Sheet>
+      ) : null}
+    </Field>
+  );
+}

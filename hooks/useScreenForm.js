@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useDialogs } from '@/context/dialogs';
+import { useToast } from '@/context/toast';
+import { useSchemaForm } from './useSchemaForm';
+
+const LEAVE = {
+  title: 'Leave without saving?',
+  message: 'What you entered here will be lost.',
+  action: 'Leave',
+  cancel: 'Keep editing',
+  destructive: true,
+};
+
+/**
+ * A form that is a whole screen. `submit` checks it and calls `save(values)`; if that answers true
+ * the screen closes. `leave` closes it as it is. Any other way out asks first when it has changes.
+ */
+export function useScreenForm({ save, ...options }) {
+  const form = useSchemaForm(options);
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const toast = useToast();
+  const finished = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (finished.current || (await confirm(LEAVE))) navigation.dispatch(data.action);
+  });
+
+  function leave() {
+    finished.current = true;
+    navigation.goBack();
+  }
+
+  const submit = form.handleSubmit(
+    async (values) => {
+      if (!finished.current && (await save(values))) leave();
+    },
+    () => toast({ text: 'Check the fields marked in red.' }),
+  );
+
+  return { form, submit, leave };
+}

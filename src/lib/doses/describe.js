@@ -1,0 +1,24 @@
+import { syringeById, writeDrawInFull } from '../calculators/syringes';
+import { writeDerived, writeTyped } from '../numbers/write';
+import { listOf } from '../words';
+import { convert, partAmounts, wholeAmount } from './amounts';
+
+/** "250 mcg", or for a blend "500 mcg of B" or "3.5 mg of the whole blend". */
+export function writeDose({ amount, unit, part }, { parts }) {
+  if (!parts.length) return writeTyped(amount, unit);
+  return `${writeTyped(amount, unit)} of ${part == null ? 'the whole blend' : parts[part].name}`;
+}
+
+/** The other side of a blend's dose: what each part delivers, and the whole. Null for no blend. */
+export function writeBlendBreakdown(dose, { parts }) {
+  if (!parts.length) return null;
+  const each = partAmounts(dose, parts).map(
+    ({ name, amount }) => `${writeDerived(amount, dose.unit)} of ${name}`,
+  );
+  const whole = wholeAmount(dose, parts);
+  const unit = dose.unit === 'mcg' && whole.gte(1000) ? 'mg' : dose.unit;
+  return `${listOf(each)}: ${writeDerived(convert(whole, dose.unit, unit), unit)} in all`;
+}
+
+export const writeLoggedDraw = (log) =>
+  log.volumeMl && writeDrawInFull(log.volumeMl, syringeById(log.syringeId));

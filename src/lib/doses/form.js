@@ -1,0 +1,109 @@
+import { object, string } from 'yup';
+import { syringeById } from '../calculators/syringes';
+import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../forms/inputs';
+import { MAX_NOTE_LENGTH } from '../limits';
+import { FIELDS } from '../numbers/fields';
+import { entryOf, readNumber } from '../numbers/read';
+import { suggestedSite } from '../sites/rotation';
+import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
+import { defaultVial, openVials } from '../vials/stock';
+import { usualDose } from './history';
+
+// A form's vial is an id, null for no vial, or this while the user has yet to say which.
+export const UNDECIDED = '';
+
+/** The instant in a form, or null while it is left at "now". An untouched edit keeps its seconds. */
+function takenAtOf({ when }, edited) {
+  if (!when || !isDay(when.day) || !isTime(when.time)) return null;
+  const kept = edited && dayOf(edited.takenAt) === when.day && timeOf(edited.takenAt) === when.time;
+  return kept ? edited.takenAt : instantOf(when.day, when.time);
+}
+
+// Its context is {now}.
+export const doseSchema = object({
+  peptideId: choiceInput('Choose a peptide.'),
+  vialId: string()
+    .nullable()
+    .notOneOf([UNDECIDED], 'Your vials differ in concentration. Choose the one you drew from.'),
+  dose: numberInput(FIELDS.dose),
+  iuPerMg: numberInput(FIELDS.iuPerMg, { optional: true }),
+  siteId: choiceInput('Choose a site.'),
+  when: object({ day: dayInput('The date'), time: timeInput('The time') })
+    .nullable()
+    .test(
+      'past',
+      'That time is in the future.',
+      (when, { options }) => (takenAtOf({ when }) ?? 0) <= options.context.now,
+    ),
+  note: textInput('The note', MAX_NOTE_LENGTH),
+});
+
+export const whenOf = (instant) => ({ day: dayOf(instant), time: timeOf(instant) });
+
+export function vialChoiceFor(state, peptideId, instant) {
+  const { vial, mustChoose } = defaultVial(state, peptideId, instant);
+  return mustChoose ? UNDECIDED : (vial?.id ?? null);
+}
+
+export const doseEntry = (dose) => ({
+  dose: entryOf(dose?.amount, dose?.unit ?? 'mcg'),
+  part: dose?.part ?? null,
+});
+
+export const editValues = (log) => ({
+  ...doseEntry(log),
+  peptideId: log.peptideId,
+  vialId: log.vialId,
+  iuPerMg: entryOf(log.iuPerMg),
+  siteId: log.siteId,
+  when: whenOf(log.takenAt),
+  note: log.note,
+});
+
+const likelyPeptideId = (state) =>
+  (state.doseLogs.newest(1)[0] ?? openVials(state)[0])?.peptideId ?? null;
+
+/** A new dose, filled in from what opened the form and from the user's own records. */
+export function newValues(state, given, now) {
+  const vial = state.vials.get(given.vialId);
+  const named = (vial ?? given).peptideId;
+  // A calculator's dose must not be put down to a peptide that the user never named.
+  const peptideId = state.peptides.get(named)?.id ?? (given.amount ? null : likelyPeptideId(state));
+  const dose = given.amount
+    ? { dose: { text: given.amount, unit: given.unit }, part: given.part ?? null }
+    : doseEntry(usualDose(state, peptideId));
+  return {
+    ...dose,
+    peptideId,
+    vialId: vial?.id ?? vialChoiceFor(state, peptideId, now),
+    iuPerMg: entryOf(given.iuPerMg),
+    siteId: suggestedSite(state).id,
+    when: null,
+    note: '',
+  };
+}
+
+/** The draft that a form's raw values stand for. `given` holds any figures from a calculator. */
+export function draftOf(values, { given, edited }) {
+  const dose = readNumber(values.dose, FIELDS.dose);
+  const vialId = values.vialId || null;
+  const sameVial = edited?.vialId === vialId;
+  return {
+    id: edited?.id,
+    isEdit: Boolean(edited),
+    protocolId: edited?.protocolId,
+    peptideId: values.peptideId,
+    vialId,
+    vialUndecided: values.vialId === UNDECIDED,
+    amount: dose.value,
+    unit: dose.unit,
+    part: values.part,
+    iuPerMg: readNumber(values.iuPerMg, FIELDS.iuPerMg).value,
+    siteId: values.siteId,
+    takenAt: takenAtOf(values, edited),
+    note: values.note.trim(),
+    concentration: given.concentration,
+    mixUnit: given.mixUnit,
+    syringeId: sameVial && edited.volumeMl ? syringeById(edited.syringeId).id : given.syringeId,
+  };
+}

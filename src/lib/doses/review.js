@@ -1,0 +1,111 @@
+import { planDraw } from '../calculators/draw';
+import { describeUnitsChange } from '../calculators/mix-change';
+import { syringeById } from '../calculators/syringes';
+import { exact } from '../numbers/exact';
+import { writeDerived } from '../numbers/write';
+import { recentUseOf, siteById } from '../sites/rotation';
+import { HOUR } from '../time/days';
+import { writeMoment } from '../time/write';
+import { writeExpiry } from '../vials/describe';
+import { countsAgainst } from '../vials/ledger';
+import { isExpired, openVials } from '../vials/stock';
+import { writeDose } from './describe';
+import { lastDose } from './history';
+import { sourceOf } from './source';
+
+const sameDose = (a, b) =>
+  exact(a.amount).equals(exact(b.amount)) && a.unit === b.unit && a.part === b.part;
+
+// Each check answers with a message, or with nothing where all is well.
+const WARNINGS = {
+  'not-deducted': ({ draft, vial, plan }) =>
+    vial &&
+    draft.amount &&
+    !plan &&
+    `This dose is not deducted: it is in ${draft.unit} and the vial is in ${vial.unit}. Enter the IU per mg from the label to deduct it.`,
+
+  'no-vial': ({ state, draft, vial, edited }) =>
+    !vial &&
+    !edited &&
+    !draft.vialUndecided &&
+    openVials(state).some(({ peptideId }) => peptideId === draft.peptideId) &&
+    'No vial is chosen, so nothing comes off your stock.',
+
+  expired: ({ draft, vial, now }) =>
+    vial && isExpired(vial, draft.takenAt) && `This vial ${writeExpiry(vial, now)}.`,
+
+  'before-correction': ({ draft, vial }) =>
+    vial &&
+    !countsAgainst(vial, draft) &&
+    'You corrected this vial’s amount after this time, so what is left stays as you set it.',
+
+  'units-changed': ({ state, draft, edited, mix, syringe }) => {
+    const last = !edited && draft.amount && lastDose(state, draft.peptideId);
+    if (!last || !sameDose(last, draft)) return null;
+    const before = { volumeMl: last.volumeMl, syringe: syringeById(last.syringeId) };
+    return describeUnitsChange({ dose: draft, before, mix, syringe });
+  },
+
+  'same-site': ({ state, draft, now }) => {
+    const use = recentUseOf(state, draft);
+    return (
+      use &&
+      `${siteById(draft.siteId).label} was used ${writeMoment(use.takenAt, now)}, within 72 hours of this dose. Rotation gives a site time to rest.`
+    );
+  },
+};
+
+const QUESTIONS = {
+  'over-vial': ({ draft, vial, edited, mix, plan }) => {
+    if (!vial || !plan || plan.cost.lte(mix.left) || !countsAgainst(vial, draft)) return null;
+    const settled = edited?.vialId === vial.id && plan.cost.equals(exact(edited.deducted ?? 0));
+    const [cost, left] = [plan.cost, mix.left].map((amount) => writeDerived(amount, vial.unit));
+    return (
+      !settled && {
+        title: 'More than is left',
+        message: `This dose takes ${cost} and the vial has ${left} left. Logging it leaves the vial empty.`,
+      }
+    );
+  },
+
+  repeat: ({ state, draft, edited, peptide, now }) => {
+    if (edited?.takenAt === draft.takenAt && edited.peptideId === draft.peptideId) return null;
+    const other = state.doseLogs
+      .between(draft.takenAt - HOUR + 1, draft.takenAt + HOUR - 1)
+      .findLast((log) => log.peptideId === draft.peptideId && log.id !== draft.id);
+    return (
+      other && {
+        title: 'A second dose within an hour',
+        message: `You logged ${peptide.name}, ${writeDose(other, peptide)}, ${writeMoment(other.takenAt, now)}. Log this one as well?`,
+      }
+    );
+  },
+};
+
+const findings = (checks, context) =>
+  Object.entries(checks).flatMap(([code, check]) => {
+    const found = check(context);
+    if (!found) return [];
+    return typeof found === 'string' ? { code, message: found } : { code, ...found };
+  });
+
+/**
+ * What saving a dose would do: its `plan` (null while it has no amount, or cannot meet its vial's
+ * unit), `warnings` that never block, and `questions` that the user must answer first.
+ * A draft has a log's fields, and `isEdit` if it replaces the saved log with its id.
+ */
+export function reviewDose(state, draft, now) {
+  const peptide = state.peptides.get(draft.peptideId);
+  const vial = state.vials.get(draft.vialId);
+  const edited = draft.isEdit ? state.doseLogs.get(draft.id) : null;
+  const mix = sourceOf({ draft, edited, vial, peptide });
+  const syringe = syringeById(draft.syringeId ?? vial?.syringeId ?? state.settings.syringeId);
+  const plan = draft.amount ? planDraw({ dose: draft, mix, syringe }) : null;
+
+  const context = { state, draft, now, peptide, vial, edited, mix, syringe, plan };
+  return {
+    ...context,
+    warnings: [...(plan?.warnings ?? []), ...findings(WARNINGS, context)],
+    questions: findings(QUESTIONS, context),
+  };
+}

@@ -1,0 +1,27 @@
+import library from '../../data/library.json';
+import { search } from '../search';
+
+export const LIBRARY = library;
+
+export const libraryEntry = (id) => LIBRARY.find((entry) => entry.id === id) ?? null;
+
+export const sameName = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase();
+
+/** The user's peptides, then the bundled ones not yet used, as {name, aliases, peptide?, entry?}. */
+export function findPeptides(state, query) {
+  const own = state.peptides.all();
+  const unused = LIBRARY.filter((entry) => !own.some((p) => p.libraryEntryId === entry.id));
+  const choices = [
+    ...own.map((peptide) => ({
+      name: peptide.name,
+      aliases: libraryEntry(peptide.libraryEntryId)?.aliases ?? peptide.parts.map((p) => p.name),
+      peptide,
+    })),
+    ...unused.map((entry) => ({ name: entry.name, aliases: entry.aliases, entry })),
+  ];
+  return search(choices, query, ['name', 'aliases']);
+}
+
+/** True once anything refers to the peptide, after which its parts can no longer change. */
+export const isInUse = (state, peptideId) =>
+  [state.vials, state.doseLogs].some((table) => table.latest('peptideId', peptideId));

@@ -1,0 +1,57 @@
+import { clamp, exact, toSaved, ZERO } from '../numbers/exact';
+import { startOfMinute } from '../time/days';
+
+/*
+ * A vial's `balance` is its last correction (or its label) less the doses since. It may fall below
+ * zero, so that deleting a dose which overdrew the vial gives back only what was really there.
+ */
+export const amountLeft = (vial) => clamp(exact(vial.balance), ZERO, exact(vial.total));
+
+/** False for a dose taken before the last correction, which already counted it. */
+export function countsAgainst(vial, log) {
+  const correction = vial.corrections.at(-1);
+  if (!correction) return true;
+  return log.takenAt >= startOfMinute(correction.at) && !correction.covers.includes(log.id);
+}
+
+function stateAt(vial, balance) {
+  if (vial.state === 'discarded') return vial.state;
+  if (balance.lte(0)) return 'empty';
+  return vial.state === 'empty' ? 'in_use' : vial.state;
+}
+
+export const withBalance = (vial, balance) => ({
+  ...vial,
+  balance: toSaved(balance),
+  state: stateAt(vial, balance),
+});
+
+const charge = (vial, log) =>
+  log.vialId === vial.id && log.deducted && countsAgainst(vial, log) ? exact(log.deducted) : ZERO;
+
+export const withDose = (vial, log) =>
+  withBalance(vial, exact(vial.balance).sub(charge(vial, log)));
+
+export const withoutDose = (vial, log) =>
+  withBalance(vial, exact(vial.balance).add(charge(vial, log)));
+
+/** Times are typed to the minute, so a correction names the doses it covers within its own. */
+export function withCorrection(vial, left, logs, now) {
+  const at = Math.max(now, vial.corrections.at(-1)?.at ?? now);
+  const covers = logs.filter((log) => log.takenAt >= startOfMinute(at)).map((log) => log.id);
+  const corrections = [...vial.corrections, { at, left: toSaved(left), covers }];
+  return withBalance({ ...vial, corrections }, exact(left));
+}
+
+/** A vial's doses, corrections and top-ups, newest first, as {kind, at, ...the record}. */
+export function vialHistory(vial, logs) {
+  const afterCovered = ({ at, covers }) =>
+    Math.max(at, ...logs.filter((log) => covers.includes(log.id)).map((log) => log.takenAt));
+  return [
+    ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, log })).reverse(),
+    ...vial.topUps.map((topUp) => ({ kind: 'top-up', ...topUp })),
+    ...vial.corrections.map((entry) => ({ kind: 'correction', ...entry, at: afterCovered(entry) })),
+  ]
+    .sort((a, b) => a.at - b.at)
+    .reverse();
+}

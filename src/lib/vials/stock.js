@@ -1,0 +1,63 @@
+import { exact, sum } from '../numbers/exact';
+import { dayOf, daysBetween } from '../time/days';
+import { amountLeft } from './ledger';
+import { sameStrength } from './mix';
+
+export const EXPIRY_NOTICE_DAYS = 7;
+const LOW_STOCK_SHARE = '0.2';
+
+export const defaultThreshold = (total) => exact(total).mul(LOW_STOCK_SHARE);
+
+export const isOpen = (vial) => vial.state === 'in_use' || vial.state === 'on_hand';
+export const isLow = (vial) => amountLeft(vial).lte(exact(vial.lowStockThreshold));
+export const shareLeft = (vial) => amountLeft(vial).div(exact(vial.total)).valueOf();
+
+export const daysToExpiry = (vial, instant) =>
+  vial.expiresAt ? daysBetween(dayOf(instant), vial.expiresAt) : Infinity;
+export const isExpired = (vial, instant) => daysToExpiry(vial, instant) < 0;
+
+/** The earlier of two days, either of which may be missing. */
+export const earlierDay = (a, b) => [a, b].filter(Boolean).sort()[0] ?? null;
+
+const firstToExpire = (a, b) =>
+  Date.parse(a.expiresAt ?? '9999') - Date.parse(b.expiresAt ?? '9999');
+
+/** Vials in use, then sealed ones, each with the first to expire on top. */
+export const openVials = ({ vials }) =>
+  ['in_use', 'on_hand'].flatMap((state) =>
+    vials
+      .page('open')
+      .filter((vial) => vial.state === state)
+      .sort(firstToExpire),
+  );
+
+export const finishedVials = ({ vials }) =>
+  vials
+    .all()
+    .filter((vial) => !isOpen(vial))
+    .reverse();
+
+export const countFinishedVials = ({ vials }) => vials.size - vials.page('open').length;
+
+export const vialsInUse = (state, peptideId) =>
+  openVials(state).filter((vial) => vial.peptideId === peptideId && vial.state === 'in_use');
+
+/** The vial that a dose comes from unless the user says otherwise, or that they `mustChoose`. */
+export function defaultVial(state, peptideId, instant) {
+  const inUse = vialsInUse(state, peptideId);
+  const mustChoose = inUse.some((vial) => !sameStrength(vial, inUse[0]));
+  const vial = mustChoose ? null : inUse.find((candidate) => !isExpired(candidate, instant));
+  return { vial: vial ?? null, mustChoose };
+}
+
+/** What is on hand of each peptide, as {peptide, unit, amount, count}. IU is never added to mg. */
+export function stockTotals(state) {
+  const open = openVials(state);
+  return state.peptides.all().flatMap((peptide) =>
+    ['mg', 'IU'].flatMap((unit) => {
+      const vials = open.filter((vial) => vial.peptideId === peptide.id && vial.unit === unit);
+      const amount = sum(vials.map(amountLeft));
+      return vials.length ? { peptide, unit, amount, count: vials.length } : [];
+    }),
+  );
+}

@@ -1,0 +1,1 @@
+export const requestPermission = async () => window.Notification?.requestPermission();

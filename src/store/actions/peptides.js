@@ -1,0 +1,48 @@
+import { BLEND_PARTS, MAX_NAME_LENGTH } from '../../lib/limits';
+import { toSaved } from '../../lib/numbers/exact';
+import { isInUse, libraryEntry, sameName } from '../../lib/peptides/catalogue';
+import { existing, refuseIf } from '../../lib/refusal';
+import { newId } from '../ids';
+
+function added(state, fields) {
+  const peptide = { ...fields, id: newId() };
+  return { peptides: state.peptides.add(peptide), result: { peptideId: peptide.id } };
+}
+
+/** Makes a bundled peptide one of the user's own, if it is not yet. */
+export function adoptPeptide(state, { libraryEntryId }) {
+  const adopted = state.peptides.latest('libraryEntryId', libraryEntryId);
+  if (adopted) return { result: { peptideId: adopted.id } };
+  const { name, halfLifeHours } = libraryEntry(libraryEntryId);
+  return added(state, {
+    name,
+    halfLifeHours: toSaved(halfLifeHours),
+    isCustom: false,
+    libraryEntryId,
+  });
+}
+
+/** Adds a custom peptide, or with an `id` edits one. A blend lists its parts, in mg. */
+export function savePeptide(state, { id, name: typedName, halfLifeHours, parts = [] }) {
+  const name = typedName.trim();
+  refuseIf(!name, 'The peptide needs a name.');
+  refuseIf(name.length > MAX_NAME_LENGTH, `The name is over ${MAX_NAME_LENGTH} characters long.`);
+  const taken = state.peptides.all().some((other) => other.id !== id && sameName(other.name, name));
+  refuseIf(taken, `You already have a peptide named “${name}”.`);
+  refuseIf(
+    parts.length && (parts.length < BLEND_PARTS.least || parts.length > BLEND_PARTS.most),
+    `A blend has ${BLEND_PARTS.least} to ${BLEND_PARTS.most} parts.`,
+  );
+
+  const fields = {
+    name,
+    halfLifeHours: toSaved(halfLifeHours),
+    parts: parts.map((part) => ({ name: part.name.trim(), amount: toSaved(part.amount) })),
+  };
+  if (!id) return added(state, fields);
+
+  const peptide = existing(state.peptides.get(id), 'peptide');
+  // Saved doses name a part by its place and share, so those stay once anything refers to them.
+  if (isInUse(state, id)) fields.parts = peptide.parts;
+  return { peptides: state.peptides.update(peptide, fields), result: { peptideId: id } };
+}

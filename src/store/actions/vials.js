@@ -1,0 +1,140 @@
+import { concentrationAfterTopUp } from '../../lib/calculators/top-up';
+import { exact, toSaved } from '../../lib/numbers/exact';
+import { writeTyped } from '../../lib/numbers/write';
+import { existing, refuseIf } from '../../lib/refusal';
+import { dayOf } from '../../lib/time/days';
+import { amountLeft, withBalance, withCorrection } from '../../lib/vials/ledger';
+import { defaultThreshold, earlierDay } from '../../lib/vials/stock';
+import { newId } from '../ids';
+
+const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];
+
+const vialWithId = (state, vialId) => existing(state.vials.get(vialId), 'vial');
+
+const saved = (state, vial, fields) => ({
+  vials: state.vials.update(vial, fields),
+  result: { vialId: vial.id },
+});
+
+/** The vial in use with this mix. Whatever the mix leaves undefined stays as it was. */
+function mixed(vial, mix, now) {
+  const given = MIX_AMOUNTS.filter((name) => mix[name] !== undefined);
+  const useBy = mix.expiresAt === undefined ? vial.expiresAt : mix.expiresAt;
+  return {
+    ...vial,
+    ...Object.fromEntries(given.map((name) => [name, toSaved(mix[name])])),
+    syringeId: mix.syringeId === undefined ? vial.syringeId : mix.syringeId,
+    state: vial.state === 'on_hand' ? 'in_use' : vial.state,
+    reconstitutedAt: mix.reconstitutedAt ?? vial.reconstitutedAt ?? dayOf(now),
+    expiresAt: earlierDay(useBy, vial.printedExpiry),
+  };
+}
+
+/** Adds `count` sealed vials. With a `mix`, the first of them is already in use. */
+export function addVials(state, input, now) {
+  const { peptideId, unit, total, count = 1, printedExpiry = null, mix } = input;
+  existing(state.peptides.get(peptideId), 'peptide');
+  refuseIf(exact(total).lte(0), 'The vial amount must be more than 0.');
+  const vials = Array.from({ length: count }, () => ({
+    id: newId(),
+    peptideId,
+    state: 'on_hand',
+    createdAt: now,
+    unit,
+    total: toSaved(total),
+    balance: toSaved(total),
+    lowStockThreshold: toSaved(input.lowStockThreshold ?? defaultThreshold(total)),
+    iuPerMg: toSaved(input.iuPerMg),
+    printedExpiry,
+    expiresAt: printedExpiry,
+  }));
+  if (mix) vials[0] = mixed(vials[0], mix, now);
+  return { vials: state.vials.add(...vials), result: { vialId: vials[0].id } };
+}
+
+export function restockVial(state, { vialId, count, printedExpiry }, now) {
+  const { peptideId, unit, total, lowStockThreshold, iuPerMg } = vialWithId(state, vialId);
+  const like = { peptideId, unit, total, lowStockThreshold, iuPerMg };
+  return addVials(state, { ...like, count, printedExpiry }, now);
+}
+
+/** Puts a mix on a vial, which starts a sealed one. What is left never changes. */
+export function saveMix(state, { vialId, unit, total, mix }, now) {
+  const vial = vialWithId(state, vialId);
+  const label = writeTyped(vial.total, vial.unit);
+  refuseIf(vial.state === 'discarded', 'This vial was discarded.');
+  refuseIf(unit !== vial.unit, `This mix is in ${unit}, and the vial is labelled ${label}.`);
+  refuseIf(
+    total != null && !exact(total).equals(exact(vial.total)),
+    `This mix is for ${writeTyped(total ?? 0, unit)}, and the vial is labelled ${label}.`,
+  );
+  return saved(state, vial, mixed(vial, mix, now));
+}
+
+export function topUpVial(state, { vialId, addedMl }, now) {
+  const vial = vialWithId(state, vialId);
+  refuseIf(vial.state !== 'in_use' || !vial.concentration, 'Only a mixed vial can be topped up.');
+  const before = { left: amountLeft(vial), concentration: exact(vial.concentration) };
+  return saved(state, vial, {
+    concentration: toSaved(concentrationAfterTopUp(before, exact(addedMl))),
+    topUps: [...vial.topUps, { at: now, addedMl: toSaved(addedMl), from: vial.concentration }],
+  });
+}
+
+export function correctVial(state, { vialId, left }, now) {
+  const vial = vialWithId(state, vialId);
+  refuseIf(
+    exact(left).lt(0) || exact(left).gt(exact(vial.total)),
+    `What is left must be from 0 to ${writeTyped(vial.total, vial.unit)}.`,
+  );
+  return saved(
+    state,
+    vial,
+    withCorrection(vial, left, state.doseLogs.where('vialId', vialId), now),
+  );
+}
+
+/** Mends what the label says. The doses already taken still count against the new amount. */
+export function editVial(state, { vialId, peptideId, unit, total, printedExpiry, ...input }, now) {
+  const vial = vialWithId(state, vialId);
+  const hasHistory = vial.corrections.length || state.doseLogs.latest('vialId', vialId);
+  refuseIf(
+    hasHistory && (unit !== vial.unit || peptideId !== vial.peptideId),
+    'This vial has a history, so its peptide, and whether it is in mg or IU, cannot change.',
+  );
+  refuseIf(
+    vial.corrections.length && exact(vial.corrections.at(-1).left).gt(exact(total)),
+    'The vial amount cannot be less than the amount you corrected it to.',
+  );
+  const growth = vial.corrections.length ? 0 : exact(total).sub(exact(vial.total));
+  const relabelled = {
+    ...withBalance(vial, exact(vial.balance).add(growth)),
+    peptideId,
+    unit,
+    total: toSaved(total),
+    lowStockThreshold: toSaved(input.lowStockThreshold ?? defaultThreshold(total)),
+    iuPerMg: toSaved(input.iuPerMg),
+    printedExpiry,
+    expiresAt: printedExpiry,
+  };
+  return saved(state, vial, input.mix ? mixed(relabelled, input.mix, now) : relabelled);
+}
+
+export function discardVial(state, { vialId }) {
+  const vial = vialWithId(state, vialId);
+  return saved(state, vial, { state: 'discarded' });
+}
+
+export function keepVial(state, { vialId }) {
+  const vial = vialWithId(state, vialId);
+  const kept = { ...vial, state: vial.reconstitutedAt ? 'in_use' : 'on_hand' };
+  return saved(state, vial, withBalance(kept, exact(vial.balance)));
+}
+
+export function deleteVial(state, { vialId }) {
+  const logs = state.doseLogs.where('vialId', vialId);
+  return {
+    vials: state.vials.remove(vialWithId(state, vialId)),
+    doseLogs: state.doseLogs.update(logs, { vialId: null, deducted: null }),
+  };
+}

@@ -1,0 +1,58 @@
+import { UnreadableData } from './errors';
+
+const isDefault = (value, fallback) =>
+  value === fallback || (Array.isArray(fallback) && value.length === 0);
+
+function encode(records, columns) {
+  const names = Object.keys(columns);
+  const rows = records.map((record) => {
+    const last = names.findLastIndex((name) => !isDefault(record[name], columns[name]));
+    return names.slice(0, last + 1).map((name) => record[name]);
+  });
+  return JSON.stringify(rows);
+}
+
+function decode(text, columns) {
+  const names = Object.keys(columns);
+  try {
+    return JSON.parse(text).map((row) => {
+      const record = { ...columns };
+      for (let index = 0; index < row.length; index++) record[names[index]] = row[index];
+      return record;
+    });
+  } catch {
+    throw new UnreadableData();
+  }
+}
+
+/**
+ * Records that are saved together, and never change. A page read from storage stays as text until
+ * its records are asked for, which is why years of history cost next to nothing at start.
+ */
+export class Page {
+  constructor(schema, { records, text, count, summary }) {
+    this.schema = schema;
+    this.decoded = records;
+    this.encoded = text;
+    this.count = count ?? records.length;
+    this.summary = records ? schema.summarise?.(records) : summary;
+    this.mentions = new Map();
+  }
+
+  get records() {
+    return (this.decoded ??= decode(this.encoded, this.schema.columns));
+  }
+
+  get text() {
+    return (this.encoded ??= encode(this.decoded, this.schema.columns));
+  }
+
+  /** False only when no record can hold this value. It never decodes the page. */
+  mayHold(value) {
+    if (this.decoded) return true;
+    if (!this.mentions.has(value)) {
+      this.mentions.set(value, this.encoded.includes(JSON.stringify(value)));
+    }
+    return this.mentions.get(value);
+  }
+}

@@ -1,0 +1,105 @@
+import { FailedSave, UnreadableData } from './errors';
+import {
+  blankSnapshot,
+  KEY_PREFIX,
+  pageKeysOf,
+  planCommit,
+  readSnapshot,
+  revisionOfKey,
+  ROOT_KEY,
+} from './snapshot';
+
+const ignore = () => {};
+
+/**
+ * The saved data. `storage` is AsyncStorage. `claimRevision(n, write)` runs `write` and answers
+ * true, unless another browser tab is writing that revision.
+ */
+export function createStore({ storage, claimRevision, clock = () => Date.now() }) {
+  let current = blankSnapshot();
+  let queue = Promise.resolve();
+  const listeners = new Set();
+
+  function inTurn(task) {
+    const outcome = queue.then(task);
+    queue = outcome.catch(ignore);
+    return outcome;
+  }
+
+  function show(snapshot) {
+    current = snapshot;
+    listeners.forEach((listener) => listener());
+  }
+
+  const ownKeys = async () => (await storage.getAllKeys()).filter((k) => k.startsWith(KEY_PREFIX));
+  const readRoot = async () => (await storage.getItem(ROOT_KEY)) ?? null;
+
+  async function refresh() {
+    const rootText = await readRoot();
+    if (rootText === current.rootText) return;
+    try {
+      show(rootText === null ? blankSnapshot() : await readSnapshot(storage, rootText));
+    } catch (error) {
+      // Another tab may have replaced the pages in the middle of the read.
+      if ((await readRoot()) === rootText) throw error;
+      await refresh();
+    }
+  }
+
+  /** Removes pages that an interrupted commit left behind. */
+  async function sweep(upToRevision) {
+    const live = new Set(pageKeysOf(current.root));
+    const dead = (await ownKeys()).filter((k) => revisionOfKey(k) <= upToRevision && !live.has(k));
+    if (dead.length) await storage.multiRemove(dead);
+  }
+
+  async function commit({ after, writes, staleKeys }) {
+    try {
+      if (writes.length) await storage.multiSet(writes);
+      await storage.setItem(ROOT_KEY, after.rootText);
+      show(after);
+    } catch (error) {
+      // Storage has the last word on whether the root landed, and so on which pages are dead.
+      await refresh()
+        .then(() => sweep(after.root.revision))
+        .catch(ignore);
+      if (current.rootText !== after.rootText) throw new FailedSave(error);
+    }
+    // The commit stands whether or not this works: the next start sweeps up.
+    if (staleKeys.length) await storage.multiRemove(staleKeys).catch(ignore);
+  }
+
+  async function run(action, input) {
+    await refresh();
+    const before = current;
+    const { result, ...changes } = action(before.state, input, clock());
+    if (Object.keys(changes).every((name) => changes[name] === before.state[name])) return result;
+
+    const plan = planCommit(before, { ...before.state, ...changes });
+    const committed = await claimRevision(plan.after.root.revision, () => commit(plan));
+    return committed ? result : run(action, input);
+  }
+
+  async function open() {
+    await refresh();
+    // Only the very first commit can leave pages without a root.
+    const rootLost = !current.rootText && (await ownKeys()).some((k) => revisionOfKey(k) > 1);
+    if (rootLost) throw new UnreadableData();
+    inTurn(() => sweep(current.root.revision)).catch(ignore);
+  }
+
+  return {
+    open: () => inTurn(open),
+    /** Picks up what another tab saved. */
+    refresh: () => inTurn(refresh),
+    /** Commits the changes from `action(state, input, now)` as a whole, and answers its `result`. */
+    run: (action, input) => inTurn(() => run(action, input)),
+    getState: () => current.state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Everything in storage exactly as it lies, for when it cannot be read. */
+    dump: async () => Object.fromEntries(await storage.multiGet(await ownKeys())),
+  };
+}

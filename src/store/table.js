@@ -1,0 +1,103 @@
+import { Page } from './page';
+
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+/** An unchanging, sorted set of records. A change gives a new table that shares untouched pages. */
+export class Table {
+  constructor(schema, pages = new Map()) {
+    this.schema = schema;
+    this.pages = pages;
+    this.names = [...pages.keys()].sort();
+  }
+
+  get size() {
+    return this.names.reduce((size, name) => size + this.pages.get(name).count, 0);
+  }
+
+  page(name) {
+    return this.pages.get(name)?.records ?? [];
+  }
+
+  all() {
+    return this.names.flatMap((name) => this.page(name));
+  }
+
+  /** The last `count` records, newest first. It reads no more pages than it must. */
+  newest(count, { inPage = () => true, matches = () => true } = {}) {
+    const found = [];
+    for (let index = this.names.length - 1; index >= 0 && found.length < count; index--) {
+      const page = this.pages.get(this.names[index]);
+      if (inPage(page)) found.push(...page.records.filter(matches).reverse());
+    }
+    return found.slice(0, count);
+  }
+
+  /** The records whose sort value lies between the two, both included. */
+  between(from, to) {
+    const { orderBy, pageOf } = this.schema;
+    const [first, last] = [pageOf(from), pageOf(to)];
+    return this.names
+      .filter((name) => name >= first && name <= last)
+      .flatMap((name) => this.page(name))
+      .filter((record) => record[orderBy] >= from && record[orderBy] <= to);
+  }
+
+  /** The records with this value in this column, newest first. */
+  where(column, value, count = Infinity) {
+    if (value == null) return [];
+    return this.newest(count, {
+      inPage: (page) => page.mayHold(value),
+      matches: (record) => record[column] === value,
+    });
+  }
+
+  latest(column, value) {
+    return this.where(column, value, 1)[0] ?? null;
+  }
+
+  get(id) {
+    return this.latest('id', id);
+  }
+
+  /** Takes out the `remove` records and puts in the `add` ones, whose gaps take their defaults. */
+  change({ remove = [], add = [] }) {
+    if (!remove.length && !add.length) return this;
+    const { orderBy, pageOf, columns } = this.schema;
+    const touched = new Map();
+    const recordsBeside = (record) => {
+      const name = pageOf(record[orderBy], record);
+      if (!touched.has(name)) touched.set(name, new Map(this.page(name).map((r) => [r.id, r])));
+      return touched.get(name);
+    };
+    // Emptied, not deleted, so that a replaced record keeps its place among equals.
+    for (const record of remove) recordsBeside(record).set(record.id, null);
+    for (const partial of add) {
+      const record = {};
+      for (const name in columns) record[name] = partial[name] ?? columns[name];
+      recordsBeside(record).set(record.id, record);
+    }
+
+    const pages = new Map(this.pages);
+    for (const [name, byId] of touched) {
+      const records = [...byId.values()].filter(Boolean);
+      records.sort((a, b) => compare(a[orderBy], b[orderBy]));
+      if (records.length) pages.set(name, new Page(this.schema, { records }));
+      else pages.delete(name);
+    }
+    return new Table(this.schema, pages);
+  }
+
+  add(...records) {
+    return this.change({ add: records });
+  }
+
+  remove(...records) {
+    return this.change({ remove: records });
+  }
+
+  /** Sets some fields on a record of this table, or on each of a list. */
+  update(records, fields) {
+    const remove = [records].flat();
+    return this.change({ remove, add: remove.map((record) => ({ ...record, ...fields })) });
+  }
+}
