@@ -1,7 +1,7 @@
 import { convert, partAmounts, wholeAmount } from '../doses/amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { listOf } from '../words';
+import { factLine, listOf } from '../words';
 import { writeConcentration } from './concentration';
 import { writeDraw } from './syringes';
 import { OTHER_MASS_UNIT, writeHandy } from './wording';
@@ -86,3 +86,14 @@ export function describeWait({ missing, wrong }) {
   if (wrong.length) return `Check ${inSentence(wrong)} to see the result.`;
   return missing.length ? `Enter ${inSentence(missing)}.` : null;
 }
+
+/** What "Save to vial" is about to save, in one line. */
+export const describeMix = ({ mix, diluentMl }, syringe) =>
+  factLine(
+    mix.total &&
+      diluentMl &&
+      `${writeTyped(mix.total, mix.unit)} in ${writeTyped(diluentMl, 'mL')}`,
+    writeConcentration(mix.concentration, mix.unit),
+    `${syringe.name} syringe`,
+    mix.deadSpaceMl?.gt(0) && `${writeTyped(mix.deadSpaceMl, 'mL')} dead space`,
+  );

@@ -1,0 +1,63 @@
+import { Fragment } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { MAX_DRAWS } from '@/src/lib/calculators/combined';
+import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
+import { CombinedDrawFields } from './components/CombinedDrawFields';
+import { CombinedResult } from './components/CombinedResult';
+import { Divider } from './components/Divider';
+import { changeDoseUnit } from './components/DoseFields';
+import { DrawModes } from './components/DrawModes';
+import { Working } from './components/Working';
+import { useSyringe } from './syringe-context';
+import { liquidIn } from './useSavedVials';
+
+const LEAST_DRAWS = 2;
+
+export function CombinedCalculator({ forms, vials, mode, onMode }) {
+  const { form: draws, replace } = forms.combined;
+  const { syringe } = useSyringe();
+  const sources = draws.map((draw) => vials.find(draw.vialId));
+  const answer = solveCombined(draws, syringe, sources.map(liquidIn));
+
+  const replaceAt = (index) => (form) =>
+    replace(draws.map((draw, at) => (at === index ? form : draw)));
+  const changeAt = (index) => (changes) => replaceAt(index)({ ...draws[index], ...changes });
+  const removeAt = (index) => () => replace(draws.filter((_, at) => at !== index));
+
+  return (
+    <>
+      <Card>
+        <DrawModes mode={mode} onMode={onMode} />
+        {draws.map((draw, index) => (
+          <Fragment key={index}>
+            <CombinedDrawFields
+              index={index}
+              form={draw}
+              change={changeAt(index)}
+              replace={replaceAt(index)}
+              vials={vials}
+              needsIuPerMg={answer.needsIuPerMg[index]}
+              onRemove={draws.length > LEAST_DRAWS ? removeAt(index) : null}
+            />
+            {index + 1 < MAX_DRAWS ? <Divider /> : null}
+          </Fragment>
+        ))}
+        {draws.length < MAX_DRAWS ? (
+          <Button
+            title="Add a draw"
+            icon="add"
+            kind="quiet"
+            onPress={() => replace([...draws, BLANK_DRAW])}
+          />
+        ) : null}
+      </Card>
+      <CombinedResult
+        answer={answer}
+        sources={sources}
+        onUnit={(index) => changeDoseUnit(draws[index], changeAt(index))}
+      />
+      <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '@/src/lib/calculators/forms/draw';
+import { withoutVial } from '@/src/lib/calculators/forms/from-vial';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { AmountField } from './components/AmountField';
+import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
+import { DrawField } from './components/DrawField';
+import { DrawModes } from './components/DrawModes';
+import { DrawResult } from './components/DrawResult';
+import { LinkedVial } from './components/LinkedVial';
+import { ResultActions } from './components/ResultActions';
+import { isAnyWrong, SupplyFields } from './components/SupplyFields';
+import { Working } from './components/Working';
+import { useSyringe } from './syringe-context';
+import { liquidIn } from './useSavedVials';
+
+/** Dose to draw, and the same sum backwards. They share their source, so one checks the other. */
+export function DrawCalculator({ forms, vials, mode, onMode }) {
+  const { form, change, replace } = forms.draw;
+  const { syringe } = useSyringe();
+  const saved = vials.find(form.vialId);
+  const savedMix = liquidIn(saved);
+  const isBackwards = mode === 'drawToDose';
+  const answer = (isBackwards ? solveDrawToDose : solveDoseToDraw)(form, syringe, savedMix);
+
+  return (
+    <>
+      <Card>
+        <DrawModes mode={mode} onMode={onMode} />
+        <LinkedVial saved={saved} onClear={() => replace(withoutVial(BLANK_DRAW, form))} />
+        {isBackwards ? (
+          <DrawField field={FIELDS.draw} value={form.draw} onChange={(draw) => change({ draw })} />
+        ) : (
+          <DoseFields form={form} change={change} parts={savedMix?.parts} />
+        )}
+        {savedMix ? null : (
+          <AmountField
+            field={FIELDS.concentration}
+            usualUnit="mcg/mL"
+            value={form.concentration}
+            onChange={(concentration) => change({ concentration })}
+          />
+        )}
+        <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
+      </Card>
+      <DrawResult
+        answer={answer}
+        title={isBackwards ? 'This draw holds' : 'Draw to'}
+        onUnit={changeDoseUnit(form, change)}
+      />
+      <Working steps={answer.steps} warnings={answer.plan?.warnings} />
+      <Disclosure
+        title="More"
+        summary="doses per vial, dead space, cost"
+        forceOpen={isAnyWrong(answer.wrong, FIELDS.vialAmount)}
+      >
+        {savedMix ? null : (
+          <AmountField
+            field={FIELDS.vialAmount}
+            usualUnit="mg"
+            value={form.vialAmount}
+            onChange={(vialAmount) => change({ vialAmount })}
+            optional
+            hint="To count the doses in a vial."
+          />
+        )}
+        <SupplyFields form={form} change={change} />
+      </Disclosure>
+      <ResultActions
+        answer={answer}
+        saved={saved}
+        vials={vials}
+        onSaved={(vialId) => change({ vialId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { NumberField } from '@/components/ui/NumberField';
+import { describeLabel } from '@/src/lib/calculators/facts';
+import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
+import { topUpFromVial, withoutVial } from '@/src/lib/calculators/forms/from-vial';
+import {
+  BLANK_RECONSTITUTION,
+  solveReconstitution,
+} from '@/src/lib/calculators/forms/reconstitution';
+import { canHold } from '@/src/lib/calculators/vial-match';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { entryOf } from '@/src/lib/numbers/read';
+import { AmountField } from './components/AmountField';
+import { BlendFields } from './components/BlendFields';
+import { DiluentFinder } from './components/DiluentFinder';
+import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
+import { DrawResult } from './components/DrawResult';
+import { LinkedVial } from './components/LinkedVial';
+import { MixingOptions } from './components/MixingOptions';
+import { ResultActions } from './components/ResultActions';
+import { UnitsChange } from './components/UnitsChange';
+import { Working } from './components/Working';
+import { useSyringe } from './syringe-context';
+import { holdsLiquid } from './useSavedVials';
+
+export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) {
+  const { form, change, replace } = forms.reconstitution;
+  const { syringe } = useSyringe();
+  const [isFinding, setFinding] = useState(false);
+  const chosen = vials.find(form.vialId);
+  const answer = solveReconstitution(form, syringe, chosen?.mix);
+  const { powder, mix, plan } = answer;
+  // Another labelled amount means another vial, whatever the form was first filled from.
+  const saved = chosen && canHold(chosen.mix, powder) ? chosen : null;
+  const found = isFinding && solveDiluent(forms.finder.form, { form, powder, syringe });
+
+  function takeDiluent(diluentMl) {
+    change({ diluent: entryOf(diluentMl, 'mL') });
+    setFinding(false);
+  }
+
+  function openTopUp() {
+    if (holdsLiquid(saved) && forms.topUp.form.vialId !== form.vialId) {
+      forms.topUp.replace(topUpFromVial(vials.withUsualDose(form.vialId), forms.topUp.form));
+    }
+    onMode('topUp');
+  }
+
+  return (
+    <>
+      <Card>
+        <LinkedVial
+          saved={saved}
+          onClear={() => replace(withoutVial(BLANK_RECONSTITUTION, form))}
+        />
+        {form.parts ? (
+          <BlendFields form={form} change={change} />
+        ) : (
+          <AmountField
+            field={FIELDS.vialAmount}
+            usualUnit="mg"
+            value={form.vialAmount}
+            onChange={(vialAmount) => change({ vialAmount })}
+            inline
+          />
+        )}
+        <NumberField
+          field={FIELDS.diluent}
+          value={form.diluent}
+          onChange={(diluent) => change({ diluent })}
+          optional={isFinding || Boolean(form.label.text)}
+          inline
+          accessory={
+            <Button
+              title={isFinding ? 'Close' : 'How much?'}
+              kind="quiet"
+              aria-expanded={isFinding}
+              onPress={() => setFinding(!isFinding)}
+            />
+          }
+        />
+        <DoseFields form={form} change={change} parts={powder.parts} inline />
+        <IuPerMgField
+          form={form}
+          change={change}
+          isNeeded={answer.needsIuPerMg || found.needsIuPerMg}
+        />
+      </Card>
+      {found ? (
+        <DiluentFinder
+          finder={forms.finder.form}
+          change={forms.finder.change}
+          answer={found}
+          doseUnit={form.dose.unit}
+          onTake={takeDiluent}
+        />
+      ) : (
+        <DrawResult answer={answer} onUnit={changeDoseUnit(form, change)}>
+          {answer.isStated ? <Notice tone="accent" text={describeLabel(answer)} /> : null}
+          <UnitsChange peptide={saved?.peptide} mix={mix} />
+        </DrawResult>
+      )}
+      <Working steps={answer.steps} warnings={plan?.warnings} />
+      <MixingOptions
+        form={form}
+        change={change}
+        wrong={answer.wrong}
+        onBlend={scrollToTop}
+        onTopUp={openTopUp}
+      />
+      <ResultActions
+        answer={answer}
+        saved={saved}
+        vials={vials}
+        onSaved={(vialId) => change({ vialId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/layout';
+import { TextField } from '@/components/ui/TextField';
+import { BLANK_PART, partField, withoutLastPart } from '@/src/lib/calculators/forms/reconstitution';
+import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
+import { AmountField } from './AmountField';
+import { Divider } from './Divider';
+
+export function BlendFields({ form, change }) {
+  const { parts } = form;
+  const changePart = (index, changes) =>
+    change({ parts: parts.map((part, at) => (at === index ? { ...part, ...changes } : part)) });
+
+  return (
+    <>
+      {parts.map((part, index) => (
+        <Row key={index} style={styles.part}>
+          <Column style={styles.name}>
+            <TextField
+              label={`Part ${index + 1} name`}
+              placeholder="Optional"
+              maxLength={MAX_NAME_LENGTH}
+              value={part.name}
+              onChange={(name) => changePart(index, { name })}
+            />
+          </Column>
+          <Column style={styles.amount}>
+            <AmountField
+              field={partField(index)}
+              usualUnit="mg"
+              value={part.amount}
+              onChange={(amount) => changePart(index, { amount })}
+            />
+          </Column>
+        </Row>
+      ))}
+      <Row spread>
+        {parts.length < BLEND_PARTS.most ? (
+          <Button
+            title="Add a part"
+            icon="add"
+            kind="quiet"
+            onPress={() => change({ parts: [...parts, BLANK_PART] })}
+          />
+        ) : null}
+        {parts.length > BLEND_PARTS.least ? (
+          <Button
+            title={`Remove part ${parts.length}`}
+            icon="remove"
+            kind="quiet"
+            onPress={() => change(withoutLastPart(form))}
+          />
+        ) : null}
+      </Row>
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { alignItems: 'flex-start' },
+  name: { flexGrow: 1, flexBasis: 84 },
+  amount: { flexGrow: 1, flexBasis: 162 },
+});

@@ -1,0 +1,82 @@
+import { DrawFigures } from '@/components/draw/DrawFigures';
+import { DrawWarnings } from '@/components/draw/DrawWarnings';
+import { IuNote } from '@/components/draw/IuNote';
+import { ExactSyringe, NearestMarks } from '@/components/draw/NearestMarks';
+import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { writeDraw } from '@/src/lib/calculators/syringes';
+import { writeGivenDose } from '@/src/lib/calculators/wording';
+import { writeDerived } from '@/src/lib/numbers/write';
+import { factLine } from '@/src/lib/words';
+import { useSyringe } from '../syringe-context';
+import { BandSwatch } from './BandSwatch';
+import { BlendDelivery } from './Facts';
+import { LogButton } from './LogButton';
+import { ResultFrame, Waiting } from './ResultFrame';
+
+function Pull({ pull, index, saved, onUnit }) {
+  const { syringe, dose, volumeMl, endMl } = pull;
+  return (
+    <Column gap="sm">
+      <Row nowrap>
+        <BandSwatch index={index} />
+        <Column gap="xs" grow>
+          <Text testID="pull-to" variant="heading">
+            {index ? 'Then to' : 'Pull to'} {writeDraw(endMl, syringe)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {factLine(
+              saved?.peptide.name ?? `Draw ${index + 1}`,
+              writeGivenDose(dose),
+              writeDerived(volumeMl, 'mL'),
+            )}
+          </Text>
+        </Column>
+        <LogButton title="Log" label={`Log draw ${index + 1}`} plan={pull} saved={saved} />
+      </Row>
+      <DrawWarnings warnings={pull.warnings} onFix={onUnit} />
+      <NearestMarks plan={pull} />
+      <BlendDelivery plan={pull} />
+    </Column>
+  );
+}
+
+export function CombinedResult({ answer, sources, onUnit }) {
+  const { syringe, chooseSyringe } = useSyringe();
+  const { combined } = answer;
+  return (
+    <ResultFrame title="In all">
+      {combined ? (
+        <DrawFigures volumeMl={combined.totalMl} syringe={syringe} />
+      ) : (
+        <Waiting answer={answer} />
+      )}
+      <SyringeDrawing syringe={syringe} levelsMl={combined?.levelsMl ?? []} />
+      {combined ? (
+        <>
+          <DrawWarnings warnings={combined.warnings} />
+          {combined.pulls.map((pull, index) => (
+            <Pull
+              key={index}
+              pull={pull}
+              index={index}
+              saved={sources[index]}
+              onUnit={onUnit(index)}
+            />
+          ))}
+          <ExactSyringe syringe={combined.exactOn} onSyringe={chooseSyringe} />
+          <IuNote
+            units={combined.pulls.flatMap(({ dose, mix }) => [dose.unit, mix.unit])}
+            syringe={syringe}
+          />
+        </>
+      ) : null}
+      <Notice
+        tone="accent"
+        text="The app cannot tell whether these may be mixed in one syringe. Ask a pharmacist."
+      />
+    </ResultFrame>
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/layout';
+import { NumberField } from '@/components/ui/NumberField';
+import { Segmented } from '@/components/ui/Segmented';
+import { space } from '@/constants/tokens';
+import { MAX_DOSES, otherDoseField } from '@/src/lib/calculators/forms/diluent';
+import { blank } from '@/src/lib/calculators/forms/reader';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { AmountField } from './AmountField';
+import { DiluentOptions } from './DiluentOptions';
+import { Divider } from './Divider';
+import { DrawField } from './DrawField';
+import { ResultFrame, Waiting } from './ResultFrame';
+
+const GOALS = [
+  { value: 'marks', label: 'Land on a mark' },
+  { value: 'draw', label: 'Choose the units' },
+];
+
+function OtherDoses({ doses, unit, onChange }) {
+  return (
+    <>
+      {doses.map((entry, index) => (
+        <AmountField
+          key={index}
+          field={otherDoseField(index)}
+          usualUnit={unit}
+          value={entry}
+          onChange={(typed) => onChange(doses.map((dose, at) => (at === index ? typed : dose)))}
+          inline
+          optional
+        />
+      ))}
+      {doses.length + 1 < MAX_DOSES ? (
+        <Row>
+          <Button
+            title="Add another dose"
+            icon="add"
+            kind="quiet"
+            onPress={() => onChange([...doses, blank(unit)])}
+          />
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+export function DiluentFinder({ finder, change, answer, doseUnit, onTake }) {
+  return (
+    <ResultFrame title="How much diluent?">
+      <Segmented
+        label="What to aim for"
+        options={GOALS}
+        value={finder.goal}
+        onChange={(goal) => change({ goal })}
+        style={styles.goals}
+      />
+      {finder.goal === 'marks' ? (
+        <OtherDoses
+          doses={finder.otherDoses}
+          unit={doseUnit}
+          onChange={(otherDoses) => change({ otherDoses })}
+        />
+      ) : (
+        <DrawField
+          field={FIELDS.wantedDraw}
+          value={finder.wantedDraw}
+          onChange={(wantedDraw) => change({ wantedDraw })}
+        />
+      )}
+      {answer.doses ? (
+        <DiluentOptions answer={answer} onTake={onTake} />
+      ) : (
+        <Waiting answer={answer} />
+      )}
+      <Divider />
+      <NumberField
+        field={FIELDS.vialCapacity}
+        value={finder.capacity}
+        onChange={(capacity) => change({ capacity })}
+        inline
+      />
+    </ResultFrame>
+  );
+}
+
+const styles = StyleSheet.create({ goals: { marginTop: space.xs } });

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { OptionSheet } from '@/components/ui/Select';
+import { asVialOption } from '../useSavedVials';
+
+/** Offers to fill a calculator from one of these saved vials; absent while there are none. */
+export function VialChooser({ vials, label, onChoose }) {
+  const [open, setOpen] = useState(false);
+  if (!vials.length) return null;
+  return (
+    <>
+      <Button
+        title="Use a vial"
+        label={label}
+        icon="flask-outline"
+        kind="quiet"
+        onPress={() => setOpen(true)}
+      />
+      {open ? (
+        <OptionSheet
+          title="Your vials"
+          options={vials.map(asVialOption)}
+          onChange={onChoose}
+          onClose={() => setOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useAct } from '@/context/data';
+import { useDialogs } from '@/context/dialogs';
+import { useToast } from '@/context/toast';
+import { valueIn } from '@/src/lib/calculators/forms/reader';
+import { handOverToVial } from '@/src/lib/calculators/handover';
+import { describeNewStrength } from '@/src/lib/calculators/mix-change';
+import { readUseBy } from '@/src/lib/vials/use-by';
+import { thud } from '@/src/services/haptics';
+import { addBlendVial } from '@/src/store/actions/blends';
+import { addVials, saveMix } from '@/src/store/actions/vials';
+import { useSyringe } from './syringe-context';
+
+/** Gives a function that saves the answer's mix, and resolves to the vial's id if it did. */
+export function useSaveMix({ answer, target, asks, today }) {
+  const act = useAct();
+  const toast = useToast();
+  const { confirm } = useDialogs();
+  const { syringe } = useSyringe();
+  const { unit, total, parts } = answer.mix;
+
+  function commit(values) {
+    const expiresAt = (asks.useBy && readUseBy(values.useBy, today).day) || undefined;
+    const mix = { ...handOverToVial(answer, syringe, target), expiresAt };
+    if (target) return act(saveMix, { vialId: target.vial.id, unit, total, mix });
+    const vial = { unit, total: total ?? valueIn(values.total, unit), mix };
+    return asks.blendName
+      ? act(addBlendVial, { ...vial, name: values.blendName, parts })
+      : act(addVials, { ...vial, peptideId: values.peptideId });
+  }
+
+  return async function save(values) {
+    const message = target && describeNewStrength(target.mix, answer.mix);
+    const question = { title: 'Change this vial’s concentration?', message, action: 'Change it' };
+    if (message && !(await confirm(question))) return null;
+    const { ok, result } = await commit(values);
+    if (!ok) return null;
+    thud();
+    toast({ text: target ? 'Saved to the vial' : 'Saved as a new vial' });
+    return result.vialId;
+  };
+}

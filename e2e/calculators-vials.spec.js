@@ -1,0 +1,127 @@
+import { expect, expectAccessible, onboard, test } from './support';
+import {
+  choose,
+  expectFigures,
+  field,
+  openMore,
+  openTopUp,
+  press,
+  shown,
+  type,
+  typeBlend,
+} from './support/calculators';
+
+const PEPTIDE = 'Semaglutide';
+
+async function pickPeptide(page) {
+  await press(page, /^Peptide:/);
+  await press(page, new RegExp(`^${PEPTIDE}`));
+}
+
+async function saveAsNewVial(page) {
+  await press(page, 'Save to vial');
+  await pickPeptide(page);
+  await press(page, 'Save vial');
+  await expect(shown(page, 'linked-vial')).toContainText(PEPTIDE);
+}
+
+async function logDose(page, { units, left }) {
+  await press(page, 'Log this dose');
+  await expect(page.getByRole('heading', { name: 'Log Dose' })).toBeVisible();
+  await expectFigures(page, { 'draw-units': units });
+  await press(page, 'Save dose');
+  await expect(shown(page, 'linked-vial')).toContainText(`${left} left`);
+}
+
+async function mixAndLog(page) {
+  await type(page, { 'Vial amount': '5', Diluent: '2', Dose: '250' });
+  await saveAsNewVial(page);
+  await logDose(page, { units: '10 units', left: '4.75 mg' });
+}
+
+test.beforeEach(({ page }) => onboard(page, '/calculators/reconstitution'));
+
+test('a mix is saved, logged from, and opened again from its vial', async ({ page }) => {
+  await mixAndLog(page);
+  await expectFigures(page, { 'doses-per-vial': '20 doses', 'doses-left': '19 doses' });
+  await page.goto('/inventory');
+  await press(page, /^Draw/);
+  await expect(field(page, 'Dose')).toHaveValue('250');
+  await expectFigures(page, { 'draw-units': '10 units' });
+  await choose(page, 'Reconstitution');
+  await expect(field(page, 'Diluent')).toHaveValue('2');
+  await expectAccessible(page);
+});
+
+test('a new mix asks first, says how the units change, and keeps what is left', async ({
+  page,
+}) => {
+  await mixAndLog(page);
+  await type(page, { Diluent: '1' });
+  await expectFigures(page, { 'units-change': /250 mcg is now 5 units. It was 10./ });
+  await press(page, 'Save to vial');
+  await expectAccessible(page);
+  await press(page, 'Save vial');
+  await expect(page.getByText(/is 2,500 mcg\/mL, and would become 5,000 mcg\/mL/)).toBeVisible();
+  await press(page, 'Change it');
+  await expect(shown(page, 'linked-vial')).toContainText('4.75 mg left of 5 mg · 5,000 mcg/mL');
+});
+
+test('a vial of another amount is not offered, and a peptide is required', async ({ page }) => {
+  await mixAndLog(page);
+  await type(page, { 'Vial amount': '10' });
+  await press(page, 'Save to vial');
+  await press(page, 'Save vial');
+  await expect(page.getByRole('alert')).toHaveText('Choose a peptide.');
+  await expect(page.getByRole('button', { name: /^Save to:/ })).toHaveCount(0);
+});
+
+test('a top-up is saved, and the draw follows', async ({ page }) => {
+  await mixAndLog(page);
+  await openTopUp(page);
+  await type(page, { 'Diluent to add': '1.9' });
+  await expectFigures(page, { 'units-change': /now 20 units. It was 10./ });
+  await press(page, 'Save to vial');
+  await press(page, 'Top up');
+  await expect(page).toHaveURL(/calculators\/draw/);
+  await expectFigures(page, { concentration: '1,250 mcg/mL', 'draw-units': '20 units' });
+});
+
+test('a blend is saved, and a dose of one part deducts the whole', async ({ page }) => {
+  await typeBlend(page);
+  await press(page, 'Save to vial');
+  await expect(field(page, 'Blend name')).toHaveValue('Alpha + Beta + Gamma');
+  await press(page, 'Save vial');
+  await logDose(page, { units: '15 units', left: '66.5 mg' });
+});
+
+test('an IU vial with a label concentration and dead space', async ({ page }) => {
+  await openMore(page);
+  await type(page, {
+    'Vial amount': '5000 IU',
+    'Label concentration': '500 IU/mL',
+    'Dead space': '0.002',
+    Dose: '125 IU',
+  });
+  await saveAsNewVial(page);
+  await logDose(page, { units: '25 units', left: '4,874 IU' });
+});
+
+test('a typed concentration is saved once the vial amount is given', async ({ page }) => {
+  await choose(page, 'Mixing and draw');
+  await type(page, { Dose: '250', Concentration: '2500' });
+  await press(page, 'Save to vial');
+  await pickPeptide(page);
+  await type(page, { 'Vial amount': '5', 'Use within': '28' });
+  await press(page, 'Save vial');
+  await logDose(page, { units: '10 units', left: '4.75 mg' });
+});
+
+test('with no vial, Log Dose still shows the same draw', async ({ page }) => {
+  await type(page, { 'Vial amount': '10', Diluent: '3', Dose: '250' });
+  await press(page, 'Log this dose');
+  await pickPeptide(page);
+  await expect(field(page, 'Dose')).toHaveValue('250');
+  await expectFigures(page, { 'draw-units': '7.5 units' });
+  await expect(shown(page, 'warning-off-mark')).toBeVisible();
+});

@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+// Screens lower in the stack stay in the page, hidden.
+export const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+
+export async function type(page, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await field(page, label).fill(text);
+}
+
+export async function expectFigures(page, textById) {
+  for (const [id, text] of Object.entries(textById)) await expect(shown(page, id)).toHaveText(text);
+}
+
+export const warningCodes = (page) =>
+  shown(page, /^warning-/).evaluateAll((nodes) =>
+    nodes.map((node) => node.dataset.testid.replace('warning-', '')).sort(),
+  );
+
+export async function chooseSyringe(page, name) {
+  await press(page, /^Syringe:/);
+  await page.getByRole('radio').getByText(name, { exact: true }).click();
+  await expect(page.getByRole('button', { name: `Syringe: ${name}`, exact: true })).toBeVisible();
+}
+
+export const openMore = (page) => press(page, /^More\s+(blend|doses)/);
+
+export async function openTopUp(page) {
+  await openMore(page);
+  await press(page, /^Top up a vial/);
+}
+
+/** 50 + 10 + 10 mg in 3 mL, and 500 mcg of the second part. */
+export async function typeBlend(page) {
+  await openMore(page);
+  await page.getByRole('switch', { name: 'Blend' }).click();
+  await press(page, 'Add a part');
+  await type(page, { 'Part 1 amount': '50', 'Part 2 amount': '10', 'Part 3 amount': '10' });
+  await type(page, { 'Part 1 name': 'Alpha', 'Part 2 name': 'Beta', 'Part 3 name': 'Gamma' });
+  await choose(page, 'Beta');
+  await type(page, { Diluent: '3', Dose: '500' });
+}
