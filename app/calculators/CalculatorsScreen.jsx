@@ -11,6 +11,7 @@ import { DISCLAIMER } from '@/src/lib/calculators/wording';
 import { CombinedCalculator } from './CombinedCalculator';
 import { VialChooser } from './components/VialChooser';
 import { DrawCalculator } from './DrawCalculator';
+import { EchoContext, useEchoListener } from './keyboard-echo';
 import { ReconstitutionCalculator } from './ReconstitutionCalculator';
 import { SyringeContext, useSyringeChoice } from './syringe-context';
 import { TopUpCalculator } from './TopUpCalculator';
@@ -44,6 +45,7 @@ export function CalculatorsScreen({ navigation, route }) {
   const vials = useSavedVials();
   const choice = useSyringeChoice();
   const scrollRef = useRef(null);
+  const { echo, report } = useEchoListener();
   const { Calculator, source } = MODES[modes[kind]];
 
   function fillFrom(vialId, { form, fill }) {
@@ -79,6 +81,13 @@ export function CalculatorsScreen({ navigation, route }) {
       <Screen
         title="Calculators"
         scrollRef={scrollRef}
+        footer={
+          echo ? (
+            <Text testID="keyboard-echo" variant="heading" tone="accent" centred>
+              {echo}
+            </Text>
+          ) : null
+        }
         action={
           source ? (
             <VialChooser
@@ -94,14 +103,16 @@ export function CalculatorsScreen({ navigation, route }) {
           value={kind}
           onChange={(chosen) => navigation.setParams({ kind: chosen })}
         />
-        <Calculator
-          forms={forms}
-          vials={vials}
-          mode={modes[kind]}
-          onMode={changeMode}
-          onDraw={drawFrom}
-          scrollToTop={scrollToTop}
-        />
+        <EchoContext value={report}>
+          <Calculator
+            forms={forms}
+            vials={vials}
+            mode={modes[kind]}
+            onMode={changeMode}
+            onDraw={drawFrom}
+            scrollToTop={scrollToTop}
+          />
+        </EchoContext>
         <Text variant="caption" tone="muted" centred>
           {DISCLAIMER}
         </Text>

@@ -1,29 +1,37 @@
+import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
 import { fits, nameScale, writeDraw } from '@/src/lib/calculators/syringes';
 import { writeDerived } from '@/src/lib/numbers/write';
 
 /** A volume as it reads on the syringe, large, with its mL and the scale's name beside it. */
-export function DrawFigures({ volumeMl, syringe, variant = 'hero' }) {
+export function DrawFigures({ volumeMl, syringe, variant = 'hero', write = writeDerived }) {
   return (
-    <Row baseline aria-live="polite">
+    <Row aria-live="polite" style={styles.figures}>
       <Text
         testID={syringe.scale ? 'draw-units' : 'draw-volume'}
         variant={variant}
         tone={fits(volumeMl, syringe) ? 'accent' : 'alarm'}
+        style={styles.figure}
       >
-        {writeDraw(volumeMl, syringe)}
+        {writeDraw(volumeMl, syringe, write)}
       </Text>
-      <Text tone="muted">
+      <View style={styles.figure}>
         {syringe.scale ? (
-          <>
-            <Text testID="draw-volume" variant="strong">
-              {writeDerived(volumeMl, 'mL')}
-            </Text>{' '}
-          </>
+          <Text testID="draw-volume" variant="strong">
+            {write(volumeMl, 'mL')}
+          </Text>
         ) : null}
-        on {nameScale(syringe)}
-      </Text>
+        <Text variant="caption" tone="muted">
+          on {nameScale(syringe)}
+        </Text>
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { columnGap: space.md, rowGap: 0 },
+  figure: { maxWidth: '100%' },
+});

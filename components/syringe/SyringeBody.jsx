@@ -7,7 +7,9 @@ import { AXIS_Y, BARREL, CANVAS, scaleOf } from './geometry';
 
 const { zeroX, endX, top, height } = BARREL;
 // A browser draws SVG text in a serif unless told otherwise.
-const NUMERAL_FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const NUMERAL_FONT = Platform.select({
+  web: '-apple-system, Roboto, Helvetica, Arial, sans-serif',
+});
 
 /** All that does not move with the draw, laid over the liquid and the plunger. */
 export const SyringeBody = memo(function SyringeBody({ syringe }) {

@@ -6,10 +6,12 @@ import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { summarise } from '@/src/lib/calculators/facts';
 import { writeDraw } from '@/src/lib/calculators/syringes';
 import { writeGivenDose } from '@/src/lib/calculators/wording';
 import { writeDerived } from '@/src/lib/numbers/write';
 import { factLine } from '@/src/lib/words';
+import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
 import { BlendDelivery } from './Facts';
@@ -46,6 +48,7 @@ function Pull({ pull, index, saved, onUnit }) {
 export function CombinedResult({ answer, sources, onUnit }) {
   const { syringe, chooseSyringe } = useSyringe();
   const { combined } = answer;
+  useEcho(summarise(answer, syringe));
   return (
     <ResultFrame title="In all">
       {combined ? (

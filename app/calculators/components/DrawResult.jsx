@@ -3,8 +3,10 @@ import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { IuNote } from '@/components/draw/IuNote';
 import { NearestMarks } from '@/components/draw/NearestMarks';
 import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
-import { factsOf } from '@/src/lib/calculators/facts';
+import { factsOf, summarise } from '@/src/lib/calculators/facts';
 import { writeGivenDose } from '@/src/lib/calculators/wording';
+import { writeTyped } from '@/src/lib/numbers/write';
+import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
 import { Divider } from './Divider';
 import { BlendDelivery, Facts } from './Facts';
@@ -22,11 +24,12 @@ function PlannedDraw({ plan, onUnit }) {
       <DrawFigures
         volumeMl={plan.volumeMl}
         syringe={syringe}
-        variant={isReadBack ? 'heading' : 'hero'}
+        {...(isReadBack && { variant: 'figure', write: writeTyped })}
       />
       <SyringeDrawing syringe={syringe} levelsMl={[plan.volumeMl]} />
       <DrawWarnings warnings={plan.warnings} onFix={onUnit} />
-      <NearestMarks plan={plan} onSyringe={chooseSyringe} />
+      {/* Typed units would be another volume on another syringe, so no switch is offered. */}
+      <NearestMarks plan={plan} onSyringe={isReadBack ? null : chooseSyringe} />
       <BlendDelivery plan={plan} />
     </>
   );
@@ -38,6 +41,7 @@ export function DrawResult({ answer, title = 'Draw to', onUnit, children }) {
   const { mix, plan } = answer;
   const facts = mix ? factsOf(answer, syringe) : [];
   const isConcentrationOnly = mix && !plan;
+  useEcho(summarise(answer, syringe));
   return (
     <ResultFrame title={isConcentrationOnly ? 'Concentration' : title}>
       {isConcentrationOnly ? <Headline {...facts[0]} /> : null}

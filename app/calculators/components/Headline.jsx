@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 
@@ -5,10 +6,12 @@ import { Text } from '@/components/ui/Text';
 export function Headline({ id, figure, caption, variant = 'title' }) {
   return (
     <Row baseline aria-live="polite">
-      <Text testID={id} variant={variant} tone="accent">
+      <Text testID={id} variant={variant} tone="accent" style={styles.figure}>
         {figure}
       </Text>
       {caption ? <Text tone="muted">{caption}</Text> : null}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

@@ -2,14 +2,13 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { writeConcentration } from '@/src/lib/calculators/concentration';
 import { concentrationFact } from '@/src/lib/calculators/facts';
-import { writeDerived } from '@/src/lib/numbers/write';
 import { Divider } from './Divider';
 import { Headline } from './Headline';
 import { Waiting } from './ResultFrame';
 import { UnitsChange } from './UnitsChange';
 
 export function TopUpResult({ answer, peptide }) {
-  const { before, mix, addedMl, plan } = answer;
+  const { before, mix, added, plan } = answer;
   if (!mix) return <Waiting answer={answer} />;
   const { id, ...concentration } = concentrationFact(mix);
   return (
@@ -19,7 +18,7 @@ export function TopUpResult({ answer, peptide }) {
         <Text>
           Add{' '}
           <Text testID="top-up-volume" variant="heading">
-            {writeDerived(addedMl, 'mL')}
+            {added}
           </Text>{' '}
           to go from {writeConcentration(before.concentration, before.unit)} to
         </Text>

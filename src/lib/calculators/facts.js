@@ -3,8 +3,8 @@ import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
 import { writeConcentration } from './concentration';
-import { writeDraw } from './syringes';
-import { OTHER_MASS_UNIT, writeHandy } from './wording';
+import { writeDraw, writeDrawInFull } from './syringes';
+import { OTHER_MASS_UNIT, writeGivenDose, writeHandy } from './wording';
 
 /* A fact is a figure for the result card: {id, figure, caption}. */
 
@@ -24,15 +24,20 @@ export const concentrationFact = ({ concentration, unit }, write = writeDerived)
 });
 
 function supplyFacts({ full, left, pricePerDose }, unit) {
-  const leftOver = (left ?? full)?.leftOver;
+  const { count, leftOver } = left ?? full ?? {};
   return [
     full && { id: 'doses-per-vial', figure: writeTyped(full.count, 'doses'), caption: 'Per vial' },
-    left && { id: 'doses-left', figure: writeTyped(left.count, 'doses'), caption: 'Still in it' },
-    leftOver?.gt(0) && {
-      id: 'left-over',
-      figure: writeHandy(leftOver, unit),
-      caption: 'Left over',
+    left && {
+      id: 'doses-left',
+      figure: writeTyped(left.count, 'doses'),
+      caption: 'Still in the vial',
     },
+    count?.gt(0) &&
+      leftOver.gt(0) && {
+        id: 'left-over',
+        figure: writeHandy(leftOver, unit),
+        caption: 'Left over',
+      },
     pricePerDose && {
       id: 'cost-per-dose',
       figure: writeDerived(pricePerDose),
@@ -78,8 +83,13 @@ export function describeLabel({ mix, byFormula }) {
     : `${used}.`;
 }
 
-const inSentence = (labels) =>
-  listOf(labels.map((label) => label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())));
+/** "the diluent and dose", but "dose 1 and dose 2". */
+function inSentence(labels) {
+  const names = labels.map((label) =>
+    label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase()),
+  );
+  return `${/\d/.test(names[0]) ? '' : 'the '}${listOf(names)}`;
+}
 
 /** Why there is no result yet. */
 export function describeWait({ missing, wrong }) {
@@ -97,3 +107,15 @@ export const describeMix = ({ mix, diluentMl }, syringe) =>
     `${syringe.name} syringe`,
     mix.deadSpaceMl?.gt(0) && `${writeTyped(mix.deadSpaceMl, 'mL')} dead space`,
   );
+
+/** A result in one line, for where there is no room for its card. */
+export function summarise({ mix, plan, combined }, syringe) {
+  const volumeMl = combined?.totalMl ?? plan?.volumeMl;
+  if (!volumeMl) return mix ? writeConcentration(mix.concentration, mix.unit) : null;
+  const { length } = combined?.allWarnings ?? plan.warnings;
+  return factLine(
+    plan?.dose.derived && writeGivenDose(plan.dose),
+    writeDrawInFull(volumeMl, syringe),
+    length && (length === 1 ? '1 warning' : `${length} warnings`),
+  );
+}

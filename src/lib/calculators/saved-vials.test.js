@@ -59,6 +59,7 @@ test('a mix goes only on a vial of its amount, and a blend only on its proportio
     [blend('4', '1'), blend('1', '4'), blend('8', '2')].map((each) => canHold(mix, each)),
   ).toEqual([true, false, false]);
   expect(canHold(savedVial().mix, blend('4', '1'))).toBe(false);
+  expect(canHold(mix, reconstitute({ parts: blendOf('4', '') }).powder)).toBe(true);
   expect(canHold(mix, reconstitute({ vialAmount: '5 IU', diluent: '2' }).mix)).toBe(false);
 });
 

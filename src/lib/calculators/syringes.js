@@ -21,8 +21,8 @@ export const volumeOf = ({ value, unit }, syringe) =>
 
 export const fits = (volumeMl, syringe) => volumeMl.lte(syringe.capacityMl);
 
-export const writeDraw = (volumeMl, syringe) =>
-  writeDerived(onScale(volumeMl, syringe), syringe.unit);
+export const writeDraw = (volumeMl, syringe, write = writeDerived) =>
+  write(onScale(volumeMl, syringe), syringe.unit);
 
 /** "a U-100 syringe", "a 3 mL syringe". */
 export const nameScale = (syringe) => `a ${syringe.scale ?? syringe.name} syringe`;

@@ -5,11 +5,13 @@ export const isSameBlend = (parts, peptideParts) =>
   parts.length === peptideParts?.length &&
   parts.every((_, index) => shareOfBlend(parts, index).equals(shareOfBlend(peptideParts, index)));
 
+const isFullyTyped = (parts) => parts?.length > 0 && parts.every((part) => part.amount);
+
 /** A mix can go only on a vial of the same labelled amount, where the mix states one. */
 export const canHold = (vialMix, mix) =>
   vialMix.unit === mix.unit &&
   (!mix.total || mix.total.equals(vialMix.total)) &&
-  (!mix.parts?.length || isSameBlend(mix.parts, vialMix.parts));
+  (!isFullyTyped(mix.parts) || isSameBlend(mix.parts, vialMix.parts));
 
 /** Whether a calculated mix is the one that is in this vial now. */
 export const isInVial = (vialMix, mix) =>

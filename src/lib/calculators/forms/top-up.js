@@ -1,5 +1,6 @@
 import { stockUnit } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
+import { writeDerived, writeTyped } from '../../numbers/write';
 import { writeConcentration } from '../concentration';
 import { planDraw } from '../draw';
 import { concentrationAfterTopUp, diluentToReach } from '../top-up';
@@ -68,6 +69,7 @@ export function solveTopUp(form, syringe, savedMix) {
     ...answer,
     before,
     addedMl,
+    added: (isByVolume ? writeTyped : writeDerived)(addedMl, 'mL'),
     mix,
     ...drawAnswer(plan, null, topUpSteps({ before, addedMl, mix })),
   };

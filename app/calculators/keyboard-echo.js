@@ -1,0 +1,31 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+/*
+ * A keyboard can cover the result: on a small phone, or under a long form. While one is up, the
+ * result in view reports itself in a line, which the screen pins above the keyboard.
+ */
+
+export const EchoContext = createContext(null);
+
+export function useEcho(text) {
+  const report = useContext(EchoContext);
+  useEffect(() => {
+    report?.(text);
+    return () => report?.(null);
+  }, [report, text]);
+}
+
+/** The screen's side: the `echo` to show, and `report` for the context, null with no keyboard. */
+export function useEchoListener() {
+  const [isTyping, setTyping] = useState(false);
+  const [echo, setEcho] = useState(null);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setTyping(true)),
+      Keyboard.addListener('keyboardDidHide', () => setTyping(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return { echo, report: isTyping ? setEcho : null };
+}
