@@ -7,7 +7,7 @@ import { factLine } from '@/src/lib/words';
 import { thud } from '@/src/services/haptics';
 import { deleteDose, saveDose, undoDose } from '@/src/store/actions/doses';
 
-/** Saving and deleting a dose, with their questions and Undo. Each answers whether it happened. */
+/** Saving and deleting a dose, with their questions and Undo. `save` answers whether it did. */
 export function useDoseActions() {
   const act = useAct();
   const { confirm } = useDialogs();
@@ -33,7 +33,6 @@ export function useDoseActions() {
   async function remove(id) {
     const { ok, result } = await act(deleteDose, { id });
     if (ok) announce('Dose deleted', result.undo);
-    return ok;
   }
 
   return { save, remove };

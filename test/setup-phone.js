@@ -13,3 +13,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+jest.mock('expo-notifications', () => ({}));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T09:00:00Z') });
+  return require('@react-native-async-storage/async-storage').clear();
+});

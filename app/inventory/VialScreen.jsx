@@ -33,7 +33,7 @@ function VialDetail({ vial, navigation }) {
         ListEmptyComponent: <Text tone="muted">Doses taken from this vial will appear here.</Text>,
       }}
     >
-      <VialCard vial={vial} now={now} onDeleted={navigation.goBack} />
+      <VialCard vial={vial} now={now} onDelete={navigation.goBack} />
       <Text variant="heading" level={2}>
         History
       </Text>

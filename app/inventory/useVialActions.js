@@ -6,7 +6,7 @@ import { isOpen } from '@/src/lib/vials/stock';
 import { deleteVial, discardVial, keepVial } from '@/src/store/actions/vials';
 
 /** What can be done with a vial in its state: up to two `main` actions, and `more`. */
-export function useVialActions(vial, { onHistory, onDeleted }) {
+export function useVialActions(vial, { onHistory, onDelete }) {
   const navigation = useNavigation();
   const act = useAct();
   const { confirm } = useDialogs();
@@ -36,7 +36,9 @@ export function useVialActions(vial, { onHistory, onDeleted }) {
       action: 'Delete vial',
       destructive: true,
     });
-    if (agreed && (await act(deleteVial, { vialId })).ok) onDeleted?.();
+    if (!agreed) return;
+    onDelete?.();
+    await act(deleteVial, { vialId });
   }
 
   const first = {
@@ -48,6 +50,8 @@ export function useVialActions(vial, { onHistory, onDeleted }) {
   return {
     main: [first, opens('Restock', null, 'Restock')].filter(Boolean),
     more: [
+      vial.state === 'on_hand' &&
+        opens('Work out the mix', 'calculator-outline', 'Calculators', { kind: 'reconstitution' }),
       vial.state === 'in_use' && opens('Log a dose', 'add-circle-outline', 'Log'),
       onHistory && { title: 'History', icon: 'time-outline', onPress: onHistory },
       ['in_use', 'empty'].includes(vial.state) &&

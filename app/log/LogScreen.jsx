@@ -37,8 +37,9 @@ function LogForm({ dose: edited, route }) {
   const peptide = state.peptides.get(draft.peptideId);
   const review = peptide && reviewDose(state, { ...draft, takenAt: draft.takenAt ?? now }, now);
 
-  async function remove() {
-    if (await doses.remove(edited.id)) leave();
+  function remove() {
+    leave();
+    return doses.remove(edited.id);
   }
 
   return (
@@ -48,7 +49,7 @@ function LogForm({ dose: edited, route }) {
       footer={<Button title="Save dose" kind="primary" onPress={submit} />}
     >
       <Card>
-        <SourceFields form={form} state={state} now={now} />
+        <SourceFields form={form} state={state} given={given} now={now} />
         <DoseFields form={form} peptide={peptide} />
         {review ? <DrawPreview form={form} review={review} /> : null}
       </Card>

@@ -16,7 +16,9 @@ export function Disclosure({ title, summary, initiallyOpen = false, forceOpen, c
       <Tappable aria-expanded={opened} style={styles.header} onPress={() => setOpened(!opened)}>
         <Text variant="strong" grow>
           {title}
-          {summary ? <Text variant="caption" tone="muted">{`  ${summary}`}</Text> : null}
+          {summary ? (
+            <Text variant="caption" tone="muted" style={styles.summary}>{`  ${summary}`}</Text>
+          ) : null}
         </Text>
         <Icon name={opened ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  summary: { fontWeight: '400' },
   body: { padding: space.lg, paddingTop: 0 },
 });

@@ -63,7 +63,7 @@ export function NumberField(props) {
           autoCorrect={false}
           autoFocus={autoFocus}
           placeholder={placeholder}
-          style={styles.box}
+          style={[styles.box, !labelBeside && styles.roomyBox]}
         />
         {units.length > 1 ? (
           <Segmented
@@ -93,5 +93,6 @@ export function NumberField(props) {
 const styles = StyleSheet.create({
   label: { width: 88 },
   box: { flexGrow: 1, flexShrink: 1, width: 64, minWidth: 64 },
+  roomyBox: { width: 96 },
   unit: { minWidth: 134 },
 });

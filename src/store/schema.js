@@ -1,3 +1,4 @@
+import { dayOutcomes } from '../lib/progress/outcomes';
 import { monthOf } from '../lib/time/days';
 
 export const FORMAT_VERSION = 1;
@@ -9,6 +10,8 @@ export const DEFAULT_SETTINGS = {
   weightUnit: 'kg',
   syringeId: null,
   excludedSiteIds: [],
+  usualTime: '08:00',
+  detailedNotifications: false,
 };
 
 // In UTC, so that a record's page is the same in every time zone.
@@ -57,7 +60,68 @@ export const TABLES = {
       price: null,
       corrections: [],
       topUps: [],
+      alerted: [],
     },
+  },
+  protocols: {
+    orderBy: 'createdAt',
+    pageOf: onePage,
+    columns: {
+      id: null,
+      name: '',
+      peptideId: null,
+      dose: null,
+      unit: 'mcg',
+      part: null,
+      scheduleType: 'daily',
+      times: [],
+      startDate: null,
+      status: 'active',
+      createdAt: 0,
+      plannedThrough: null,
+      endDate: null,
+      weekdays: [],
+      cycleOnDays: 0,
+      cycleOffDays: 0,
+      customDates: [],
+      everyNDays: null,
+      pausedAt: null,
+      resumedAt: null,
+      editedAt: null,
+    },
+  },
+  reminders: {
+    orderBy: 'date',
+    pageOf: monthOf,
+    summarise: dayOutcomes,
+    columns: {
+      id: null,
+      date: null,
+      time: null,
+      dueAt: 0,
+      protocolId: null,
+      doseLogId: null,
+      status: 'completed',
+    },
+  },
+  wellnessEntries: {
+    orderBy: 'date',
+    pageOf: (date) => date.slice(0, 4),
+    columns: {
+      id: null,
+      date: null,
+      mood: null,
+      energy: null,
+      sleepQuality: null,
+      sleepHours: null,
+      weightKg: null,
+      symptoms: [],
+    },
+  },
+  badges: {
+    orderBy: 'earnedAt',
+    pageOf: onePage,
+    columns: { id: null, code: null, earnedAt: null },
   },
   doseLogs: {
     orderBy: 'takenAt',

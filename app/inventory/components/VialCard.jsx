@@ -15,9 +15,9 @@ import { useVialActions } from '../useVialActions';
 
 const METER_TONES = { accent: 'good', muted: 'neutral', caution: 'caution', alarm: 'alarm' };
 
-export function VialCard({ vial, now, onHistory, onDeleted }) {
+export function VialCard({ vial, now, onHistory, onDelete }) {
   const state = useData();
-  const { main, more } = useVialActions(vial, { onHistory, onDeleted });
+  const { main, more } = useVialActions(vial, { onHistory, onDelete });
   const { name } = state.peptides.get(vial.peptideId);
   const status = vialStatus(vial, now);
   const notes = [writeOutlook(state, vial, now), writeVialFacts(vial, now)].filter(Boolean);

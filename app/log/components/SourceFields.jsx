@@ -10,7 +10,7 @@ import { entryOf } from '@/src/lib/numbers/read';
 import { openVials, vialsInUse } from '@/src/lib/vials/stock';
 
 /** Which peptide a dose is, and which vial it comes from. */
-export function SourceFields({ form, state, now }) {
+export function SourceFields({ form, state, given, now }) {
   const navigation = useNavigation();
   const store = useStore();
   const values = form.getValues();
@@ -20,9 +20,17 @@ export function SourceFields({ form, state, now }) {
     !vialsInUse(state, peptideId).length &&
     openVials(state).find((vial) => vial.peptideId === peptideId);
 
+  function startSealed() {
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      form.setValue('vialId', vialChoiceFor(store.getState(), peptideId, given, now));
+    });
+    navigation.navigate('StartVial', { vialId: sealed.id });
+  }
+
   function changePeptide(nextId, previousId) {
     const { parts } = store.getState().peptides.get(nextId);
-    form.setValue('vialId', vialChoiceFor(state, nextId, now));
+    form.setValue('vialId', vialChoiceFor(state, nextId, given, now));
     if (!parts[values.part]) form.setValue('part', null);
     if (!previousId) return;
     // One peptide's dose says nothing about another's.
@@ -36,11 +44,7 @@ export function SourceFields({ form, state, now }) {
         <FormField as={Select} form={form} name="vialId" label="Vial" options={choices} />
       ) : null}
       {sealed ? (
-        <Button
-          title="Start a sealed vial"
-          icon="flask-outline"
-          onPress={() => navigation.navigate('StartVial', { vialId: sealed.id })}
-        />
+        <Button title="Start a sealed vial" icon="flask-outline" onPress={startSealed} />
       ) : null}
     </>
   );

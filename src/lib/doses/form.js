@@ -8,6 +8,7 @@ import { suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
 import { usualDose } from './history';
+import { differsFromCalculated } from './source';
 
 // A form's vial is an id, null for no vial, or this while the user has yet to say which.
 export const UNDECIDED = '';
@@ -24,7 +25,7 @@ export const doseSchema = object({
   peptideId: choiceInput('Choose a peptide.'),
   vialId: string()
     .nullable()
-    .notOneOf([UNDECIDED], 'Your vials differ in concentration. Choose the one you drew from.'),
+    .notOneOf([UNDECIDED], 'The concentrations differ, so choose the vial you drew from.'),
   dose: numberInput(FIELDS.dose),
   iuPerMg: numberInput(FIELDS.iuPerMg, { optional: true }),
   siteId: choiceInput('Choose a site.'),
@@ -40,9 +41,10 @@ export const doseSchema = object({
 
 export const whenOf = (instant) => ({ day: dayOf(instant), time: timeOf(instant) });
 
-export function vialChoiceFor(state, peptideId, instant) {
-  const { vial, mustChoose } = defaultVial(state, peptideId, instant);
-  return mustChoose ? UNDECIDED : (vial?.id ?? null);
+/** The vial to start with. One whose mix is not the calculator's is never assumed. */
+export function vialChoiceFor(state, peptideId, given, now) {
+  const { vial, mustChoose } = defaultVial(state, peptideId, now);
+  return mustChoose || differsFromCalculated(vial, given) ? UNDECIDED : (vial?.id ?? null);
 }
 
 export const doseEntry = (dose) => ({
@@ -75,7 +77,7 @@ export function newValues(state, given, now) {
   return {
     ...dose,
     peptideId,
-    vialId: vial?.id ?? vialChoiceFor(state, peptideId, now),
+    vialId: vial?.id ?? vialChoiceFor(state, peptideId, given, now),
     iuPerMg: entryOf(given.iuPerMg),
     siteId: suggestedSite(state).id,
     when: null,

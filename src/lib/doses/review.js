@@ -1,3 +1,4 @@
+import { writeConcentration } from '../calculators/concentration';
 import { planDraw } from '../calculators/draw';
 import { describeUnitsChange } from '../calculators/mix-change';
 import { syringeById } from '../calculators/syringes';
@@ -11,7 +12,7 @@ import { countsAgainst } from '../vials/ledger';
 import { isExpired, openVials } from '../vials/stock';
 import { writeDose } from './describe';
 import { lastDose } from './history';
-import { sourceOf } from './source';
+import { differsFromCalculated, sourceOf } from './source';
 
 const sameDose = (a, b) =>
   exact(a.amount).equals(exact(b.amount)) && a.unit === b.unit && a.part === b.part;
@@ -30,6 +31,10 @@ const WARNINGS = {
     !draft.vialUndecided &&
     openVials(state).some(({ peptideId }) => peptideId === draft.peptideId) &&
     'No vial is chosen, so nothing comes off your stock.',
+
+  'other-mix': ({ draft, vial }) =>
+    differsFromCalculated(vial, draft) &&
+    `The calculator used ${writeConcentration(draft.concentration, draft.mixUnit)}. This draw is for the vial, at ${writeConcentration(vial.concentration, vial.unit)}.`,
 
   expired: ({ draft, vial, now }) =>
     vial && isExpired(vial, draft.takenAt) && `This vial ${writeExpiry(vial, now)}.`,

@@ -1,6 +1,6 @@
 import { exact, exactOrNull } from '../numbers/exact';
 import { countsAgainst, withoutDose } from '../vials/ledger';
-import { concentrationAt, mixOf } from '../vials/mix';
+import { concentrationAt, mixOf, sameStrength } from '../vials/mix';
 import { stockUnit, withdrawal } from './amounts';
 
 function vialMix(vial, peptide, draft, edited) {
@@ -36,3 +36,7 @@ export function sourceOf({ draft, edited, vial, peptide }) {
   const source = sameSource ? asDrawn(mix, edited) : mix;
   return { ...source, iuPerMg: exactOrNull(draft.iuPerMg) ?? source.iuPerMg };
 }
+
+export const differsFromCalculated = (vial, { concentration, mixUnit }) =>
+  Boolean(vial?.concentration && concentration) &&
+  !sameStrength(vial, { unit: mixUnit, concentration });

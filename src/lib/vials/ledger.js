@@ -7,12 +7,12 @@ import { startOfMinute } from '../time/days';
  */
 export const amountLeft = (vial) => clamp(exact(vial.balance), ZERO, exact(vial.total));
 
+const isAfter = (correction, log) =>
+  log.takenAt >= startOfMinute(correction.at) && !correction.covers.includes(log.id);
+
 /** False for a dose taken before the last correction, which already counted it. */
-export function countsAgainst(vial, log) {
-  const correction = vial.corrections.at(-1);
-  if (!correction) return true;
-  return log.takenAt >= startOfMinute(correction.at) && !correction.covers.includes(log.id);
-}
+export const countsAgainst = ({ corrections }, log) =>
+  !corrections.length || isAfter(corrections.at(-1), log);
 
 function stateAt(vial, balance) {
   if (vial.state === 'discarded') return vial.state;
@@ -43,15 +43,12 @@ export function withCorrection(vial, left, logs, now) {
   return withBalance({ ...vial, corrections }, exact(left));
 }
 
-/** A vial's doses, corrections and top-ups, newest first, as {kind, at, ...the record}. */
-export function vialHistory(vial, logs) {
-  const afterCovered = ({ at, covers }) =>
-    Math.max(at, ...logs.filter((log) => covers.includes(log.id)).map((log) => log.takenAt));
+/** A vial's doses, corrections and top-ups, newest first. `logs` are its own, newest first. */
+export function vialHistory({ corrections, topUps }, logs) {
+  const eraOf = (event) => corrections.findLastIndex((correction) => isAfter(correction, event));
   return [
-    ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, log })).reverse(),
-    ...vial.topUps.map((topUp) => ({ kind: 'top-up', ...topUp })),
-    ...vial.corrections.map((entry) => ({ kind: 'correction', ...entry, at: afterCovered(entry) })),
-  ]
-    .sort((a, b) => a.at - b.at)
-    .reverse();
+    ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, era: eraOf(log), log })),
+    ...topUps.map((topUp) => ({ kind: 'top-up', era: eraOf({ takenAt: topUp.at }), ...topUp })),
+    ...corrections.map((entry, index) => ({ kind: 'correction', era: index - 0.5, ...entry })),
+  ].sort((a, b) => b.era - a.era || b.at - a.at);
 }

@@ -1,0 +1,193 @@
+import { palettes } from '../constants/palettes';
+import {
+  addVial,
+  button,
+  correctAmount,
+  expect,
+  expectLeft,
+  logDose,
+  momentInput,
+  onboard,
+  openTab,
+  pickPeptide,
+  radio,
+  shown,
+  test,
+  textbox,
+  toast,
+  unitChoice,
+  vialMenu,
+  words,
+} from './support';
+
+test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-06T09:00:00Z' }));
+
+test('a new user mixes a vial, logs a dose and sees what is left, also after a restart', async ({
+  page,
+}) => {
+  await onboard(page, '/');
+  await button(page, 'Calculators').click();
+  await textbox(page, 'Vial amount').fill('5');
+  await textbox(page, 'Diluent').fill('2');
+  await button(page, 'Save to vial').click();
+  await pickPeptide(page, 'BPC-157');
+  await button(page, 'Save vial').click();
+  await button(page, 'Back').click();
+
+  await button(page, 'Log a dose').click();
+  await expect(textbox(page, 'Dose')).toHaveValue('');
+  await textbox(page, 'Dose').fill('250');
+  await expect(shown(page, 'draw-units')).toHaveText('10 units');
+  await page.getByTestId('site-thigh-R').click();
+  await button(page, 'Save dose').click();
+
+  await openTab(page, 'Inventory');
+  await expect(shown(page, 'vial-left')).toHaveText('4.75 mg');
+  await page.reload();
+  await expect(shown(page, 'vial-card')).toContainText('4.75 mgof 5 mg19 doses left at 250 mcg');
+  await page.goto('/history');
+  await expect(shown(page, 'dose-row')).toContainText('Right thigh');
+});
+
+test.describe('with a vial in use', () => {
+  test.beforeEach(async ({ page }) => {
+    await onboard(page);
+    await addVial(page);
+  });
+
+  test('check 8: a site used a day ago is red, and choosing it warns', async ({ page }) => {
+    await logDose(page, '250', { siteId: 'abd-L-upper', date: '2027-01-05' });
+    await page.goto('/log');
+    await expect(words(page, 'Suggested next: Right upper abdomen')).toBeVisible();
+    await expect(shown(page, 'warning-same-site')).toHaveCount(0);
+    await expect(page.getByTestId('zone-abd-L-upper')).toHaveAttribute(
+      'fill',
+      palettes.light.alarmFill,
+    );
+    await page.getByTestId('site-abd-L-upper').click();
+    await expect(shown(page, 'warning-same-site')).toContainText('yesterday');
+    await button(page, 'Save dose').click();
+    await expect(toast(page)).toContainText('4.5 mg left');
+
+    await page.goto('/body-map');
+    await page.getByTestId('site-abd-L-upper').click();
+    await expect(shown(page, 'dose-row')).toHaveCount(2);
+  });
+
+  test('Save pressed three times fast logs once', async ({ page }) => {
+    await page.goto('/log');
+    await textbox(page, 'Dose').fill('250');
+    await button(page, 'Save dose').click({ clickCount: 3 });
+    await expect(toast(page)).toContainText('Saved');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expectLeft(page, '4.75 mg');
+  });
+
+  test('a dose is edited, deleted and brought back, and the vial follows', async ({ page }) => {
+    await logDose(page, '250');
+    await page.goto('/history');
+    await shown(page, 'dose-row').click();
+    await textbox(page, 'Dose').fill('0,5 mg');
+    await button(page, 'Save dose').click();
+    await expect(toast(page)).toContainText('4.5 mg left');
+    await shown(page, 'dose-row').click();
+    await button(page, 'Delete dose').click();
+    await expect(words(page, 'No doses yet')).toBeVisible();
+    await button(page, 'Undo').click();
+    await expect(shown(page, 'dose-row')).toContainText('0.5 mg');
+    await expectLeft(page, '4.5 mg');
+  });
+
+  test('more than is left asks first, and Undo gives back what was there', async ({ page }) => {
+    await correctAmount(page, '0.1');
+    await vialMenu(page, 'Log a dose');
+    await textbox(page, 'Dose').fill('250');
+    await button(page, 'Save dose').click();
+    await expect(page.getByRole('dialog')).toContainText('the vial has 0.1 mg left');
+    await button(page, 'Log anyway').click();
+    await expect(words(page, 'No vials in stock')).toBeVisible();
+    await button(page, 'Undo').click();
+    await expect(shown(page, 'vial-left')).toHaveText('0.1 mg');
+  });
+
+  test('an IU dose is not deducted until IU per mg is given', async ({ page }) => {
+    await page.goto('/log');
+    await textbox(page, 'Dose').fill('3');
+    await unitChoice(page, 'dose', 'IU').click();
+    await expect(shown(page, 'warning-not-deducted')).toContainText('not deducted');
+    await textbox(page, 'IU per mg').fill('3');
+    await expect(shown(page, 'draw-units')).toHaveText('40 units');
+    await button(page, 'Save dose').click();
+    await expect(toast(page)).toContainText('4 mg left');
+  });
+
+  test('bad input names its cause and keeps the form, and leaving asks', async ({ page }) => {
+    await page.goto('/log');
+    await textbox(page, 'Dose').fill('1,000');
+    await momentInput(page, 'Date').fill('2027-01-07');
+    await button(page, 'Save dose').click();
+    await expect(page.getByRole('alert')).toHaveText([
+      'Do you mean 1000 or 1?',
+      'That time is in the future.',
+    ]);
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await button(page, '1000').click();
+    await momentInput(page, 'Date').fill('2027-01-06');
+    await button(page, 'Save dose').click();
+    await expect(toast(page)).toContainText('Saved 1,000 mcg');
+  });
+
+  test('changing the peptide clears the dose, and a link cannot fill one in', async ({ page }) => {
+    await logDose(page, '250');
+    await page.goto('/log?amount=9&unit=mg');
+    await expect(textbox(page, 'Dose')).toHaveValue('250');
+    await pickPeptide(page, 'Semaglutide');
+    await expect(textbox(page, 'Dose')).toHaveValue('');
+  });
+
+  test('vials of different strength leave the choice to the user', async ({ page }) => {
+    await addVial(page, { diluent: '1' });
+    await page.goto('/log');
+    await textbox(page, 'Dose').fill('500');
+    await button(page, 'Save dose').click();
+    await expect(page.getByRole('alert')).toContainText('choose the vial');
+    await button(page, 'Vial: Choose').click();
+    await page.getByRole('radio', { name: /5,000 mcg\/mL/ }).click();
+    await expect(shown(page, 'draw-units')).toHaveText('10 units');
+  });
+});
+
+test('a blend is added as a custom peptide, and a dose of one part takes its share', async ({
+  page,
+}) => {
+  await onboard(page, '/inventory');
+  await button(page, 'Add vial').click();
+  await button(page, 'Peptide: Choose').click();
+  await textbox(page, 'Search peptides').fill('My mix');
+  await button(page, 'Add “My mix” as a custom peptide').click();
+  await page.getByRole('switch', { name: 'It is a blend' }).click();
+  for (const [part, name, amount] of [
+    [1, 'First', '60'],
+    [2, 'Second', '10'],
+  ]) {
+    await textbox(page, `Part ${part} name`).fill(name);
+    await textbox(page, `Part ${part} amount in a vial`).fill(amount);
+  }
+  await button(page, 'Save peptide').click();
+  await expect(textbox(page, 'Vial amount')).toHaveValue('70');
+  await button(page, 'Save vial').click();
+  await expect(toast(page)).toHaveText('Vial saved');
+
+  await page.goto('/log');
+  await button(page, 'Start a sealed vial').click();
+  await textbox(page, 'Diluent').fill('3');
+  await button(page, 'Start this vial').click();
+  await textbox(page, 'Dose').fill('500');
+  await radio(page, 'Second').click();
+  await expect(
+    words(page, '3,000 mcg of First and 500 mcg of Second: 3.5 mg in all'),
+  ).toBeVisible();
+  await button(page, 'Save dose').click();
+  await expect(toast(page)).toContainText('66.5 mg left');
+});

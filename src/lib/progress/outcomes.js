@@ -1,0 +1,13 @@
+export const OUTCOME = { none: '-', kept: 'k', pending: 'p', missed: 'm' };
+
+const WORST_LAST = [OUTCOME.none, OUTCOME.kept, OUTCOME.pending, OUTCOME.missed];
+
+/** One letter for each day of a month of reminders, so that a streak never reads the reminders. */
+export function dayOutcomes(reminders) {
+  const ranks = Array(31).fill(0);
+  for (const { date, status } of reminders) {
+    const index = Number(date.slice(8)) - 1;
+    ranks[index] = Math.max(ranks[index], WORST_LAST.indexOf(OUTCOME[status] ?? OUTCOME.kept));
+  }
+  return ranks.map((rank) => WORST_LAST[rank]).join('');
+}

@@ -1,0 +1,218 @@
+import { openTracker, START } from '@/test/tracker';
+import { draftOf, newValues, UNDECIDED } from '../../lib/doses/form';
+import { siteZones, suggestedSite } from '../../lib/sites/rotation';
+import { DAY, HOUR, MINUTE } from '../../lib/time/days';
+import { deleteDose, undoDose } from './doses';
+import { setSiteSuggested } from './settings';
+import { correctVial, saveMix, topUpVial } from './vials';
+
+let tracker;
+beforeEach(async () => {
+  tracker = await openTracker();
+});
+
+const codes = (findings) => findings.map(({ code }) => code);
+
+async function vialWith(left, options) {
+  const vialId = await tracker.vial('5 mg', options);
+  await tracker.run(correctVial, { vialId, left });
+  return vialId;
+}
+
+describe('what is left', () => {
+  test('1.1 mg less 250 mcg is 0.85 mg', async () => {
+    const vialId = await vialWith('1.1');
+    await tracker.log('250 mcg', { vialId });
+    expect(tracker.stock(vialId)).toBe('0.85 mg in_use');
+  });
+
+  test.each([
+    ['5 mg', {}, '250 mcg', 20],
+    ['10 mg', { iuPerMg: '3' }, '2 IU', 15],
+    ['0.3 mg', {}, '0.1 mg', 3],
+    ['5000 IU', {}, '1250 IU', 4],
+  ])('a %s vial %j gives doses of %s exactly %i times', async (label, options, dose, count) => {
+    const vialId = await tracker.vial(label, options);
+    for (let taken = 0; taken < count; taken++) {
+      expect((await tracker.log(dose, { vialId })).question).toBeUndefined();
+    }
+    expect(tracker.stock(vialId)).toMatch(/^0 \w+ empty$/);
+  });
+
+  test('a dose of one part of a blend takes its share of the whole', async () => {
+    const parts = ['50', '10', '10'].map((amount, index) => ({ name: 'ABC'[index], amount }));
+    const vialId = await tracker.vial('70 mg', { peptideId: await tracker.peptide('Mix', parts) });
+    await tracker.log('500 mcg', { vialId, part: 1 });
+    expect(tracker.stock(vialId)).toBe('66.5 mg in_use');
+  });
+
+  test('dead space is deducted, and counts towards what is enough', async () => {
+    const vialId = await vialWith('0.9', { mix: { deadSpaceMl: '0.084' } });
+    await tracker.log('250 mcg', { vialId });
+    expect(tracker.stock(vialId)).toBe('0.44 mg in_use');
+    expect((await tracker.log('250 mcg', { vialId })).question.code).toBe('over-vial');
+  });
+
+  test('two doses saved at the same moment both count', async () => {
+    const vialId = await tracker.vial('10 mg');
+    await Promise.all([tracker.log('1 mg', { vialId }), tracker.log('2 mg', { vialId })]);
+    expect((await tracker.reopen()).stock(vialId)).toBe('7 mg in_use');
+  });
+
+  test('an overdraw asks, empties the vial, and gives back only what was there', async () => {
+    const vialId = await vialWith('0.1');
+    expect((await tracker.log('0.25 mg', { vialId })).question.code).toBe('over-vial');
+    expect(tracker.state.doseLogs.size).toBe(0);
+    const { log } = await tracker.log('0.25 mg', { vialId, confirmed: ['over-vial'] });
+    expect(tracker.stock(vialId)).toBe('0 mg empty');
+    await tracker.run(deleteDose, log);
+    expect(tracker.stock(vialId)).toBe('0.1 mg in_use');
+  });
+
+  test('a dose from an empty vial asks, then is logged', async () => {
+    const vialId = await vialWith('0');
+    expect((await tracker.log('1 mg', { vialId })).question.code).toBe('over-vial');
+    await tracker.log('1 mg', { vialId, confirmed: ['over-vial'] });
+    expect(tracker.state.doseLogs.size).toBe(1);
+  });
+
+  test('IU comes off a vial in mg only with IU per mg, which the vial then keeps', async () => {
+    const vialId = await tracker.vial('10 mg');
+    expect(codes(tracker.review('3 IU', { vialId }).warnings)).toEqual(['not-deducted']);
+    await tracker.log('3 IU', { vialId });
+    expect(tracker.stock(vialId)).toBe('10 mg in_use');
+    await tracker.log('3 IU', { vialId, iuPerMg: '3' });
+    await tracker.log('3 IU', { vialId });
+    expect(tracker.stock(vialId)).toBe('8 mg in_use');
+  });
+
+  test('a correction already counts the doses before it', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const { log } = await tracker.log('1 mg', { vialId });
+    await tracker.run(correctVial, { vialId, left: '3' });
+    await tracker.run(deleteDose, log);
+    const backdated = { vialId, takenAt: START - DAY };
+    expect(codes(tracker.review('1 mg', backdated).warnings)).toContain('before-correction');
+    await tracker.log('1 mg', backdated);
+    expect(tracker.stock(vialId)).toBe('3 mg in_use');
+  });
+});
+
+describe('changing a log', () => {
+  test('a dose moved to another vial takes that vial’s volume, and can be undone', async () => {
+    const [first, second] = [await tracker.vial('5 mg'), await tracker.vial('10 mg')];
+    const { log } = await tracker.log('1 mg', { vialId: first });
+    const moved = await tracker.edit(log, { vialId: second });
+    expect(moved.log.volumeMl).toBe('0.2');
+    expect([first, second].map(tracker.stock)).toEqual(['5 mg in_use', '9 mg in_use']);
+    await tracker.run(undoDose, moved.undo);
+    expect([first, second].map(tracker.stock)).toEqual(['4 mg in_use', '10 mg in_use']);
+  });
+
+  test('a log keeps the mix it was drawn at', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const { log } = await tracker.log('250 mcg', { vialId });
+    await tracker.run(saveMix, {
+      vialId,
+      unit: 'mg',
+      mix: { concentration: 5, deadSpaceMl: '0.1' },
+    });
+    expect((await tracker.edit(log, { note: 'Stung' })).log.volumeMl).toBe('0.1');
+    expect((await tracker.edit(log, { amount: '500' })).log.volumeMl).toBe('0.2');
+    expect(tracker.stock(vialId)).toBe('4.5 mg in_use');
+  });
+
+  test('a dose backdated to before a top-up is drawn at the earlier strength', async () => {
+    const vialId = await tracker.vial('5 mg');
+    await tracker.run(topUpVial, { vialId, addedMl: '2' });
+    expect((await tracker.log('250 mcg', { vialId })).log.volumeMl).toBe('0.2');
+    const earlier = await tracker.log('250 mcg', { vialId, takenAt: START - DAY });
+    expect(earlier.log.volumeMl).toBe('0.1');
+  });
+
+  test.each([
+    [{ takenAt: START + MINUTE }, 'in the future'],
+    [{ amount: '0' }, 'more than 0'],
+    [{ siteId: 'elbow' }, 'site'],
+  ])('%j is refused', async (fields, cause) => {
+    const vialId = await tracker.vial('5 mg');
+    await expect(tracker.log('1 mg', { vialId, ...fields })).rejects.toThrow(cause);
+  });
+
+  test('a second dose asks only within the hour', async () => {
+    const vialId = await tracker.vial('5 mg');
+    await tracker.log('250 mcg', { vialId });
+    tracker.clock.now += HOUR - 1;
+    expect(codes(tracker.review('250 mcg', { vialId }).questions)).toEqual(['repeat']);
+    tracker.clock.now += 1;
+    expect(tracker.review('250 mcg', { vialId }).questions).toEqual([]);
+  });
+});
+
+describe('the form opens filled in', () => {
+  const opened = (given = {}) => newValues(tracker.state, given, tracker.clock.now);
+
+  test('with the last dose, and the vial in use that expires first', async () => {
+    const late = await tracker.vial('5 mg', { mix: { expiresAt: '2027-02-01' } });
+    const soon = await tracker.vial('5 mg', { mix: { expiresAt: '2027-01-06' } });
+    await tracker.log('0.25 mg', { vialId: late, siteId: 'abd-L-upper' });
+    expect(opened()).toMatchObject({
+      vialId: soon,
+      dose: { text: '0.25', unit: 'mg' },
+      siteId: 'abd-R-upper',
+    });
+    tracker.clock.now += DAY;
+    expect(opened().vialId).toBe(late);
+    expect(codes(tracker.review('250 mcg', { vialId: soon }).warnings)).toContain('expired');
+  });
+
+  test('with no dose of another peptide', async () => {
+    await tracker.log('1 mg', { vialId: await tracker.vial('5 mg') });
+    expect(opened({ peptideId: await tracker.peptide('Sample B') }).dose.text).toBe('');
+  });
+
+  test('with no vial where concentrations differ, from each other or the calculator', async () => {
+    await tracker.vial('5 mg');
+    const [{ id: peptideId }] = tracker.state.peptides.all();
+    const given = { peptideId, amount: '250', unit: 'mcg', concentration: '5', mixUnit: 'mg' };
+    expect(opened(given).vialId).toBe(UNDECIDED);
+    expect(draftOf(opened(given), { given }).concentration).toBe('5');
+    await tracker.vial('5 mg', { diluentMl: '1' });
+    expect(opened().vialId).toBe(UNDECIDED);
+  });
+
+  test('and says when a new mix moves the usual mark', async () => {
+    await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
+    const { warnings } = tracker.review('250 mcg', { vialId: await tracker.vial('10 mg') });
+    expect(warnings.map(({ message }) => message)).toContain('250 mcg is now 5 units. It was 10.');
+  });
+});
+
+describe('sites', () => {
+  test.each([
+    [72 * HOUR - 1, 'recent', ['same-site']],
+    [72 * HOUR, 'resting', []],
+    [7 * DAY - 1, 'resting', []],
+    [7 * DAY, 'rested', []],
+  ])('after %i ms a site is %s', async (elapsed, recency, warnings) => {
+    const vialId = await tracker.vial('5 mg');
+    await tracker.log('250 mcg', { vialId });
+    tracker.clock.now += elapsed;
+    expect(siteZones(tracker.state, tracker.clock.now)['thigh-L'].recency).toBe(recency);
+    expect(codes(tracker.review('250 mcg', { vialId }).warnings)).toEqual(warnings);
+  });
+
+  test('suggestions go round every site in order, less those left out', async () => {
+    const peptideId = await tracker.peptide();
+    await tracker.run(setSiteSuggested, { siteId: 'abd-R-upper', suggested: false });
+    const visited = [];
+    for (let day = 0; day < 12; day++) {
+      visited.push(suggestedSite(tracker.state).id);
+      await tracker.log('1 mg', { peptideId, siteId: visited.at(-1) });
+      tracker.clock.now += DAY;
+    }
+    expect(visited.join(' ')).toBe(
+      'abd-L-upper abd-L-lower abd-R-lower thigh-L thigh-R arm-L arm-R flank-L flank-R glute-L glute-R abd-L-upper',
+    );
+  });
+});

@@ -1,0 +1,120 @@
+import { openTracker, START } from '@/test/tracker';
+import { toSaved } from '../../lib/numbers/exact';
+import { DAY } from '../../lib/time/days';
+import { vialInput, vialSchema, vialValues } from '../../lib/vials/form';
+import { stockNotices } from '../../lib/vials/notices';
+import { stockTotals } from '../../lib/vials/stock';
+import {
+  correctVial,
+  deleteVial,
+  discardVial,
+  editVial,
+  keepVial,
+  restockVial,
+  saveMix,
+  topUpVial,
+} from './vials';
+
+let tracker;
+beforeEach(async () => {
+  tracker = await openTracker();
+});
+
+const vialOf = (vialId) => tracker.state.vials.get(vialId);
+const notices = () => stockNotices(tracker.state, tracker.clock.now).map(({ text }) => text);
+
+async function editThroughForm(vialId, typed) {
+  const vial = vialOf(vialId);
+  const context = { vial, today: '2027-01-06' };
+  const values = await vialSchema.validate({ ...vialValues(vial, START), ...typed }, { context });
+  return tracker.run(editVial, { ...vialInput(values, vial), vialId });
+}
+
+test('starting a vial proposes no use-by date, and never passes the printed expiry', async () => {
+  const start = async (printedExpiry, expiresAt) => {
+    const vialId = await tracker.vial('5 mg', { diluentMl: null, printedExpiry });
+    await tracker.run(saveMix, { vialId, unit: 'mg', mix: { concentration: '2.5', expiresAt } });
+    return vialOf(vialId);
+  };
+  expect(await start(null, null)).toMatchObject({ state: 'in_use', expiresAt: null });
+  expect((await start('2027-01-20', '2027-02-03')).expiresAt).toBe('2027-01-20');
+  expect((await start('2028-01-01', '2027-02-03')).expiresAt).toBe('2027-02-03');
+});
+
+test('a mix goes only on a vial of its amount, and leaves what is left alone', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await tracker.log('1 mg', { vialId });
+  const mix = { concentration: '5' };
+  await expect(tracker.run(saveMix, { vialId, unit: 'mg', total: '10', mix })).rejects.toThrow(
+    'labelled 5 mg',
+  );
+  await tracker.run(saveMix, { vialId, unit: 'mg', total: '5', mix });
+  expect(tracker.stock(vialId)).toBe('4 mg in_use');
+});
+
+test('restocking adds sealed vials, and totals never add IU to mg', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await tracker.log('250 mcg', { vialId });
+  await tracker.run(restockVial, { vialId, count: 2 });
+  await tracker.vial('30 IU');
+  const totals = stockTotals(tracker.state).map((t) => [toSaved(t.amount), t.unit, t.count]);
+  expect(totals).toEqual([
+    ['14.75', 'mg', 3],
+    ['30', 'IU', 1],
+  ]);
+});
+
+test('discarding keeps the history and can be undone; deleting keeps the logs', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await tracker.log('1 mg', { vialId });
+  await tracker.run(discardVial, { vialId });
+  expect(stockTotals(tracker.state)).toEqual([]);
+  await tracker.run(keepVial, { vialId });
+  expect(tracker.stock(vialId)).toBe('4 mg in_use');
+  await tracker.run(deleteVial, { vialId });
+  expect(tracker.state.doseLogs.all()).toMatchObject([{ vialId: null, volumeMl: '0.4' }]);
+});
+
+test('a corrected label moves what is left, the concentration and the default threshold', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await tracker.log('1 mg', { vialId });
+  await editThroughForm(vialId, { amount: { text: '10', unit: 'mg' } });
+  expect(vialOf(vialId)).toMatchObject({
+    balance: '9',
+    concentration: '5',
+    lowStockThreshold: '2',
+  });
+});
+
+test('an edit that leaves the mix alone changes nothing else, even after a top-up', async () => {
+  const vialId = await tracker.vial('10 mg', { diluentMl: '3', mix: { expiresAt: '2027-02-01' } });
+  await tracker.run(topUpVial, { vialId, addedMl: '0.7' });
+  const before = vialOf(vialId);
+  await editThroughForm(vialId, { lowStock: { text: '500', unit: 'mcg' } });
+  expect(vialOf(vialId)).toEqual({ ...before, lowStockThreshold: '0.5' });
+});
+
+test.each([
+  [{ lowStock: { text: '6', unit: 'mg' } }, 'more than the vial’s 5 mg'],
+  [{ labelConcentration: { text: '5', unit: 'IU/mL' } }, 'labelled in mg'],
+  [{ mixedOn: '2027-01-07' }, 'future'],
+  [{ useBy: { given: 'date', day: '2027-01-05' } }, 'before the day it was mixed'],
+])('the vial form refuses %j', async (typed, cause) => {
+  await expect(editThroughForm(await tracker.vial('5 mg'), typed)).rejects.toThrow(cause);
+});
+
+test('a correction cannot pass the label', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await expect(tracker.run(correctVial, { vialId, left: '5.1' })).rejects.toThrow('0 to 5 mg');
+});
+
+test('the banner tells of low stock, running out and expiry', async () => {
+  const vialId = await tracker.vial('5 mg', { mix: { expiresAt: '2027-01-14' } });
+  expect(notices()).toEqual([]);
+  tracker.clock.now += DAY;
+  expect(notices()).toEqual(['A vial of Sample A expires 14 Jan']);
+  for (let dose = 0; dose < 4; dose++) await tracker.log('1 mg', { vialId });
+  expect(notices()).toContain('Sample A is low: 1 dose left');
+  await tracker.log('1 mg', { vialId });
+  expect(notices()).toEqual(['Sample A has run out']);
+});

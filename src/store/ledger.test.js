@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { openTracker } from '@/test/tracker';
+import { exact, toSaved, ZERO } from '../lib/numbers/exact';
+import { HOUR } from '../lib/time/days';
+import { vialHistory } from '../lib/vials/ledger';
+import { dosesLeft } from '../lib/vials/outlook';
+import { deleteDose, undoDose } from './actions/doses';
+import { correctVial } from './actions/vials';
+
+const DOSES = { '250 mcg': '1/4', '0.1 mg': '1/10', '2 IU': '2/3', '3.3 mg': '33/10' };
+const DEAD_SPACE_MG = ['0', '0.28'];
+
+const step = fc.record({
+  kind: fc.constantFrom('log', 'log', 'log', 'edit', 'delete', 'undo', 'correct', 'wait', 'reopen'),
+  vial: fc.nat(1),
+  dose: fc.constantFrom(...Object.keys(DOSES)),
+  pick: fc.nat(50),
+  hoursAgo: fc.constantFrom(0, 0, 0, 1, 30, 24 * 45),
+});
+
+/** What a vial holds by its listed history alone, with each dose's size worked out afresh. */
+function replay(state, vialId, deadSpace) {
+  const history = vialHistory(state.vials.get(vialId), state.doseLogs.where('vialId', vialId));
+  const left = history.reverse().reduce(
+    (amount, { kind, left: corrected, log }) => {
+      if (kind === 'correction') return exact(corrected);
+      const next = amount.sub(DOSES[`${log.amount} ${log.unit}`]).sub(deadSpace);
+      return next.lt(0) ? ZERO : next;
+    },
+    exact(state.vials.get(vialId).total),
+  );
+  return `${toSaved(left)} mg ${left.equals(0) ? 'empty' : 'in_use'}`;
+}
+
+test('after any run of changes, each vial holds exactly what its history says', async () => {
+  const holdsItsHistory = async (steps) => {
+    let tracker = await openTracker();
+    const vialIds = [
+      await tracker.vial('5 mg', { iuPerMg: 3 }),
+      await tracker.vial('10 mg', { iuPerMg: 3, diluentMl: '3', mix: { deadSpaceMl: '0.084' } }),
+    ];
+    let undo;
+    for (const { kind, vial, dose, pick, hoursAgo } of steps) {
+      const logs = tracker.state.doseLogs.all();
+      const log = logs[pick % logs.length];
+      const [amount, unit] = dose.split(' ');
+      const fields = { vialId: vialIds[vial], takenAt: tracker.clock.now - hoursAgo * HOUR };
+      const confirmed = ['repeat', 'over-vial'];
+
+      if (kind === 'log') ({ undo } = await tracker.log(dose, { ...fields, confirmed }));
+      if (kind === 'edit' && log) ({ undo } = await tracker.edit(log, { ...fields, amount, unit }));
+      if (kind === 'delete' && log) ({ undo } = await tracker.run(deleteDose, log));
+      if (kind === 'undo' && undo) await tracker.run(undoDose, undo);
+      if (kind === 'correct') await tracker.run(correctVial, { ...fields, left: `${pick}/10` });
+      if (kind === 'wait') tracker.clock.now += pick * 7000;
+      if (kind === 'reopen') tracker = await tracker.reopen();
+
+      vialIds.forEach((vialId, index) => {
+        expect(tracker.stock(vialId)).toBe(replay(tracker.state, vialId, DEAD_SPACE_MG[index]));
+      });
+    }
+  };
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), holdsItsHistory),
+    {
+      numRuns: 300,
+    },
+  );
+});
+
+test('a vial that promises N doses gives exactly N', async () => {
+  const mixes = fc.record({
+    totalMg: fc.integer({ min: 2, max: 30 }),
+    diluentMl: fc.integer({ min: 5, max: 50 }).map((tenths) => `${tenths}/10`),
+    deadSpaceMl: fc.constantFrom(null, '0.002', '0.084'),
+    dose: fc.oneof(
+      fc.integer({ min: 300, max: 1000 }).map((mcg) => `${mcg} mcg`),
+      fc.integer({ min: 1, max: 3 }).map((iu) => `${iu} IU`),
+    ),
+  });
+  await fc.assert(
+    fc.asyncProperty(mixes, async ({ totalMg, diluentMl, deadSpaceMl, dose }) => {
+      const tracker = await openTracker();
+      const vialId = await tracker.vial(`${totalMg} mg`, {
+        diluentMl,
+        iuPerMg: 3,
+        mix: { deadSpaceMl },
+      });
+      const vial = tracker.state.vials.get(vialId);
+      await tracker.log(dose, { peptideId: vial.peptideId });
+      const promised = dosesLeft(tracker.state, vial).count.valueOf();
+      let given = 0;
+      while (!(await tracker.log(dose, { vialId })).question) given++;
+      expect(given).toBe(promised);
+    }),
+  );
+});

@@ -1,0 +1,47 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { act } from 'react';
+import { Alert, Platform } from 'react-native';
+import { answerAlert, launchAsNewUser, mixVial, press, relaunch, type } from './phone';
+
+beforeEach(async () => {
+  await launchAsNewUser();
+  await mixVial();
+  await press('Log a dose');
+});
+
+test('a new user mixes a vial, logs a dose and sees what is left, also after a restart', async () => {
+  await type('Dose', '250');
+  expect(screen.getByTestId('draw-units')).toHaveTextContent('10 units');
+  await press(/^Right thigh/);
+  await press('Save dose');
+  await press('Inventory', 'tab');
+  expect(screen.getByTestId('vial-left')).toHaveTextContent('4.75 mg');
+
+  await relaunch();
+  await press('Inventory', 'tab');
+  expect(screen.getByTestId('vial-left')).toHaveTextContent('4.75 mg');
+});
+
+test('a dose of more than is left asks through the system alert', async () => {
+  await type('Dose', '6 mg');
+  await press('Save dose');
+  expect(Alert.alert.mock.lastCall[0]).toBe('More than is left');
+  await answerAlert('Log anyway');
+  expect(await screen.findByText('Saved 6 mg · 0 mg left')).toBeOnTheScreen();
+});
+
+test('a dose is backdated with the system’s date picker', async () => {
+  const picked = new Date(2020, 6, 2, 12);
+  await type('Dose', '250');
+  await press(/^Date:/);
+  if (Platform.OS === 'android') {
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, picked));
+  } else {
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, picked);
+    await press('Use this date');
+  }
+  await press('Save dose');
+  await press('History');
+  expect(screen.getByTestId('dose-row')).toHaveTextContent(/Thu 2 Jul 2020/);
+});

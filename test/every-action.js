@@ -1,0 +1,38 @@
+import { DAY } from '@/src/lib/time/days';
+import { deleteDose, undoDose } from '@/src/store/actions/doses';
+import { adoptPeptide } from '@/src/store/actions/peptides';
+import { acceptNotice } from '@/src/store/actions/settings';
+import * as vials from '@/src/store/actions/vials';
+import { START } from './tracker';
+
+/** Gives a tracker something for every action to work on. */
+export async function furnish(tracker) {
+  const [vialId, otherId] = [await tracker.vial('5 mg'), await tracker.vial('10 mg')];
+  await tracker.log('1 mg', { vialId, takenAt: START - 70 * DAY });
+  const { log, undo } = await tracker.log('1 mg', { vialId });
+  return { vialId, otherId, log, undo, peptideId: log.peptideId };
+}
+
+const onVial =
+  (action, input) =>
+  (tracker, { vialId, peptideId }) =>
+    tracker.run(action, { vialId, peptideId, unit: 'mg', ...input });
+
+export const EVERY_ACTION = {
+  'accept the notice': (tracker) => tracker.run(acceptNotice, {}),
+  'add a custom peptide': (tracker) => tracker.peptide('Sample B'),
+  'adopt a bundled peptide': (tracker) => tracker.run(adoptPeptide, { libraryEntryId: 'kpv' }),
+  'add a vial': (tracker) => tracker.vial('2 mg'),
+  'restock a vial': onVial(vials.restockVial, { count: 3 }),
+  'save a mix': onVial(vials.saveMix, { mix: { concentration: '5' } }),
+  'top up a vial': onVial(vials.topUpVial, { addedMl: '1' }),
+  'correct a vial': onVial(vials.correctVial, { left: '0' }),
+  'edit a vial': onVial(vials.editVial, { total: '6' }),
+  'discard a vial': onVial(vials.discardVial),
+  'delete a vial': onVial(vials.deleteVial),
+  'log the last dose in a vial': (tracker, { vialId }) => tracker.log('3 mg', { vialId }),
+  'move a dose to another vial and month': (tracker, { log, otherId }) =>
+    tracker.edit(log, { vialId: otherId, takenAt: START - 40 * DAY }),
+  'delete a dose': (tracker, { log }) => tracker.run(deleteDose, log),
+  'undo a dose': (tracker, { undo }) => tracker.run(undoDose, undo),
+};

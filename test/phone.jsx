@@ -1,0 +1,52 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert } from 'react-native';
+import { act } from 'react';
+import { App } from '@/app/App';
+
+export const press = async (name, role = 'button') => {
+  const control = await screen.findByRole(role, { name });
+  // A press can wait on a dialog, so it is not awaited itself.
+  await act(async () => void fireEvent.press(control));
+};
+
+export const type = async (label, text) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+
+/** Presses a button on the system alert that was shown last. */
+export const answerAlert = (text) =>
+  act(async () => Alert.alert.mock.lastCall[2].find((choice) => choice.text === text).onPress());
+
+export async function launch() {
+  jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  render(<App />);
+  await act(async () => {});
+}
+
+export async function relaunch() {
+  screen.unmount();
+  await launch();
+}
+
+export async function launchAsNewUser(permission = 'Not now') {
+  await launch();
+  await press('Accept and continue');
+  await press(permission);
+}
+
+export async function pickPeptide(name) {
+  await press(/^Peptide:/);
+  await type('Search peptides', name);
+  await press(new RegExp(`^${name}`));
+}
+
+export async function mixVial() {
+  await press('Calculators');
+  await type('Vial amount', '5');
+  await type('Diluent', '2');
+  await press('Save to vial');
+  await pickPeptide('BPC-157');
+  await press('Save vial');
+  await press('Back');
+}

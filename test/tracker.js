@@ -1,0 +1,71 @@
+import { reviewDose } from '@/src/lib/doses/review';
+import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { amountLeft } from '@/src/lib/vials/ledger';
+import { claimRevision } from '@/src/services/other-tabs';
+import { saveDose } from '@/src/store/actions/doses';
+import { savePeptide } from '@/src/store/actions/peptides';
+import { addVials } from '@/src/store/actions/vials';
+import { TABLES } from '@/src/store/schema';
+import { createStore } from '@/src/store/store';
+import { memoryStorage } from './memory-storage';
+
+export const START = Date.parse('2027-01-06T09:00:00Z');
+
+/** Everything in a state as plain data, for comparing two. */
+export const contentsOf = (state) => ({
+  ...Object.fromEntries(Object.keys(TABLES).map((name) => [name, state[name].all()])),
+  settings: state.settings,
+});
+
+/** A real store on storage in memory, with a clock that the test moves and a user's shorthand. */
+export async function openTracker({ storage = memoryStorage(), now = START } = {}) {
+  const clock = { now };
+  const store = createStore({ storage, claimRevision, clock: () => clock.now });
+  await store.open();
+
+  const doseOf = (text, fields) => {
+    const [amount, unit] = text.split(' ');
+    const peptideId = store.getState().vials.get(fields.vialId)?.peptideId;
+    return { amount, unit, peptideId, vialId: null, part: null, siteId: 'thigh-L', ...fields };
+  };
+
+  const tracker = {
+    store,
+    storage,
+    clock,
+    run: store.run,
+    get state() {
+      return store.getState();
+    },
+    reopen: () => openTracker({ storage, now: clock.now }),
+    peptide: async (name = 'Sample A', parts = []) =>
+      (await store.run(savePeptide, { name, parts })).peptideId,
+
+    /** A vial such as "5 mg", in use in `diluentMl` unless that is null. */
+    async vial(label, { diluentMl = '2', peptideId, mix, ...fields } = {}) {
+      const [total, unit] = label.split(' ');
+      const input = {
+        peptideId: peptideId ?? tracker.state.peptides.all()[0]?.id ?? (await tracker.peptide()),
+        total,
+        unit,
+        mix: diluentMl && { diluentMl, concentration: exact(total).div(diluentMl), ...mix },
+        ...fields,
+      };
+      return (await store.run(addVials, input)).vialId;
+    },
+
+    /** Logs a dose such as "250 mcg". It agrees to a repeat unless `confirmed` says otherwise. */
+    log: (text, fields) => store.run(saveDose, { confirmed: ['repeat'], ...doseOf(text, fields) }),
+    edit: (log, fields) =>
+      store.run(saveDose, { ...log, isEdit: true, confirmed: ['repeat', 'over-vial'], ...fields }),
+    review: (text, fields) =>
+      reviewDose(tracker.state, { takenAt: clock.now, ...doseOf(text, fields) }, clock.now),
+
+    /** Such as "4.75 mg in_use". */
+    stock(vialId) {
+      const vial = tracker.state.vials.get(vialId);
+      return `${toSaved(amountLeft(vial))} ${vial.unit} ${vial.state}`;
+    },
+  };
+  return tracker;
+}
