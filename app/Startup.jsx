@@ -5,6 +5,7 @@ import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { Navigator } from './navigation/Navigator';
 import { NoticeScreen } from './onboarding/NoticeScreen';
 import { PermissionScreen } from './onboarding/PermissionScreen';
+import { useUpkeep } from './useUpkeep';
 
 /** Opens the saved data, then shows onboarding or the app. */
 export function Startup({ fontsSettled }) {
@@ -23,6 +24,8 @@ export function Startup({ fontsSettled }) {
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
+
+  useUpkeep(opened && accepted && !onboarding);
 
   if (failure) throw failure;
   if (!ready) return null;

@@ -5,6 +5,7 @@ import { writeTyped } from '@/src/lib/numbers/write';
 import { writeLeft } from '@/src/lib/vials/describe';
 import { factLine } from '@/src/lib/words';
 import { thud } from '@/src/services/haptics';
+import { showAlert } from '@/src/services/push/alerts';
 import { deleteDose, saveDose, undoDose } from '@/src/store/actions/doses';
 
 /** Saving and deleting a dose, with their questions and Undo. `save` answers whether it did. */
@@ -19,12 +20,13 @@ export function useDoseActions() {
   async function save(draft, confirmed = []) {
     const { ok, result } = await act(saveDose, { ...draft, confirmed });
     if (!ok) return false;
-    const { question, log, vial, undo } = result;
+    const { question, log, vial, alert, undo } = result;
     if (question) {
       const agreed = await confirm({ ...question, action: 'Log anyway' });
       return agreed && save(draft, [...confirmed, question.code]);
     }
     thud();
+    if (alert) showAlert(alert);
     const stock = vial && (log.deducted ? `${writeLeft(vial)} left` : 'not deducted');
     announce(factLine(`Saved ${writeTyped(log.amount, log.unit)}`, stock), undo);
     return true;

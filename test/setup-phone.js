@@ -14,9 +14,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => require('./notifications-double').notificationsDouble);
 
 beforeEach(() => {
+  require('./notifications-double').resetSystem();
   jest.useFakeTimers({ now: new Date('2027-01-06T09:00:00Z') });
   return require('@react-native-async-storage/async-storage').clear();
 });

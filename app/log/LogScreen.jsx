@@ -13,6 +13,7 @@ import { useScreenForm } from '@/hooks/useScreenForm';
 import { doseSchema, draftOf, editValues, newValues } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { DrawPreview } from './components/DrawPreview';
+import { ScheduleFields } from './components/ScheduleFields';
 import { SiteCard } from './components/SiteCard';
 import { SourceFields } from './components/SourceFields';
 import { WhenField } from './components/WhenField';
@@ -23,7 +24,7 @@ function LogForm({ dose: edited, route }) {
   const now = useNow();
   const doses = useDoseActions();
   const [defaultValues] = useState(() =>
-    edited ? editValues(edited) : newValues(state, given, now),
+    edited ? editValues(state, edited) : newValues(state, given, now),
   );
 
   const { form, submit, leave } = useScreenForm({
@@ -56,6 +57,7 @@ function LogForm({ dose: edited, route }) {
       <SiteCard form={form} warnings={review?.warnings} />
       <Card>
         <WhenField form={form} now={now} />
+        {review ? <ScheduleFields form={form} review={review} /> : null}
         <FormField as={TextField} form={form} name="note" label="Note" multiline />
       </Card>
     </Screen>

@@ -7,6 +7,7 @@ import { usePalette } from '@/context/palette';
 import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
+import { useAlertTaps } from './useAlertTaps';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -20,6 +21,7 @@ const screensOf = (navigator, routes) =>
   ));
 
 function Tabs() {
+  useAlertTaps();
   return (
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
       {screensOf(Tab, TABS)}

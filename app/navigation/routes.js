@@ -1,5 +1,7 @@
+import { AchievementsScreen } from '../achievements/AchievementsScreen';
 import { BodyMapScreen } from '../body-map/BodyMapScreen';
 import { CalculatorsScreen } from '../calculators/CalculatorsScreen';
+import { CalendarScreen } from '../calendar/CalendarScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { CorrectAmountScreen } from '../inventory/CorrectAmountScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
@@ -8,15 +10,21 @@ import { StartVialScreen } from '../inventory/StartVialScreen';
 import { VialFormScreen } from '../inventory/VialFormScreen';
 import { VialScreen } from '../inventory/VialScreen';
 import { LogScreen } from '../log/LogScreen';
+import { ProtocolEditorScreen } from '../protocols/ProtocolEditorScreen';
+import { ProtocolsScreen } from '../protocols/ProtocolsScreen';
 import { TodayScreen } from '../today/TodayScreen';
 
 export const TABS = {
   Today: { screen: TodayScreen, path: 'today', icon: 'today' },
+  Protocols: { screen: ProtocolsScreen, path: 'protocols', icon: 'repeat' },
   Inventory: { screen: InventoryScreen, path: 'inventory', icon: 'flask' },
 };
 
 export const STACKED = {
   Calculators: { screen: CalculatorsScreen, path: 'calculators/:kind?' },
+  ProtocolEditor: { screen: ProtocolEditorScreen, path: 'edit-protocol/:protocolId?' },
+  Calendar: { screen: CalendarScreen, path: 'calendar' },
+  Achievements: { screen: AchievementsScreen, path: 'achievements' },
   Log: { screen: LogScreen, path: 'log' },
   History: { screen: HistoryScreen, path: 'history' },
   BodyMap: { screen: BodyMapScreen, path: 'body-map' },

@@ -34,7 +34,12 @@ export function SourceFields({ form, state, given, now }) {
     if (!parts[values.part]) form.setValue('part', null);
     if (!previousId) return;
     // One peptide's dose says nothing about another's.
-    form.setValues({ ...doseEntry(null), iuPerMg: entryOf(null) });
+    form.setValues({
+      ...doseEntry(null),
+      iuPerMg: entryOf(null),
+      protocolId: null,
+      reminder: null,
+    });
   }
 
   return (

@@ -10,6 +10,8 @@ import { themedStyles } from '@/context/palette';
 const SHORTCUTS = [
   ['Calculators', 'calculator-outline', 'Calculators', { kind: 'reconstitution' }],
   ['Log a dose', 'add-circle-outline', 'Log'],
+  ['Calendar', 'calendar-outline', 'Calendar'],
+  ['Achievements', 'trophy-outline', 'Achievements'],
   ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
 ];

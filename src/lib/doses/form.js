@@ -4,6 +4,7 @@ import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../for
 import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
+import { activeProtocols, doseOf, GRACE } from '../schedule/agenda';
 import { suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
@@ -52,7 +53,9 @@ export const doseEntry = (dose) => ({
   part: dose?.part ?? null,
 });
 
-export const editValues = (log) => ({
+export const editValues = (state, log) => ({
+  protocolId: log.protocolId,
+  reminder: { id: state.reminders.latest('doseLogId', log.id)?.id ?? null, whileAt: log.takenAt },
   ...doseEntry(log),
   peptideId: log.peptideId,
   vialId: log.vialId,
@@ -63,24 +66,29 @@ export const editValues = (log) => ({
 });
 
 const likelyPeptideId = (state) =>
-  (state.doseLogs.newest(1)[0] ?? openVials(state)[0])?.peptideId ?? null;
+  (state.doseLogs.newest(1)[0] ?? openVials(state)[0] ?? activeProtocols(state)[0])?.peptideId ??
+  null;
 
 /** A new dose, filled in from what opened the form and from the user's own records. */
 export function newValues(state, given, now) {
   const vial = state.vials.get(given.vialId);
-  const named = (vial ?? given).peptideId;
+  const reminder = state.reminders.get(given.reminderId);
+  const protocol = state.protocols.get(reminder?.protocolId);
+  const named = (protocol ?? vial ?? given).peptideId;
   // A calculator's dose must not be put down to a peptide that the user never named.
   const peptideId = state.peptides.get(named)?.id ?? (given.amount ? null : likelyPeptideId(state));
   const dose = given.amount
     ? { dose: { text: given.amount, unit: given.unit }, part: given.part ?? null }
-    : doseEntry(usualDose(state, peptideId));
+    : doseEntry(protocol ? doseOf(protocol) : usualDose(state, peptideId));
   return {
     ...dose,
     peptideId,
     vialId: vial?.id ?? vialChoiceFor(state, peptideId, given, now),
     iuPerMg: entryOf(given.iuPerMg),
     siteId: suggestedSite(state).id,
-    when: null,
+    protocolId: protocol?.id ?? null,
+    reminder: protocol && { id: reminder.id },
+    when: protocol && now - reminder.dueAt >= GRACE ? whenOf(reminder.dueAt) : null,
     note: '',
   };
 }
@@ -89,11 +97,15 @@ export function newValues(state, given, now) {
 export function draftOf(values, { given, edited }) {
   const dose = readNumber(values.dose, FIELDS.dose);
   const vialId = values.vialId || null;
+  const takenAt = takenAtOf(values, edited);
+  // An edit keeps its reminder only while its time stands. Otherwise the nearest is found.
+  const pinned = values.reminder && (values.reminder.whileAt ?? takenAt) === takenAt;
   const sameVial = edited?.vialId === vialId;
   return {
     id: edited?.id,
     isEdit: Boolean(edited),
-    protocolId: edited?.protocolId,
+    protocolId: values.protocolId,
+    reminderId: pinned ? values.reminder.id : undefined,
     peptideId: values.peptideId,
     vialId,
     vialUndecided: values.vialId === UNDECIDED,
@@ -102,7 +114,7 @@ export function draftOf(values, { given, edited }) {
     part: values.part,
     iuPerMg: readNumber(values.iuPerMg, FIELDS.iuPerMg).value,
     siteId: values.siteId,
-    takenAt: takenAtOf(values, edited),
+    takenAt,
     note: values.note.trim(),
     concentration: given.concentration,
     mixUnit: given.mixUnit,

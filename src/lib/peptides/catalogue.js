@@ -24,4 +24,6 @@ export function findPeptides(state, query) {
 
 /** True once anything refers to the peptide, after which its parts can no longer change. */
 export const isInUse = (state, peptideId) =>
-  [state.vials, state.doseLogs].some((table) => table.latest('peptideId', peptideId));
+  [state.vials, state.doseLogs, state.protocols].some((table) =>
+    table.latest('peptideId', peptideId),
+  );

@@ -1,0 +1,74 @@
+import { DoseFields } from '@/components/doses/DoseFields';
+import { PeptidePicker } from '@/components/peptides/PeptidePicker';
+import { screenOfRecord } from '@/components/screenOfRecord';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { MomentField } from '@/components/ui/MomentField';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useAct, useData } from '@/context/data';
+import { useToast } from '@/context/toast';
+import { useNow } from '@/hooks/useNow';
+import { useScreenForm } from '@/hooks/useScreenForm';
+import { doseEntry } from '@/src/lib/doses/form';
+import { protocolInput, protocolSchema, protocolValues } from '@/src/lib/schedule/form';
+import { saveProtocol } from '@/src/store/actions/protocols';
+import { PatternFields } from './components/PatternFields';
+import { TimeFields } from './components/TimeFields';
+
+function ProtocolEditor({ protocol }) {
+  const { settings, peptides } = useData();
+  const act = useAct();
+  const toast = useToast();
+  const { form, submit } = useScreenForm({
+    schema: protocolSchema,
+    defaultValues: protocolValues(protocol, settings, useNow()),
+    async save(values) {
+      const { result } = await act(saveProtocol, { id: protocol?.id, ...protocolInput(values) });
+      if (result?.problem) form.setError('endDate', { message: result.problem });
+      if (result)
+        toast({ text: result.problem ? 'Check the schedule’s dates.' : 'Protocol saved' });
+      return Boolean(result?.protocolId);
+    },
+  });
+
+  return (
+    <Screen
+      title={protocol ? 'Edit protocol' : 'New protocol'}
+      footer={<Button title="Save protocol" kind="primary" onPress={submit} />}
+    >
+      <Card>
+        <FormField
+          as={PeptidePicker}
+          form={form}
+          name="peptideId"
+          onChange={(next, previous) => previous && form.setValues(doseEntry(null))}
+        />
+        <DoseFields form={form} peptide={peptides.get(form.watch('peptideId'))} />
+        <FormField
+          as={TextField}
+          form={form}
+          name="name"
+          label="Name"
+          hint="Optional. The peptide’s name if left blank."
+        />
+      </Card>
+      <Card title="Schedule">
+        <PatternFields form={form} />
+        <TimeFields form={form} />
+        <FormField as={MomentField} form={form} name="startDate" label="Start date" />
+        <FormField
+          as={MomentField}
+          form={form}
+          name="endDate"
+          label="End date"
+          optional
+          hint="Optional. This day is included."
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export const ProtocolEditorScreen = screenOfRecord('protocol', 'protocols', ProtocolEditor);

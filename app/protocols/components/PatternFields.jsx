@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
+import { Row } from '@/components/ui/layout';
+import { MomentField } from '@/components/ui/MomentField';
+import { NumberField } from '@/components/ui/NumberField';
+import { Segmented } from '@/components/ui/Segmented';
+import { WEEKDAYS } from '@/src/lib/schedule/days';
+import { SCHEDULE_FIELDS } from '@/src/lib/schedule/form';
+import { isDay } from '@/src/lib/time/days';
+import { writeFullDay } from '@/src/lib/time/write';
+import { capitalise } from '@/src/lib/words';
+
+const TYPES = ['daily', 'weekly', 'cycling', 'custom'].map((value) => ({
+  value,
+  label: capitalise(value),
+}));
+const CUSTOM = [
+  { value: 'interval', label: 'Every N days' },
+  { value: 'dates', label: 'On dates' },
+];
+const DAYS = WEEKDAYS.map((label, value) => ({ value, label }));
+
+const Weekdays = ({ value, onChange, error }) => (
+  <Field label="Weekdays" error={error}>
+    <Chips label="Weekdays" options={DAYS} value={value} onChange={onChange} multiple />
+  </Field>
+);
+
+function Dates({ value, onChange, error }) {
+  const [day, setDay] = useState('');
+  return (
+    <>
+      <MomentField label="Date to add" value={day} onChange={setDay} error={error} />
+      <Button
+        title="Add this date"
+        disabled={!isDay(day)}
+        onPress={() => onChange([...new Set([...value, day])].sort())}
+      />
+      <Row>
+        {value.map((date) => (
+          <Button
+            key={date}
+            icon="close"
+            title={writeFullDay(date)}
+            label={`Remove ${writeFullDay(date)}`}
+            onPress={() => onChange(value.filter((other) => other !== date))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+/** Which days a protocol falls on. */
+export function PatternFields({ form }) {
+  const [type, customBy] = form.watch(['scheduleType', 'customBy']);
+  const count = (name) => (
+    <FormField key={name} as={NumberField} form={form} name={name} field={SCHEDULE_FIELDS[name]} />
+  );
+  return (
+    <>
+      <FormField as={Segmented} form={form} name="scheduleType" label="Schedule" options={TYPES} />
+      {type === 'weekly' ? <FormField as={Weekdays} form={form} name="weekdays" /> : null}
+      {type === 'cycling' ? ['cycleOnDays', 'cycleOffDays'].map(count) : null}
+      {type === 'custom' ? (
+        <>
+          <FormField
+            as={Segmented}
+            form={form}
+            name="customBy"
+            label="Custom schedule"
+            options={CUSTOM}
+          />
+          {customBy === 'dates' ? (
+            <FormField as={Dates} form={form} name="customDates" />
+          ) : (
+            count('everyNDays')
+          )}
+        </>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useFieldArray } from 'react-hook-form';
+import MaskInput from 'react-native-mask-input';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Column, Row } from '@/components/ui/layout';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_TIMES, tidyTime, timeMask } from '@/src/lib/schedule/form';
+
+function TimeField({ value, onChange, ...props }) {
+  return (
+    <TextField
+      {...props}
+      as={MaskInput}
+      mask={timeMask}
+      inputMode="numeric"
+      placeholder="HH:mm"
+      maxLength={5}
+      value={value}
+      onChange={(masked) => onChange(masked)}
+      onBlur={() => onChange(tidyTime(value))}
+    />
+  );
+}
+
+export function TimeFields({ form }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'times' });
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Row key={id} nowrap>
+          <Column grow>
+            <FormField
+              as={TimeField}
+              form={form}
+              name={`times.${index}.time`}
+              label={`Time ${index + 1}`}
+            />
+          </Column>
+          {fields.length > 1 ? (
+            <Button
+              icon="close"
+              label={`Remove time ${index + 1}`}
+              kind="quiet"
+              onPress={() => remove(index)}
+            />
+          ) : null}
+        </Row>
+      ))}
+      {fields.length < MAX_TIMES ? (
+        <Button title="Add a time" icon="add" onPress={() => append({ time: '' })} />
+      ) : null}
+    </>
+  );
+}

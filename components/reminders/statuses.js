@@ -1,0 +1,6 @@
+export const STATUSES = {
+  completed: { text: 'Completed', tone: 'good', fill: 'goodFill', icon: 'checkmark-circle' },
+  skipped: { text: 'Skipped', tone: 'muted', fill: 'neutralFill', icon: 'remove-circle' },
+  missed: { text: 'Missed', tone: 'alarm', fill: 'alarmFill', icon: 'close-circle' },
+  pending: { text: 'Upcoming', tone: 'accent', fill: 'accentFill', icon: 'ellipse' },
+};

@@ -1,0 +1,97 @@
+import { array, lazy, object, string } from 'yup';
+import { doseEntry } from '../doses/form';
+import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../forms/inputs';
+import { MAX_NAME_LENGTH } from '../limits';
+import { toSaved } from '../numbers/exact';
+import { FIELDS } from '../numbers/fields';
+import { entryOf } from '../numbers/read';
+import { dayOf } from '../time/days';
+import { doseOf } from './agenda';
+
+export const MAX_TIMES = 12;
+
+const days = (label) => ({ label, whole: true, range: [1, 365] });
+export const SCHEDULE_FIELDS = {
+  cycleOnDays: days('Days on'),
+  cycleOffDays: days('Days off'),
+  everyNDays: days('Days between doses'),
+};
+
+/** "9:30", "930" and "9" as "09:30", "09:30" and "09:00". Anything else is left for the error. */
+export function tidyTime(text) {
+  const [, hours, minutes = '00'] = text.trim().match(/^(\d{1,2})(?:[:.,]?(\d\d))?$/) ?? [];
+  return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
+}
+
+const DIGIT = /\d/;
+
+/** The "HH:mm" mask. The hour has one digit where a colon follows it, or until there are four. */
+export function timeMask(text = '') {
+  const digits = text.replace(/\D/g, '').length;
+  const shortHour = digits < 4 && (/^\d[:.,]/.test(text) || /^\d{3}$/.test(text));
+  return [...(shortHour ? [DIGIT] : [DIGIT, DIGIT]), ':', DIGIT, DIGIT];
+}
+
+const baseSchema = object({
+  name: textInput('The name', MAX_NAME_LENGTH),
+  peptideId: choiceInput('Choose a peptide.'),
+  dose: numberInput(FIELDS.dose),
+  times: array(object({ time: timeInput('The time').transform(tidyTime) })),
+  startDate: dayInput('The start'),
+  endDate: dayInput('The end', { optional: true }).test(
+    'order',
+    'The end is before the start.',
+    (end, { parent }) => !end || end >= parent.startDate,
+  ),
+});
+
+const countInput = (name) => ({ [name]: numberInput(SCHEDULE_FIELDS[name]) });
+
+const PARAMETERS = {
+  daily: {},
+  weekly: { weekdays: array().min(1, 'Choose at least one weekday.') },
+  cycling: { ...countInput('cycleOnDays'), ...countInput('cycleOffDays') },
+  interval: countInput('everyNDays'),
+  dates: { customDates: array(string()).min(1, 'Add at least one date.') },
+};
+
+const kindOf = ({ scheduleType, customBy }) =>
+  scheduleType === 'custom' ? customBy : scheduleType;
+
+export const protocolSchema = lazy((values) => baseSchema.shape(PARAMETERS[kindOf(values)]));
+
+export const protocolValues = (protocol, settings, now) => ({
+  ...doseEntry(protocol && doseOf(protocol)),
+  name: protocol?.name ?? '',
+  peptideId: protocol?.peptideId ?? null,
+  scheduleType: protocol?.scheduleType ?? 'daily',
+  customBy: protocol?.customDates.length ? 'dates' : 'interval',
+  weekdays: protocol?.weekdays ?? [],
+  customDates: protocol?.customDates ?? [],
+  ...Object.fromEntries(
+    Object.keys(SCHEDULE_FIELDS).map((name) => [name, entryOf(protocol?.[name] || null)]),
+  ),
+  times: (protocol?.times ?? [settings.usualTime]).map((time) => ({ time })),
+  startDate: protocol?.startDate ?? dayOf(now),
+  endDate: protocol?.endDate ?? '',
+});
+
+export function protocolInput(values) {
+  const { name, peptideId, dose, part, scheduleType, startDate, endDate } = values;
+  const parameters = Object.keys(PARAMETERS[kindOf(values)]).map((key) => [
+    key,
+    key in SCHEDULE_FIELDS ? values[key].value.valueOf() : values[key],
+  ]);
+  return {
+    name,
+    peptideId,
+    part,
+    scheduleType,
+    startDate,
+    dose: toSaved(dose.value),
+    unit: dose.unit,
+    endDate: endDate || null,
+    times: [...new Set(values.times.map(({ time }) => time))].sort(),
+    ...Object.fromEntries(parameters),
+  };
+}

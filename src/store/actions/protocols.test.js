@@ -1,0 +1,201 @@
+import fc from 'fast-check';
+import { openTracker } from '@/test/tracker';
+import { streaks } from '../../lib/progress/streaks';
+import { todaysReminders } from '../../lib/schedule/agenda';
+import { tidyTime } from '../../lib/schedule/form';
+import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '../../lib/time/days';
+import { deleteDose, undoDose } from './doses';
+import { deleteProtocol, pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
+import { skipReminder } from './reminders';
+import { upkeep } from './upkeep';
+
+const at = (moment) => instantOf(...moment.split(' '));
+
+async function scheduled(moment, fields, zone = 'UTC') {
+  setTimeZone(zone);
+  const tracker = await openTracker({ now: at(moment) });
+  const peptideId = await tracker.peptide();
+  const input = {
+    peptideId,
+    dose: '250',
+    scheduleType: 'daily',
+    times: ['08:00'],
+    startDate: moment.slice(0, 10),
+    ...fields,
+  };
+  const { protocolId: id } = await tracker.run(saveProtocol, input);
+  const reminders = (day) => tracker.state.reminders.between(day, day);
+  return {
+    tracker,
+    id,
+    reminders,
+    on: (day) =>
+      reminders(day)
+        .map(({ dueAt, status }) => `${timeOf(dueAt)} ${status}`)
+        .sort(),
+    edit: (changes) => tracker.run(saveProtocol, { ...input, id, ...changes }),
+    log: (more) => tracker.log('250 mcg', { peptideId, ...more }),
+    goTo(next) {
+      tracker.clock.now = at(next);
+      return tracker.run(upkeep);
+    },
+  };
+}
+
+test.each([
+  ['Europe/Berlin', '2027-03-20', { times: ['02:30'] }, '2027-03-28', ['03:30 pending']],
+  ['Europe/Berlin', '2027-10-25', { times: ['02:30'] }, '2027-10-31', ['02:30 pending']],
+  [
+    'America/New_York',
+    '2027-03-13',
+    { scheduleType: 'custom', everyNDays: 2 },
+    '2027-03-15',
+    ['08:00 pending'],
+  ],
+  ['America/Los_Angeles', '2027-06-30', { startDate: '2027-07-02' }, '2027-07-01', []],
+  [
+    'America/Los_Angeles',
+    '2027-06-30',
+    { startDate: '2027-07-02' },
+    '2027-07-02',
+    ['08:00 pending'],
+  ],
+])('in %s from %s, %j gives on %s %j', async (zone, day, fields, asked, expected) => {
+  expect((await scheduled(`${day} 06:00`, fields, zone)).on(asked)).toEqual(expected);
+});
+
+test('a cycle counts from its start date', async () => {
+  const cycle = {
+    scheduleType: 'cycling',
+    cycleOnDays: 5,
+    cycleOffDays: 2,
+    startDate: '2027-01-11',
+  };
+  const { tracker } = await scheduled('2027-01-06 09:00', cycle);
+  expect(
+    tracker.state.reminders
+      .all()
+      .map(({ date }) => date.slice(8))
+      .join(),
+  ).toBe('11,12,13,14,15,18,19,20');
+});
+
+test('after a flight, pending reminders move to local time and the streak stands', async () => {
+  const plan = await scheduled('2027-01-06 15:00', { times: ['15:00'] }, 'Europe/Berlin');
+  await plan.log();
+  setTimeZone('America/New_York');
+  await plan.goTo('2027-01-07 10:00');
+  expect([plan.on('2027-01-06'), plan.on('2027-01-07')]).toEqual([
+    ['09:00 completed'],
+    ['15:00 pending'],
+  ]);
+  expect(streaks(plan.tracker.state).current).toBe(1);
+});
+
+test('a dose just after midnight completes the evening before, which stays on Today', async () => {
+  const plan = await scheduled('2027-01-11 20:00', { times: ['23:00'] });
+  await plan.goTo('2027-01-12 00:20');
+  expect(todaysReminders(plan.tracker.state, plan.tracker.clock.now)).toHaveLength(2);
+  await plan.log();
+  expect([plan.on('2027-01-11'), plan.on('2027-01-12')]).toEqual([
+    ['23:00 completed'],
+    ['23:00 pending'],
+  ]);
+});
+
+test('an edit changes only what is pending', async () => {
+  const plan = await scheduled('2027-01-06 08:00', { times: ['08:00', '16:00'] });
+  await plan.log();
+  await plan.edit({ times: ['07:40', '17:50'] });
+  expect(plan.on('2027-01-06')).toEqual(['08:00 completed', '17:50 pending']);
+});
+
+test('a dose goes to the nearest reminder, or is an extra; undo brings back the skip', async () => {
+  const plan = await scheduled('2027-01-06 10:00', { times: ['08:00', '20:00'] });
+  await plan.tracker.run(skipReminder, plan.reminders('2027-01-06')[0]);
+  const { undo } = await plan.log();
+  await plan.log();
+  expect(plan.on('2027-01-06')).toEqual(['08:00 completed', '20:00 pending']);
+  await plan.tracker.run(undoDose, undo);
+  expect(plan.on('2027-01-06')).toEqual(['08:00 skipped', '20:00 pending']);
+});
+
+test('a long absence is missed, a backdated dose repairs a day, and deleting it misses again', async () => {
+  const plan = await scheduled('2027-01-06 08:00');
+  await plan.goTo('2027-02-10 09:00');
+  expect(plan.tracker.state.reminders.where('status', 'missed')).toHaveLength(35);
+  const { log } = await plan.log({ takenAt: at('2027-02-09 08:30') });
+  expect(streaks(plan.tracker.state).current).toBe(1);
+  await plan.tracker.run(deleteDose, log);
+  expect(plan.on('2027-02-09')).toEqual(['08:00 missed']);
+});
+
+test('deleting a protocol keeps its doses', async () => {
+  const plan = await scheduled('2027-01-06 08:00');
+  await plan.log();
+  await plan.tracker.run(deleteProtocol, plan);
+  expect(plan.tracker.state.doseLogs.all()).toMatchObject([{ protocolId: null }]);
+});
+
+test('one low-stock alert comes at the fourth dose, and not again after an undo', async () => {
+  const tracker = await openTracker();
+  const vialId = await tracker.vial('10 mg');
+  const results = [];
+  for (let dose = 0; dose < 4; dose++) results.push(await tracker.log('2.5 mg', { vialId }));
+  await tracker.run(undoDose, results[3].undo);
+  results.push(await (await tracker.reopen()).log('2.5 mg', { vialId }));
+  expect(results.map(({ alert }) => Boolean(alert))).toEqual([false, false, false, true, false]);
+});
+
+test('typed times', () => {
+  expect(['9:30', '930', '0930'].map(tidyTime)).toEqual(['09:30', '09:30', '09:30']);
+  expect(isTime(tidyTime('29:99'))).toBe(false);
+});
+
+test('over schedules, zones and pauses: no duplicate, none while paused, and upkeep settles', async () => {
+  const zone = fc.constantFrom(
+    'Europe/Berlin',
+    'America/New_York',
+    'Australia/Lord_Howe',
+    'Asia/Kolkata',
+  );
+  const schedule = fc.record({
+    scheduleType: fc.constantFrom('daily', 'weekly', 'cycling', 'custom'),
+    weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
+    cycleOnDays: fc.integer({ min: 1, max: 6 }),
+    cycleOffDays: fc.integer({ min: 1, max: 6 }),
+    everyNDays: fc.integer({ min: 1, max: 9 }),
+    times: fc.subarray(['00:00', '02:30', '08:00', '23:30'], { minLength: 1 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      zone,
+      zone,
+      schedule,
+      fc.nat(500),
+      fc.nat(500),
+      async (home, away, fields, before, paused) => {
+        const { tracker, id } = await scheduled('2027-03-10 12:00', fields, home);
+        const pausedAt = (tracker.clock.now += before * HOUR);
+        await tracker.run(pauseProtocol, { id });
+        const resumedAt = (tracker.clock.now += paused * HOUR);
+        await tracker.run(resumeProtocol, { id });
+        tracker.clock.now += DAY;
+        await tracker.run(upkeep);
+        const inPause = tracker.state.reminders
+          .all()
+          .filter(({ dueAt }) => dueAt > pausedAt && dueAt < resumedAt);
+        expect(inPause.map(({ dueAt }) => dayOf(dueAt))).toEqual([]);
+
+        setTimeZone(away);
+        await tracker.run(upkeep);
+        const { state } = tracker;
+        await tracker.run(upkeep);
+        expect(tracker.state).toBe(state);
+        expect(new Set(state.reminders.all().map(({ date, time }) => date + time)).size).toBe(
+          state.reminders.size,
+        );
+      },
+    ),
+  );
+});

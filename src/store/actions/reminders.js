@@ -1,0 +1,11 @@
+import { existing, refuseIf } from '../../lib/refusal';
+import { upkeep } from './upkeep';
+
+function mark(state, id, status, now) {
+  const reminder = existing(state.reminders.get(id), 'reminder');
+  refuseIf(reminder.status === 'completed', 'A dose is already logged for this reminder.');
+  return upkeep({ ...state, reminders: state.reminders.update(reminder, { status }) }, null, now);
+}
+
+export const skipReminder = (state, { id }, now) => mark(state, id, 'skipped', now);
+export const reopenReminder = (state, { id }, now) => mark(state, id, 'pending', now);
