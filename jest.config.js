@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const RULES_TESTS = ['src/lib/**/*.test.js', 'src/store/**/*.test.js'];
 const PHONE_TESTS = ['app', 'components', 'context', 'hooks', 'src/services', 'test'].map(
   (folder) => `${folder}/**/*.test.{js,jsx}`,
@@ -22,6 +24,10 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // d3 ships only ES modules, so it joins the packages that the preset compiles.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(d3-|internmap|'),
+  ),
   testMatch: PHONE_TESTS.map(fromRoot),
   setupFilesAfterEnv: [fromRoot('test/setup-phone.js')],
 });

@@ -1,6 +1,8 @@
 import { BodyMapScreen } from '../body-map/BodyMapScreen';
 import { CalculatorsScreen } from '../calculators/CalculatorsScreen';
+import { CheckInScreen } from '../check-in/CheckInScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
+import { InsightsScreen } from '../insights/InsightsScreen';
 import { CorrectAmountScreen } from '../inventory/CorrectAmountScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
 import { RestockScreen } from '../inventory/RestockScreen';
@@ -13,6 +15,7 @@ import { TodayScreen } from '../today/TodayScreen';
 export const TABS = {
   Today: { screen: TodayScreen, path: 'today', icon: 'today' },
   Inventory: { screen: InventoryScreen, path: 'inventory', icon: 'flask' },
+  Insights: { screen: InsightsScreen, path: 'insights', icon: 'stats-chart' },
 };
 
 export const STACKED = {
@@ -20,6 +23,7 @@ export const STACKED = {
   Log: { screen: LogScreen, path: 'log' },
   History: { screen: HistoryScreen, path: 'history' },
   BodyMap: { screen: BodyMapScreen, path: 'body-map' },
+  CheckIn: { screen: CheckInScreen, path: 'check-in' },
   Vial: { screen: VialScreen, path: 'vials/:vialId' },
   VialForm: { screen: VialFormScreen, path: 'edit-vial/:vialId?' },
   StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },

@@ -12,6 +12,7 @@ const SHORTCUTS = [
   ['Log a dose', 'add-circle-outline', 'Log'],
   ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
+  ['Check-in', 'heart-outline', 'CheckIn'],
 ];
 
 export const Shortcuts = memo(function Shortcuts() {

@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useData } from '@/context/data';
+import { useNow } from '@/hooks/useNow';
+import { periodOf, RANGES, WEEK } from '@/src/lib/insights/period';
+import { dayOf } from '@/src/lib/time/days';
+import { HalfLifeCard } from './components/HalfLifeCard';
+import { StatisticsCard } from './components/StatisticsCard';
+import { TrendCards } from './components/TrendCards';
+
+export function InsightsScreen({ navigation }) {
+  const state = useData();
+  const today = dayOf(useNow());
+  const [range, setRange] = useState(30);
+  const period = useMemo(() => periodOf(state, range, today), [state, range, today]);
+  const { weightUnit } = state.settings;
+  const checkIn = { title: 'Check in', onPress: () => navigation.navigate('CheckIn') };
+
+  if (!state.doseLogs.size && !state.wellnessEntries.size) {
+    return (
+      <Screen title="Insights">
+        <EmptyState
+          icon="stats-chart"
+          title="Nothing to chart yet"
+          text="Log a dose or check in, and your trends will show here."
+          action={checkIn}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Insights" action={<Button icon="add" {...checkIn} />}>
+      <Chips fill label="Range" options={RANGES} value={range} onChange={setRange} />
+      <StatisticsCard
+        title={range === WEEK ? 'Weekly summary' : 'Statistics'}
+        period={period}
+        weightUnit={weightUnit}
+      />
+      <TrendCards period={period} weightUnit={weightUnit} />
+      <HalfLifeCard state={state} period={period} />
+      {range === WEEK ? null : (
+        <StatisticsCard
+          title="Weekly summary"
+          period={periodOf(state, WEEK, today)}
+          weightUnit={weightUnit}
+        />
+      )}
+    </Screen>
+  );
+}

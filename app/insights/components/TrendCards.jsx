@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { TimeChart } from '@/components/charts/TimeChart';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { middleOf } from '@/src/lib/insights/period';
+import { describeSeries, seriesOf, weightSeries } from '@/src/lib/insights/series';
+import { writeTyped } from '@/src/lib/numbers/write';
+import { RATINGS } from '@/src/lib/wellness/fields';
+
+const SCORE_DOMAIN = [1, 5];
+
+function TrendCard({ name, points, unit, children, ...chart }) {
+  if (!points.length) {
+    return (
+      <Card title={name}>
+        <Text tone="muted">Nothing in this range. Add it in a check-in.</Text>
+      </Card>
+    );
+  }
+  const summary = describeSeries(points, unit);
+  return (
+    <Card title={name}>
+      <TimeChart name={name} points={points} unit={unit} summary={summary} {...chart} />
+      {children}
+    </Card>
+  );
+}
+
+export const TrendCards = memo(function TrendCards({ period, weightUnit }) {
+  const { entries, doseDays } = period;
+  return (
+    <>
+      <TrendCard
+        name="Weight"
+        points={weightSeries(entries, weightUnit)}
+        markers={doseDays.map(middleOf)}
+        unit={weightUnit}
+        period={period}
+        height={200}
+      >
+        {doseDays.length ? (
+          <Text variant="caption" tone="good">
+            {`▲ ${writeTyped(doseDays.length, 'days')} with a dose`}
+          </Text>
+        ) : null}
+      </TrendCard>
+      {Object.entries(RATINGS).map(([field, name]) => (
+        <TrendCard
+          key={field}
+          name={name}
+          points={seriesOf(entries, field)}
+          unit="of 5"
+          domain={SCORE_DOMAIN}
+          period={period}
+        />
+      ))}
+      <TrendCard
+        name="Sleep"
+        points={seriesOf(entries, 'sleepHours')}
+        unit="hours"
+        fromZero
+        period={period}
+      />
+    </>
+  );
+});

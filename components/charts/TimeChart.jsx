@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { DrawingText } from '@/components/body-map/DrawingText';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/context/palette';
+import { layOut, MARGIN } from './geometry';
+
+function Plot({ unit, markers = [], ...chart }) {
+  const palette = usePalette();
+  const { width, height } = chart;
+  const shapes = layOut({ ...chart, markers });
+  const label = { color: palette.muted, size: 11 };
+  return (
+    <Svg width={width} height={height} aria-hidden>
+      <Path d={shapes.grid} stroke={palette.line} />
+      <DrawingText x={0} y={8} anchor="start" {...label}>
+        {unit}
+      </DrawingText>
+      {shapes.valueTicks.map(({ y, text }) => (
+        <DrawingText key={y} x={MARGIN.left - 6} y={y} anchor="end" {...label}>
+          {text}
+        </DrawingText>
+      ))}
+      {shapes.dateTicks.map(({ x, text }) => (
+        <DrawingText key={x} x={x} y={height - 9} {...label}>
+          {text}
+        </DrawingText>
+      ))}
+      <Path
+        d={shapes.line}
+        fill="none"
+        stroke={palette.accent}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {shapes.dots ? <Path testID="chart-dots" d={shapes.dots} fill={palette.accent} /> : null}
+      {shapes.markers ? (
+        <Path testID="chart-markers" d={shapes.markers} fill={palette.good} />
+      ) : null}
+    </Svg>
+  );
+}
+
+/**
+ * A line through `points` of {at, value} over a `period` of {from, to}, with its `summary` in words.
+ * `markers` are instants to flag. The value axis fits the points unless `domain` or `fromZero` is set.
+ */
+export function TimeChart({ name, summary, height = 150, ...chart }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <Column gap="sm">
+      <View
+        accessible
+        role="img"
+        aria-label={`${name} chart`}
+        style={{ height }}
+        onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+      >
+        {width ? <Plot width={width} height={height} {...chart} /> : null}
+      </View>
+      <Text variant="caption" tone="muted">
+        {summary}
+      </Text>
+    </Column>
+  );
+}

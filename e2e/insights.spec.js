@@ -1,0 +1,71 @@
+import {
+  addVial,
+  button,
+  expect,
+  expectAccessible,
+  logDose,
+  momentInput,
+  onboard,
+  radio,
+  test,
+  textbox,
+  toast,
+  unitChoice,
+  words,
+} from './support';
+
+test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-06T09:00:00Z' }));
+
+async function checkIn(page, date, weight) {
+  await page.goto('/check-in');
+  await momentInput(page, 'Date').fill(date);
+  await textbox(page, 'Weight').fill(weight);
+  await button(page, 'Save check-in').click();
+  await expect(toast(page)).toHaveText('Check-in saved');
+}
+
+/** How far across each shape of a path starts. */
+const startsOf = async (path) =>
+  [...(await path.getAttribute('d')).matchAll(/M([\d.]+)/g)].map(([, x]) => Number(x));
+
+test('check 9: the weight line shows dose markers on the matching dates', async ({ page }) => {
+  await onboard(page, '/insights');
+  await expect(words(page, 'Nothing to chart yet')).toBeVisible();
+  await addVial(page, { peptide: 'Semaglutide' });
+  await logDose(page, '0.25 mg', { date: '2026-12-10' });
+  await logDose(page, '0.25 mg', { date: '2027-01-02' });
+  await checkIn(page, '2026-12-10', '82');
+  await checkIn(page, '2026-12-20', '81.2');
+  await checkIn(page, '2027-01-02', '80.5');
+
+  await page.goto('/insights');
+  const chart = page.getByRole('img', { name: 'Weight chart' });
+  const dots = await startsOf(chart.getByTestId('chart-dots'));
+  const markers = await startsOf(chart.getByTestId('chart-markers'));
+  const dotRadius = 3;
+  expect(markers).toEqual([dots[0], dots[2]].map((x) => Math.round(x + dotRadius)));
+  await expect(words(page, 'Latest 80.5 kg on 2 Jan 2027')).toBeVisible();
+  await expect(words(page, 'Educational model — not medical advice')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Half-life chart' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('the quick-check and the check-in share one entry, in pounds as typed', async ({ page }) => {
+  const score = (name, value) => radio(page.getByRole('radiogroup', { name }), value);
+  await onboard(page);
+  await score('Mood', '4').click();
+  await expect(score('Mood', '4')).toBeChecked();
+  await button(page, 'Check-in').click();
+  await unitChoice(page, 'weight', 'lb').click();
+  await textbox(page, 'Weight').fill('180.4');
+  await page.getByRole('checkbox', { name: 'Nausea' }).click();
+  await radio(page, 'Moderate').click();
+  await button(page, 'Save check-in').click();
+  await expect(toast(page)).toHaveText('Check-in saved');
+
+  await page.goto('/check-in');
+  await expect(textbox(page, 'Weight')).toHaveValue('180.4');
+  await expect(score('Mood', '4')).toBeChecked();
+  await expect(radio(page, 'Moderate')).toBeChecked();
+  await expectAccessible(page);
+});

@@ -1,0 +1,52 @@
+import { TABLES } from '@/src/store/schema';
+import { Table } from '@/src/store/table';
+import { START } from '@/test/tracker';
+import { DAY, HOUR } from '../time/days';
+import { halfLifeCurve } from './half-life';
+import { highest, thin } from './series';
+
+const tableOf = (logs) =>
+  new Table(TABLES.doseLogs).change({
+    add: logs.map((log, index) => ({ id: `${index}`, peptideId: 'p', unit: 'mg', ...log })),
+  });
+const peptide = (halfLifeHours) => ({ id: 'p', halfLifeHours, parts: [] });
+const lastDays = (days) => ({ from: START - days * DAY, to: START });
+
+const LOGS = Array.from({ length: 200 }, (_, index) => ({
+  takenAt: START - index * 17 * HOUR - 12_345,
+  amount: `${1 + (index % 3)}`,
+}));
+
+test.each([8 / 60, 2.4, 13, 168])('equals the sum of doses for a %d hour half-life', (hours) => {
+  const { points } = halfLifeCurve(tableOf(LOGS), peptide(`${hours}`), lastDays(30));
+  // Of two points at one instant, the first is the foot of the dose's rise.
+  for (const { at, value } of points.filter((point, i) => points[i + 1]?.at !== point.at)) {
+    const expected = LOGS.filter(({ takenAt }) => takenAt <= at)
+      .map(({ amount, takenAt }) => amount * 0.5 ** ((at - takenAt) / HOUR / hours))
+      .reduce((a, b) => a + b);
+    expect(value).toBeCloseTo(expected, 8);
+  }
+});
+
+test('an 8 minute peak keeps its height when ten years are thinned', () => {
+  const period = lastDays(3650);
+  const { points } = halfLifeCurve(tableOf(LOGS), peptide('2/15'), period);
+  const drawn = thin(points, period, 100);
+  expect(drawn.length).toBeLessThan(210);
+  expect(highest(drawn).value).toBeCloseTo(3, 8);
+});
+
+test('sums in one unit, and counts the IU doses that it cannot convert', () => {
+  const logs = tableOf([
+    { takenAt: START, amount: '3', unit: 'IU' },
+    { takenAt: START, amount: '3', unit: 'IU', iuPerMg: '3' },
+    { takenAt: START, amount: '500', unit: 'mcg' },
+    { takenAt: START, amount: '1' },
+  ]);
+  const curve = halfLifeCurve(logs, peptide('4'), lastDays(7));
+  expect([curve.points.at(-1).value, curve.unit, curve.leftOut]).toEqual([2.5, 'mg', 1]);
+});
+
+test('there is no curve without a half-life', () => {
+  expect(halfLifeCurve(tableOf(LOGS), peptide(null), lastDays(7))).toBeNull();
+});
