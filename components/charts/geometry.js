@@ -1,5 +1,6 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 import { line } from 'd3-shape';
+import { middleOf } from '@/src/lib/insights/period';
 import { highest, lowest, thin } from '@/src/lib/insights/series';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { DAY, dayOf } from '@/src/lib/time/days';
@@ -25,7 +26,8 @@ function dateTicks(x, { from, to }, width) {
   const ticks = x.ticks(Math.min(room, 7));
   return ticks
     .filter((_, index) => index % Math.ceil(ticks.length / room) === 0)
-    .map((date) => ({ x: x(date), text: writeDayAs(dayOf(date), pattern) }))
+    .map(dayOf)
+    .map((day) => ({ x: x(middleOf(day)), text: writeDayAs(day, pattern) }))
     .filter((tick) => tick.x < width - DATE_LABEL_WIDTH / 2);
 }
 

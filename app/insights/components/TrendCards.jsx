@@ -3,7 +3,7 @@ import { TimeChart } from '@/components/charts/TimeChart';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { middleOf } from '@/src/lib/insights/period';
-import { describeSeries, seriesOf, weightSeries } from '@/src/lib/insights/series';
+import { seriesOf, trendOf, weightSeries } from '@/src/lib/insights/series';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { RATINGS } from '@/src/lib/wellness/fields';
 
@@ -17,10 +17,9 @@ function TrendCard({ name, points, unit, children, ...chart }) {
       </Card>
     );
   }
-  const summary = describeSeries(points, unit);
   return (
     <Card title={name}>
-      <TimeChart name={name} points={points} unit={unit} summary={summary} {...chart} />
+      <TimeChart name={name} unit={unit} {...trendOf(points, chart.period, unit)} {...chart} />
       {children}
     </Card>
   );

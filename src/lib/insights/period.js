@@ -1,4 +1,4 @@
-import { addDays, DAY, dayOf, instantOf, MINUTE } from '../time/days';
+import { addDays, dayOf, instantOf, MINUTE } from '../time/days';
 
 export const RANGES = [
   { value: 7, label: '7 days' },
@@ -38,8 +38,9 @@ export function periodOf(state, range, today) {
   };
 }
 
-/** Where a day's reading is drawn. */
-export const middleOf = (day) => instantOf(day) + DAY / 2;
+/** Where a day's reading is drawn: its noon, which no clock change skips or repeats. */
+export const middleOf = (day) =>
+  new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12).getTime();
 
 /** The period up to the end of the current `minute`, which takes in a dose logged moments ago. */
 export const untilNow = ({ from }, minute) => ({ from, to: minute + MINUTE - 1 });

@@ -1,18 +1,17 @@
 import { writeTyped } from '../numbers/write';
 import { RATINGS } from '../wellness/fields';
-import { seriesOf, weightSeries, writeReading } from './series';
+import { roughlyFromKg } from '../wellness/weight';
+import { meanOf, valuesOf, writeReading } from './series';
 
 function average(entries, field, unit) {
-  const points = seriesOf(entries, field);
-  if (!points.length) return null;
-  const mean = points.reduce((total, { value }) => total + value, 0) / points.length;
-  return writeTyped(mean.toFixed(1), unit);
+  const values = valuesOf(entries, field);
+  return values.length ? writeTyped(meanOf(values).toFixed(1), unit) : null;
 }
 
 function weightChange(entries, unit) {
-  const points = weightSeries(entries, unit);
-  if (points.length < 2) return null;
-  const change = points.at(-1).value - points[0].value;
+  const weights = valuesOf(entries, 'weightKg');
+  if (weights.length < 2) return null;
+  const change = roughlyFromKg(weights.at(-1) - weights[0], unit);
   return `${change > 0 ? '+' : ''}${writeReading(change, unit)}`;
 }
 
