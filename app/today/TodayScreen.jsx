@@ -6,6 +6,7 @@ import { streaks } from '@/src/lib/progress/streaks';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 import { DueList } from './components/DueList';
+import { QuickCheck } from './components/QuickCheck';
 import { Shortcuts } from './components/Shortcuts';
 import { StockNotices } from './components/StockNotices';
 
@@ -22,6 +23,7 @@ export function TodayScreen() {
       <StockNotices />
       <DueList state={state} now={now} />
       <Shortcuts />
+      <QuickCheck />
     </Screen>
   );
 }

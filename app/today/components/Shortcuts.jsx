@@ -14,6 +14,7 @@ const SHORTCUTS = [
   ['Achievements', 'trophy-outline', 'Achievements'],
   ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
+  ['Check-in', 'heart-outline', 'CheckIn'],
 ];
 
 export const Shortcuts = memo(function Shortcuts() {
