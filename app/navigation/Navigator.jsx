@@ -3,7 +3,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import appConfig from '@/app.json';
+import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
+import { EVENTS, telemetry } from '@/src/services/telemetry';
 import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
@@ -28,13 +30,21 @@ function Tabs() {
 }
 
 export function Navigator() {
+  const store = useStore();
+  const track = (event) => telemetry.track(store.getState().settings, event);
   const { ground } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => track(EVENTS.appOpened)}
+      onStateChange={() => track(EVENTS.screenViewed)}
+    >
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(Stack, STACKED)}

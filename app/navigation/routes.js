@@ -7,7 +7,10 @@ import { RestockScreen } from '../inventory/RestockScreen';
 import { StartVialScreen } from '../inventory/StartVialScreen';
 import { VialFormScreen } from '../inventory/VialFormScreen';
 import { VialScreen } from '../inventory/VialScreen';
+import { LibraryEntryScreen } from '../library/LibraryEntryScreen';
+import { LibraryScreen } from '../library/LibraryScreen';
 import { LogScreen } from '../log/LogScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import { TodayScreen } from '../today/TodayScreen';
 
 export const TABS = {
@@ -25,4 +28,7 @@ export const STACKED = {
   StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },
   Restock: { screen: RestockScreen, path: 'vials/:vialId/restock' },
   CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
+  Library: { screen: LibraryScreen, path: 'library' },
+  LibraryEntry: { screen: LibraryEntryScreen, path: 'library/:entryId' },
+  Settings: { screen: SettingsScreen, path: 'settings' },
 };

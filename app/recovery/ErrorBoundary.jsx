@@ -1,11 +1,19 @@
 import { Component } from 'react';
+import { StoreContext } from '@/context/data';
+import { telemetry } from '@/src/services/telemetry';
 import { ErrorScreen } from './ErrorScreen';
 
 export class ErrorBoundary extends Component {
+  static contextType = StoreContext;
+
   state = { error: null };
 
   static getDerivedStateFromError(error) {
     return { error };
+  }
+
+  componentDidCatch(error) {
+    telemetry.reportCrash(this.context.getState().settings, error);
   }
 
   render() {

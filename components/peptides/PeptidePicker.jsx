@@ -3,11 +3,12 @@ import { Field } from '@/components/ui/Field';
 import { PickerBox } from '@/components/ui/Select';
 import { Sheet } from '@/components/ui/Sheet';
 import { useData } from '@/context/data';
+import { AboutPeptide } from './AboutPeptide';
 import { PeptideForm } from './PeptideForm';
 import { PeptideSearch } from './PeptideSearch';
 
 /** Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id. */
-export function PeptidePicker({ value, onChange, error }) {
+export function PeptidePicker({ value, onChange, error, withAbout }) {
   const peptide = useData((state) => state.peptides.get(value));
   const [open, setOpen] = useState(false);
   const [editing, setEditing] = useState(null);
@@ -27,6 +28,7 @@ export function PeptidePicker({ value, onChange, error }) {
         invalid={Boolean(error)}
         onPress={() => setOpen(true)}
       />
+      {withAbout && peptide?.libraryEntryId ? <AboutPeptide peptide={peptide} /> : null}
       {open ? (
         <Sheet
           title={editing ? 'Custom peptide' : 'Choose a peptide'}

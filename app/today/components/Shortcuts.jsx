@@ -12,6 +12,8 @@ const SHORTCUTS = [
   ['Log a dose', 'add-circle-outline', 'Log'],
   ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
+  ['Library', 'book-outline', 'Library'],
+  ['Settings', 'settings-outline', 'Settings'],
 ];
 
 export const Shortcuts = memo(function Shortcuts() {

@@ -1,0 +1,129 @@
+import { exact, toSaved } from '../../lib/numbers/exact';
+import { isDay, isTime } from '../../lib/time/days';
+
+/*
+ * A kind says how one value is `read` from a backup file and how to `write` it there. These are
+ * plain checks, not a form schema, because ten years of history is some 26,000 records.
+ */
+
+/** A value that does not fit its kind. Its `path` grows as it passes up through the records. */
+export class Misfit extends Error {
+  path = [];
+}
+
+export function demand(condition, complaint) {
+  if (!condition) throw new Misfit(complaint);
+}
+
+function within(step, read) {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof Misfit) error.path.unshift(step);
+    throw error;
+  }
+}
+
+const same = (value) => value;
+
+const kind = (expected, fits, convert = same, write = same) => ({
+  write,
+  read(value) {
+    if (!fits(value)) throw new Misfit(value == null ? 'is missing' : `is not ${expected}`);
+    return convert(value);
+  },
+});
+
+const isText = (value) => typeof value === 'string';
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+const EXACT_TEXT = /^-?\d{1,400}(\.\d{1,400}|\/[1-9]\d{0,400})?$/;
+const LARGEST_AMOUNT = 1e15;
+
+export const text = kind('text', isText);
+export const name = kind('a name', (value) => isText(value) && value.trim() !== '');
+export const flag = kind('true or false', (value) => typeof value === 'boolean');
+export const day = kind('a date', (value) => isText(value) && isDay(value));
+export const time = kind('a time of day', (value) => isText(value) && isTime(value));
+
+export const instant = kind(
+  'a date and time',
+  (value) =>
+    isText(value) && ISO_INSTANT.test(value) && isDay(value.slice(0, 10)) && Date.parse(value) >= 0,
+  Date.parse,
+  (value) => new Date(value).toISOString(),
+);
+
+export const oneOf = (...choices) =>
+  kind(`one of ${choices.join(', ')}`, (value) => choices.includes(value));
+
+export const whole = (least, most) =>
+  kind(
+    `a whole number from ${least} to ${most}`,
+    (value) => Number.isInteger(value) && value >= least && value <= most,
+  );
+
+const textOf = (number) => (String(number).includes('e') ? toSaved(number) : String(number));
+const numberOf = (saved) => (String(saved).includes('/') ? exact(saved).valueOf() : Number(saved));
+
+/** Exact text in the app, and a JSON number in the file. */
+export function amountThatIs(expected, allows) {
+  const fits = (value) =>
+    typeof value === 'number' && Math.abs(value) < LARGEST_AMOUNT && allows(value);
+  return { ...kind(expected, fits, textOf, numberOf), isAmount: true };
+}
+
+export const signed = amountThatIs('a number', () => true);
+export const amount = amountThatIs('a number of 0 or more', (value) => value >= 0);
+export const positive = amountThatIs('a number above 0', (value) => value > 0);
+
+/** Null stays null and a missing value stays undefined, so that a default can tell them apart. */
+export const optional = (inner) => ({
+  ...inner,
+  read: (value) => (value == null ? value : inner.read(value)),
+});
+
+export const list = (item) =>
+  kind(
+    'a list',
+    Array.isArray,
+    (values) => values.map((value, index) => within(index + 1, () => item.read(value))),
+    (values) => values.map((value) => item.write(value)),
+  );
+
+// The number has the last word, so that a figure changed by hand is not silently ignored.
+const refines = (saved, number) =>
+  isText(saved) && EXACT_TEXT.test(saved) && numberOf(saved) === number;
+
+/**
+ * An object of `fields`. An amount that no JSON number holds, such as 10/3, is also written as text
+ * under `exact`. `fromFile` and `toFile` adapt a record that the app keeps in another shape.
+ */
+export function record(fields, { fromFile = same, toFile = same } = {}) {
+  const entries = Object.entries(fields);
+
+  function read(source) {
+    const result = {};
+    for (const [key, field] of entries) {
+      const isRefined = field.isAmount && refines(source.exact?.[key], source[key]);
+      const value = within(key, () => field.read(source[key]));
+      if (value !== undefined) result[key] = isRefined ? source.exact[key] : value;
+    }
+    return fromFile(result);
+  }
+
+  function write(saved) {
+    const source = toFile(saved);
+    const result = {};
+    for (const [key, field] of entries) {
+      const value = source[key];
+      result[key] = value == null ? value : field.write(value);
+      if (field.isAmount && isText(value) && textOf(result[key]) !== value) {
+        result.exact = { ...result.exact, [key]: value };
+      }
+    }
+    return result;
+  }
+
+  const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
+  return kind('a record', isObject, read, write);
+}

@@ -1,0 +1,93 @@
+import { stockUnit } from '../../lib/doses/amounts';
+import { exact, toSaved } from '../../lib/numbers/exact';
+import { Refusal, refuseIf } from '../../lib/refusal';
+import { TABLES } from '../schema';
+import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
+import { Misfit } from './kinds';
+
+const MAX_MEGABYTES = 50;
+const MCG_PER_MG = 1000;
+const NOT_OURS = 'This file is not a backup from this app.';
+
+const inconsistent = (cause) => new Refusal(`This backup is inconsistent: ${cause}.`);
+const indexBy = (records, key = 'id') => new Map(records.map((record) => [record[key], record]));
+
+function parse(text) {
+  // Trimming also drops the byte-order mark that some editors add.
+  const json = text.trim();
+  refuseIf(!json, 'This file is empty.');
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new Refusal(json.startsWith('{') ? 'This file is cut short or damaged.' : NOT_OURS);
+  }
+}
+
+function readContents(file) {
+  refuseIf(file?.format !== BACKUP_FORMAT, NOT_OURS);
+  refuseIf(
+    file.version > BACKUP_VERSION,
+    'A newer version of the app made this backup. Update the app.',
+  );
+  if (file.version !== BACKUP_VERSION) throw inconsistent('its version is not known');
+  try {
+    return contents.read(file);
+  } catch (error) {
+    throw error instanceof Misfit
+      ? inconsistent(`${error.path.join(' › ')} ${error.message}`)
+      : error;
+  }
+}
+
+function checkUnique(backup, table, key) {
+  if (indexBy(backup[table], key).size < backup[table].length) {
+    throw inconsistent(`two ${table} have the same ${key}`);
+  }
+}
+
+function checkEach(backup, table, isWrong, complaint) {
+  const index = backup[table].findIndex(isWrong);
+  if (index >= 0) throw inconsistent(`${table} › ${index + 1} ${complaint}`);
+}
+
+function checkLinks(backup) {
+  for (const [table, column, target] of REFERENCES) {
+    const known = indexBy(backup[target]);
+    const dangles = (record) => record[column] && !known.has(record[column]);
+    checkEach(backup, table, dangles, `has a ${column} that is not in the file`);
+  }
+  const peptides = indexBy(backup.peptides);
+  const lacksPart = ({ part, peptideId }) => part != null && !peptides.get(peptideId).parts?.[part];
+  checkEach(backup, 'doseLogs', lacksPart, 'names a part that its peptide does not have');
+}
+
+/** What a dose took from its vial, for a file that does not say. */
+function impliedDeduction({ amount, unit }, vial) {
+  if (stockUnit(unit) !== vial?.unit) return null;
+  return unit === 'mcg' ? toSaved(exact(amount).div(MCG_PER_MG)) : amount;
+}
+
+/** The checked records and settings in a backup's text, or a refusal that names the cause. */
+export function readBackup(text) {
+  const backup = readContents(parse(text));
+  for (const table of Object.keys(TABLES)) checkUnique(backup, table, 'id');
+  checkUnique(backup, 'wellnessEntries', 'date');
+  checkLinks(backup);
+
+  const vials = indexBy(backup.vials);
+  const mismatched = (log) => log.vialId && vials.get(log.vialId).peptideId !== log.peptideId;
+  checkEach(backup, 'doseLogs', mismatched, 'is drawn from a vial of another peptide');
+  for (const log of backup.doseLogs) {
+    if (log.deducted === undefined) log.deducted = impliedDeduction(log, vials.get(log.vialId));
+  }
+  return backup;
+}
+
+/** Reads a picked file of {size, text()}. One that is too large is never loaded. */
+export async function readBackupFile(file) {
+  refuseIf(
+    file.size > MAX_MEGABYTES * 2 ** 20,
+    `This file is over ${MAX_MEGABYTES} MB, which is too large for a backup.`,
+  );
+  return readBackup(await file.text());
+}

@@ -1,0 +1,99 @@
+import { exact, toSaved } from '../../lib/numbers/exact';
+import { amountLeft } from '../../lib/vials/ledger';
+import { defaultThreshold } from '../../lib/vials/stock';
+import {
+  amount,
+  day,
+  demand,
+  instant,
+  list,
+  name,
+  oneOf,
+  optional,
+  positive,
+  record,
+  signed,
+  text,
+} from './kinds';
+
+// The file names a vial's amounts by their unit, and gives a concentration in mcg rather than mg.
+const UNITS = {
+  mg: {
+    total: 'totalMg',
+    left: 'remainingMg',
+    low: 'lowStockThresholdMg',
+    strength: 'concentrationMcgPerMl',
+    scale: 1000,
+  },
+  IU: {
+    total: 'totalIu',
+    left: 'remainingIu',
+    low: 'lowStockThresholdIu',
+    strength: 'concentrationIuPerMl',
+    scale: 1,
+  },
+};
+
+const amountFields = ({ total, left, low, strength }) => ({
+  [total]: optional(positive),
+  [left]: optional(amount),
+  [low]: optional(amount),
+  [strength]: optional(positive),
+});
+
+function toFile(vial) {
+  const { total, left, low, strength, scale } = UNITS[vial.unit];
+  return {
+    ...vial,
+    [total]: vial.total,
+    [left]: toSaved(amountLeft(vial)),
+    [low]: vial.lowStockThreshold,
+    [strength]: vial.concentration && toSaved(exact(vial.concentration).mul(scale)),
+  };
+}
+
+function fromFile(vial) {
+  const unit = vial.totalIu && !vial.totalMg ? 'IU' : 'mg';
+  const keys = UNITS[unit];
+  const [total, left, strength] = [vial[keys.total], vial[keys.left], vial[keys.strength]];
+  demand(total, `has no ${keys.total}`);
+  demand(left, `has no ${keys.left}`);
+  demand(exact(left).lte(exact(total)), 'has more left than it ever held');
+
+  // An overdrawn vial's balance is below zero. It counts only while it agrees with what is stated.
+  const balanceAgrees = vial.balance && amountLeft({ ...vial, total }).equals(exact(left));
+  const sealedExpiry = vial.state === 'on_hand' ? vial.expiresAt : null;
+  return {
+    ...vial,
+    unit,
+    total,
+    balance: balanceAgrees ? vial.balance : left,
+    lowStockThreshold: vial[keys.low] ?? toSaved(defaultThreshold(total)),
+    concentration: strength && toSaved(exact(strength).div(keys.scale)),
+    printedExpiry: vial.printedExpiry === undefined ? sealedExpiry : vial.printedExpiry,
+  };
+}
+
+export const vial = record(
+  {
+    id: name,
+    peptideId: name,
+    state: oneOf('on_hand', 'in_use', 'empty', 'discarded'),
+    createdAt: instant,
+    ...amountFields(UNITS.mg),
+    ...amountFields(UNITS.IU),
+    balance: optional(signed),
+    diluentMl: optional(positive),
+    reconstitutedAt: optional(day),
+    expiresAt: optional(day),
+    printedExpiry: optional(day),
+    syringeId: optional(text),
+    deadSpaceMl: optional(amount),
+    iuPerMg: optional(positive),
+    price: optional(amount),
+    corrections: optional(list(record({ at: instant, left: amount, covers: list(name) }))),
+    topUps: optional(list(record({ at: instant, addedMl: amount, from: positive }))),
+    alerted: optional(list(text)),
+  },
+  { fromFile, toFile },
+);
