@@ -11,9 +11,12 @@ import { RestockScreen } from '../inventory/RestockScreen';
 import { StartVialScreen } from '../inventory/StartVialScreen';
 import { VialFormScreen } from '../inventory/VialFormScreen';
 import { VialScreen } from '../inventory/VialScreen';
+import { LibraryEntryScreen } from '../library/LibraryEntryScreen';
+import { LibraryScreen } from '../library/LibraryScreen';
 import { LogScreen } from '../log/LogScreen';
 import { ProtocolEditorScreen } from '../protocols/ProtocolEditorScreen';
 import { ProtocolsScreen } from '../protocols/ProtocolsScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import { TodayScreen } from '../today/TodayScreen';
 
 export const TABS = {
@@ -37,4 +40,7 @@ export const STACKED = {
   StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },
   Restock: { screen: RestockScreen, path: 'vials/:vialId/restock' },
   CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
+  Library: { screen: LibraryScreen, path: 'library' },
+  LibraryEntry: { screen: LibraryEntryScreen, path: 'library/:entryId' },
+  Settings: { screen: SettingsScreen, path: 'settings' },
 };

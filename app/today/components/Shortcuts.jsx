@@ -15,6 +15,8 @@ const SHORTCUTS = [
   ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
   ['Check-in', 'heart-outline', 'CheckIn'],
+  ['Library', 'book-outline', 'Library'],
+  ['Settings', 'settings-outline', 'Settings'],
 ];
 
 export const Shortcuts = memo(function Shortcuts() {
