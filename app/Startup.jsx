@@ -25,7 +25,7 @@ export function Startup({ fontsSettled }) {
     if (ready) hideSplash();
   }, [ready]);
 
-  useUpkeep(opened && accepted && !onboarding);
+  useUpkeep(opened);
 
   if (failure) throw failure;
   if (!ready) return null;

@@ -1,16 +1,29 @@
 import { DAY } from '@/src/lib/time/days';
 import { deleteDose, undoDose } from '@/src/store/actions/doses';
 import { adoptPeptide } from '@/src/store/actions/peptides';
+import * as protocols from '@/src/store/actions/protocols';
+import { skipReminder } from '@/src/store/actions/reminders';
 import { acceptNotice } from '@/src/store/actions/settings';
 import * as vials from '@/src/store/actions/vials';
+import { rateToday } from '@/src/store/actions/wellness';
 import { START } from './tracker';
 
 /** Gives a tracker something for every action to work on. */
 export async function furnish(tracker) {
   const [vialId, otherId] = [await tracker.vial('5 mg'), await tracker.vial('10 mg')];
   await tracker.log('1 mg', { vialId, takenAt: START - 70 * DAY });
+  const peptideId = tracker.state.vials.get(vialId).peptideId;
+  const schedule = {
+    peptideId,
+    dose: '1',
+    unit: 'mg',
+    scheduleType: 'daily',
+    times: ['09:00', '20:00'],
+    startDate: '2027-01-06',
+  };
+  const { protocolId } = await tracker.run(protocols.saveProtocol, schedule);
   const { log, undo } = await tracker.log('1 mg', { vialId });
-  return { vialId, otherId, log, undo, peptideId: log.peptideId };
+  return { vialId, otherId, log, undo, peptideId, protocolId, schedule };
 }
 
 const onVial =
@@ -18,7 +31,18 @@ const onVial =
   (tracker, { vialId, peptideId }) =>
     tracker.run(action, { vialId, peptideId, unit: 'mg', ...input });
 
+const onProtocol =
+  (action, input) =>
+  (tracker, { protocolId, schedule }) =>
+    tracker.run(action, { ...schedule, id: protocolId, ...input });
+
 export const EVERY_ACTION = {
+  'edit a protocol': onProtocol(protocols.saveProtocol, { times: ['21:00'] }),
+  'pause a protocol': onProtocol(protocols.pauseProtocol),
+  'delete a protocol': onProtocol(protocols.deleteProtocol),
+  'skip a reminder': (tracker) =>
+    tracker.run(skipReminder, tracker.state.reminders.latest('date', '2027-01-06')),
+  'rate the day': (tracker) => tracker.run(rateToday, { mood: 4 }),
   'accept the notice': (tracker) => tracker.run(acceptNotice, {}),
   'add a custom peptide': (tracker) => tracker.peptide('Sample B'),
   'adopt a bundled peptide': (tracker) => tracker.run(adoptPeptide, { libraryEntryId: 'kpv' }),

@@ -1,12 +1,16 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useStore } from '@/context/data';
+import { syncAlerts } from '@/src/services/push/alerts';
 import { requestPermission } from '@/src/services/push/local';
 
 export function PermissionScreen({ onDone }) {
+  const store = useStore();
+
   // The system's prompt stays up over the app, so there is no need to wait for its answer.
   function allow() {
-    requestPermission();
+    requestPermission().then(() => syncAlerts(store.getState));
     onDone();
   }
 

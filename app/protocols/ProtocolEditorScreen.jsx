@@ -41,6 +41,7 @@ function ProtocolEditor({ protocol }) {
       <Card>
         <FormField
           as={PeptidePicker}
+          withAbout
           form={form}
           name="peptideId"
           onChange={(next, previous) => previous && form.setValues(doseEntry(null))}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { TelemetryToggles } from '@/components/TelemetryToggles';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -43,6 +44,7 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings">
+      <PermissionNotice />
       <Card title="Reminders">
         <UsualTime saved={settings.usualTime} onSave={(usualTime) => change({ usualTime })} />
         <Toggle

@@ -87,7 +87,6 @@ export const TABLES = {
       everyNDays: null,
       pausedAt: null,
       resumedAt: null,
-      editedAt: null,
     },
   },
   reminders: {

@@ -44,7 +44,13 @@ export function SourceFields({ form, state, given, now }) {
 
   return (
     <>
-      <FormField as={PeptidePicker} form={form} name="peptideId" onChange={changePeptide} />
+      <FormField
+        as={PeptidePicker}
+        withAbout
+        form={form}
+        name="peptideId"
+        onChange={changePeptide}
+      />
       {choices.length > 1 ? (
         <FormField as={Select} form={form} name="vialId" label="Vial" options={choices} />
       ) : null}

@@ -10,9 +10,9 @@ import { themedStyles } from '@/context/palette';
 const SHORTCUTS = [
   ['Calculators', 'calculator-outline', 'Calculators', { kind: 'reconstitution' }],
   ['Log a dose', 'add-circle-outline', 'Log'],
+  ['Body map', 'body-outline', 'BodyMap'],
   ['Calendar', 'calendar-outline', 'Calendar'],
   ['Achievements', 'trophy-outline', 'Achievements'],
-  ['Body map', 'body-outline', 'BodyMap'],
   ['History', 'time-outline', 'History'],
   ['Check-in', 'heart-outline', 'CheckIn'],
   ['Library', 'book-outline', 'Library'],

@@ -1,5 +1,8 @@
 export const OUTCOME = { none: '-', kept: 'k', pending: 'p', missed: 'm' };
 
+const HAS_PENDING = '+';
+const isPending = ({ status }) => status === 'pending';
+
 const WORST_LAST = [OUTCOME.none, OUTCOME.kept, OUTCOME.pending, OUTCOME.missed];
 
 /** One letter for each day of a month of reminders, so that a streak never reads the reminders. */
@@ -9,5 +12,13 @@ export function dayOutcomes(reminders) {
     const index = Number(date.slice(8)) - 1;
     ranks[index] = Math.max(ranks[index], WORST_LAST.indexOf(OUTCOME[status] ?? OUTCOME.kept));
   }
-  return ranks.map((rank) => WORST_LAST[rank]).join('');
+  return (
+    ranks.map((rank) => WORST_LAST[rank]).join('') + (reminders.some(isPending) ? HAS_PENDING : '')
+  );
 }
+
+export const pendingReminders = ({ reminders }) =>
+  reminders.newest(Infinity, {
+    inPage: ({ summary }) => summary.endsWith(HAS_PENDING),
+    matches: isPending,
+  });

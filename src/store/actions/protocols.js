@@ -1,4 +1,5 @@
 import { exact } from '../../lib/numbers/exact';
+import { pendingReminders } from '../../lib/progress/outcomes';
 import { existing, refuseIf } from '../../lib/refusal';
 import { GRACE, reminderFor } from '../../lib/schedule/agenda';
 import { occursOn } from '../../lib/schedule/days';
@@ -9,7 +10,7 @@ import { plan, upkeep } from './upkeep';
 const LONGEST_CYCLE_DAYS = 730;
 
 function dropPending(state, id, fromDay = '') {
-  const pending = state.reminders.where('status', 'pending');
+  const pending = pendingReminders(state);
   const remove = pending.filter(({ protocolId, date }) => protocolId === id && date >= fromDay);
   return { ...state, reminders: state.reminders.change({ remove }) };
 }

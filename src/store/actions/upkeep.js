@@ -1,4 +1,5 @@
 import { badgeProgress } from '../../lib/progress/badges';
+import { pendingReminders } from '../../lib/progress/outcomes';
 import { activeProtocols, DAYS_AHEAD, GRACE, nearestTo } from '../../lib/schedule/agenda';
 import { slotsOn } from '../../lib/schedule/days';
 import { addDays, dayOf, instantOf } from '../../lib/time/days';
@@ -45,7 +46,7 @@ function planAhead(state, protocol, now) {
 /** Moves pending reminders to local time, and closes those that are 12 hours old. */
 function agePending(state, now) {
   const [remove, add] = [[], []];
-  for (const reminder of state.reminders.where('status', 'pending')) {
+  for (const reminder of pendingReminders(state)) {
     const protocol = state.protocols.get(reminder.protocolId);
     const dueAt = instantOf(reminder.date, reminder.time);
     const overdue = now - dueAt >= GRACE;

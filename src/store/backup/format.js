@@ -64,7 +64,6 @@ const protocol = record(
     createdAt: instant,
     pausedAt: optional(instant),
     resumedAt: optional(instant),
-    editedAt: optional(instant),
     plannedThrough: optional(day),
   },
   { fromFile: withSchedule },
