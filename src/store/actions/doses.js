@@ -119,6 +119,7 @@ const stillTied = (state, log) => ({
 
 /** Takes back a save or a delete, given the `undo` from its result. */
 export function undoDose(state, { remove, restore, reminders }, now) {
+  if (restore) existing(state.peptides.get(restore.peptideId), 'peptide');
   const current = state.doseLogs.get(remove ?? restore.id);
   const next = swapLog(state, current, restore && stillTied(state, restore));
   for (const earlier of reminders.filter(Boolean)) next.reminders = setReminder(next, earlier);

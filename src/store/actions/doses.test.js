@@ -2,6 +2,7 @@ import { openTracker, START } from '@/test/tracker';
 import { draftOf, newValues, UNDECIDED } from '../../lib/doses/form';
 import { siteZones, suggestedSite } from '../../lib/sites/rotation';
 import { DAY, HOUR, MINUTE } from '../../lib/time/days';
+import { deleteAllData } from './all-data';
 import { deleteDose, undoDose } from './doses';
 import { setSiteSuggested } from './settings';
 import { correctVial, saveMix, topUpVial } from './vials';
@@ -107,6 +108,13 @@ describe('changing a log', () => {
     expect([first, second].map(tracker.stock)).toEqual(['5 mg in_use', '9 mg in_use']);
     await tracker.run(undoDose, moved.undo);
     expect([first, second].map(tracker.stock)).toEqual(['4 mg in_use', '10 mg in_use']);
+  });
+
+  test('a deleted dose cannot be brought back into data that has been replaced', async () => {
+    const { log } = await tracker.log('1 mg', { vialId: await tracker.vial('5 mg') });
+    const { undo } = await tracker.run(deleteDose, log);
+    await tracker.run(deleteAllData);
+    await expect(tracker.run(undoDose, undo)).rejects.toThrow('no longer exists');
   });
 
   test('a log keeps the mix it was drawn at', async () => {

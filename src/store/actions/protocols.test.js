@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import { openTracker } from '@/test/tracker';
+import { plannedAlerts } from '../../lib/alerts/plan';
 import { streaks } from '../../lib/progress/streaks';
 import { todaysReminders } from '../../lib/schedule/agenda';
 import { tidyTime } from '../../lib/schedule/form';
 import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '../../lib/time/days';
+import { writeOutlook } from '../../lib/vials/outlook';
 import { deleteDose, undoDose } from './doses';
 import { deleteProtocol, pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
 import { skipReminder } from './reminders';
 import { upkeep } from './upkeep';
+import { discardVial } from './vials';
 
 const at = (moment) => instantOf(...moment.split(' '));
 
@@ -197,5 +200,63 @@ test('over schedules, zones and pauses: no duplicate, none while paused, and upk
         );
       },
     ),
+  );
+});
+
+test('left at 23:50 and resumed at 07:00, Today shows the new day', async () => {
+  const plan = await scheduled('2027-01-06 23:50');
+  await plan.goTo('2027-01-07 07:00');
+  expect(todaysReminders(plan.tracker.state, plan.tracker.clock.now)).toMatchObject([
+    { date: '2027-01-07', status: 'pending' },
+  ]);
+});
+
+test('a dose logged before its protocol was made completes today’s reminder', async () => {
+  const tracker = await openTracker();
+  const peptideId = await tracker.peptide();
+  const { log } = await tracker.log('250 mcg', { peptideId });
+  await tracker.run(saveProtocol, {
+    peptideId,
+    dose: '250',
+    scheduleType: 'daily',
+    times: ['08:00'],
+    startDate: '2027-01-01',
+  });
+  expect(tracker.state.reminders.between('2027-01-01', '2027-01-06')).toMatchObject([
+    { doseLogId: log.id },
+  ]);
+});
+
+test('the end date is included, and then the protocol has ended', async () => {
+  const plan = await scheduled('2027-01-06 07:00', { endDate: '2027-01-07' });
+  await plan.goTo('2027-01-08 00:01');
+  expect(plan.tracker.state.reminders.size).toBe(2);
+  expect(plan.tracker.state.protocols.get(plan.id).status).toBe('ended');
+});
+
+test('a changed time has one alert, and expiry alerts go with a discarded vial', async () => {
+  const { tracker, edit } = await scheduled('2027-01-06 09:00', {
+    times: ['16:00'],
+    endDate: '2027-01-06',
+  });
+  const vialId = await tracker.vial('5 mg', { mix: { expiresAt: '2027-02-03' } });
+  await edit({ times: ['17:50'] });
+  const planned = () =>
+    plannedAlerts(tracker.state, tracker.clock.now).map(
+      (alert) => `${dayOf(alert.at)} ${timeOf(alert.at)}`,
+    );
+  expect(planned()).toEqual(['2027-01-06 17:50', '2027-01-27 09:00', '2027-02-03 09:00']);
+  await tracker.run(discardVial, { vialId });
+  expect(planned()).toEqual(['2027-01-06 17:50']);
+});
+
+test.each([
+  ['2027-02-03', '20 doses left at 250 mcg · runs out Mon 25 Jan'],
+  ['2027-01-15', '20 doses left at 250 mcg · 2.5 mg left when it expires'],
+])('a vial that expires on %s shows “%s”', async (expiresAt, outlook) => {
+  const { tracker } = await scheduled('2027-01-06 07:00');
+  const vialId = await tracker.vial('5 mg', { mix: { expiresAt } });
+  expect(writeOutlook(tracker.state, tracker.state.vials.get(vialId), tracker.clock.now)).toBe(
+    outlook,
   );
 });
