@@ -18,7 +18,9 @@ const KEYBOARD_HEIGHT = 336;
 test.describe('reconstitution', () => {
   test.beforeEach(({ page }) => onboard(page, '/calculators/reconstitution'));
 
-  test('three numbers give the units and the syringe with no scrolling', async ({ page }) => {
+  test('check 6: three numbers give the units and the syringe with no scrolling', async ({
+    page,
+  }) => {
     await expect(page.getByRole('alert')).toHaveCount(0);
     await expect(field(page, 'Dose')).toHaveValue('');
     await type(page, { 'Vial amount': '5', Diluent: '2' });
