@@ -1,3 +1,5 @@
+const { tmpdir } = require('node:os');
+const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 const { PHONE_PAGE, chromiumLaunchOptions } = require('./scripts/support/chromium');
 
@@ -18,5 +20,16 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: chromiumLaunchOptions(),
   },
-  webServer: { command: 'node scripts/serve.mjs', env: { PORT: port }, url: baseURL },
+  webServer: [
+    { command: 'node scripts/serve.mjs', env: { PORT: port }, url: baseURL },
+    {
+      command: 'npm start -w server',
+      env: {
+        PORT: '8787',
+        DATA_DIR: path.join(tmpdir(), `peptide-e2e-${Date.now()}`),
+        DATABASE_URL: '',
+      },
+      url: 'http://127.0.0.1:8787/health',
+    },
+  ],
 });

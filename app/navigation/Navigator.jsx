@@ -6,6 +6,7 @@ import appConfig from '@/app.json';
 import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
 import { EVENTS, telemetry } from '@/src/services/telemetry';
+import { usePushes } from '../community/usePushes';
 import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
@@ -24,6 +25,7 @@ const screensOf = (navigator, routes) =>
 
 function Tabs() {
   useAlertTaps();
+  usePushes();
   return (
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
       {screensOf(Tab, TABS)}

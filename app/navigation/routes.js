@@ -3,6 +3,8 @@ import { BodyMapScreen } from '../body-map/BodyMapScreen';
 import { CalculatorsScreen } from '../calculators/CalculatorsScreen';
 import { CalendarScreen } from '../calendar/CalendarScreen';
 import { CheckInScreen } from '../check-in/CheckInScreen';
+import { FeedScreen } from '../community/FeedScreen';
+import { PostScreen } from '../community/PostScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { InsightsScreen } from '../insights/InsightsScreen';
 import { CorrectAmountScreen } from '../inventory/CorrectAmountScreen';
@@ -42,5 +44,7 @@ export const STACKED = {
   CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
   Library: { screen: LibraryScreen, path: 'library' },
   LibraryEntry: { screen: LibraryEntryScreen, path: 'library/:entryId' },
+  Community: { screen: FeedScreen, path: 'community' },
+  Post: { screen: PostScreen, path: 'community/posts/:postId' },
   Settings: { screen: SettingsScreen, path: 'settings' },
 };

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAct, useStore } from '@/context/data';
-import { onOpen } from '@/src/services/push/local';
+import { pushService } from '@/src/services/push/service';
 import { upkeep } from '@/src/store/actions/upkeep';
 
-/** Opens the dose or the vial that a tapped notification is about. */
+/** Opens the dose, vial or post that a tapped notification is about. */
 export function useAlertTaps() {
   const navigation = useNavigation();
   const store = useStore();
   const act = useAct();
   useEffect(
     () =>
-      onOpen(async ({ vialId, protocolId, date, time }) => {
+      pushService.onOpen(async ({ postId, vialId, protocolId, date, time }) => {
+        if (postId) return navigation.push('Post', { postId });
         await act(upkeep);
         if (vialId) return navigation.push('Vial', { vialId });
         const reminder = store

@@ -11,6 +11,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
 import { isTime } from '@/src/lib/time/days';
 import { updateSettings } from '@/src/store/actions/settings';
+import { AccountCard } from './AccountCard';
 import { useDataActions } from './useDataActions';
 
 function UsualTime({ saved, onSave }) {
@@ -65,6 +66,7 @@ export function SettingsScreen() {
       <Card title="Privacy">
         <TelemetryToggles values={settings} onChange={change} />
       </Card>
+      <AccountCard />
       <Card title="Your data">
         <Text tone="muted">
           Your records are only on this device. Export a copy to keep them safe or to move to a new

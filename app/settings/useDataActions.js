@@ -2,6 +2,7 @@ import { useAct, useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { dayOf } from '@/src/lib/time/days';
+import { signOut } from '@/src/services/community/account';
 import { pickFile, shareJson } from '@/src/services/files';
 import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
 import { describeBackup } from '@/src/store/backup/describe';
@@ -56,7 +57,7 @@ export function useDataActions() {
       action: 'Delete everything',
       destructive: true,
     });
-    if (agreed) await act(deleteAllData);
+    if (agreed && (await act(deleteAllData)).ok) await signOut();
   }
 
   return { exportData, restoreData, deleteData };

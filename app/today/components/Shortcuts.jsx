@@ -16,6 +16,7 @@ const SHORTCUTS = [
   ['History', 'time-outline', 'History'],
   ['Check-in', 'heart-outline', 'CheckIn'],
   ['Library', 'book-outline', 'Library'],
+  ['Community', 'people-outline', 'Community'],
   ['Settings', 'settings-outline', 'Settings'],
 ];
 

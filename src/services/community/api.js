@@ -1,0 +1,21 @@
+import { request } from './client';
+
+const postUrl = (id) => `/posts/${encodeURIComponent(id)}`;
+
+export const checkHealth = () => request('get', '/health');
+export const fetchFeed = (cursor) =>
+  request('get', cursor ? `/posts?cursor=${encodeURIComponent(cursor)}` : '/posts');
+export const fetchPost = (id) => request('get', postUrl(id));
+export const createPost = (post) => request('post', '/posts', post);
+export const deletePost = (id) => request('delete', postUrl(id));
+export const setReaction = (id, kind) => request('put', `${postUrl(id)}/reactions`, { kind });
+export const createComment = (id, comment) => request('post', `${postUrl(id)}/comments`, comment);
+export const deleteComment = (id) => request('delete', `/comments/${id}`);
+export const report = (subject) => request('post', '/reports', subject);
+export const blockMember = (id) => request('put', `/blocks/${id}`, {});
+
+export function uploadPhoto(file) {
+  const form = new FormData();
+  form.append('file', file);
+  return request('post', '/media', form, { 'Content-Type': 'multipart/form-data' });
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+import { storage } from '../storage';
+import { createPost, uploadPhoto } from './api';
+import { dropPhoto, photoPart } from './photo-file';
+
+const KEY = 'community/draft';
+
+const readDraft = async () => JSON.parse(await storage.getItem(KEY));
+
+/** The id is made once, so that a retry never posts twice. */
+export const newDraft = (authorId) => ({ id: randomUUID(), authorId, text: '', photo: null });
+
+export async function loadDraft(authorId) {
+  const draft = await readDraft().catch(() => null);
+  return draft?.authorId === authorId ? draft : newDraft(authorId);
+}
+
+export const saveDraft = (draft) => storage.setItem(KEY, JSON.stringify(draft));
+
+export async function discardDraft() {
+  const draft = await readDraft();
+  await storage.removeItem(KEY);
+  if (draft?.photo) dropPhoto(draft.photo);
+}
+
+export async function sendDraft({ id, text, photo }) {
+  const { photoPath } = photo ? await uploadPhoto(await photoPart(photo)) : {};
+  await createPost({ id, text: text.trim(), photoPath });
+  await discardDraft();
+}

@@ -1,0 +1,6 @@
+import { getDevicePushTokenAsync } from 'expo-notifications';
+
+export async function systemDevice() {
+  const { type, data } = await getDevicePushTokenAsync();
+  return { platform: type, token: data };
+}
