@@ -12,7 +12,7 @@ const LAYERS = [
 ];
 
 const TESTS = ['**/*.test.{js,jsx}', 'test/**'];
-const NODE_FILES = ['*.config.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**'];
+const NODE_FILES = ['*.config.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**', 'server/**'];
 
 const HEAVY_ROOTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/montserrat'].map(
   (name) => ({ name, message: 'Import by its own path: the root bundles the whole package.' }),

@@ -1,4 +1,9 @@
 const { installIfNeeded } = require('./support/install');
-const { runTool } = require('./support/run');
+const { run, runTool } = require('./support/run');
 
-installIfNeeded().then(() => runTool('jest/bin/jest', process.argv.slice(2)));
+const jestArgs = process.argv.slice(2);
+
+installIfNeeded().then(async () => {
+  await runTool('jest/bin/jest', jestArgs);
+  if (jestArgs.length === 0) await run('npm test -w server', [], { shell: true });
+});

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { timestamp } from '../db/rows.js';
+
+const LEASE_MS = 60_000;
+const BATCH_SIZE = 100;
+const MAX_ATTEMPTS = 8;
+const FIRST_RETRY_MS = 5_000;
+
+export async function queuePush(trx, actor, post, content) {
+  if (actor.id === post.authorId) return;
+  const devices = await trx
+    .selectFrom('devices')
+    .selectAll()
+    .where('userId', '=', post.authorId)
+    .execute();
+  if (devices.length === 0) return;
+  const now = timestamp();
+  const rows = devices.map((device) => ({
+    ...content,
+    id: randomUUID(),
+    deviceId: device.id,
+    actorId: actor.id,
+    postId: post.id,
+    createdAt: now,
+    leasedUntil: now,
+    dueAt: device.platform === 'local' ? null : now,
+  }));
+  await trx.insertInto('pushes').values(rows).execute();
+}
+
+/** Hands a running app its pushes. Deleting and reading in one statement gives each out once. */
+export function collectPushes(db, userId, deviceId) {
+  const ownDevices = db.selectFrom('devices').select('id').where('userId', '=', userId);
+  return db
+    .deleteFrom('pushes')
+    .where('deviceId', '=', deviceId)
+    .where('deviceId', 'in', ownDevices)
+    .where('leasedUntil', '<=', timestamp())
+    .returning(['id', 'title', 'body', 'postId'])
+    .execute();
+}
+
+export function leaseDuePushes(db) {
+  const now = timestamp();
+  const isDue = (where) => where('dueAt', '<=', now).and('leasedUntil', '<=', now);
+  const batch = db
+    .selectFrom('pushes')
+    .select('id')
+    .where(isDue)
+    .orderBy('dueAt')
+    .limit(BATCH_SIZE);
+  // The outer test is repeated because PostgreSQL rechecks it after waiting for another instance.
+  return db
+    .updateTable('pushes')
+    .set((row) => ({ leasedUntil: timestamp(LEASE_MS), attempts: row('attempts', '+', 1) }))
+    .where('id', 'in', batch)
+    .where(isDue)
+    .returningAll()
+    .execute();
+}
+
+/** After the last attempt the push stays for the app to collect. */
+export function retryLater(db, { id, attempts }) {
+  const dueAt = attempts < MAX_ATTEMPTS ? timestamp(FIRST_RETRY_MS * 2 ** (attempts - 1)) : null;
+  return db
+    .updateTable('pushes')
+    .set({ dueAt, leasedUntil: timestamp() })
+    .where('id', '=', id)
+    .execute();
+}
