@@ -6,6 +6,11 @@ const { PHONE_PAGE, chromiumLaunchOptions } = require('./scripts/support/chromiu
 const port = process.env.E2E_PORT || '4173';
 const baseURL = `http://127.0.0.1:${port}`;
 
+// The tests have a backend of their own, and Chromium takes the app's calls to it, so that they
+// can run beside `npm start` and never touch its data.
+const backendPort = String(Number(port) + 1000);
+const toTestBackend = `--host-resolver-rules=MAP 127.0.0.1:8787 127.0.0.1:${backendPort}`;
+
 module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
@@ -18,18 +23,19 @@ module.exports = defineConfig({
     baseURL,
     ...PHONE_PAGE,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: chromiumLaunchOptions(toTestBackend),
   },
   webServer: [
     { command: 'node scripts/serve.mjs', env: { PORT: port }, url: baseURL },
     {
       command: 'npm start -w server',
       env: {
-        PORT: '8787',
+        PORT: backendPort,
         DATA_DIR: path.join(tmpdir(), `peptide-e2e-${Date.now()}`),
         DATABASE_URL: '',
+        PUSH_RELAY_URL: '',
       },
-      url: 'http://127.0.0.1:8787/health',
+      url: `http://127.0.0.1:${backendPort}/health`,
     },
   ],
 });

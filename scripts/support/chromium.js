@@ -9,7 +9,7 @@ const findChromium = () =>
   COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
 
 /** Playwright's launch options for the computer's own Chromium, kept off the network. */
-function chromiumLaunchOptions() {
+function chromiumLaunchOptions(...extraArgs) {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
@@ -21,6 +21,7 @@ function chromiumLaunchOptions() {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      ...extraArgs,
     ],
   };
 }
