@@ -90,6 +90,11 @@ test("a member cannot change another's things, but can report and block", async 
   await answers(404, ben.call('POST', '/reports', { postId: 'missing' }));
   await ana.call('PUT', `/blocks/${ben.id}`);
   await answers(404, ben.comment(post));
+  assert.deepEqual((await ana.call('GET', '/blocks')).members, [
+    { id: ben.id, displayName: 'Ben' },
+  ]);
+  await ana.call('DELETE', `/blocks/${ben.id}`);
+  await answers(200, ben.comment(post));
   await answers(200, ana.call('DELETE', `/posts/${post.id}`));
   await answers(404, ana.call('GET', photoPath));
 });

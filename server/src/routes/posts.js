@@ -1,15 +1,16 @@
 import { deleteById, findBy } from '../db/rows.js';
 import { notFound, notYours } from '../errors.js';
+import { LIMITS } from '../limits.js';
 import { byId, ID, object, text } from '../schemas.js';
 import { REACTION_KINDS, readFeed, readThread } from '../store/feed.js';
 import { addComment, createPost, removePost, setReaction } from '../store/posts.js';
 
 const PAGE = object({ cursor: { type: 'string', pattern: '^([\\w:.-]{24}~[\\w-]{1,64})?$' } }, []);
 const POST = object(
-  { id: ID, text: text(0, 2000), photoPath: { ...text(0, 80), nullable: true } },
+  { id: ID, text: text(0, LIMITS.post), photoPath: { ...text(0, 80), nullable: true } },
   ['id', 'text'],
 );
-const COMMENT = object({ id: ID, text: text(1, 1000) });
+const COMMENT = object({ id: ID, text: text(1, LIMITS.comment) });
 const REACTION = object({ kind: { enum: [...REACTION_KINDS, null] } });
 
 export async function postRoutes(app, { db }) {

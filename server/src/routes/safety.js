@@ -19,4 +19,23 @@ export async function safetyRoutes(app, { db }) {
     await insertIfNew(db, 'blocks', { userId: member.id, blockedId: params.id });
     return {};
   });
+
+  app.delete('/blocks/:id', byId(), async ({ member, params }) => {
+    await db
+      .deleteFrom('blocks')
+      .where('userId', '=', member.id)
+      .where('blockedId', '=', params.id)
+      .execute();
+    return {};
+  });
+
+  app.get('/blocks', async ({ member }) => ({
+    members: await db
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blockedId')
+      .select(['users.id', 'displayName'])
+      .where('userId', '=', member.id)
+      .orderBy('displayName')
+      .execute(),
+  }));
 }

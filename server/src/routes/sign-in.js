@@ -1,13 +1,14 @@
 import { invalid } from '../errors.js';
 import { createGoogleVerifier } from '../google.js';
+import { LIMITS } from '../limits.js';
 import { object, text } from '../schemas.js';
 import { checkPassword, googleUser, register, startSession } from '../store/accounts.js';
 
 const CREDENTIALS = object(
   {
-    email: { ...text(3, 254), format: 'email' },
-    password: text(1, 200),
-    displayName: text(0, 40),
+    email: { ...text(3, LIMITS.email), format: 'email' },
+    password: text(1, LIMITS.passwordMax),
+    displayName: text(0, LIMITS.displayName),
     create: { type: 'boolean' },
   },
   ['email', 'password'],
@@ -23,7 +24,8 @@ export async function signInRoutes(app, { db, config, googleKeys }) {
     if (!create) return startSession(db, await checkPassword(db, { email, password }));
     const displayName = body.displayName?.trim();
     if (!displayName) throw invalid('Enter a display name.');
-    if (password.length < 8) throw invalid('Use a password of at least 8 characters.');
+    if (password.length < LIMITS.passwordMin)
+      throw invalid(`Use a password of at least ${LIMITS.passwordMin} characters.`);
     return startSession(db, await register(db, { email, password, displayName }));
   });
 
