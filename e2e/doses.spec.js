@@ -1,5 +1,6 @@
 import { palettes } from '../constants/palettes';
 import {
+  addBlend,
   addVial,
   button,
   correctAmount,
@@ -146,6 +147,44 @@ test.describe('with a vial in use', () => {
     await expect(textbox(page, 'Dose')).toHaveValue('');
   });
 
+  test('choosing a protocol fills in its peptide and dose', async ({ page }) => {
+    await logDose(page, '250');
+    await page.goto('/edit-protocol');
+    await pickPeptide(page, 'Semaglutide');
+    await textbox(page, 'Dose').fill('0.5 mg');
+    await button(page, 'Save protocol').click();
+    await expect(toast(page)).toHaveText('Protocol saved');
+    await page.goto('/log');
+    await button(page, 'Protocol: None chosen').click();
+    await page.getByRole('radio', { name: /^Semaglutide/ }).click();
+    await expect(button(page, 'Peptide: Semaglutide')).toBeVisible();
+    await expect(textbox(page, 'Dose')).toHaveValue('0.5');
+    await button(page, 'Save dose').click();
+    await expect(toast(page)).toContainText('Saved 0.5 mg');
+  });
+
+  test('typed text is not lost to a closed sheet, the browser’s Back or a reload', async ({
+    page,
+  }) => {
+    await vialMenu(page, 'Log a dose');
+    await textbox(page, 'Dose').fill('125');
+    await page.evaluate(() => window.history.back());
+    await button(page, 'Keep editing').click();
+    await expect(page).toHaveURL(/\/log/);
+
+    await button(page, 'Peptide: BPC-157').click();
+    await button(page, 'Add a custom peptide or blend').click();
+    await textbox(page, 'Name').fill('Mine');
+    await button(page, 'Close').click();
+    await button(page, 'Keep editing').click();
+    await expect(textbox(page, 'Name')).toHaveValue('Mine');
+
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => window.location.reload()));
+    await (await asked).dismiss();
+    await expect(textbox(page, 'Name')).toHaveValue('Mine');
+  });
+
   test('vials of different strength leave the choice to the user', async ({ page }) => {
     await addVial(page, { diluent: '1' });
     await page.goto('/log');
@@ -163,18 +202,7 @@ test('a blend is added as a custom peptide, and a dose of one part takes its sha
 }) => {
   await onboard(page, '/inventory');
   await button(page, 'Add vial').click();
-  await button(page, 'Peptide: Choose').click();
-  await textbox(page, 'Search peptides').fill('My mix');
-  await button(page, 'Add “My mix” as a custom peptide').click();
-  await page.getByRole('switch', { name: 'It is a blend' }).click();
-  for (const [part, name, amount] of [
-    [1, 'First', '60'],
-    [2, 'Second', '10'],
-  ]) {
-    await textbox(page, `Part ${part} name`).fill(name);
-    await textbox(page, `Part ${part} amount in a vial`).fill(amount);
-  }
-  await button(page, 'Save peptide').click();
+  await addBlend(page, 'My mix', { First: '60', Second: '10' });
   await expect(textbox(page, 'Vial amount')).toHaveValue('70');
   await button(page, 'Save vial').click();
   await expect(toast(page)).toHaveText('Vial saved');
@@ -189,5 +217,5 @@ test('a blend is added as a custom peptide, and a dose of one part takes its sha
     words(page, '3,000 mcg of First and 500 mcg of Second: 3.5 mg in all'),
   ).toBeVisible();
   await button(page, 'Save dose').click();
-  await expect(toast(page)).toContainText('66.5 mg left');
+  await expect(toast(page)).toContainText('Saved 500 mcg of Second · 66.5 mg left');
 });

@@ -74,3 +74,47 @@ test('a vial lists its own doses and corrections, and its logs outlive it', asyn
   await page.goto(address);
   await expect(words(page, 'This vial is not here')).toBeVisible();
 });
+
+test('a decimal-comma typist mends a wrong label, diluent and dose', async ({ page }) => {
+  await addVial(page, { amount: '75', diluent: '15' });
+  await logDose(page, '2,5 mg');
+  await openTab(page, 'Inventory');
+  await vialMenu(page, 'Edit');
+  await textbox(page, 'Vial amount').fill('7,5');
+  await textbox(page, 'Diluent').fill('1,500');
+  await button(page, '1.5').click();
+  await button(page, 'Save vial').click();
+  await expect(shown(page, 'vial-card')).toContainText('5 mgof 7.5 mg');
+
+  await vialMenu(page, 'History');
+  await shown(page, 'dose-row').click();
+  await textbox(page, 'Dose').fill(',25');
+  await button(page, 'Save dose').click();
+  await expect(shown(page, 'dose-row')).toContainText('5 units');
+  await expect(shown(page, 'vial-left')).toHaveText('7.25 mg');
+  await correctAmount(page, '7,1');
+  await expect(shown(page, 'vial-left')).toHaveText('7.1 mg');
+});
+
+test('an address that no longer fits says so, and changes nothing', async ({ page }) => {
+  await addVial(page);
+  await vialMenu(page, 'History');
+  await expect(page).toHaveURL(/vials/);
+  await page.goto(`${page.url()}/start`);
+  await expect(words(page, 'This vial is not sealed')).toBeVisible();
+  await button(page, 'Show the vial').click();
+  await expect(shown(page, 'vial-card')).toContainText('2,500 mcg/mL');
+
+  for (const path of [
+    'vials/x',
+    'vials/x/start',
+    'vials/x/correct',
+    'edit-vial/x',
+    'log?doseId=x',
+  ]) {
+    await page.goto(`/${path}`);
+    await expect(words(page, /^This (vial|dose) is not here$/)).toBeVisible();
+    await button(page, 'Go back').click();
+    await expect(page).toHaveURL(/today/);
+  }
+});

@@ -1,8 +1,8 @@
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { writeTyped } from '@/src/lib/numbers/write';
-import { writeLeft } from '@/src/lib/vials/describe';
+import { writeDose } from '@/src/lib/doses/describe';
+import { writeLeft, writeStrength } from '@/src/lib/vials/describe';
 import { factLine } from '@/src/lib/words';
 import { thud } from '@/src/services/haptics';
 import { showAlert } from '@/src/services/push/alerts';
@@ -14,27 +14,32 @@ export function useDoseActions() {
   const { confirm } = useDialogs();
   const toast = useToast();
 
-  const announce = (text, undo) =>
+  function announce(outcome, { log, vial, remixed, undo }) {
+    const text = factLine(
+      outcome,
+      vial && (log.deducted ? `${writeLeft(vial)} left` : 'not deducted'),
+      remixed && `the topped-up vial is now ${writeStrength(remixed)}`,
+    );
     toast({ text, action: { title: 'Undo', onPress: () => act(undoDose, undo) } });
+  }
 
   async function save(draft, confirmed = []) {
     const { ok, result } = await act(saveDose, { ...draft, confirmed });
     if (!ok) return false;
-    const { question, log, vial, alert, undo } = result;
+    const { question, log, peptide, alert } = result;
     if (question) {
       const agreed = await confirm({ ...question, action: 'Log anyway' });
       return agreed && save(draft, [...confirmed, question.code]);
     }
     thud();
     if (alert) showAlert(alert);
-    const stock = vial && (log.deducted ? `${writeLeft(vial)} left` : 'not deducted');
-    announce(factLine(`Saved ${writeTyped(log.amount, log.unit)}`, stock), undo);
+    announce(`Saved ${writeDose(log, peptide)}`, result);
     return true;
   }
 
   async function remove(id) {
     const { ok, result } = await act(deleteDose, { id });
-    if (ok) announce('Dose deleted', result.undo);
+    if (ok) announce('Dose deleted', result);
   }
 
   return { save, remove };

@@ -1,16 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
+import { useConfirmLeaving } from './useConfirmLeaving';
 import { useSchemaForm } from './useSchemaForm';
-
-const LEAVE = {
-  title: 'Leave without saving?',
-  message: 'What you entered here will be lost.',
-  action: 'Leave',
-  cancel: 'Keep editing',
-  destructive: true,
-};
 
 /**
  * A form that is a whole screen. `submit` checks it and calls `save(values)`; if that answers true
@@ -19,12 +11,12 @@ const LEAVE = {
 export function useScreenForm({ save, ...options }) {
   const form = useSchemaForm(options);
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
+  const mayLeave = useConfirmLeaving(form);
   const toast = useToast();
   const finished = useRef(false);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (finished.current || (await confirm(LEAVE))) navigation.dispatch(data.action);
+    if (finished.current || (await mayLeave())) navigation.dispatch(data.action);
   });
 
   function leave() {

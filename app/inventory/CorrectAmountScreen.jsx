@@ -4,6 +4,7 @@ import { NumberField } from '@/components/ui/NumberField';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
 import { correctionInput, correctionSchema } from '@/src/lib/vials/form';
+import { canCorrect } from '@/src/lib/vials/stock';
 import { correctVial } from '@/src/store/actions/vials';
 import { VialTaskScreen } from './components/VialTaskScreen';
 
@@ -15,6 +16,11 @@ const CORRECT = {
   values: (vial) => ({ left: entryOf(null, vial.unit) }),
   action: correctVial,
   input: correctionInput,
+  obstacle: (vial) =>
+    !canCorrect(vial) && {
+      title: 'This vial is not in use',
+      text: 'A sealed or discarded vial has no amount to correct.',
+    },
 };
 
 export const CorrectAmountScreen = screenOfRecord('vial', 'vials', ({ vial }) => (

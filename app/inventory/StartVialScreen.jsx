@@ -1,7 +1,9 @@
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { entryOf } from '@/src/lib/numbers/read';
+import { writeExpiry } from '@/src/lib/vials/describe';
 import { mixInput, mixValues, startSchema } from '@/src/lib/vials/form';
-import { saveMix } from '@/src/store/actions/vials';
+import { isExpired } from '@/src/lib/vials/stock';
+import { startVial } from '@/src/store/actions/vials';
 import { MixFields } from './components/MixFields';
 import { VialTaskScreen } from './components/VialTaskScreen';
 
@@ -11,8 +13,14 @@ const START = {
   done: 'Vial in use',
   schema: startSchema,
   values: mixValues,
-  action: saveMix,
-  input: (values, { unit, total }) => ({ unit, total, mix: mixInput(values, total) }),
+  action: startVial,
+  input: (values, { total }) => ({ mix: mixInput(values, total) }),
+  warning: (vial, now) => isExpired(vial, now) && `This vial ${writeExpiry(vial, now)}.`,
+  obstacle: ({ state }) =>
+    state !== 'on_hand' && {
+      title: 'This vial is not sealed',
+      text: 'Only a sealed vial can be started. Edit this one to change its mix.',
+    },
 };
 
 export const StartVialScreen = screenOfRecord('vial', 'vials', ({ vial }) => (

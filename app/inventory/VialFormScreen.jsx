@@ -15,7 +15,6 @@ import { useScreenForm } from '@/hooks/useScreenForm';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { dayOf } from '@/src/lib/time/days';
 import { blendAmount, vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
-import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { addVials, editVial } from '@/src/store/actions/vials';
 import { MixFields } from './components/MixFields';
 import { SupplyFields } from './components/SupplyFields';
@@ -45,11 +44,10 @@ function VialForm({ vial }) {
   const now = useNow();
   const store = useStore();
 
-  async function save(values) {
-    const input = vialInput(values, vial);
-    const question = vial && strengthQuestion(vial, input.mix?.concentration, input.unit);
-    if (question && !(await confirm(question))) return false;
-    const { ok } = await act(vial ? editVial : addVials, { ...input, vialId: vial?.id });
+  async function save(values, confirmed = false) {
+    const input = { ...vialInput(values), vialId: vial?.id, confirmed };
+    const { ok, result } = await act(vial ? editVial : addVials, input);
+    if (result?.question) return (await confirm(result.question)) && save(values, true);
     if (ok) toast({ text: 'Vial saved' });
     return ok;
   }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { isOpen } from '@/src/lib/vials/stock';
+import { canCorrect, isOpen } from '@/src/lib/vials/stock';
 import { deleteVial, discardVial, keepVial } from '@/src/store/actions/vials';
 
 /** What can be done with a vial in its state: up to two `main` actions, and `more`. */
@@ -54,8 +54,7 @@ export function useVialActions(vial, { onHistory, onDelete }) {
         opens('Work out the mix', 'calculator-outline', 'Calculators', { kind: 'reconstitution' }),
       vial.state === 'in_use' && opens('Log a dose', 'add-circle-outline', 'Log'),
       onHistory && { title: 'History', icon: 'time-outline', onPress: onHistory },
-      ['in_use', 'empty'].includes(vial.state) &&
-        opens('Correct amount', 'options-outline', 'CorrectAmount'),
+      canCorrect(vial) && opens('Correct amount', 'options-outline', 'CorrectAmount'),
       opens('Edit', 'create-outline', 'VialForm'),
       isOpen(vial) && { title: 'Discard', icon: 'archive-outline', onPress: discard },
       vial.state === 'discarded' && keep,

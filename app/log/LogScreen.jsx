@@ -13,7 +13,7 @@ import { useScreenForm } from '@/hooks/useScreenForm';
 import { doseSchema, draftOf, editValues, newValues } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { DrawPreview } from './components/DrawPreview';
-import { ScheduleFields } from './components/ScheduleFields';
+import { ReminderField } from './components/ReminderField';
 import { SiteCard } from './components/SiteCard';
 import { SourceFields } from './components/SourceFields';
 import { WhenField } from './components/WhenField';
@@ -50,14 +50,14 @@ function LogForm({ dose: edited, route }) {
       footer={<Button title="Save dose" kind="primary" onPress={submit} />}
     >
       <Card>
-        <SourceFields form={form} state={state} given={given} now={now} />
+        <SourceFields form={form} state={state} draft={draft} given={given} now={now} />
         <DoseFields form={form} peptide={peptide} />
         {review ? <DrawPreview form={form} review={review} /> : null}
       </Card>
       <SiteCard form={form} warnings={review?.warnings} />
       <Card>
         <WhenField form={form} now={now} />
-        {review ? <ScheduleFields form={form} review={review} /> : null}
+        {review ? <ReminderField form={form} review={review} /> : null}
         <FormField as={TextField} form={form} name="note" label="Note" multiline />
       </Card>
     </Screen>

@@ -1,15 +1,18 @@
+import { useImperativeHandle } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Column } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
+import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { BLEND_PARTS } from '@/src/lib/limits';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { isInUse } from '@/src/lib/peptides/catalogue';
+import { isInUse, writeParts } from '@/src/lib/peptides/catalogue';
 import { partValues, peptideInput, peptideSchema, peptideValues } from '@/src/lib/peptides/form';
 import { savePeptide } from '@/src/store/actions/peptides';
 
@@ -44,11 +47,13 @@ function BlendParts({ form }) {
   );
 }
 
-/** Adds a custom peptide, or edits `peptide` if it has an id. */
-export function PeptideForm({ peptide, onSaved }) {
+/** Adds a custom peptide, or edits `peptide` if it has an id. Its `ref` gives `mayLeave()`. */
+export function PeptideForm({ peptide, onSaved, ref }) {
   const act = useAct();
   const partsAreFixed = useData((state) => isInUse(state, peptide.id));
   const form = useSchemaForm({ schema: peptideSchema, defaultValues: peptideValues(peptide) });
+  const mayLeave = useConfirmLeaving(form);
+  useImperativeHandle(ref, () => ({ mayLeave }));
 
   const submit = form.handleSubmit(async (values) => {
     const { ok, result } = await act(savePeptide, { id: peptide.id, ...peptideInput(values) });
@@ -76,6 +81,11 @@ export function PeptideForm({ peptide, onSaved }) {
         />
       )}
       {form.watch('isBlend') && !partsAreFixed ? <BlendParts form={form} /> : null}
+      {form.watch('isBlend') && partsAreFixed ? (
+        <Text variant="caption" tone="muted">
+          {`A blend of ${writeParts(peptide)}. Its parts cannot change while a vial, dose or protocol uses it.`}
+        </Text>
+      ) : null}
       <Button title="Save peptide" kind="primary" onPress={submit} />
     </>
   );

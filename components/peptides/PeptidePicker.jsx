@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Field } from '@/components/ui/Field';
 import { PickerBox } from '@/components/ui/Select';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,6 +12,12 @@ export function PeptidePicker({ value, onChange, error, withAbout }) {
   const peptide = useData((state) => state.peptides.get(value));
   const [open, setOpen] = useState(false);
   const [editing, setEditing] = useState(null);
+  const editor = useRef(null);
+
+  async function close() {
+    if (!editing) setOpen(false);
+    else if (await editor.current.mayLeave()) setEditing(null);
+  }
 
   function pick(peptideId) {
     setOpen(false);
@@ -30,12 +36,9 @@ export function PeptidePicker({ value, onChange, error, withAbout }) {
       />
       {withAbout && peptide?.libraryEntryId ? <AboutPeptide peptide={peptide} /> : null}
       {open ? (
-        <Sheet
-          title={editing ? 'Custom peptide' : 'Choose a peptide'}
-          onClose={() => (editing ? setEditing(null) : setOpen(false))}
-        >
+        <Sheet title={editing ? 'Custom peptide' : 'Choose a peptide'} onClose={close}>
           {editing ? (
-            <PeptideForm peptide={editing} onSaved={pick} />
+            <PeptideForm ref={editor} peptide={editing} onSaved={pick} />
           ) : (
             <PeptideSearch onPick={pick} onEdit={setEditing} />
           )}

@@ -5,7 +5,7 @@ import { HOUR } from '../lib/time/days';
 import { vialHistory } from '../lib/vials/ledger';
 import { dosesLeft } from '../lib/vials/outlook';
 import { deleteDose, undoDose } from './actions/doses';
-import { correctVial } from './actions/vials';
+import { correctVial, topUpVial } from './actions/vials';
 
 const DOSES = { '250 mcg': '1/4', '0.1 mg': '1/10', '2 IU': '2/3', '3.3 mg': '33/10' };
 const DEAD_SPACE_MG = ['0', '0.28'];
@@ -65,6 +65,33 @@ test('after any run of changes, each vial holds exactly what its history says', 
     {
       numRuns: 300,
     },
+  );
+});
+
+test('a topped-up vial ends the same whether its doses were logged at once or later', async () => {
+  const event = fc.record({
+    kind: fc.constantFrom('dose', 'dose', 'top-up', 'correct'),
+    size: fc.integer({ min: 1, max: 9 }),
+    isLate: fc.boolean(),
+  });
+  async function outcome(events, mayBeLate) {
+    const tracker = await openTracker();
+    const vialId = await tracker.vial('20 mg');
+    const late = [];
+    for (const { kind, size, isLate } of events) {
+      const takenAt = (tracker.clock.now += HOUR);
+      const log = () => tracker.log(`${size}00 mcg`, { vialId, takenAt });
+      if (kind === 'dose') await (mayBeLate && isLate ? late.unshift(log) : log());
+      if (kind === 'top-up') await tracker.run(topUpVial, { vialId, addedMl: `${size}/10` });
+      if (kind === 'correct') await tracker.run(correctVial, { vialId, left: 10 + size });
+    }
+    for (const log of late) await log();
+    return [tracker.stock(vialId), tracker.state.vials.get(vialId).concentration];
+  }
+  await fc.assert(
+    fc.asyncProperty(fc.array(event, { maxLength: 10, size: 'max' }), async (events) => {
+      expect(await outcome(events, true)).toEqual(await outcome(events, false));
+    }),
   );
 });
 

@@ -4,7 +4,7 @@ import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../for
 import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
-import { activeProtocols, doseOf, GRACE } from '../schedule/agenda';
+import { activeProtocols, doseOf, GRACE, isFreeFor, reminderFor } from '../schedule/agenda';
 import { suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
@@ -69,17 +69,35 @@ const likelyPeptideId = (state) =>
   (state.doseLogs.newest(1)[0] ?? openVials(state)[0] ?? activeProtocols(state)[0])?.peptideId ??
   null;
 
+/** The vial and the reminder that opened the form. An old link can name ones that no longer fit. */
+function linkedRecords(state, { vialId, reminderId }) {
+  const reminder = state.reminders.get(reminderId);
+  const protocol = state.protocols.get(reminder?.protocolId);
+  const vial = state.vials.get(vialId);
+  const fits = vial?.state !== 'on_hand' && (!protocol || protocol.peptideId === vial?.peptideId);
+  return {
+    protocol,
+    peptideId: (protocol ?? vial)?.peptideId,
+    vial: fits ? vial : null,
+    reminder: protocol && isFreeFor(reminder) ? reminder : null,
+  };
+}
+
+/** The dose of the reminder that a log made now would complete, or else the usual one. */
+function dueDose(state, peptideId, now) {
+  const protocol = state.protocols.get(reminderFor(state, { peptideId, takenAt: now })?.protocolId);
+  return protocol ? doseOf(protocol) : usualDose(state, peptideId);
+}
+
 /** A new dose, filled in from what opened the form and from the user's own records. */
 export function newValues(state, given, now) {
-  const vial = state.vials.get(given.vialId);
-  const reminder = state.reminders.get(given.reminderId);
-  const protocol = state.protocols.get(reminder?.protocolId);
-  const named = (protocol ?? vial ?? given).peptideId;
+  const { vial, reminder, protocol, ...linked } = linkedRecords(state, given);
+  const named = state.peptides.get(linked.peptideId ?? given.peptideId);
   // A calculator's dose must not be put down to a peptide that the user never named.
-  const peptideId = state.peptides.get(named)?.id ?? (given.amount ? null : likelyPeptideId(state));
+  const peptideId = named?.id ?? (given.amount ? null : likelyPeptideId(state));
   const dose = given.amount
     ? { dose: { text: given.amount, unit: given.unit }, part: given.part ?? null }
-    : doseEntry(protocol ? doseOf(protocol) : usualDose(state, peptideId));
+    : doseEntry(protocol ? doseOf(protocol) : dueDose(state, peptideId, now));
   return {
     ...dose,
     peptideId,
@@ -87,8 +105,8 @@ export function newValues(state, given, now) {
     iuPerMg: entryOf(given.iuPerMg),
     siteId: suggestedSite(state).id,
     protocolId: protocol?.id ?? null,
-    reminder: protocol && { id: reminder.id },
-    when: protocol && now - reminder.dueAt >= GRACE ? whenOf(reminder.dueAt) : null,
+    reminder: reminder && { id: reminder.id },
+    when: reminder && now - reminder.dueAt >= GRACE ? whenOf(reminder.dueAt) : null,
     note: '',
   };
 }

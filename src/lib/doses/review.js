@@ -1,13 +1,13 @@
 import { writeConcentration } from '../calculators/concentration';
 import { planDraw } from '../calculators/draw';
-import { describeUnitsChange } from '../calculators/mix-change';
+import { describeChangeSince } from '../calculators/mix-change';
 import { syringeById } from '../calculators/syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
 import { recentUseOf, siteById } from '../sites/rotation';
-import { HOUR } from '../time/days';
+import { dayOf, HOUR } from '../time/days';
 import { writeMoment } from '../time/write';
-import { writeExpiry } from '../vials/describe';
+import { writeExpiry, writeMixed } from '../vials/describe';
 import { countsAgainst } from '../vials/ledger';
 import { isExpired, openVials } from '../vials/stock';
 import { writeDose } from './describe';
@@ -17,6 +17,13 @@ import { differsFromCalculated, sourceOf } from './source';
 const sameDose = (a, b) =>
   exact(a.amount).equals(exact(b.amount)) && a.unit === b.unit && a.part === b.part;
 
+function whyNoVial(open, takenAt) {
+  const inUse = open.filter(({ state }) => state === 'in_use');
+  if (!inUse.length) return 'No sealed vial has been started';
+  const areExpired = inUse.every((vial) => isExpired(vial, takenAt));
+  return areExpired ? 'The vial in use has expired and is not chosen' : 'No vial is chosen';
+}
+
 // Each check answers with a message, or with nothing where all is well.
 const WARNINGS = {
   'not-deducted': ({ draft, vial, plan }) =>
@@ -25,12 +32,11 @@ const WARNINGS = {
     !plan &&
     `This dose is not deducted: it is in ${draft.unit} and the vial is in ${vial.unit}. Enter the IU per mg from the label to deduct it.`,
 
-  'no-vial': ({ state, draft, vial, edited }) =>
-    !vial &&
-    !edited &&
-    !draft.vialUndecided &&
-    openVials(state).some(({ peptideId }) => peptideId === draft.peptideId) &&
-    'No vial is chosen, so nothing comes off your stock.',
+  'no-vial': ({ state, draft, vial, edited }) => {
+    if (vial || edited || draft.vialUndecided) return null;
+    const open = openVials(state).filter(({ peptideId }) => peptideId === draft.peptideId);
+    return open.length > 0 && `${whyNoVial(open, draft.takenAt)}, so nothing comes off your stock.`;
+  },
 
   'other-mix': ({ draft, vial }) =>
     differsFromCalculated(vial, draft) &&
@@ -39,16 +45,22 @@ const WARNINGS = {
   expired: ({ draft, vial, now }) =>
     vial && isExpired(vial, draft.takenAt) && `This vial ${writeExpiry(vial, now)}.`,
 
+  discarded: ({ vial, edited }) =>
+    vial?.state === 'discarded' && edited?.vialId !== vial.id && 'This vial was discarded.',
+
+  'before-mixing': ({ draft, vial, now }) =>
+    vial?.reconstitutedAt > dayOf(draft.takenAt) &&
+    `This vial was ${writeMixed(vial, now)}, after this dose. Check the vial and the date.`,
+
   'before-correction': ({ draft, vial }) =>
     vial &&
     !countsAgainst(vial, draft) &&
     'You corrected this vial’s amount after this time, so what is left stays as you set it.',
 
-  'units-changed': ({ state, draft, edited, mix, syringe }) => {
-    const last = !edited && draft.amount && lastDose(state, draft.peptideId);
+  'units-changed': ({ state, draft, edited, mix, syringe, plan }) => {
+    const last = !edited && plan && lastDose(state, draft.peptideId);
     if (!last || !sameDose(last, draft)) return null;
-    const before = { volumeMl: last.volumeMl, syringe: syringeById(last.syringeId) };
-    return describeUnitsChange({ dose: draft, before, mix, syringe });
+    return describeChangeSince(last, { mix, parts: mix.parts, syringe });
   },
 
   'same-site': ({ state, draft, now }) => {

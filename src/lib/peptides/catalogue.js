@@ -1,5 +1,7 @@
 import library from '../../data/library.json';
+import { writeTyped } from '../numbers/write';
 import { search } from '../search';
+import { listOf } from '../words';
 
 export const LIBRARY = library;
 
@@ -10,7 +12,9 @@ export const sameName = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCas
 /** The user's peptides, then the bundled ones not yet used, as {name, aliases, peptide?, entry?}. */
 export function findPeptides(state, query) {
   const own = state.peptides.all();
-  const unused = LIBRARY.filter((entry) => !own.some((p) => p.libraryEntryId === entry.id));
+  const unused = LIBRARY.filter(
+    (entry) => !own.some((p) => p.libraryEntryId === entry.id || sameName(p.name, entry.name)),
+  );
   const choices = [
     ...own.map((peptide) => ({
       name: peptide.name,
@@ -21,6 +25,10 @@ export function findPeptides(state, query) {
   ];
   return search(choices, query, ['name', 'aliases']);
 }
+
+/** "50 mg of A and 10 mg of B". */
+export const writeParts = ({ parts }) =>
+  listOf(parts.map(({ name, amount }) => `${writeTyped(amount, 'mg')} of ${name}`));
 
 /** True once anything refers to the peptide, after which its parts can no longer change. */
 export const isInUse = (state, peptideId) =>

@@ -1,4 +1,5 @@
 import { writeConcentration } from '../calculators/concentration';
+import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeDay } from '../time/write';
@@ -15,7 +16,7 @@ const STATE_NAMES = {
 
 export const writeLeft = (vial) => writeDerived(amountLeft(vial), vial.unit);
 
-const writeStrength = (vial) =>
+export const writeStrength = (vial) =>
   vial.concentration && writeConcentration(vial.concentration, vial.unit);
 
 /** One line that tells a vial from its siblings. */
@@ -40,8 +41,15 @@ export function writeExpiry(vial, now) {
 export const writeVialDates = (vial, now) =>
   factLine(writeMixed(vial, now), writeExpiry(vial, now));
 
+/** The saved figures, beside the concentration, that change what a dose takes. */
+export const writeVialSettings = ({ iuPerMg, deadSpaceMl }) =>
+  factLine(
+    iuPerMg && `${writeTyped(iuPerMg)} IU per mg`,
+    deadSpaceMl && exact(deadSpaceMl).gt(0) && `${writeTyped(deadSpaceMl, 'mL')} dead space`,
+  );
+
 export const writeVialFacts = (vial, now) =>
-  factLine(writeStrength(vial), writeVialDates(vial, now));
+  factLine(writeStrength(vial), writeVialDates(vial, now), writeVialSettings(vial));
 
 /** A vial's state in words, with the status tone that goes with it. */
 export function vialStatus(vial, now) {

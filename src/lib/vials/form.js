@@ -126,15 +126,12 @@ export const mixInput = ({ diluent, labelConcentration, mixedOn, useBy }, total)
   expiresAt: readUseBy(useBy, mixedOn).day,
 });
 
-/** The input for adding a vial, or for editing `vial`. */
-export function vialInput(values, vial) {
+/** The input for adding or editing a vial. */
+export function vialInput(values) {
   const { value: total, unit } = inStockUnit(values.amount);
   const mix = values.inUse
     ? { ...mixInput(values, total), deadSpaceMl: values.deadSpace.value }
     : null;
-  // The form shows the mix before any top-up, so leaving it alone must keep the top-up.
-  const toppedFrom = vial?.topUps[0]?.from;
-  if (toppedFrom && mix.concentration?.equals(exact(toppedFrom))) delete mix.concentration;
   return {
     ...restockInput(values),
     peptideId: values.peptideId,

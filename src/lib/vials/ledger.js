@@ -1,5 +1,5 @@
-import { clamp, exact, toSaved, ZERO } from '../numbers/exact';
-import { startOfMinute } from '../time/days';
+import { clamp, exact, sum, toSaved, ZERO } from '../numbers/exact';
+import { MINUTE, startOfMinute } from '../time/days';
 
 /*
  * A vial's `balance` is its last correction (or its label) less the doses since. It may fall below
@@ -7,8 +7,13 @@ import { startOfMinute } from '../time/days';
  */
 export const amountLeft = (vial) => clamp(exact(vial.balance), ZERO, exact(vial.total));
 
-const isAfter = (correction, log) =>
-  log.takenAt >= startOfMinute(correction.at) && !correction.covers.includes(log.id);
+/** Whether a dose came before an instant. A typed time has no seconds, so its own minute is after. */
+export const precedes = (takenAt, instant) =>
+  takenAt === startOfMinute(takenAt) ? takenAt + MINUTE <= instant : takenAt < instant;
+
+// A dose that a correction covers stays covered only until it is moved to a later minute.
+const isAfter = ({ at, covers }, { id, takenAt }) =>
+  !precedes(takenAt, at) && !(covers.includes(id) && startOfMinute(takenAt) <= at);
 
 /** False for a dose taken before the last correction, which already counted it. */
 export const countsAgainst = ({ corrections }, log) =>
@@ -35,6 +40,19 @@ export const withDose = (vial, log) =>
 export const withoutDose = (vial, log) =>
   withBalance(vial, exact(vial.balance).add(charge(vial, log)));
 
+/** What a vial held at an instant, by its `logs`. */
+export function amountLeftAt(vial, logs, instant) {
+  const taken = (some) => sum(some.map((log) => log.deducted ?? ZERO));
+  const earlier = logs.filter((log) => precedes(log.takenAt, instant));
+  const correction = vial.corrections.findLast(({ at }) => at <= instant);
+  if (correction) {
+    return exact(correction.left).sub(taken(earlier.filter((log) => isAfter(correction, log))));
+  }
+  // A restored vial can hold less than its label and its logs explain.
+  const atFirst = vial.corrections.length ? vial.total : exact(vial.balance).add(taken(logs));
+  return exact(atFirst).sub(taken(earlier));
+}
+
 /** Times are typed to the minute, so a correction names the doses it covers within its own. */
 export function withCorrection(vial, left, logs, now) {
   const at = Math.max(now, vial.corrections.at(-1)?.at ?? now);
@@ -45,10 +63,11 @@ export function withCorrection(vial, left, logs, now) {
 
 /** A vial's doses, corrections and top-ups, newest first. `logs` are its own, newest first. */
 export function vialHistory({ corrections, topUps }, logs) {
-  const eraOf = (event) => corrections.findLastIndex((correction) => isAfter(correction, event));
+  const eraOf = (log) => corrections.findLastIndex((correction) => isAfter(correction, log));
+  const eraAt = (instant) => corrections.findLastIndex(({ at }) => at <= instant);
   return [
     ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, era: eraOf(log), log })),
-    ...topUps.map((topUp) => ({ kind: 'top-up', era: eraOf({ takenAt: topUp.at }), ...topUp })),
+    ...topUps.map((topUp) => ({ kind: 'top-up', era: eraAt(topUp.at), ...topUp })),
     ...corrections.map((entry, index) => ({ kind: 'correction', era: index - 0.5, ...entry })),
   ].sort((a, b) => b.era - a.era || b.at - a.at);
 }

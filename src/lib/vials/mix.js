@@ -1,6 +1,5 @@
 import { exact, exactOrNull } from '../numbers/exact';
-import { startOfMinute } from '../time/days';
-import { amountLeft } from './ledger';
+import { amountLeft, precedes } from './ledger';
 
 /** A saved vial as a mix to draw from. */
 export const mixOf = (vial, peptide) => ({
@@ -15,8 +14,6 @@ export const mixOf = (vial, peptide) => ({
 
 /** The concentration at an instant, which was higher before any top-up since. */
 export const concentrationAt = (vial, instant) =>
-  exactOrNull(
-    vial.topUps.find(({ at }) => instant < startOfMinute(at))?.from ?? vial.concentration,
-  );
+  exactOrNull(vial.topUps.find(({ at }) => precedes(instant, at))?.from ?? vial.concentration);
 
 export const sameStrength = (a, b) => a.unit === b.unit && a.concentration === b.concentration;

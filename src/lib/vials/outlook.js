@@ -3,11 +3,11 @@ import { writeDose } from '../doses/describe';
 import { usualDose } from '../doses/history';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { activeProtocols, doseOf, dosesAhead } from '../schedule/agenda';
-import { dayOf } from '../time/days';
+import { addDays, dayOf } from '../time/days';
 import { writeNearDay } from '../time/write';
 import { factLine } from '../words';
 import { mixOf } from './mix';
-import { defaultVial } from './stock';
+import { isExpired, vialsInUse } from './stock';
 
 /** How many of the user's usual dose a vial still gives, as {count, dose}; null if unknown. */
 export function dosesLeft(state, vial) {
@@ -19,23 +19,46 @@ export function dosesLeft(state, vial) {
 
 const FORECAST_DAYS = 365;
 
-/** The day that the schedules empty a vial, or what they leave in it when it expires. */
-function writeForecast(state, vial, now) {
-  if (!activeProtocols(state).some(({ peptideId }) => peptideId === vial.peptideId)) return null;
-  if (defaultVial(state, vial.peptideId, now).vial !== vial) return null;
-  const mix = mixOf(vial, state.peptides.get(vial.peptideId));
-  let { left } = mix;
-  let lastDay = dayOf(now);
+/** A peptide's scheduled doses as {dose, date}, soonest first. An overdue one counts as today's. */
+function* scheduledDoses(state, peptideId, now) {
+  const today = dayOf(now);
   for (const { protocolId, date } of dosesAhead(state, now, FORECAST_DAYS)) {
     const protocol = state.protocols.get(protocolId);
-    const cost = protocol.peptideId === vial.peptideId && withdrawal(doseOf(protocol), mix)?.cost;
-    if (!cost) continue;
-    if (cost.gt(left)) return `runs out ${writeNearDay(lastDay, now)}`;
-    if (date > (vial.expiresAt ?? date))
-      return `${writeDerived(left, vial.unit)} left when it expires`;
-    [left, lastDay] = [left.sub(cost), date];
+    if (protocol?.peptideId !== peptideId) continue;
+    yield { dose: doseOf(protocol), date: date < today ? today : date };
   }
-  return null;
+}
+
+/** How each usable vial of a peptide ends if they are used in turn: {runsOutOn} or {left}, by id. */
+function forecast(state, peptideId, now) {
+  const doses = scheduledDoses(state, peptideId, now);
+  let next = doses.next().value;
+
+  function drain(vial) {
+    const mix = mixOf(vial, state.peptides.get(peptideId));
+    let { left } = mix;
+    let lastDay = dayOf(now);
+    while (next && next.date <= (vial.expiresAt ?? next.date)) {
+      const cost = withdrawal(next.dose, mix)?.cost;
+      if (!cost) return {};
+      if (cost.gt(left)) return { runsOutOn: lastDay };
+      [left, lastDay] = [left.sub(cost), next.date];
+      next = doses.next().value;
+    }
+    if (left.equals(0)) return { runsOutOn: lastDay };
+    const lastsToExpiry = vial.expiresAt && vial.expiresAt <= addDays(dayOf(now), FORECAST_DAYS);
+    return lastsToExpiry ? { left } : {};
+  }
+
+  const usable = vialsInUse(state, peptideId).filter((vial) => !isExpired(vial, now));
+  return new Map(usable.map((vial) => [vial.id, drain(vial)]));
+}
+
+function writeForecast(state, vial, now) {
+  if (!activeProtocols(state).some(({ peptideId }) => peptideId === vial.peptideId)) return null;
+  const { runsOutOn, left } = forecast(state, vial.peptideId, now).get(vial.id) ?? {};
+  if (runsOutOn) return `runs out ${writeNearDay(runsOutOn, now)}`;
+  return left && `${writeDerived(left, vial.unit)} left when it expires`;
 }
 
 /** "3 doses left at 250 mcg · runs out Fri 8 Jan", for a vial in use. */

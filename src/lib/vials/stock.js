@@ -9,6 +9,7 @@ const LOW_STOCK_SHARE = '0.2';
 export const defaultThreshold = (total) => exact(total).mul(LOW_STOCK_SHARE);
 
 export const isOpen = (vial) => vial.state === 'in_use' || vial.state === 'on_hand';
+export const canCorrect = (vial) => vial.state === 'in_use' || vial.state === 'empty';
 export const isLow = (vial) => amountLeft(vial).lte(exact(vial.lowStockThreshold));
 export const shareLeft = (vial) => amountLeft(vial).div(exact(vial.total)).valueOf();
 
@@ -48,6 +49,15 @@ export function defaultVial(state, peptideId, instant) {
   const mustChoose = inUse.some((vial) => !sameStrength(vial, inUse[0]));
   const vial = mustChoose ? null : inUse.find((candidate) => !isExpired(candidate, instant));
   return { vial: vial ?? null, mustChoose };
+}
+
+/** The sealed vial to offer once every vial in use is low or expired. */
+export function sealedVialToStart(state, peptideId, instant) {
+  const usable = openVials(state).filter(
+    (vial) => vial.peptideId === peptideId && !isExpired(vial, instant),
+  );
+  const isStocked = usable.some((vial) => vial.state === 'in_use' && !isLow(vial));
+  return (!isStocked && usable.find((vial) => vial.state === 'on_hand')) || null;
 }
 
 /** What is on hand of each peptide, as {peptide, unit, amount, count}. IU is never added to mg. */

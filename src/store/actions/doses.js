@@ -6,14 +6,23 @@ import { exact, toSaved } from '../../lib/numbers/exact';
 import { existing, refuseIf } from '../../lib/refusal';
 import { isFreeFor, reminderFor } from '../../lib/schedule/agenda';
 import { siteById } from '../../lib/sites/rotation';
-import { withDose, withoutDose } from '../../lib/vials/ledger';
+import { amountLeft, withBalance, withDose, withoutDose } from '../../lib/vials/ledger';
 import { isLow } from '../../lib/vials/stock';
+import { followTopUps } from '../../lib/vials/top-ups';
 import { newId } from '../ids';
 import { upkeep } from './upkeep';
 
-function adjustVial(vials, log, adjust) {
-  const vial = vials.get(log?.vialId);
-  return vial ? vials.update(vial, adjust(vial, log)) : vials;
+/** A vial once the log `before` has become `after`, and `doseLogs` are the logs that result. */
+function vialAfterSwap(state, vial, { before, after, doseLogs }) {
+  const refunded = before ? withoutDose(vial, before) : vial;
+  let next = after ? withDose(refunded, after) : refunded;
+  // A restored vial can have more to give back than it holds.
+  if (exact(next.balance).gt(0)) next = withBalance(next, amountLeft(next));
+  if (!vial.topUps.length) return next;
+  return followTopUps(
+    { vial, logs: state.doseLogs.where('vialId', vial.id) },
+    { vial: next, logs: doseLogs.where('vialId', vial.id) },
+  );
 }
 
 const linkedTo = (state, log) => state.reminders.latest('doseLogId', log?.id);
@@ -27,19 +36,44 @@ function setReminder({ reminders }, { id, status, doseLogId }) {
 }
 
 /** Replaces one log with another, either of which may be null. Vials follow; a reminder reopens. */
-const swapLog = (state, before, after) => ({
-  ...state,
-  doseLogs: state.doseLogs.change({ remove: before ? [before] : [], add: after ? [after] : [] }),
-  vials: adjustVial(adjustVial(state.vials, before, withoutDose), after, withDose),
-  reminders: state.reminders.update(linkedTo(state, before) ?? [], {
-    status: 'pending',
-    doseLogId: null,
-  }),
-});
+function swapLog(state, before, after) {
+  const doseLogs = state.doseLogs.change({
+    remove: before ? [before] : [],
+    add: after ? [after] : [],
+  });
+  const touched = [...new Set([before?.vialId, after?.vialId])]
+    .map((id) => state.vials.get(id))
+    .filter(Boolean);
+  return {
+    ...state,
+    doseLogs,
+    vials: state.vials.change({
+      remove: touched,
+      add: touched.map((vial) => vialAfterSwap(state, vial, { before, after, doseLogs })),
+    }),
+    reminders: state.reminders.update(linkedTo(state, before) ?? [], {
+      status: 'pending',
+      doseLogId: null,
+    }),
+  };
+}
+
+/** The first of these logs' vials whose concentration differs in the `next` state, as it now is. */
+const remixedVial = (state, next, logs) =>
+  logs
+    .map((log) => next.vials.get(log?.vialId))
+    .find((vial) => vial && vial.concentration !== state.vials.get(vial.id).concentration);
+
+/** An IU-per-mg value typed with a dose is the vial's from then on, and so is a fix of that value. */
+function iuPerMgAfter({ vial, edited }, log) {
+  const mendsIt = edited?.vialId === vial.id && edited.iuPerMg === vial.iuPerMg;
+  return (mendsIt ? log.iuPerMg : null) ?? vial.iuPerMg ?? log.iuPerMg;
+}
 
 function check(state, draft, now) {
   existing(state.peptides.get(draft.peptideId), 'peptide');
   if (draft.isEdit) existing(state.doseLogs.get(draft.id), 'dose');
+  if (draft.protocolId) existing(state.protocols.get(draft.protocolId), 'protocol');
   refuseIf(exact(draft.amount).lte(0), 'The dose must be more than 0.');
   refuseIf(draft.takenAt > now, 'That time is in the future.');
   refuseIf(!siteById(draft.siteId), 'Choose an injection site.');
@@ -94,20 +128,26 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   const vial = next.vials.get(log.vialId);
   const turnedLow = Boolean(log.deducted) && isLow(vial) && !vial.alerted.includes('low');
   if (vial) {
+    const iuPerMg = iuPerMgAfter(review, log);
+    if (iuPerMg !== vial.iuPerMg) undo.label = { id: vial.id, iuPerMg: vial.iuPerMg };
     next.vials = next.vials.update(vial, {
-      // An IU-per-mg value typed with a dose is the vial's from then on.
-      iuPerMg: vial.iuPerMg ?? log.iuPerMg,
+      iuPerMg,
       alerted: turnedLow ? [...vial.alerted, 'low'] : vial.alerted,
     });
   }
   const alert = turnedLow ? lowStockAlert(next, vial) : null;
-  return { ...upkeep(next, null, now), result: { log, vial, alert, undo } };
+  const remixed = remixedVial(state, next, [log, review.edited]);
+  const result = { log, peptide: review.peptide, vial, remixed, alert, undo };
+  return { ...upkeep(next, null, now), result };
 }
 
 export function deleteDose(state, { id }, now) {
   const log = existing(state.doseLogs.get(id), 'dose');
   const undo = { restore: log, reminders: [linkedTo(state, log)] };
-  return { ...upkeep(swapLog(state, log, null), null, now), result: { undo } };
+  const next = swapLog(state, log, null);
+  const remixed = remixedVial(state, next, [log]);
+  const result = { log, vial: next.vials.get(log.vialId), remixed, undo };
+  return { ...upkeep(next, null, now), result };
 }
 
 /** The log without its ties to a vial or protocol that has since been deleted. */
@@ -118,10 +158,11 @@ const stillTied = (state, log) => ({
 });
 
 /** Takes back a save or a delete, given the `undo` from its result. */
-export function undoDose(state, { remove, restore, reminders }, now) {
+export function undoDose(state, { remove, restore, reminders, label }, now) {
   if (restore) existing(state.peptides.get(restore.peptideId), 'peptide');
   const current = state.doseLogs.get(remove ?? restore.id);
   const next = swapLog(state, current, restore && stillTied(state, restore));
   for (const earlier of reminders.filter(Boolean)) next.reminders = setReminder(next, earlier);
+  next.vials = next.vials.update(next.vials.get(label?.id) ?? [], label);
   return upkeep(next, null, now);
 }

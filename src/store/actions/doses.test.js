@@ -1,9 +1,12 @@
 import { openTracker, START } from '@/test/tracker';
+import { vialChoices } from '../../lib/doses/choices';
 import { draftOf, newValues, UNDECIDED } from '../../lib/doses/form';
+import { afterProtocolChange } from '../../lib/doses/form-changes';
 import { siteZones, suggestedSite } from '../../lib/sites/rotation';
 import { DAY, HOUR, MINUTE } from '../../lib/time/days';
 import { deleteAllData } from './all-data';
 import { deleteDose, undoDose } from './doses';
+import { saveProtocol } from './protocols';
 import { setSiteSuggested } from './settings';
 import { correctVial, saveMix, topUpVial } from './vials';
 
@@ -99,6 +102,73 @@ describe('what is left', () => {
   });
 });
 
+describe('around a correction', () => {
+  test('a dose moved from before it to after it comes off the vial, and back again', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const { log } = await tracker.log('1 mg', { vialId });
+    await tracker.run(correctVial, { vialId, left: '3' });
+    tracker.clock.now += HOUR;
+    const { undo } = await tracker.edit(log, { takenAt: tracker.clock.now });
+    expect(tracker.stock(vialId)).toBe('2 mg in_use');
+    await tracker.run(undoDose, undo);
+    expect(tracker.stock(vialId)).toBe('3 mg in_use');
+  });
+
+  test('a dose taken seconds before it and brought back does not count twice', async () => {
+    const vialId = await tracker.vial('5 mg');
+    tracker.clock.now += 10_000;
+    const { log } = await tracker.log('1 mg', { vialId });
+    const { undo } = await tracker.run(deleteDose, log);
+    tracker.clock.now += 5000;
+    await tracker.run(correctVial, { vialId, left: '4' });
+    await tracker.run(undoDose, undo);
+    expect(tracker.stock(vialId)).toBe('4 mg in_use');
+  });
+});
+
+describe('around a top-up', () => {
+  const strength = (vialId) => tracker.state.vials.get(vialId).concentration;
+  async function topUp(vialId, addedMl) {
+    tracker.clock.now += HOUR;
+    await tracker.run(topUpVial, { vialId, addedMl });
+    tracker.clock.now += HOUR;
+  }
+
+  test('an earlier dose changes what was diluted, and a later one does not', async () => {
+    const vialId = await tracker.vial('5 mg');
+    await topUp(vialId, '1');
+    await tracker.log('500 mcg', { vialId });
+    expect(strength(vialId)).toBe('5/3');
+    const { log, remixed } = await tracker.log('2.5 mg', { vialId, takenAt: START });
+    expect([log.volumeMl, remixed.concentration]).toEqual(['1', '1.25']);
+    await tracker.run(deleteDose, log);
+    expect([strength(vialId), tracker.stock(vialId)]).toEqual(['5/3', '4.5 mg in_use']);
+  });
+
+  test('a dose that would have emptied the vial first can be undone', async () => {
+    const vialId = await tracker.vial('5 mg');
+    await topUp(vialId, '1');
+    const { undo } = await tracker.log('250 mg', {
+      vialId,
+      takenAt: START,
+      confirmed: ['over-vial'],
+    });
+    await tracker.run(undoDose, undo);
+    expect([strength(vialId), tracker.stock(vialId)]).toEqual(['5/3', '5 mg in_use']);
+  });
+
+  test('a correction before it, or a concentration stated after it, stands', async () => {
+    const [corrected, stated] = [await vialWith('2.5'), await tracker.vial('5 mg')];
+    await topUp(corrected, '1');
+    await topUp(stated, '1');
+    await tracker.run(saveMix, { vialId: stated, unit: 'mg', mix: { concentration: '2' } });
+    for (const vialId of [corrected, stated]) {
+      await tracker.log('1 mg', { vialId, takenAt: START - HOUR });
+    }
+    expect([corrected, stated].map(strength)).toEqual(['1.25', '2']);
+  });
+});
+
 describe('changing a log', () => {
   test('a dose moved to another vial takes that vial’s volume, and can be undone', async () => {
     const [first, second] = [await tracker.vial('5 mg'), await tracker.vial('10 mg')];
@@ -108,6 +178,33 @@ describe('changing a log', () => {
     expect([first, second].map(tracker.stock)).toEqual(['5 mg in_use', '9 mg in_use']);
     await tracker.run(undoDose, moved.undo);
     expect([first, second].map(tracker.stock)).toEqual(['4 mg in_use', '10 mg in_use']);
+  });
+
+  test('a mistyped IU per mg leaves the vial when its dose is mended or undone', async () => {
+    const vialId = await tracker.vial('10 mg');
+    const iuPerMg = () => tracker.state.vials.get(vialId).iuPerMg;
+    await tracker.run(undoDose, (await tracker.log('3 IU', { vialId, iuPerMg: '30' })).undo);
+    expect(iuPerMg()).toBeNull();
+    const { log } = await tracker.log('3 IU', { vialId, iuPerMg: '30' });
+    const mended = await tracker.edit(log, { iuPerMg: '3' });
+    expect([iuPerMg(), mended.log.volumeMl]).toEqual(['3', '0.2']);
+    expect(tracker.stock(vialId)).toBe('9 mg in_use');
+  });
+
+  test('a backdated dose can go to the vial of its day, and is warned off a later one', async () => {
+    const earlier = await tracker.vial('1 mg');
+    const { peptideId } = (await tracker.log('1 mg', { vialId: earlier })).log;
+    tracker.clock.now += 30 * DAY;
+    const vialId = await tracker.vial('5 mg');
+    await tracker.log('1 mg', { vialId });
+    const offered = (takenAt) =>
+      vialChoices(tracker.state, { peptideId, vialId, takenAt }, tracker.clock.now).map(
+        ({ value }) => value,
+      );
+    expect(offered(null)).toEqual([vialId, null]);
+    expect(offered(START - DAY)).toEqual([vialId, earlier, null]);
+    const { warnings } = tracker.review('1 mg', { vialId, takenAt: START - DAY });
+    expect(codes(warnings)).toContain('before-mixing');
   });
 
   test('a deleted dose cannot be brought back into data that has been replaced', async () => {
@@ -142,6 +239,7 @@ describe('changing a log', () => {
     [{ takenAt: START + MINUTE }, 'in the future'],
     [{ amount: '0' }, 'more than 0'],
     [{ siteId: 'elbow' }, 'site'],
+    [{ protocolId: 'gone' }, 'protocol no longer exists'],
   ])('%j is refused', async (fields, cause) => {
     const vialId = await tracker.vial('5 mg');
     await expect(tracker.log('1 mg', { vialId, ...fields })).rejects.toThrow(cause);
@@ -172,6 +270,56 @@ describe('the form opens filled in', () => {
     tracker.clock.now += DAY;
     expect(opened().vialId).toBe(late);
     expect(codes(tracker.review('250 mcg', { vialId: soon }).warnings)).toContain('expired');
+  });
+
+  async function protocol(peptideId, dose, schedule) {
+    const daily = { scheduleType: 'daily', times: ['09:00'], startDate: '2027-01-06' };
+    const input = { peptideId, dose, unit: 'mg', ...daily, ...schedule };
+    return (await tracker.run(saveProtocol, input)).protocolId;
+  }
+
+  test('with the dose that is due, never a later step’s', async () => {
+    const peptideId = await tracker.peptide();
+    await protocol(peptideId, '5', { startDate: '2027-01-11' });
+    await protocol(peptideId, '1', { endDate: '2027-01-10' });
+    await protocol(peptideId, '2', { endDate: '2027-01-10', times: ['20:00'] });
+    expect(opened().dose.text).toBe('1');
+    tracker.clock.now += 10 * HOUR;
+    expect(opened().dose.text).toBe('2');
+    await tracker.log('2 mg', { peptideId });
+    expect(opened().dose.text).toBe('1');
+  });
+
+  test('and takes a chosen protocol’s peptide, vial and dose, unless a dose was typed', async () => {
+    const [first, other] = [await tracker.peptide(), await tracker.peptide('Sample B')];
+    const vialId = await tracker.vial('5 mg', { peptideId: other });
+    await protocol(first, '1');
+    const [evening, ofOther] = [
+      await protocol(first, '2', { times: ['20:00'] }),
+      await protocol(other, '3'),
+    ];
+    const choose = (protocolId, typed) => {
+      const values = { ...opened({ peptideId: first }), ...typed };
+      const context = { draft: draftOf(values, { given: {} }), given: {}, now: START };
+      return afterProtocolChange(tracker.state, { ...values, protocolId }, context);
+    };
+    const typed = { dose: { text: '1,5', unit: 'mg' } };
+    expect(choose(evening).dose.text).toBe('2');
+    expect(choose(evening, typed).dose.text).toBe('1,5');
+    expect(choose(ofOther, typed)).toMatchObject({ peptideId: other, vialId, dose: { text: '3' } });
+  });
+
+  test('without a linked vial that is sealed, or a linked reminder that is done', async () => {
+    const vialId = await tracker.vial('5 mg', { diluentMl: null });
+    const { peptideId } = tracker.state.vials.get(vialId);
+    await protocol(peptideId, '1');
+    const { log } = await tracker.log('1 mg', { peptideId });
+    const reminderId = tracker.state.reminders.latest('doseLogId', log.id).id;
+    expect(opened({ vialId, reminderId })).toMatchObject({
+      peptideId,
+      vialId: null,
+      reminder: null,
+    });
   });
 
   test('with no dose of another peptide', async () => {

@@ -33,6 +33,10 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
     parts.length && (parts.length < BLEND_PARTS.least || parts.length > BLEND_PARTS.most),
     `A blend has ${BLEND_PARTS.least} to ${BLEND_PARTS.most} parts.`,
   );
+  const twin = parts.find((part, index) =>
+    parts.slice(0, index).some((other) => sameName(other.name, part.name)),
+  );
+  refuseIf(twin, `Two parts are named “${twin?.name.trim()}”.`);
 
   const fields = {
     name,

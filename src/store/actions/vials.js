@@ -1,10 +1,12 @@
 import { concentrationAfterTopUp } from '../../lib/calculators/top-up';
-import { exact, toSaved } from '../../lib/numbers/exact';
+import { exact, exactOrNull, toSaved } from '../../lib/numbers/exact';
 import { writeTyped } from '../../lib/numbers/write';
 import { existing, refuseIf } from '../../lib/refusal';
 import { dayOf } from '../../lib/time/days';
 import { amountLeft, withBalance, withCorrection } from '../../lib/vials/ledger';
 import { defaultThreshold, earlierDay } from '../../lib/vials/stock';
+import { strengthQuestion } from '../../lib/vials/strength-change';
+import { followTopUps, replayTopUps } from '../../lib/vials/top-ups';
 import { newId } from '../ids';
 
 const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];
@@ -45,6 +47,8 @@ export function addVials(state, input, now) {
     balance: toSaved(total),
     lowStockThreshold: toSaved(input.lowStockThreshold ?? defaultThreshold(total)),
     iuPerMg: toSaved(input.iuPerMg),
+    deadSpaceMl: toSaved(input.deadSpaceMl ?? mix?.deadSpaceMl),
+    syringeId: input.syringeId ?? mix?.syringeId,
     printedExpiry,
     expiresAt: printedExpiry,
   }));
@@ -52,11 +56,8 @@ export function addVials(state, input, now) {
   return { vials: state.vials.add(...vials), result: { vialId: vials[0].id } };
 }
 
-export function restockVial(state, { vialId, count, printedExpiry }, now) {
-  const { peptideId, unit, total, lowStockThreshold, iuPerMg } = vialWithId(state, vialId);
-  const like = { peptideId, unit, total, lowStockThreshold, iuPerMg };
-  return addVials(state, { ...like, count, printedExpiry }, now);
-}
+export const restockVial = (state, { vialId, count, printedExpiry }, now) =>
+  addVials(state, { ...vialWithId(state, vialId), count, printedExpiry }, now);
 
 /** Puts a mix on a vial, which starts a sealed one. What is left never changes. */
 export function saveMix(state, { vialId, unit, total, mix }, now) {
@@ -68,6 +69,12 @@ export function saveMix(state, { vialId, unit, total, mix }, now) {
     total != null && !exact(total).equals(exact(vial.total)),
     `This mix is for ${writeTyped(total ?? 0, unit)}, and the vial is labelled ${label}.`,
   );
+  return saved(state, vial, mixed(vial, mix, now));
+}
+
+export function startVial(state, { vialId, mix }, now) {
+  const vial = vialWithId(state, vialId);
+  refuseIf(vial.state !== 'on_hand', 'This vial is no longer sealed.');
   return saved(state, vial, mixed(vial, mix, now));
 }
 
@@ -94,10 +101,24 @@ export function correctVial(state, { vialId, left }, now) {
   );
 }
 
-/** Mends what the label says. The doses already taken still count against the new amount. */
+/** An edit gives the mix from before any top-up, so the top-ups go on again. */
+function toppedUpAgain(before, edited, mix, logs) {
+  if (!before.topUps.length || !edited.concentration) return edited;
+  if (mix?.concentration && edited.concentration !== before.topUps[0].from) {
+    return replayTopUps(edited, logs, edited.concentration);
+  }
+  const vial = { ...edited, concentration: before.concentration };
+  return followTopUps({ vial: before, logs }, { vial, logs });
+}
+
+/**
+ * Mends what the label says. The doses already taken still count against the new amount. A new
+ * concentration is saved only once `confirmed`; until then the result is the `question`.
+ */
 export function editVial(state, { vialId, peptideId, unit, total, printedExpiry, ...input }, now) {
   const vial = vialWithId(state, vialId);
-  const hasHistory = vial.corrections.length || state.doseLogs.latest('vialId', vialId);
+  const logs = state.doseLogs.where('vialId', vialId);
+  const hasHistory = vial.corrections.length || logs.length;
   refuseIf(
     hasHistory && (unit !== vial.unit || peptideId !== vial.peptideId),
     'This vial has a history, so its peptide, and whether it is in mg or IU, cannot change.',
@@ -117,7 +138,10 @@ export function editVial(state, { vialId, peptideId, unit, total, printedExpiry,
     printedExpiry,
     expiresAt: printedExpiry,
   };
-  return saved(state, vial, input.mix ? mixed(relabelled, input.mix, now) : relabelled);
+  const remixed = input.mix ? mixed(relabelled, input.mix, now) : relabelled;
+  const edited = toppedUpAgain(vial, remixed, input.mix, logs);
+  const question = strengthQuestion(vial, exactOrNull(edited.concentration), unit);
+  return question && !input.confirmed ? { result: { question } } : saved(state, vial, edited);
 }
 
 export function discardVial(state, { vialId }) {
@@ -127,7 +151,9 @@ export function discardVial(state, { vialId }) {
 
 export function keepVial(state, { vialId }) {
   const vial = vialWithId(state, vialId);
-  const kept = { ...vial, state: vial.reconstitutedAt ? 'in_use' : 'on_hand' };
+  const wasOpened =
+    vial.reconstitutedAt || vial.concentration || amountLeft(vial).lt(exact(vial.total));
+  const kept = { ...vial, state: wasOpened ? 'in_use' : 'on_hand' };
   return saved(state, vial, withBalance(kept, exact(vial.balance)));
 }
 

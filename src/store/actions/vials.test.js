@@ -1,9 +1,11 @@
 import { openTracker, START } from '@/test/tracker';
 import { toSaved } from '../../lib/numbers/exact';
-import { DAY } from '../../lib/time/days';
+import { DAY, HOUR } from '../../lib/time/days';
 import { vialInput, vialSchema, vialValues } from '../../lib/vials/form';
 import { stockNotices } from '../../lib/vials/notices';
+import { writeOutlook } from '../../lib/vials/outlook';
 import { stockTotals } from '../../lib/vials/stock';
+import { saveProtocol } from './protocols';
 import {
   correctVial,
   deleteVial,
@@ -12,6 +14,7 @@ import {
   keepVial,
   restockVial,
   saveMix,
+  startVial,
   topUpVial,
 } from './vials';
 
@@ -27,7 +30,7 @@ async function editThroughForm(vialId, typed) {
   const vial = vialOf(vialId);
   const context = { vial, today: '2027-01-06' };
   const values = await vialSchema.validate({ ...vialValues(vial, START), ...typed }, { context });
-  return tracker.run(editVial, { ...vialInput(values, vial), vialId });
+  return tracker.run(editVial, { ...vialInput(values), vialId, confirmed: true });
 }
 
 test('starting a vial proposes no use-by date, and never passes the printed expiry', async () => {
@@ -92,6 +95,71 @@ test('an edit that leaves the mix alone changes nothing else, even after a top-u
   const before = vialOf(vialId);
   await editThroughForm(vialId, { lowStock: { text: '500', unit: 'mcg' } });
   expect(vialOf(vialId)).toEqual({ ...before, lowStockThreshold: '0.5' });
+});
+
+test('a mended diluent or label keeps the top-up, and asks with the true concentration', async () => {
+  const vialId = await tracker.vial('5 mg');
+  await tracker.log('2.5 mg', { vialId });
+  tracker.clock.now += HOUR;
+  await tracker.run(topUpVial, { vialId, addedMl: '1' });
+  const input = { ...vialOf(vialId), vialId, mix: { diluentMl: '3', concentration: '5/3' } };
+  expect((await tracker.run(editVial, input)).question.message).toContain(
+    '1,250 mcg/mL and would become 1,000 mcg/mL',
+  );
+  expect(vialOf(vialId).concentration).toBe('1.25');
+  await editThroughForm(vialId, { diluent: { text: '3', unit: 'mL' } });
+  expect(vialOf(vialId).concentration).toBe('1');
+  // 7.5 mg at 10/3 mg/mL is 2.25 mL, and 3.25 mL after the top-up.
+  await editThroughForm(vialId, { amount: { text: '10', unit: 'mg' } });
+  expect(vialOf(vialId).concentration).toBe('30/13');
+});
+
+test('a restocked vial has the same dead space and syringe, and starts only once', async () => {
+  const like = { deadSpaceMl: '0.084', syringeId: 'u40-1ml' };
+  const first = await tracker.vial('5 mg', { mix: like });
+  const { vialId } = await tracker.run(restockVial, { vialId: first, count: 1 });
+  const start = () => tracker.run(startVial, { vialId, mix: { concentration: '5' } });
+  await start();
+  expect(vialOf(vialId)).toMatchObject({ ...like, state: 'in_use', concentration: '5' });
+  await expect(start()).rejects.toThrow('no longer sealed');
+});
+
+describe('the outlook on 1 mg a day', () => {
+  async function outlooks(vialIds, schedule) {
+    await tracker.run(saveProtocol, {
+      peptideId: vialOf(vialIds[0]).peptideId,
+      dose: '1',
+      unit: 'mg',
+      scheduleType: 'daily',
+      times: ['09:00'],
+      startDate: '2027-01-06',
+      ...schedule,
+    });
+    return vialIds.map((id) => writeOutlook(tracker.state, vialOf(id), START).split(' · ')[1]);
+  }
+  const expiring = (label, expiresAt, diluentMl) =>
+    tracker.vial(label, { diluentMl, mix: { expiresAt } });
+
+  test('uses the vials in turn, whatever their concentration', async () => {
+    const vialIds = [
+      await expiring('5 mg', '2027-01-07'),
+      await expiring('2.5 mg', '2027-01-20', '3'),
+      await expiring('3 mg', null),
+    ];
+    expect(await outlooks(vialIds)).toEqual([
+      '3 mg left when it expires',
+      'runs out Sat 9 Jan',
+      'runs out Tue 12 Jan',
+    ]);
+  });
+
+  test('holds when the protocol ends first', async () => {
+    const vialIds = [await expiring('3 mg', '2027-01-20'), await expiring('5 mg', '2027-01-30')];
+    expect(await outlooks(vialIds, { endDate: '2027-01-09' })).toEqual([
+      'runs out Fri 8 Jan',
+      '4 mg left when it expires',
+    ]);
+  });
 });
 
 test.each([

@@ -1,0 +1,55 @@
+import { doseOf } from '../schedule/agenda';
+import { DAY } from '../time/days';
+import { describeVial, vialStatus, writeVialDates, writeVialSettings } from '../vials/describe';
+import { vialsInUse } from '../vials/stock';
+import { factLine } from '../words';
+import { writeDose } from './describe';
+import { lastDose } from './history';
+
+// Long enough to reach the vial of the dose before or after, on a weekly schedule too.
+const NEARBY = 14 * DAY;
+
+/** The vials a dose can come from: those in use, the one chosen, and those used around its time. */
+export function vialChoices(state, { peptideId, vialId, takenAt }, now) {
+  const at = takenAt ?? now;
+  const nearby = state.doseLogs
+    .between(at - NEARBY, at + NEARBY)
+    .filter((log) => log.peptideId === peptideId)
+    .reverse();
+  const ids = new Set([
+    ...vialsInUse(state, peptideId).map((vial) => vial.id),
+    ...[lastDose(state, peptideId), ...nearby].map((log) => log?.vialId),
+    vialId,
+  ]);
+  const vials = [...ids].map((id) => state.vials.get(id)).filter(Boolean);
+  return [
+    ...vials.map((vial) => ({
+      value: vial.id,
+      label: describeVial(vial),
+      detail: factLine(
+        vialStatus(vial, now).text,
+        writeVialDates(vial, now),
+        writeVialSettings(vial),
+      ),
+    })),
+    { value: null, label: 'No vial' },
+  ];
+}
+
+/** The protocols a dose can belong to: the active ones, and the one chosen. */
+export function protocolChoices(state, { protocolId }) {
+  const protocols = state.protocols
+    .all()
+    .filter(({ id, status }) => status === 'active' || id === protocolId);
+  return [
+    { value: null, label: 'None chosen' },
+    ...protocols.map((protocol) => {
+      const peptide = state.peptides.get(protocol.peptideId);
+      return {
+        value: protocol.id,
+        label: protocol.name || peptide.name,
+        detail: factLine(peptide.name, writeDose(doseOf(protocol), peptide)),
+      };
+    }),
+  ];
+}

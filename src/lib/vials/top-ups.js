@@ -1,0 +1,28 @@
+import { concentrationAfterTopUp } from '../calculators/top-up';
+import { exact, toSaved } from '../numbers/exact';
+import { amountLeftAt } from './ledger';
+
+/** The vial with each top-up worked out again, from its `logs` and the concentration at `first`. */
+export function replayTopUps(vial, logs, first = vial.topUps[0].from) {
+  let concentration = exact(first);
+  const topUps = vial.topUps.map((topUp) => {
+    const from = toSaved(concentration);
+    const left = amountLeftAt(vial, logs, topUp.at);
+    if (left.gt(0)) {
+      concentration = concentrationAfterTopUp({ left, concentration }, exact(topUp.addedMl));
+    }
+    return { ...topUp, from };
+  });
+  return { ...vial, topUps, concentration: toSaved(concentration) };
+}
+
+/**
+ * A top-up dilutes what was left at the time, so a change to an earlier dose or to the label moves
+ * the concentration. Each argument is {vial, logs}. One that the user stated since then stands.
+ */
+export function followTopUps(before, after) {
+  const isWorkedOut =
+    before.vial.topUps.length > 0 &&
+    replayTopUps(before.vial, before.logs).concentration === before.vial.concentration;
+  return isWorkedOut ? replayTopUps(after.vial, after.logs) : after.vial;
+}
