@@ -17,7 +17,7 @@ test.beforeEach(async ({ page }) => {
   await addVial(page, { amount: '10' });
 });
 
-test('two tabs that save at the same moment lose nothing', async ({ page, context }) => {
+async function saveInTwoTabs({ page, context }) {
   const tabs = [page, await context.newPage()];
   for (let round = 1; round <= 3; round++) {
     for (const [index, tab] of tabs.entries()) {
@@ -31,6 +31,14 @@ test('two tabs that save at the same moment lose nothing', async ({ page, contex
     await Promise.all(tabs.map((tab) => expect(toast(tab)).toContainText('Saved')));
   }
   await expectLeft(page, '1 mg');
+}
+
+test('two tabs that save at the same moment lose nothing', saveInTwoTabs);
+
+test('nor do they on plain HTTP, where there are no Web Locks', async ({ page, context }) => {
+  await context.addInitScript(() => delete Navigator.prototype.locks);
+  await saveInTwoTabs({ page, context });
+  expect(await page.evaluate(() => navigator.locks)).toBeUndefined();
 });
 
 test('a full store says so and keeps the form', async ({ page }) => {

@@ -1,11 +1,14 @@
 import { DAY } from '@/src/lib/time/days';
+import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
 import { deleteDose, undoDose } from '@/src/store/actions/doses';
 import { adoptPeptide } from '@/src/store/actions/peptides';
 import * as protocols from '@/src/store/actions/protocols';
 import { skipReminder } from '@/src/store/actions/reminders';
 import { acceptNotice } from '@/src/store/actions/settings';
 import * as vials from '@/src/store/actions/vials';
-import { rateToday } from '@/src/store/actions/wellness';
+import { rateToday, saveCheckIn } from '@/src/store/actions/wellness';
+import { readBackup } from '@/src/store/backup/read';
+import backupFile from '@/src/store/released/backup-v1.json';
 import { START } from './tracker';
 
 /** Gives a tracker something for every action to work on. */
@@ -41,8 +44,10 @@ export const EVERY_ACTION = {
   'pause a protocol': onProtocol(protocols.pauseProtocol),
   'delete a protocol': onProtocol(protocols.deleteProtocol),
   'skip a reminder': (tracker) =>
-    tracker.run(skipReminder, tracker.state.reminders.latest('date', '2027-01-06')),
+    tracker.run(skipReminder, tracker.state.reminders.latest('date', '2027-01-06') ?? {}),
   'rate the day': (tracker) => tracker.run(rateToday, { mood: 4 }),
+  'check in': (tracker) =>
+    tracker.run(saveCheckIn, { date: '2026-12-31', weight: '180.4', weightUnit: 'lb' }),
   'accept the notice': (tracker) => tracker.run(acceptNotice, {}),
   'add a custom peptide': (tracker) => tracker.peptide('Sample B'),
   'adopt a bundled peptide': (tracker) => tracker.run(adoptPeptide, { libraryEntryId: 'kpv' }),
@@ -56,7 +61,10 @@ export const EVERY_ACTION = {
   'delete a vial': onVial(vials.deleteVial),
   'log the last dose in a vial': (tracker, { vialId }) => tracker.log('3 mg', { vialId }),
   'move a dose to another vial and month': (tracker, { log, otherId }) =>
-    tracker.edit(log, { vialId: otherId, takenAt: START - 40 * DAY }),
+    tracker.edit(log, { vialId: otherId, protocolId: null, takenAt: START - 40 * DAY }),
   'delete a dose': (tracker, { log }) => tracker.run(deleteDose, log),
   'undo a dose': (tracker, { undo }) => tracker.run(undoDose, undo),
+  'restore a backup': (tracker) =>
+    tracker.run(restoreBackup, readBackup(JSON.stringify(backupFile))),
+  'delete everything': (tracker) => tracker.run(deleteAllData),
 };

@@ -18,9 +18,9 @@ export const contentsOf = (state) => ({
 });
 
 /** A real store on storage in memory, with a clock that the test moves and a user's shorthand. */
-export async function openTracker({ storage = memoryStorage(), now = START } = {}) {
+export async function openTracker({ storage = memoryStorage(), now = START, ...options } = {}) {
   const clock = { now };
-  const store = createStore({ storage, claimRevision, clock: () => clock.now });
+  const store = createStore({ storage, claimRevision, clock: () => clock.now, ...options });
   await store.open();
 
   const doseOf = (text, fields) => {

@@ -5,6 +5,12 @@ export class UnreadableData extends Error {
   }
 }
 
+export class NewerData extends UnreadableData {
+  constructor() {
+    super('A newer version of the app saved this data. Update the app.');
+  }
+}
+
 export class FailedSave extends Error {
   constructor(cause) {
     const full = /quota|full|space/i.test(`${cause.name} ${cause.message}`);

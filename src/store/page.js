@@ -1,4 +1,4 @@
-import { UnreadableData } from './errors';
+import { NewerData, UnreadableData } from './errors';
 
 const isDefault = (value, fallback) =>
   value === fallback || (Array.isArray(fallback) && value.length === 0);
@@ -12,17 +12,23 @@ function encode(records, columns) {
   return JSON.stringify(rows);
 }
 
-function decode(text, columns) {
-  const names = Object.keys(columns);
+function parseRows(text) {
   try {
-    return JSON.parse(text).map((row) => {
-      const record = { ...columns };
-      for (let index = 0; index < row.length; index++) record[names[index]] = row[index];
-      return record;
-    });
+    return JSON.parse(text);
   } catch {
     throw new UnreadableData();
   }
+}
+
+function decode(text, columns) {
+  const names = Object.keys(columns);
+  return parseRows(text).map((row) => {
+    // Saving this page again would drop the columns that this version does not know.
+    if (row.length > names.length) throw new NewerData();
+    const record = { ...columns };
+    for (let index = 0; index < row.length; index++) record[names[index]] = row[index];
+    return record;
+  });
 }
 
 /**
@@ -36,7 +42,7 @@ export class Page {
     this.encoded = text;
     this.count = count ?? records.length;
     this.summary = records ? schema.summarise?.(records) : summary;
-    this.mentions = new Map();
+    this.mentions = null;
   }
 
   get records() {
@@ -50,6 +56,7 @@ export class Page {
   /** False only when no record can hold this value. It never decodes the page. */
   mayHold(value) {
     if (this.decoded) return true;
+    this.mentions ??= new Map();
     if (!this.mentions.has(value)) {
       this.mentions.set(value, this.encoded.includes(JSON.stringify(value)));
     }

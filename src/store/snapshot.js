@@ -1,4 +1,4 @@
-import { UnreadableData } from './errors';
+import { NewerData, UnreadableData } from './errors';
 import { Page } from './page';
 import { FORMAT_VERSION, TABLES } from './schema';
 import { buildState, emptyState } from './state';
@@ -7,7 +7,7 @@ import { Table } from './table';
 /*
  * How a state lies in storage. The root lists every page, and a changed page is written under a
  * new key, so writing the root is the one moment at which a commit takes effect.
- * A snapshot is {state, root, rootText}.
+ * A snapshot is {state, root, rootText, pageKeys}.
  */
 export const KEY_PREFIX = 'tracker/';
 export const ROOT_KEY = `${KEY_PREFIX}root`;
@@ -17,22 +17,26 @@ const PIECE_LENGTH = 60_000;
 const PIECE = new RegExp(`[^]{1,${PIECE_LENGTH}}`, 'gu');
 const piecesOf = (text) => (text.length <= PIECE_LENGTH ? [text] : text.match(PIECE));
 
-const keysOf = (table, name, [revision, pieces]) =>
-  Array.from({ length: pieces }, (_, i) => `${KEY_PREFIX}${table}/${name}/${i}@${revision}`);
+function keysOf(table, name, [revision, pieces], keys = []) {
+  for (let i = 0; i < pieces; i++) keys.push(`${KEY_PREFIX}${table}/${name}/${i}@${revision}`);
+  return keys;
+}
 
 export const revisionOfKey = (key) => Number(key.split('@')[1]);
 
-const entriesOf = (root, table) => Object.entries(root.tables[table] ?? {});
-
-export const pageKeysOf = (root) =>
-  Object.keys(TABLES).flatMap((table) =>
-    entriesOf(root, table).flatMap(([name, entry]) => keysOf(table, name, entry)),
-  );
+export function pageKeysOf({ tables }) {
+  const keys = [];
+  for (const table in tables) {
+    for (const name in tables[table]) keysOf(table, name, tables[table][name], keys);
+  }
+  return keys;
+}
 
 export const blankSnapshot = () => ({
   state: emptyState(),
   root: { version: FORMAT_VERSION, revision: 0, tables: {} },
   rootText: null,
+  pageKeys: [],
 });
 
 function parseRoot(rootText) {
@@ -42,43 +46,46 @@ function parseRoot(rootText) {
   } catch {
     throw new UnreadableData();
   }
-  if (root?.version > FORMAT_VERSION) {
-    throw new UnreadableData('A newer version of the app saved this data. Update the app.');
-  }
+  if (root?.version > FORMAT_VERSION) throw new NewerData();
   const whole = root?.version === FORMAT_VERSION && root.revision > 0;
   if (!whole || !root.tables || !root.settings) throw new UnreadableData();
+  if (Object.keys(root.tables).some((table) => !(table in TABLES))) throw new NewerData();
   return root;
 }
 
 export async function readSnapshot(storage, rootText) {
   const root = parseRoot(rootText);
-  const values = new Map(await storage.multiGet(pageKeysOf(root)));
-  const state = buildState(root.settings, (table, schema) => {
-    const pages = entriesOf(root, table).map(([name, entry]) => {
-      const [, , length, count, summary] = entry;
-      const text = keysOf(table, name, entry).reduce((all, key) => all + values.get(key), '');
+  const pageKeys = pageKeysOf(root);
+  // These come back in the order asked for, which is the order of the root.
+  const values = await storage.multiGet(pageKeys);
+  const tables = {};
+  let next = 0;
+  for (const table in root.tables) {
+    const pages = new Map();
+    for (const name in root.tables[table]) {
+      const [, pieces, length, count, summary] = root.tables[table][name];
+      let text = '';
+      for (let piece = 0; piece < pieces; piece++) text += values[next++][1];
       if (text.length !== length) throw new UnreadableData();
-      return [name, new Page(schema, { text, count, summary })];
-    });
-    return new Table(schema, new Map(pages));
-  });
-  return { state, root, rootText };
+      pages.set(name, new Page(TABLES[table], { text, count, summary }));
+    }
+    tables[table] = pages;
+  }
+  const state = buildState(root.settings, (table, schema) => new Table(schema, tables[table]));
+  return { state, root, rootText, pageKeys };
 }
 
-/** The snapshot that follows, the pages to write before its root, and the keys it leaves stale. */
+/** The snapshot that follows, and the pages to write before its root. */
 export function planCommit(before, state) {
   const revision = before.root.revision + 1;
   const tables = { ...before.root.tables };
   const writes = [];
-  const staleKeys = [];
 
   for (const table of Object.keys(TABLES)) {
     if (state[table] === before.state[table]) continue;
     const entries = (tables[table] = { ...tables[table] });
     for (const [name, page] of before.state[table].pages) {
-      if (state[table].pages.get(name) === page) continue;
-      staleKeys.push(...keysOf(table, name, entries[name]));
-      delete entries[name];
+      if (state[table].pages.get(name) !== page) delete entries[name];
     }
     for (const [name, page] of state[table].pages) {
       if (entries[name]) continue;
@@ -90,5 +97,6 @@ export function planCommit(before, state) {
   }
 
   const root = { version: FORMAT_VERSION, revision, settings: state.settings, tables };
-  return { after: { state, root, rootText: JSON.stringify(root) }, writes, staleKeys };
+  const after = { state, root, rootText: JSON.stringify(root), pageKeys: pageKeysOf(root) };
+  return { after, writes };
 }

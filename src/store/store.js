@@ -2,7 +2,6 @@ import { FailedSave, UnreadableData } from './errors';
 import {
   blankSnapshot,
   KEY_PREFIX,
-  pageKeysOf,
   planCommit,
   readSnapshot,
   revisionOfKey,
@@ -12,8 +11,8 @@ import {
 const ignore = () => {};
 
 /**
- * The saved data. `storage` is AsyncStorage. `claimRevision(n, write)` runs `write` and answers
- * true, unless another browser tab is writing that revision.
+ * The saved data. `storage` is AsyncStorage. `claimRevision(n, write)` answers as `write`
+ * does, or false without running it if another browser tab is writing that revision.
  */
 export function createStore({ storage, claimRevision, clock = () => Date.now() }) {
   let current = blankSnapshot();
@@ -46,27 +45,31 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     }
   }
 
-  /** Removes pages that an interrupted commit left behind. */
+  /** Removes pages that the root no longer lists, or that an interrupted commit left behind. */
   async function sweep(upToRevision) {
-    const live = new Set(pageKeysOf(current.root));
-    const dead = (await ownKeys()).filter((k) => revisionOfKey(k) <= upToRevision && !live.has(k));
+    const keys = await ownKeys();
+    if (keys.length === current.pageKeys.length + 1 && current.rootText) return;
+    const live = new Set(current.pageKeys);
+    const dead = keys.filter((k) => !live.has(k) && revisionOfKey(k) <= upToRevision);
     if (dead.length) await storage.multiRemove(dead);
   }
 
-  async function commit({ after, writes, staleKeys }) {
+  /** Answers false, having written nothing, if another tab has saved since `before` was read. */
+  async function commit(before, { after, writes }) {
+    if ((await readRoot()) !== before.rootText) return false;
+    // The outcome stands whether or not this works: the next commit or start sweeps again.
+    const tidy = () => sweep(after.root.revision).catch(ignore);
     try {
       if (writes.length) await storage.multiSet(writes);
       await storage.setItem(ROOT_KEY, after.rootText);
       show(after);
+      await tidy();
     } catch (error) {
       // Storage has the last word on whether the root landed, and so on which pages are dead.
-      await refresh()
-        .then(() => sweep(after.root.revision))
-        .catch(ignore);
+      await refresh().then(tidy, ignore);
       if (current.rootText !== after.rootText) throw new FailedSave(error);
     }
-    // The commit stands whether or not this works: the next start sweeps up.
-    if (staleKeys.length) await storage.multiRemove(staleKeys).catch(ignore);
+    return true;
   }
 
   async function run(action, input) {
@@ -76,7 +79,7 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     if (Object.keys(changes).every((name) => changes[name] === before.state[name])) return result;
 
     const plan = planCommit(before, { ...before.state, ...changes });
-    const committed = await claimRevision(plan.after.root.revision, () => commit(plan));
+    const committed = await claimRevision(plan.after.root.revision, () => commit(before, plan));
     return committed ? result : run(action, input);
   }
 

@@ -1,7 +1,7 @@
 import { EVERY_ACTION, furnish } from '@/test/every-action';
 import { memoryStorage } from '@/test/memory-storage';
 import { contentsOf, openTracker } from '@/test/tracker';
-import { FailedSave, UnreadableData } from './errors';
+import { FailedSave } from './errors';
 import { pageKeysOf, ROOT_KEY } from './snapshot';
 
 // Ids must repeat from run to run, so that two runs of one action can be compared.
@@ -83,6 +83,31 @@ test('two copies of the app keep each other’s writes', async () => {
   expect(first.stock(vialId)).toBe('7 mg in_use');
 });
 
+test('a tab that was held up between reading and writing reads again', async () => {
+  const first = await openTracker();
+  const vialId = await first.vial('10 mg');
+  const meanwhile = [() => first.log('1 mg', { vialId })];
+  async function claimRevision(revision, write) {
+    await meanwhile.pop()?.();
+    return write();
+  }
+  const second = await openTracker({ storage: first.storage, claimRevision });
+  await second.log('2 mg', { vialId });
+  expect((await first.reopen()).stock(vialId)).toBe('7 mg in_use');
+});
+
+test('deleting everything also removes what an interrupted commit left', async () => {
+  const tracker = await openTracker();
+  await furnish(tracker);
+  const { values } = tracker.storage;
+  values.set(`tracker/doseLogs/2020-01/0@${JSON.parse(values.get(ROOT_KEY)).revision + 1}`, '[]');
+  await EVERY_ACTION['delete everything'](tracker);
+  expect([...values.keys()]).toEqual([ROOT_KEY]);
+});
+
+const editRoot = (values, text, replacement) =>
+  values.set(ROOT_KEY, values.get(ROOT_KEY).replace(text, replacement));
+
 const logsKey = (values) => [...values.keys()].findLast((key) => key.includes('doseLogs'));
 
 test.each([
@@ -91,6 +116,7 @@ test.each([
   ['a lost page', (v) => v.delete(logsKey(v)), 'damaged'],
   ['a page cut short', (v) => v.set(logsKey(v), '[["'), 'damaged'],
   ['a later format', (v) => v.set(ROOT_KEY, '{"version":99}'), 'newer version'],
+  ['an unknown table', (v) => editRoot(v, '"vials"', '"pens":{},"vials"'), 'newer version'],
 ])('%s is reported, and can be exported untouched', async (_, damage, cause) => {
   const tracker = await openTracker();
   await furnish(tracker);
@@ -100,12 +126,19 @@ test.each([
   expect(await tracker.store.dump()).toEqual(damaged);
 });
 
-test('a garbled page is never written over', async () => {
+test.each([
+  ['a garbled page', (text) => text.replace('[', '?'), 'damaged'],
+  [
+    'a page with unknown columns',
+    (text) => `[[${Array(30).fill(0)}]]`.padEnd(text.length),
+    'newer',
+  ],
+])('%s is never written over', async (_, damage, cause) => {
   const tracker = await openTracker();
   const { vialId } = await furnish(tracker);
   const { values } = tracker.storage;
-  values.set(logsKey(values), values.get(logsKey(values)).replace('[', '?'));
+  values.set(logsKey(values), damage(values.get(logsKey(values))));
   const damaged = new Map(values);
-  await expect((await tracker.reopen()).log('1 mg', { vialId })).rejects.toThrow(UnreadableData);
+  await expect((await tracker.reopen()).log('1 mg', { vialId })).rejects.toThrow(cause);
   expect(values).toEqual(damaged);
 });
