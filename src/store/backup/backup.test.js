@@ -1,7 +1,12 @@
+import fc from 'fast-check';
+import { EVERY_ACTION, furnish } from '@/test/every-action';
 import { contentsOf, openTracker, START } from '@/test/tracker';
+import { Refusal } from '../../lib/refusal';
+import { HOUR } from '../../lib/time/days';
 import { deleteAllData, restoreBackup } from '../actions/all-data';
 import { deleteDose } from '../actions/doses';
 import { updateSettings } from '../actions/settings';
+import { upkeep } from '../actions/upkeep';
 import { correctVial, topUpVial } from '../actions/vials';
 import { emptyState } from '../state';
 import { readBackup, readBackupFile } from './read';
@@ -96,6 +101,53 @@ test('export then restore gives back the same data', async () => {
   );
 });
 
+test('whatever a user has done, the export restores to the same data', () => {
+  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EVERY_ACTION)), fc.nat(30)));
+  return fc.assert(
+    fc.asyncProperty(steps, async (chosen) => {
+      const tracker = await openTracker();
+      const furniture = await furnish(tracker);
+      for (const [name, hours] of chosen) {
+        tracker.clock.now += hours * HOUR;
+        await EVERY_ACTION[name](tracker, furniture).catch((error) => {
+          if (!(error instanceof Refusal)) throw error;
+        });
+      }
+      const copy = await restored(writeBackup(tracker.state, tracker.clock.now));
+      expect(contentsOf(copy.state)).toEqual(contentsOf(tracker.state));
+    }),
+  );
+});
+
+test.each([
+  '2027-01-05 12:00:00Z',
+  '2027-01-05T13:00+0100',
+  '2027-01-05 07:00:00.000000-05',
+  '2027-01-05T17:30:00+05:30',
+])('“%s” is read as noon in UTC', (takenAt) => {
+  const file = plainFile();
+  file.doseLogs[0].takenAt = takenAt;
+  expect(readBackup(JSON.stringify(file)).doseLogs[0].takenAt).toBe(Date.parse(AT));
+});
+
+test.each(['UTC', 'America/New_York', 'Asia/Tokyo'])(
+  'reminders given only as instants come due once a day at their own time in %s',
+  async (zone) => {
+    setTimeZone(zone);
+    const file = plainFile();
+    for (const day of ['06', '07']) {
+      const dueAt = `2027-01-${day}T12:00:00Z`;
+      file.reminders.push({ id: day, protocolId: 'r', dueAt, status: 'pending' });
+    }
+    const tracker = await restored(JSON.stringify(file));
+    await tracker.run(upkeep);
+    const ahead = tracker.state.reminders.between('2027-01-06', '2027-01-08');
+    expect(ahead.map(({ date, time, status }) => `${date} ${time} ${status}`)).toEqual(
+      ['06', '07', '08'].map((day) => `2027-01-${day} 12:00 pending`),
+    );
+  },
+);
+
 test('a file with only the basic fields keeps what it states and takes defaults', async () => {
   const tracker = await restored(JSON.stringify(plainFile()));
   expect(tracker.state.vials.get('v')).toMatchObject({
@@ -130,6 +182,8 @@ test.each([
   ['doseLogs › 1 › amount is not a number above 0', (file) => (file.doseLogs[0].amount = -1)],
   ['takenAt is not a date', (file) => (file.doseLogs[0].takenAt = '2027-02-30T08:00:00Z')],
   ['more left than', (file) => (file.vials[0].remainingMg = 6)],
+  ['protocols › 1 names a part', (file) => (file.protocols[0].part = 1)],
+  ['weightKg is not a number from 20 to 400', (file) => (file.wellnessEntries[0].weightKg = 805)],
   ['same id', (file) => (file.vials[1].id = 'v')],
   ['same date', (file) => file.wellnessEntries.push({ id: 'x', date: '2027-01-05' })],
   ['vialId that is not in the file', (file) => file.vials.shift()],

@@ -1,3 +1,4 @@
+import { writeTyped } from '../../lib/numbers/write';
 import { dayOf } from '../../lib/time/days';
 import { writeFullDay } from '../../lib/time/write';
 import { listOf } from '../../lib/words';
@@ -13,7 +14,7 @@ const NOUNS = {
 export function describeBackup(backup) {
   const counts = Object.entries(NOUNS).map(([table, noun]) => {
     const count = backup[table].length;
-    return `${count} ${noun}${count === 1 ? '' : 's'}`;
+    return `${writeTyped(count)} ${noun}${count === 1 ? '' : 's'}`;
   });
   const made = backup.exportedAt ? ` from ${writeFullDay(dayOf(backup.exportedAt))}` : '';
   return `This backup${made} holds ${listOf(counts)}.`;

@@ -1,9 +1,9 @@
 import { BLEND_PARTS } from '../../lib/limits';
 import { SITES } from '../../lib/sites/rotation';
-import { dayOf, timeOf } from '../../lib/time/days';
+import { SLEEP, WEIGHT_RANGE } from '../../lib/wellness/fields';
 import {
   amount,
-  amountThatIs,
+  between,
   day,
   demand,
   flag,
@@ -40,7 +40,7 @@ const peptide = record({
 
 function withSchedule(protocol) {
   demand(protocol.scheduleType !== 'cycling' || protocol.cycleOnDays, 'cycles with no days on');
-  return protocol;
+  return { ...protocol, times: [...new Set(protocol.times)] };
 }
 
 const protocol = record(
@@ -80,11 +80,8 @@ const reminder = record(
     doseLogId: optional(name),
     notificationId: optional(text),
   },
-  {
-    fromFile: (r) => ({ ...r, date: r.date ?? dayOf(r.dueAt), time: r.time ?? timeOf(r.dueAt) }),
-    // A scheduled notification belongs to one phone.
-    toFile: (r) => ({ ...r, notificationId: '' }),
-  },
+  // A scheduled notification belongs to one phone.
+  { toFile: (r) => ({ ...r, notificationId: '' }) },
 );
 
 const doseLog = record({
@@ -107,8 +104,8 @@ const doseLog = record({
 const wellnessEntry = record({
   id: name,
   date: day,
-  weightKg: optional(positive),
-  sleepHours: optional(amountThatIs('from 0 to 24', (hours) => hours >= 0 && hours <= 24)),
+  weightKg: optional(between(...WEIGHT_RANGE.kg)),
+  sleepHours: optional(between(...SLEEP.range)),
   sleepQuality: rating,
   mood: rating,
   energy: rating,

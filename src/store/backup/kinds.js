@@ -15,9 +15,9 @@ export function demand(condition, complaint) {
   if (!condition) throw new Misfit(complaint);
 }
 
-function within(step, read) {
+function readAt(step, kind, value) {
   try {
-    return read();
+    return kind.read(value);
   } catch (error) {
     if (error instanceof Misfit) error.path.unshift(step);
     throw error;
@@ -26,32 +26,43 @@ function within(step, read) {
 
 const same = (value) => value;
 
+const misfit = (value, expected) => new Misfit(value == null ? 'is missing' : `is not ${expected}`);
+
 const kind = (expected, fits, convert = same, write = same) => ({
   write,
   read(value) {
-    if (!fits(value)) throw new Misfit(value == null ? 'is missing' : `is not ${expected}`);
+    if (!fits(value)) throw misfit(value, expected);
     return convert(value);
   },
 });
 
 const isText = (value) => typeof value === 'string';
-const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+const INSTANT =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:(Z)|([+-]\d\d):?(\d\d)?)?$/;
 const EXACT_TEXT = /^-?\d{1,400}(\.\d{1,400}|\/[1-9]\d{0,400})?$/;
 const LARGEST_AMOUNT = 1e15;
 
 export const text = kind('text', isText);
 export const name = kind('a name', (value) => isText(value) && value.trim() !== '');
 export const flag = kind('true or false', (value) => typeof value === 'boolean');
-export const day = kind('a date', (value) => isText(value) && isDay(value));
-export const time = kind('a time of day', (value) => isText(value) && isTime(value));
+export const day = kind('a date such as 2027-01-06', (value) => isText(value) && isDay(value));
+export const time = kind('a time such as 08:30', (value) => isText(value) && isTime(value));
 
-export const instant = kind(
-  'a date and time',
-  (value) =>
-    isText(value) && ISO_INSTANT.test(value) && isDay(value.slice(0, 10)) && Date.parse(value) >= 0,
-  Date.parse,
-  (value) => new Date(value).toISOString(),
-);
+/** Also as databases print one, with a space for the T or a short offset. NaN if it is neither. */
+function parseInstant(value) {
+  const [, date, clock, utc = '', hours, minutes = '00'] = INSTANT.exec(value) ?? [];
+  if (!date || !isDay(date)) return NaN;
+  return Date.parse(`${date}T${clock}${hours ? `${hours}:${minutes}` : utc}`);
+}
+
+export const instant = {
+  read(value) {
+    const at = isText(value) ? parseInstant(value) : NaN;
+    if (!(at >= 0)) throw misfit(value, 'a date and time such as 2027-01-06T09:00:00Z');
+    return at;
+  },
+  write: (value) => new Date(value).toISOString(),
+};
 
 export const oneOf = (...choices) =>
   kind(`one of ${choices.join(', ')}`, (value) => choices.includes(value));
@@ -66,7 +77,7 @@ const textOf = (number) => (String(number).includes('e') ? toSaved(number) : Str
 const numberOf = (saved) => (String(saved).includes('/') ? exact(saved).valueOf() : Number(saved));
 
 /** Exact text in the app, and a JSON number in the file. */
-export function amountThatIs(expected, allows) {
+function amountThatIs(expected, allows) {
   const fits = (value) =>
     typeof value === 'number' && Math.abs(value) < LARGEST_AMOUNT && allows(value);
   return { ...kind(expected, fits, textOf, numberOf), isAmount: true };
@@ -75,6 +86,8 @@ export function amountThatIs(expected, allows) {
 export const signed = amountThatIs('a number', () => true);
 export const amount = amountThatIs('a number of 0 or more', (value) => value >= 0);
 export const positive = amountThatIs('a number above 0', (value) => value > 0);
+export const between = (least, most) =>
+  amountThatIs(`a number from ${least} to ${most}`, (value) => value >= least && value <= most);
 
 /** Null stays null and a missing value stays undefined, so that a default can tell them apart. */
 export const optional = (inner) => ({
@@ -86,7 +99,7 @@ export const list = (item) =>
   kind(
     'a list',
     Array.isArray,
-    (values) => values.map((value, index) => within(index + 1, () => item.read(value))),
+    (values) => values.map((value, index) => readAt(index + 1, item, value)),
     (values) => values.map((value) => item.write(value)),
   );
 
@@ -105,7 +118,7 @@ export function record(fields, { fromFile = same, toFile = same } = {}) {
     const result = {};
     for (const [key, field] of entries) {
       const isRefined = field.isAmount && refines(source.exact?.[key], source[key]);
-      const value = within(key, () => field.read(source[key]));
+      const value = readAt(key, field, source[key]);
       if (value !== undefined) result[key] = isRefined ? source.exact[key] : value;
     }
     return fromFile(result);

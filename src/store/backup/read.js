@@ -1,16 +1,14 @@
-import { stockUnit } from '../../lib/doses/amounts';
-import { exact, toSaved } from '../../lib/numbers/exact';
 import { Refusal, refuseIf } from '../../lib/refusal';
 import { TABLES } from '../schema';
 import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
+import { withImplied } from './implied';
+import { indexBy } from './index-by';
 import { Misfit } from './kinds';
 
 const MAX_MEGABYTES = 50;
-const MCG_PER_MG = 1000;
 const NOT_OURS = 'This file is not a backup from this app.';
 
 const inconsistent = (cause) => new Refusal(`This backup is inconsistent: ${cause}.`);
-const indexBy = (records, key = 'id') => new Map(records.map((record) => [record[key], record]));
 
 function parse(text) {
   // Trimming also drops the byte-order mark that some editors add.
@@ -56,15 +54,16 @@ function checkLinks(backup) {
     const dangles = (record) => record[column] && !known.has(record[column]);
     checkEach(backup, table, dangles, `has a ${column} that is not in the file`);
   }
-  const peptides = indexBy(backup.peptides);
-  const lacksPart = ({ part, peptideId }) => part != null && !peptides.get(peptideId).parts?.[part];
-  checkEach(backup, 'doseLogs', lacksPart, 'names a part that its peptide does not have');
 }
 
-/** What a dose took from its vial, for a file that does not say. */
-function impliedDeduction({ amount, unit }, vial) {
-  if (stockUnit(unit) !== vial?.unit) return null;
-  return unit === 'mcg' ? toSaved(exact(amount).div(MCG_PER_MG)) : amount;
+function checkPeptides(backup) {
+  const [peptides, vials] = [indexBy(backup.peptides), indexBy(backup.vials)];
+  const lacksPart = ({ part, peptideId }) => part != null && !peptides.get(peptideId).parts?.[part];
+  for (const table of ['doseLogs', 'protocols']) {
+    checkEach(backup, table, lacksPart, 'names a part that its peptide does not have');
+  }
+  const mismatched = (log) => log.vialId && vials.get(log.vialId).peptideId !== log.peptideId;
+  checkEach(backup, 'doseLogs', mismatched, 'is drawn from a vial of another peptide');
 }
 
 /** The checked records and settings in a backup's text, or a refusal that names the cause. */
@@ -73,14 +72,8 @@ export function readBackup(text) {
   for (const table of Object.keys(TABLES)) checkUnique(backup, table, 'id');
   checkUnique(backup, 'wellnessEntries', 'date');
   checkLinks(backup);
-
-  const vials = indexBy(backup.vials);
-  const mismatched = (log) => log.vialId && vials.get(log.vialId).peptideId !== log.peptideId;
-  checkEach(backup, 'doseLogs', mismatched, 'is drawn from a vial of another peptide');
-  for (const log of backup.doseLogs) {
-    if (log.deducted === undefined) log.deducted = impliedDeduction(log, vials.get(log.vialId));
-  }
-  return backup;
+  checkPeptides(backup);
+  return withImplied(backup);
 }
 
 /** Reads a picked file of {size, text()}. One that is too large is never loaded. */
