@@ -1,30 +1,25 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useStore } from '@/context/data';
-import { useDialogs } from '@/context/dialogs';
-import { shareJson } from '@/src/services/files';
-import { UnreadableData } from '@/src/store/errors';
+import { NewerData, UnreadableData } from '@/src/store/errors';
+import { EXPORT_AS_IT_IS, useExportAsItIs } from './useExportAsItIs';
+
+const START_AFRESH = Platform.select({
+  web: 'clear this site’s data in the browser’s settings',
+  default: 'remove the app and install it again',
+});
 
 export function ErrorScreen({ error, onRetry }) {
-  const store = useStore();
-  const { inform } = useDialogs();
+  const exportAsItIs = useExportAsItIs();
   const unreadable = error instanceof UnreadableData;
 
   useEffect(() => {
     hideSplash();
   }, []);
-
-  async function exportAsItIs() {
-    try {
-      await shareJson('peptide-tracker-storage.json', JSON.stringify(await store.dump()));
-    } catch (failure) {
-      inform({ title: 'Not exported', message: failure.message });
-    }
-  }
 
   return (
     <Screen title={unreadable ? 'Your data cannot be opened' : 'Something went wrong'}>
@@ -35,8 +30,15 @@ export function ErrorScreen({ error, onRetry }) {
           is.
         </Text>
         <Button title="Try again" kind="primary" onPress={onRetry} />
-        <Button title="Export the data as it is" icon="download-outline" onPress={exportAsItIs} />
+        <Button title={EXPORT_AS_IT_IS} icon="download-outline" onPress={exportAsItIs} />
       </Card>
+      {unreadable && !(error instanceof NewerData) ? (
+        <Card title="To start again">
+          <Text tone="muted">
+            {`Export the data first, then ${START_AFRESH}. An earlier backup can then be restored in Settings.`}
+          </Text>
+        </Card>
+      ) : null}
     </Screen>
   );
 }

@@ -3,31 +3,35 @@ import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { dayOf } from '@/src/lib/time/days';
 import { signOut } from '@/src/services/community/account';
-import { pickFile, shareJson } from '@/src/services/files';
+import { discardExports, readChosenFile, shareJson } from '@/src/services/files';
 import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
 import { describeBackup } from '@/src/store/backup/describe';
 import { readBackupFile } from '@/src/store/backup/read';
 import { writeBackup } from '@/src/store/backup/write';
+import { UnreadableData } from '@/src/store/errors';
+import { EXPORT_AS_IT_IS, useExportAsItIs } from '../recovery/useExportAsItIs';
 
 export function useDataActions() {
   const store = useStore();
   const act = useAct();
   const toast = useToast();
   const { confirm, inform } = useDialogs();
+  const exportAsItIs = useExportAsItIs();
 
   async function exportData() {
     const now = Date.now();
     try {
-      await shareJson(`peptide-tracker-${dayOf(now)}.json`, writeBackup(store.getState(), now));
+      await shareJson(dayOf(now), writeBackup(store.getState(), now));
     } catch (error) {
-      inform({ title: 'Not exported', message: error.message });
+      const failure = { title: 'Not exported', message: error.message };
+      if (!(error instanceof UnreadableData)) inform(failure);
+      else if (await confirm({ ...failure, action: EXPORT_AS_IT_IS })) await exportAsItIs();
     }
   }
 
   async function chooseBackup() {
     try {
-      const file = await pickFile();
-      return file && (await readBackupFile(file));
+      return await readChosenFile(readBackupFile);
     } catch (error) {
       inform({
         title: 'This file cannot be used',
@@ -53,11 +57,13 @@ export function useDataActions() {
     const agreed = await confirm({
       title: 'Delete all local data?',
       message:
-        'Every dose, vial, protocol, check-in and setting on this device is erased, and reminders stop. This cannot be undone.',
+        'Every dose, vial, protocol, check-in and setting on this device is erased, reminders stop, and you are signed out of the community. This cannot be undone.',
       action: 'Delete everything',
       destructive: true,
     });
-    if (agreed && (await act(deleteAllData)).ok) await signOut();
+    if (!agreed || !(await act(deleteAllData)).ok) return;
+    await signOut();
+    discardExports();
   }
 
   return { exportData, restoreData, deleteData };

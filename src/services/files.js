@@ -1,17 +1,51 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { MINUTE } from '../lib/time/days';
 
-/** Hands a JSON file to the system's share sheet. */
-export async function shareJson(name, text) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+const NAME_PREFIX = 'peptide-tracker-';
+// On Android the chosen app may still be reading the file after the share sheet has closed.
+const READING_TIME = 10 * MINUTE;
+
+let discardTimer;
+
+function discard(file) {
+  try {
+    file.delete();
+  } catch {
+    // The system clears the cache when it likes, so the file may be gone already.
+  }
 }
 
-/** Asks for a file, and answers {size, text()} or null. Any type, as drives mislabel JSON. */
-export async function pickFile() {
-  const { assets } = await getDocumentAsync();
-  return assets ? new File(assets[0].uri) : null;
+/** Removes the copies of health data that exports left in the cache. */
+export function discardExports() {
+  clearTimeout(discardTimer);
+  Paths.cache
+    .list()
+    .filter(({ name }) => name.startsWith(NAME_PREFIX))
+    .forEach(discard);
+}
+
+/** Hands a JSON file with `label` in its name to the system's share sheet. */
+export async function shareJson(label, text) {
+  discardExports();
+  const file = new File(Paths.cache, `${NAME_PREFIX}${label}.json`);
+  try {
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  } finally {
+    discardTimer = setTimeout(discardExports, READING_TIME);
+  }
+}
+
+/** Asks for a file, and answers `read({size, text()})` or null. Any type, as drives mislabel JSON. */
+export async function readChosenFile(read) {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (!assets) return null;
+  const copy = new File(assets[0].uri);
+  try {
+    return await read(copy);
+  } finally {
+    discard(copy);
+  }
 }

@@ -2,15 +2,21 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
-/** Downloads a JSON file. */
-export async function shareJson(name, text) {
+// A download leaves no copy behind.
+export function discardExports() {}
+
+/** Downloads a JSON file with `label` in its name. */
+export async function shareJson(label, text) {
   const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  const download = `peptide-tracker-${label}.json`;
+  Object.assign(document.createElement('a'), { href, download }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
 }
 
-/** Asks for a file, and answers {size, text()} or null. */
-export async function pickFile() {
+/** Asks for a file, and answers `read({size, text()})` or null. */
+export async function readChosenFile(read) {
   const { assets } = await getDocumentAsync({ base64: false });
-  return assets?.[0]?.file ?? null;
+  if (!assets?.length) return null;
+  URL.revokeObjectURL(assets[0].uri);
+  return read(assets[0].file);
 }
