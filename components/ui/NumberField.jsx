@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { readNumber, splitTyped } from '@/src/lib/numbers/read';
+import { readNumber, withUnit } from '@/src/lib/numbers/read';
 import { Button } from './Button';
-import { Field } from './Field';
+import { Field, FieldError } from './Field';
 import { Row } from './layout';
 import { Segmented } from './Segmented';
 import { Text } from './Text';
@@ -19,7 +19,10 @@ function useSettled(text) {
   useEffect(() => {
     if (!unfinished) return undefined;
     const timer = setTimeout(setSettledText, TYPING_PAUSE_MS, text);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      setSettledText(null);
+    };
   }, [text, unfinished]);
   return !unfinished || settledText === text;
 }
@@ -33,22 +36,23 @@ export function NumberField(props) {
   const { field, value, onChange, optional, inline, hint, accessory, error, ref } = props;
   const { label = field.label, autoFocus, placeholder, onBlur } = props;
   const { width, fontScale } = useWindowDimensions();
-  const [edited, setEdited] = useState(false);
+  const [lastTyped, setLastTyped] = useState(null);
   const settled = useSettled(value.text);
 
   const reading = readNumber(value, field);
-  const quiet = reading.status === 'empty' ? optional || !edited : !settled;
+  // A field that the app cleared counts as untouched.
+  const quiet = reading.status === 'empty' ? optional || lastTyped !== value.text : !settled;
   const message = (!quiet && reading.message) || error;
   const labelBeside = inline && width / fontScale >= INLINE_MIN_WIDTH;
   const { units = [] } = field;
 
   function type(text) {
-    setEdited(true);
+    setLastTyped(text);
     onChange({ text, unit: readNumber({ ...value, text }, field).unit });
   }
 
   return (
-    <Field label={labelBeside ? null : label} hint={hint} error={message}>
+    <Field label={labelBeside ? null : label} hint={message ? null : hint}>
       <Row nowrap={labelBeside}>
         {labelBeside ? <Text style={styles.label}>{label}</Text> : null}
         <TextBox
@@ -70,15 +74,17 @@ export function NumberField(props) {
             label={`Unit of ${label.toLowerCase()}`}
             options={units}
             value={reading.unit}
-            onChange={(unit) => onChange({ text: splitTyped(value.text).figure, unit })}
+            onChange={(unit) => onChange(withUnit(value, unit, field))}
           />
-        ) : (
+        ) : null}
+        {units.length === 1 || (!units.length && (inline || accessory)) ? (
           <Row spread nowrap style={(inline || units.length > 0) && styles.unit}>
             {units.length ? <Text tone="muted">{units[0]}</Text> : null}
             {accessory}
           </Row>
-        )}
+        ) : null}
       </Row>
+      <FieldError message={message} />
       {reading.choices ? (
         <Row>
           {reading.choices.map((choice) => (

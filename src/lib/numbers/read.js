@@ -88,6 +88,15 @@ export function readNumber(entry, field) {
   return outOfRange ? refuse(outOfRange) : { status: 'ok', value, unit };
 }
 
+/**
+ * The entry in another unit. A unit typed after the digits would overrule it, so that goes. Any
+ * other text stays with its error: cut short, "1/2" would pass for 1.
+ */
+export function withUnit({ text }, unit, field) {
+  const { figure, suffix } = splitTyped(text);
+  return { text: field.units.includes(unitNamed(suffix)) ? figure : text, unit };
+}
+
 /** A field's entry that reads back as exactly this value; blank where no typed text could. */
 export function entryOf(value, unit) {
   const text = (value != null && toDecimal(value)) || '';

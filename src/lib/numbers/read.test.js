@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { exact } from './exact';
 import { FIELDS } from './fields';
-import { entryOf, readNumber } from './read';
+import { entryOf, readNumber, withUnit } from './read';
 
 const read = (text, field = FIELDS.dose) => readNumber({ text }, field);
 
@@ -92,6 +92,21 @@ describe('bad input names its cause', () => {
     expect(read('2', FIELDS.deadSpace).message).toBe('Dead space must be from 0 to 1 mL.');
     expect(read('1.5', FIELDS.vialCount).message).toContain('whole number');
   });
+});
+
+describe('a switch of unit', () => {
+  const switched = (text) => readNumber(withUnit({ text }, 'mg', FIELDS.dose), FIELDS.dose);
+
+  test.each(['2,5', '2,5 mcg', '2.5IU'])('keeps the digits of "%s"', (text) => {
+    expect(switched(text)).toEqual({ status: 'ok', value: exact('2.5'), unit: 'mg' });
+  });
+
+  test.each(['1/2', '1e3', '2·5', '1½', '-1', '10 units', '2,500 mcg'])(
+    'never makes a number of "%s"',
+    (text) => {
+      expect(switched(text)).toMatchObject({ status: read(text).status, value: null });
+    },
+  );
 });
 
 describe('for any input', () => {
