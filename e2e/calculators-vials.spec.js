@@ -1,26 +1,28 @@
-import { expect, expectAccessible, onboard, test } from './support';
+import {
+  correctAmount,
+  expect,
+  expectAccessible,
+  onboard,
+  pickPeptide,
+  shown,
+  test,
+  textbox,
+} from './support';
 import {
   choose,
   expectFigures,
-  field,
   openMore,
   openTopUp,
   press,
-  shown,
   type,
   typeBlend,
 } from './support/calculators';
 
 const PEPTIDE = 'Semaglutide';
 
-async function pickPeptide(page) {
-  await press(page, /^Peptide:/);
-  await press(page, new RegExp(`^${PEPTIDE}`));
-}
-
 async function saveAsNewVial(page) {
   await press(page, 'Save to vial');
-  await pickPeptide(page);
+  await pickPeptide(page, PEPTIDE);
   await press(page, 'Save vial');
   await expect(shown(page, 'linked-vial')).toContainText(PEPTIDE);
 }
@@ -46,10 +48,10 @@ test('a mix is saved, logged from, and opened again from its vial', async ({ pag
   await expectFigures(page, { 'doses-per-vial': '20 doses', 'doses-left': '19 doses' });
   await page.goto('/inventory');
   await press(page, /^Draw/);
-  await expect(field(page, 'Dose')).toHaveValue('250');
+  await expect(textbox(page, 'Dose')).toHaveValue('250');
   await expectFigures(page, { 'draw-units': '10 units' });
   await choose(page, 'Reconstitution');
-  await expect(field(page, 'Diluent')).toHaveValue('2');
+  await expect(textbox(page, 'Diluent')).toHaveValue('2');
   await expectAccessible(page);
 });
 
@@ -62,7 +64,7 @@ test('a new mix asks first, says how the units change, and keeps what is left', 
   await press(page, 'Save to vial');
   await expectAccessible(page);
   await press(page, 'Save vial');
-  await expect(page.getByText(/is 2,500 mcg\/mL, and would become 5,000 mcg\/mL/)).toBeVisible();
+  await expect(page.getByText(/is 2,500 mcg\/mL and would become 5,000 mcg\/mL/)).toBeVisible();
   await press(page, 'Change it');
   await expect(shown(page, 'linked-vial')).toContainText('4.75 mg left of 5 mg · 5,000 mcg/mL');
 });
@@ -85,12 +87,45 @@ test('a top-up is saved, and the draw follows', async ({ page }) => {
   await press(page, 'Top up');
   await expect(page).toHaveURL(/calculators\/draw/);
   await expectFigures(page, { concentration: '1,250 mcg/mL', 'draw-units': '20 units' });
+  await choose(page, 'Reconstitution');
+  await expectFigures(page, { 'other-mix': /topped up, and is now 1,250 mcg\/mL/ });
+  await expect(shown(page, 'draw-units')).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a mix saved from one calculator reaches the other', async ({ page }) => {
+  await mixAndLog(page);
+  await choose(page, 'Mixing and draw');
+  await type(page, { Dose: '250', Concentration: '5 mg/mL' });
+  await press(page, 'Save to vial');
+  await press(page, /^Save to:/);
+  await choose(page, new RegExp(`^${PEPTIDE}`));
+  await press(page, 'Save vial');
+  await press(page, 'Change it');
+  await expectFigures(page, { 'units-change': /now 5 units. It was 10./ });
+  await choose(page, 'Reconstitution');
+  await expectFigures(page, { concentration: '5,000 mcg/mL', 'draw-units': '5 units' });
+});
+
+test('a vial emptied in another tab takes its draw with it', async ({ page, context }) => {
+  await choose(page, 'Mixing and draw');
+  await type(page, { Dose: '250', Concentration: '2500' });
+  await openMore(page);
+  await type(page, { 'Vial amount': '5' });
+  await saveAsNewVial(page);
+  const other = await context.newPage();
+  await other.goto('/inventory');
+  await correctAmount(other, '0');
+  await page.bringToFront();
+  await expect(shown(page, 'linked-vial')).toContainText('empty or removed');
+  await expect(shown(page, 'draw-units')).toBeHidden();
+  await expect(textbox(page, 'Dose')).toHaveValue('250');
 });
 
 test('a blend is saved, and a dose of one part deducts the whole', async ({ page }) => {
   await typeBlend(page);
   await press(page, 'Save to vial');
-  await expect(field(page, 'Blend name')).toHaveValue('Alpha + Beta + Gamma');
+  await expect(textbox(page, 'Blend name')).toHaveValue('Alpha + Beta + Gamma');
   await press(page, 'Save vial');
   await logDose(page, { units: '15 units', left: '66.5 mg' });
 });
@@ -111,7 +146,7 @@ test('a typed concentration is saved once the vial amount is given', async ({ pa
   await choose(page, 'Mixing and draw');
   await type(page, { Dose: '250', Concentration: '2500' });
   await press(page, 'Save to vial');
-  await pickPeptide(page);
+  await pickPeptide(page, PEPTIDE);
   await type(page, { 'Vial amount': '5', 'Use within': '28' });
   await press(page, 'Save vial');
   await logDose(page, { units: '10 units', left: '4.75 mg' });
@@ -120,8 +155,8 @@ test('a typed concentration is saved once the vial amount is given', async ({ pa
 test('with no vial, Log Dose still shows the same draw', async ({ page }) => {
   await type(page, { 'Vial amount': '10', Diluent: '3', Dose: '250' });
   await press(page, 'Log this dose');
-  await pickPeptide(page);
-  await expect(field(page, 'Dose')).toHaveValue('250');
+  await pickPeptide(page, PEPTIDE);
+  await expect(textbox(page, 'Dose')).toHaveValue('250');
   await expectFigures(page, { 'draw-units': '7.5 units' });
   await expect(shown(page, 'warning-off-mark')).toBeVisible();
 });

@@ -1,9 +1,8 @@
-import { expect, expectAccessible, onboard, test } from './support';
+import { expect, expectAccessible, onboard, test, textbox, unitChoice } from './support';
 import {
   choose,
   chooseSyringe,
   expectFigures,
-  field,
   openMore,
   openTopUp,
   press,
@@ -22,7 +21,7 @@ test.describe('reconstitution', () => {
     page,
   }) => {
     await expect(page.getByRole('alert')).toHaveCount(0);
-    await expect(field(page, 'Dose')).toHaveValue('');
+    await expect(textbox(page, 'Dose')).toHaveValue('');
     await type(page, { 'Vial amount': '5', Diluent: '2' });
     await expectFigures(page, { concentration: '2,500 mcg/mL', 'amount-per-unit': '25 mcg' });
     await type(page, { Dose: '250' });
@@ -86,6 +85,19 @@ test.describe('reconstitution', () => {
     await expectFigures(page, { 'draw-units': '12.5 units' });
   });
 
+  test('a switch of unit keeps the digits, and never cuts bad text down to a number', async ({
+    page,
+  }) => {
+    await type(page, { ...COMMON_CASE, 'Vial amount': '5 mcg', Dose: '1/2' });
+    await unitChoice(page, 'vial amount', 'mg').click();
+    await expect(page.getByText('5 mg = 5,000 mcg')).toBeVisible();
+    await unitChoice(page, 'dose', 'mg').click();
+    await expect(page.getByRole('alert')).toContainText('not a fraction');
+    await expect(page.getByTestId('draw-units')).toBeHidden();
+    await type(page, { Dose: ',5' });
+    await expectFigures(page, { 'draw-units': '20 units' });
+  });
+
   test('IU from a vial in mg waits for IU per mg', async ({ page }) => {
     await type(page, { 'Vial amount': '10', Diluent: '3', Dose: '2 IU' });
     await expect(page.getByTestId('draw-units')).toBeHidden();
@@ -104,7 +116,7 @@ test.describe('reconstitution', () => {
     await expect(options).toHaveText([/^1.2 mL.*10 units\s.*20 units\s.*30 units/, /^2.4 mL/]);
     await expectAccessible(page);
     await options.first().click();
-    await expect(field(page, 'Diluent')).toHaveValue('1.2');
+    await expect(textbox(page, 'Diluent')).toHaveValue('1.2');
     await expectFigures(page, { 'draw-units': '10 units' });
   });
 
@@ -202,7 +214,7 @@ test.describe('mixing and draw', () => {
     await type(page, { Draw: '50', Concentration: '5 mg/mL' });
     await expectFigures(page, { 'draw-dose': '2.5 mg' });
     await chooseSyringe(page, '3 mL');
-    await expect(field(page, 'Draw')).toHaveValue('');
+    await expect(textbox(page, 'Draw')).toHaveValue('');
     await expect(page.getByTestId('draw-dose')).toBeHidden();
   });
 
@@ -217,6 +229,10 @@ test.describe('mixing and draw', () => {
     await expect(page.getByTestId('pull-to')).toHaveText(['Pull to 10 units', 'Then to 16 units']);
     await expect(page.getByText(/cannot tell whether these may be mixed/)).toBeVisible();
     await expectAccessible(page);
+    await press(page, 'Add a draw');
+    await press(page, 'Remove draw 1');
+    await expect(textbox(page, 'Dose 1')).toHaveValue('300');
+    await expect(page.getByRole('alert')).toHaveCount(0);
   });
 
   test('the plunger sits at the right mark on each syringe', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -38,11 +38,16 @@ const MODES = {
 
 const FIRST_MODES = { reconstitution: 'mix', draw: 'doseToDraw' };
 
+const Kinds = memo(function Kinds({ kind, navigation }) {
+  const show = (chosen) => navigation.setParams({ kind: chosen });
+  return <Segmented label="Calculator" options={KINDS} value={kind} onChange={show} />;
+});
+
 export function CalculatorsScreen({ navigation, route }) {
   const kind = route.params?.kind === 'draw' ? 'draw' : 'reconstitution';
   const [modes, setModes] = useState(FIRST_MODES);
-  const forms = useCalculatorForms();
   const vials = useSavedVials();
+  const forms = useCalculatorForms(vials);
   const choice = useSyringeChoice();
   const scrollRef = useRef(null);
   const { echo, report } = useEchoListener();
@@ -62,15 +67,24 @@ export function CalculatorsScreen({ navigation, route }) {
     [MIXING, TOPPING_UP, DRAWING].forEach((each) => fillFrom(route.params?.vialId, each));
   }
 
-  const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0 });
+  const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0 }), []);
 
-  function changeMode(mode) {
-    setModes({ ...modes, [kind]: mode });
-    scrollToTop();
-  }
+  const changeMode = useCallback(
+    (mode) => {
+      setModes((current) => ({ ...current, [kind]: mode }));
+      scrollToTop();
+    },
+    [kind, scrollToTop],
+  );
 
-  function drawFrom(saved, { dose, dosePart, iuPerMg }) {
-    forms.draw.replace({ ...drawFromVial(saved, forms.draw.form), dose, dosePart, iuPerMg });
+  function drawFrom(saved, { dose, filledDose, dosePart, iuPerMg }) {
+    forms.draw.replace((current) => ({
+      ...drawFromVial(saved, current),
+      dose,
+      filledDose,
+      dosePart,
+      iuPerMg,
+    }));
     setModes(FIRST_MODES);
     navigation.setParams({ kind: 'draw' });
     scrollToTop();
@@ -97,12 +111,7 @@ export function CalculatorsScreen({ navigation, route }) {
           ) : null
         }
       >
-        <Segmented
-          label="Calculator"
-          options={KINDS}
-          value={kind}
-          onChange={(chosen) => navigation.setParams({ kind: chosen })}
-        />
+        <Kinds kind={kind} navigation={navigation} />
         <EchoContext value={report}>
           <Calculator
             forms={forms}

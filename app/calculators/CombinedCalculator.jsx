@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MAX_DRAWS } from '@/src/lib/calculators/combined';
-import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
+import { BLANK_DRAW, solveCombined, withDraw } from '@/src/lib/calculators/forms/draw';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
 import { Divider } from './components/Divider';
@@ -20,10 +20,8 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
   const sources = draws.map((draw) => vials.find(draw.vialId));
   const answer = solveCombined(draws, syringe, sources.map(liquidIn));
 
-  const replaceAt = (index) => (form) =>
-    replace(draws.map((draw, at) => (at === index ? form : draw)));
-  const changeAt = (index) => (changes) => replaceAt(index)({ ...draws[index], ...changes });
-  const removeAt = (index) => () => replace(draws.filter((_, at) => at !== index));
+  const changeAt = (index) => (changes) =>
+    replace(withDraw(draws, index, { ...draws[index], ...changes }));
 
   return (
     <>
@@ -34,11 +32,10 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
             <CombinedDrawFields
               index={index}
               form={draw}
-              change={changeAt(index)}
-              replace={replaceAt(index)}
+              setDraws={replace}
               vials={vials}
               needsIuPerMg={answer.needsIuPerMg[index]}
-              onRemove={draws.length > LEAST_DRAWS ? removeAt(index) : null}
+              canRemove={draws.length > LEAST_DRAWS}
             />
             {index + 1 < MAX_DRAWS ? <Divider /> : null}
           </Fragment>

@@ -1,16 +1,16 @@
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '@/src/lib/calculators/forms/draw';
-import { withoutVial } from '@/src/lib/calculators/forms/from-vial';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { AmountField } from './components/AmountField';
 import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawField } from './components/DrawField';
 import { DrawModes } from './components/DrawModes';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { ResultActions } from './components/ResultActions';
+import { ConcentrationField, VialAmountField } from './components/SourceFields';
 import { isAnyWrong, SupplyFields } from './components/SupplyFields';
+import { UnitsChange } from './components/UnitsChange';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
 import { liquidIn } from './useSavedVials';
@@ -28,51 +28,39 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
     <>
       <Card>
         <DrawModes mode={mode} onMode={onMode} />
-        <LinkedVial saved={saved} onClear={() => replace(withoutVial(BLANK_DRAW, form))} />
+        <LinkedVial saved={saved} form={form} blankForm={BLANK_DRAW} replace={replace} />
         {isBackwards ? (
           <DrawField field={FIELDS.draw} value={form.draw} onChange={(draw) => change({ draw })} />
         ) : (
           <DoseFields form={form} change={change} parts={savedMix?.parts} />
         )}
-        {savedMix ? null : (
-          <AmountField
-            field={FIELDS.concentration}
-            usualUnit="mcg/mL"
-            value={form.concentration}
-            onChange={(concentration) => change({ concentration })}
-          />
-        )}
+        {savedMix ? null : <ConcentrationField form={form} change={change} />}
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
       </Card>
       <DrawResult
         answer={answer}
         title={isBackwards ? 'This draw holds' : 'Draw to'}
         onUnit={changeDoseUnit(form, change)}
-      />
+      >
+        <UnitsChange peptide={saved?.peptide} mix={answer.mix} />
+      </DrawResult>
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
       <Disclosure
         title="More"
-        summary="doses per vial, dead space, cost"
+        summary="doses per vial, dead space"
         forceOpen={isAnyWrong(answer.wrong, FIELDS.vialAmount)}
       >
         {savedMix ? null : (
-          <AmountField
-            field={FIELDS.vialAmount}
-            usualUnit="mg"
-            value={form.vialAmount}
-            onChange={(vialAmount) => change({ vialAmount })}
+          <VialAmountField
+            form={form}
+            change={change}
             optional
             hint="To count the doses in a vial."
           />
         )}
         <SupplyFields form={form} change={change} />
       </Disclosure>
-      <ResultActions
-        answer={answer}
-        saved={saved}
-        vials={vials}
-        onSaved={(vialId) => change({ vialId })}
-      />
+      <ResultActions answer={answer} saved={saved} vials={vials} change={change} />
     </>
   );
 }

@@ -5,15 +5,15 @@ import { Notice } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/NumberField';
 import { describeLabel } from '@/src/lib/calculators/facts';
 import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
-import { topUpFromVial, withoutVial } from '@/src/lib/calculators/forms/from-vial';
+import { topUpFromVial } from '@/src/lib/calculators/forms/from-vial';
 import {
   BLANK_RECONSTITUTION,
   solveReconstitution,
 } from '@/src/lib/calculators/forms/reconstitution';
+import { describeOtherMix } from '@/src/lib/calculators/mix-change';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
-import { AmountField } from './components/AmountField';
 import { BlendFields } from './components/BlendFields';
 import { DiluentFinder } from './components/DiluentFinder';
 import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
@@ -21,6 +21,7 @@ import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { MixingOptions } from './components/MixingOptions';
 import { ResultActions } from './components/ResultActions';
+import { VialAmountField } from './components/SourceFields';
 import { UnitsChange } from './components/UnitsChange';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
@@ -35,6 +36,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   const { powder, mix, plan } = answer;
   // Another labelled amount means another vial, whatever the form was first filled from.
   const saved = chosen && canHold(chosen.mix, powder) ? chosen : null;
+  const otherMix = saved && describeOtherMix(saved, mix);
   const found = isFinding && solveDiluent(forms.finder.form, { form, powder, syringe });
 
   function takeDiluent(diluentMl) {
@@ -52,20 +54,11 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   return (
     <>
       <Card>
-        <LinkedVial
-          saved={saved}
-          onClear={() => replace(withoutVial(BLANK_RECONSTITUTION, form))}
-        />
+        <LinkedVial saved={saved} form={form} blankForm={BLANK_RECONSTITUTION} replace={replace} />
         {form.parts ? (
           <BlendFields form={form} change={change} />
         ) : (
-          <AmountField
-            field={FIELDS.vialAmount}
-            usualUnit="mg"
-            value={form.vialAmount}
-            onChange={(vialAmount) => change({ vialAmount })}
-            inline
-          />
+          <VialAmountField form={form} change={change} inline />
         )}
         <NumberField
           field={FIELDS.diluent}
@@ -99,11 +92,12 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
         />
       ) : (
         <DrawResult answer={answer} onUnit={changeDoseUnit(form, change)}>
-          {answer.isStated ? <Notice tone="accent" text={describeLabel(answer)} /> : null}
+          {mix?.isStated ? <Notice tone="accent" text={describeLabel(answer)} /> : null}
+          {otherMix ? <Notice testID="other-mix" text={otherMix} /> : null}
           <UnitsChange peptide={saved?.peptide} mix={mix} />
         </DrawResult>
       )}
-      <Working steps={answer.steps} warnings={plan?.warnings} />
+      {found ? null : <Working steps={answer.steps} warnings={plan?.warnings} />}
       <MixingOptions
         form={form}
         change={change}
@@ -111,12 +105,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
         onBlend={scrollToTop}
         onTopUp={openTopUp}
       />
-      <ResultActions
-        answer={answer}
-        saved={saved}
-        vials={vials}
-        onSaved={(vialId) => change({ vialId })}
-      />
+      {found ? null : <ResultActions answer={answer} saved={saved} vials={vials} change={change} />}
     </>
   );
 }

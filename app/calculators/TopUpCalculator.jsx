@@ -4,17 +4,20 @@ import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { withoutVial } from '@/src/lib/calculators/forms/from-vial';
-import { BLANK_RECONSTITUTION } from '@/src/lib/calculators/forms/reconstitution';
+import { summarise } from '@/src/lib/calculators/facts';
 import { BLANK_TOP_UP, LEFT_TO_DILUTE, solveTopUp } from '@/src/lib/calculators/forms/top-up';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { AmountField } from './components/AmountField';
+import { Divider } from './components/Divider';
 import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
+import { Waiting } from './components/ResultFrame';
+import { ConcentrationField } from './components/SourceFields';
 import { TopUpActions } from './components/TopUpActions';
 import { TopUpResult } from './components/TopUpResult';
 import { Working } from './components/Working';
+import { useEcho } from './keyboard-echo';
 import { useSyringe } from './syringe-context';
 import { holdsLiquid } from './useSavedVials';
 
@@ -29,15 +32,7 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
   const chosen = vials.find(form.vialId);
   const saved = holdsLiquid(chosen) ? chosen : null;
   const answer = solveTopUp(form, syringe, saved?.mix);
-
-  // Left as they are, the forms would show the old mix, and this top-up made a second time.
-  function showNewDraw() {
-    change({ added: BLANK_TOP_UP.added, wanted: BLANK_TOP_UP.wanted });
-    if (forms.reconstitution.form.vialId === form.vialId) {
-      forms.reconstitution.replace(BLANK_RECONSTITUTION);
-    }
-    onDraw(saved, form);
-  }
+  useEcho(summarise(answer, syringe));
 
   return (
     <>
@@ -48,7 +43,7 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
           </Text>
           <Button title="Mix a new one" kind="quiet" onPress={() => onMode('mix')} />
         </Row>
-        <LinkedVial saved={saved} onClear={() => replace(withoutVial(BLANK_TOP_UP, form))} />
+        <LinkedVial saved={saved} form={form} blankForm={BLANK_TOP_UP} replace={replace} />
         {saved ? null : (
           <>
             <AmountField
@@ -57,14 +52,10 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
               value={form.left}
               onChange={(left) => change({ left })}
             />
-            <AmountField
-              field={FIELDS.concentration}
-              usualUnit="mcg/mL"
-              value={form.concentration}
-              onChange={(concentration) => change({ concentration })}
-            />
+            <ConcentrationField form={form} change={change} />
           </>
         )}
+        <Divider />
         <Segmented
           label="How to top up"
           options={WAYS}
@@ -80,7 +71,6 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
         ) : (
           <AmountField
             field={FIELDS.wantedConcentration}
-            usualUnit="mcg/mL"
             value={form.wanted}
             onChange={(wanted) => change({ wanted })}
             error={answer.refusal}
@@ -91,12 +81,13 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
       <Card>
         <DoseFields form={form} change={change} parts={saved?.mix.parts} optional inline />
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
+        {answer.mix ? <Waiting answer={answer} /> : null}
       </Card>
       {answer.plan ? (
         <DrawResult answer={answer} title="Then draw to" onUnit={changeDoseUnit(form, change)} />
       ) : null}
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
-      <TopUpActions answer={answer} saved={saved} onSaved={showNewDraw} />
+      <TopUpActions answer={answer} saved={saved} onSaved={() => onDraw(saved, form)} />
     </>
   );
 }

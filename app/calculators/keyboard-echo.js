@@ -11,8 +11,9 @@ export const EchoContext = createContext(null);
 export function useEcho(text) {
   const report = useContext(EchoContext);
   useEffect(() => {
-    report?.(text);
-    return () => report?.(null);
+    if (!report || !text) return undefined;
+    report(text);
+    return () => report(null);
   }, [report, text]);
 }
 

@@ -3,7 +3,7 @@ import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { valueIn } from '@/src/lib/calculators/forms/reader';
 import { handOverToVial } from '@/src/lib/calculators/handover';
-import { describeNewStrength } from '@/src/lib/calculators/mix-change';
+import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { readUseBy } from '@/src/lib/vials/use-by';
 import { thud } from '@/src/services/haptics';
 import { addBlendVial } from '@/src/store/actions/blends';
@@ -29,9 +29,8 @@ export function useSaveMix({ answer, target, asks, today }) {
   }
 
   return async function save(values) {
-    const message = target && describeNewStrength(target.mix, answer.mix);
-    const question = { title: 'Change this vial’s concentration?', message, action: 'Change it' };
-    if (message && !(await confirm(question))) return null;
+    const question = target && strengthQuestion(target.vial, answer.mix.concentration);
+    if (question && !(await confirm(question))) return null;
     const { ok, result } = await commit(values);
     if (!ok) return null;
     thud();

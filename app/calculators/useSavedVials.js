@@ -1,17 +1,20 @@
 import { useMemo } from 'react';
 import { useData } from '@/context/data';
+import { useNow } from '@/hooks/useNow';
 import { usualDose } from '@/src/lib/doses/history';
 import { describeVial } from '@/src/lib/vials/describe';
 import { mixOf } from '@/src/lib/vials/mix';
-import { openVials } from '@/src/lib/vials/stock';
+import { isExpired, openVials } from '@/src/lib/vials/stock';
+import { factLine } from '@/src/lib/words';
 
-/** The open vials, each as {vial, peptide, mix}. Worked out when data changes, never per key. */
+/** The open vials, each as {vial, peptide, mix, hasExpired}. Never worked out per key. */
 export function useSavedVials() {
   const state = useData();
+  const now = useNow();
   return useMemo(() => {
     const all = openVials(state).map((vial) => {
       const peptide = state.peptides.get(vial.peptideId);
-      return { vial, peptide, mix: mixOf(vial, peptide) };
+      return { vial, peptide, mix: mixOf(vial, peptide), hasExpired: isExpired(vial, now) };
     });
     const find = (vialId) => all.find(({ vial }) => vial.id === vialId) ?? null;
     const withUsualDose = (vialId) => {
@@ -19,7 +22,7 @@ export function useSavedVials() {
       return saved && { ...saved, usual: usualDose(state, saved.vial.peptideId) };
     };
     return { all, find, withUsualDose };
-  }, [state]);
+  }, [state, now]);
 }
 
 /** Whether there is liquid of a known concentration to draw or dilute. */
@@ -27,8 +30,8 @@ export const holdsLiquid = (saved) => Boolean(saved?.mix.concentration && saved.
 
 export const liquidIn = (saved) => (holdsLiquid(saved) ? saved.mix : null);
 
-export const asVialOption = ({ vial, peptide }) => ({
+export const asVialOption = ({ vial, peptide, hasExpired }) => ({
   value: vial.id,
   label: peptide.name,
-  detail: describeVial(vial),
+  detail: factLine(hasExpired && 'Expired', describeVial(vial)),
 });

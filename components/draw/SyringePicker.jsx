@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { OptionSheet } from '@/components/ui/Select';
@@ -14,7 +14,7 @@ const OPTIONS = SYRINGES.map((syringe) => ({
   detail: describeSyringe(syringe),
 }));
 
-export function SyringePicker({ value, onChange }) {
+export const SyringePicker = memo(function SyringePicker({ value, onChange }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { id, name } = syringeById(value);
@@ -39,7 +39,7 @@ export function SyringePicker({ value, onChange }) {
       ) : null}
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   target: { alignSelf: 'flex-start', maxWidth: '100%' },

@@ -1,14 +1,11 @@
 import { expect } from '@playwright/test';
+import { button, radio, shown, textbox } from './tracking';
 
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-// Screens lower in the stack stay in the page, hidden.
-export const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+export const press = (page, name) => button(page, name).click();
+export const choose = (page, name) => radio(page, name).click();
 
 export async function type(page, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) await field(page, label).fill(text);
+  for (const [label, text] of Object.entries(textByLabel)) await textbox(page, label).fill(text);
 }
 
 export async function expectFigures(page, textById) {
@@ -23,7 +20,7 @@ export const warningCodes = (page) =>
 export async function chooseSyringe(page, name) {
   await press(page, /^Syringe:/);
   await page.getByRole('radio').getByText(name, { exact: true }).click();
-  await expect(page.getByRole('button', { name: `Syringe: ${name}`, exact: true })).toBeVisible();
+  await expect(button(page, `Syringe: ${name}`)).toBeVisible();
 }
 
 export const openMore = (page) => press(page, /^More\s+(blend|doses)/);

@@ -61,5 +61,5 @@ export function BlendFields({ form, change }) {
 const styles = StyleSheet.create({
   part: { alignItems: 'flex-start' },
   name: { flexGrow: 1, flexBasis: 84 },
-  amount: { flexGrow: 1, flexBasis: 162 },
+  amount: { flexGrow: 1, flexBasis: 196 },
 });

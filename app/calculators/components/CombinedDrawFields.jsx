@@ -1,24 +1,22 @@
+import { memo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { BLANK_DRAW, numberedFields } from '@/src/lib/calculators/forms/draw';
-import { drawFromVial, withoutVial } from '@/src/lib/calculators/forms/from-vial';
+import { BLANK_DRAW, numberedFields, withDraw } from '@/src/lib/calculators/forms/draw';
+import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
 import { holdsLiquid, liquidIn } from '../useSavedVials';
-import { AmountField } from './AmountField';
 import { BandSwatch } from './BandSwatch';
 import { DoseFields, IuPerMgField } from './DoseFields';
 import { LinkedVial } from './LinkedVial';
+import { ConcentrationField } from './SourceFields';
 import { VialChooser } from './VialChooser';
 
-export function CombinedDrawFields({
-  index,
-  form,
-  change,
-  replace,
-  vials,
-  needsIuPerMg,
-  onRemove,
-}) {
+/** Memoised, so that a key typed into one draw leaves the fields of the others alone. */
+export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
+  const { index, form, setDraws, vials, needsIuPerMg, canRemove } = props;
+  const replace = (next) => setDraws((draws) => withDraw(draws, index, next));
+  const change = (changes) => replace({ ...form, ...changes });
+  const remove = () => setDraws((draws) => draws.filter((_, at) => at !== index));
   const fields = numberedFields(index);
   const saved = vials.find(form.vialId);
   const savedMix = liquidIn(saved);
@@ -34,16 +32,16 @@ export function CombinedDrawFields({
           label={`Use a vial for draw ${index + 1}`}
           onChoose={(vialId) => replace(drawFromVial(vials.withUsualDose(vialId), form))}
         />
-        {onRemove ? (
+        {canRemove ? (
           <Button
             icon="trash-outline"
             label={`Remove draw ${index + 1}`}
             kind="quiet"
-            onPress={onRemove}
+            onPress={remove}
           />
         ) : null}
       </Row>
-      <LinkedVial saved={saved} onClear={() => replace(withoutVial(BLANK_DRAW, form))} />
+      <LinkedVial saved={saved} form={form} blankForm={BLANK_DRAW} replace={replace} />
       <DoseFields
         field={fields.dose}
         usualUnit="mcg"
@@ -52,14 +50,9 @@ export function CombinedDrawFields({
         parts={savedMix?.parts}
       />
       {savedMix ? null : (
-        <AmountField
-          field={fields.concentration}
-          usualUnit="mcg/mL"
-          value={form.concentration}
-          onChange={(concentration) => change({ concentration })}
-        />
+        <ConcentrationField field={fields.concentration} form={form} change={change} />
       )}
       <IuPerMgField field={fields.iuPerMg} form={form} change={change} isNeeded={needsIuPerMg} />
     </>
   );
-}
+});

@@ -6,13 +6,15 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { describeDiluents } from '@/src/lib/calculators/diluent-advice';
+import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
 
 /** The volumes that the finder came up with. `onTake` is given the one that is tapped. */
 export function DiluentOptions({ answer, onTake }) {
   const styles = useStyles();
   const { syringe } = useSyringe();
-  const { summary, cautions, options } = describeDiluents(answer, syringe);
+  const { summary, cautions, options, echo } = describeDiluents(answer, syringe);
+  useEcho(echo);
   return (
     <>
       {summary ? <Text tone="muted">{summary}</Text> : null}

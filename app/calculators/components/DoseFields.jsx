@@ -2,7 +2,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { NumberField } from '@/components/ui/NumberField';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { splitTyped } from '@/src/lib/numbers/read';
+import { withUnit } from '@/src/lib/numbers/read';
 import { AmountField } from './AmountField';
 
 /** The dose, and for a blend's `parts`, which of them it measures. */
@@ -47,6 +47,6 @@ export function IuPerMgField({ form, change, isNeeded, field = FIELDS.iuPerMg })
   );
 }
 
-/** Takes a warning's offer of another unit. A unit typed after the digits would overrule it. */
+/** Takes a warning's offer of another unit. */
 export const changeDoseUnit = (form, change) => (unit) =>
-  change({ dose: { text: splitTyped(form.dose.text).figure, unit } });
+  change({ dose: withUnit(form.dose, unit, FIELDS.dose) });

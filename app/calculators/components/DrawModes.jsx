@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Segmented } from '@/components/ui/Segmented';
 
 const MODES = [
@@ -6,6 +7,6 @@ const MODES = [
   { value: 'combined', label: 'Several vials' },
 ];
 
-export function DrawModes({ mode, onMode }) {
+export const DrawModes = memo(function DrawModes({ mode, onMode }) {
   return <Segmented label="What to work out" options={MODES} value={mode} onChange={onMode} />;
-}
+});

@@ -7,7 +7,7 @@ import { isInVial } from '@/src/lib/calculators/vial-match';
 import { LogButton } from './LogButton';
 import { SaveSheet } from './SaveSheet';
 
-export function ResultActions({ answer, saved, vials, onSaved }) {
+export function ResultActions({ answer, saved, vials, change }) {
   const [isSaving, setSaving] = useState(false);
   const { mix, plan } = answer;
   // Once the mix is on a vial, logging is the next step.
@@ -36,7 +36,7 @@ export function ResultActions({ answer, saved, vials, onSaved }) {
           answer={answer}
           vials={vials}
           saved={saved}
-          onSaved={onSaved}
+          onSaved={(vialId) => change({ vialId, goneVial: null })}
           onClose={() => setSaving(false)}
         />
       ) : null}

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/Text';
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { describeNewStrength } from '@/src/lib/calculators/mix-change';
+import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { topUpVial } from '@/src/store/actions/vials';
 import { LogButton } from './LogButton';
 
@@ -15,7 +15,7 @@ export function TopUpActions({ answer, saved, onSaved }) {
   const { mix, addedMl, plan } = answer;
 
   async function save() {
-    const message = describeNewStrength(saved.mix, mix);
+    const { message } = strengthQuestion(saved.vial, mix.concentration);
     if (!(await confirm({ title: 'Top up this vial?', message, action: 'Top up' }))) return;
     const { ok } = await act(topUpVial, { vialId: saved.vial.id, addedMl });
     if (!ok) return;

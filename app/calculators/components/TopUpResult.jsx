@@ -1,6 +1,6 @@
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { writeConcentration } from '@/src/lib/calculators/concentration';
+import { writeStrength } from '@/src/lib/calculators/concentration';
 import { concentrationFact } from '@/src/lib/calculators/facts';
 import { Divider } from './Divider';
 import { Headline } from './Headline';
@@ -20,10 +20,13 @@ export function TopUpResult({ answer, peptide }) {
           <Text testID="top-up-volume" variant="heading">
             {added}
           </Text>{' '}
-          to go from {writeConcentration(before.concentration, before.unit)} to
+          to reach
         </Text>
         {/* With a dose, the draw's card below carries the concentration's ID. */}
         <Headline id={plan ? undefined : id} {...concentration} />
+        <Text variant="caption" tone="muted">
+          Before the top-up: {writeStrength(before)}
+        </Text>
       </Column>
       <UnitsChange peptide={peptide} mix={mix} />
     </>

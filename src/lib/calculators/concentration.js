@@ -1,6 +1,6 @@
 import { convert } from '../doses/amounts';
 import { exact } from '../numbers/exact';
-import { writeDerived } from '../numbers/write';
+import { writeDerived, writeTyped } from '../numbers/write';
 
 /** Amount per mL, in the vial's own unit. A label's figure wins, since powder takes up room. */
 export function concentrationOf({ total, diluentMl, labelConcentration }) {
@@ -12,3 +12,9 @@ export function writeConcentration(concentration, stockUnit, write = writeDerive
   const unit = stockUnit === 'IU' ? 'IU' : 'mcg';
   return write(convert(concentration, stockUnit, unit), `${unit}/mL`);
 }
+
+/** How to write a mix's concentration: one that `isStated` was typed, and keeps every digit. */
+export const writerFor = ({ isStated }) => (isStated ? writeTyped : writeDerived);
+
+export const writeStrength = (mix) =>
+  writeConcentration(mix.concentration, mix.unit, writerFor(mix));

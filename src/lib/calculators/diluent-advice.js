@@ -1,16 +1,20 @@
 import { writeDerived, writeTyped } from '../numbers/write';
+import { factLine, listOf } from '../words';
 import { LEAST_DRAW_ML } from './diluent';
 import { fits, nameScale, writeDraw } from './syringes';
-import { writeGivenDose, writePercent } from './wording';
+import { countWarnings, writeGivenDose, writePercent } from './wording';
 
 const writeMl = (volumeMl) => writeTyped(volumeMl, 'mL');
+
+const describeOverVial = (dose) =>
+  `${writeGivenDose(dose)} takes more than the whole vial. Check the dose and its unit.`;
 
 function adviseOnMarks({ suggested: { verdict, options }, capacityMl }, syringe) {
   const [closest] = options;
   const none = `No volume up to ${writeMl(capacityMl)}`;
   if (verdict === 'exact') {
     return {
-      summary: `Each lands exactly on a mark of ${nameScale(syringe)}. Tap one to use it.`,
+      summary: `On ${nameScale(syringe)}, each lands exactly on a mark. Tap one to use it.`,
       options,
     };
   }
@@ -28,7 +32,7 @@ function adviseOnDraw(
   const needed = writeDerived(diluentMl, 'mL');
   const isExact = usable?.diluentMl.equals(diluentMl);
   return {
-    summary: `For ${writeDraw(drawMl, syringe)} on ${nameScale(syringe)}:`,
+    summary: `For ${writeDraw(drawMl, syringe, writeTyped)} on ${nameScale(syringe)}:`,
     cautions: [
       overCapacity && `${needed} is more than a ${writeMl(capacityMl)} vial holds.`,
       !fits(drawMl, syringe) &&
@@ -39,13 +43,17 @@ function adviseOnDraw(
   };
 }
 
-/** The diluent finder's answer in words: a `summary`, any `cautions`, and `options` to take. */
+/** The finder's answer in words: a `summary`, `cautions`, `options` to take, and a one-line `echo`. */
 export function describeDiluents(answer, syringe) {
   const advise = answer.suggested ? adviseOnMarks : adviseOnDraw;
-  const { summary, cautions = [], options } = advise(answer, syringe);
+  const { summary, options, ...advice } = advise(answer, syringe);
+  const overVial = new Set(answer.overVial.map(describeOverVial));
+  const cautions = [...overVial, ...(advice.cautions ?? [])].filter(Boolean);
+  const volumes = options.map(({ diluentMl }) => writeMl(diluentMl));
   return {
     summary,
-    cautions: cautions.filter(Boolean),
+    cautions,
+    echo: factLine(volumes.length && `Diluent: ${listOf(volumes, 'or')}`, countWarnings(cautions)),
     options: options.map(({ diluentMl, drawsMl }) => ({
       diluentMl,
       title: writeMl(diluentMl),

@@ -1,10 +1,10 @@
-import { convert, partAmounts, wholeAmount } from '../doses/amounts';
+import { convert, partAmounts, stockUnit, wholeAmount } from '../doses/amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
-import { writeConcentration } from './concentration';
+import { writeConcentration, writerFor, writeStrength } from './concentration';
 import { writeDraw, writeDrawInFull } from './syringes';
-import { OTHER_MASS_UNIT, writeGivenDose, writeHandy } from './wording';
+import { countWarnings, OTHER_MASS_UNIT, writeGivenDose, writeHandy } from './wording';
 
 /* A fact is a figure for the result card: {id, figure, caption}. */
 
@@ -17,20 +17,26 @@ function perStep({ concentration, unit }, syringe) {
   };
 }
 
-export const concentrationFact = ({ concentration, unit }, write = writeDerived) => ({
+export const concentrationFact = (mix) => ({
   id: 'concentration',
-  figure: writeConcentration(concentration, unit, write),
-  caption: unit === 'mg' ? `or ${write(concentration, 'mg/mL')}` : 'Concentration',
+  figure: writeStrength(mix),
+  caption: mix.unit === 'mg' ? `or ${writerFor(mix)(mix.concentration, 'mg/mL')}` : 'Concentration',
 });
 
-function supplyFacts({ full, left, pricePerDose }, unit) {
+function supplyFacts({ full, left, pricePerDose }, { unit, deadSpaceMl }) {
+  // Its field is folded away, so the count has to say that dead space lowered it.
+  const loss = deadSpaceMl?.gt(0) ? ', after dead space' : '';
   const { count, leftOver } = left ?? full ?? {};
   return [
-    full && { id: 'doses-per-vial', figure: writeTyped(full.count, 'doses'), caption: 'Per vial' },
+    full && {
+      id: 'doses-per-vial',
+      figure: writeTyped(full.count, 'doses'),
+      caption: `Per vial${loss}`,
+    },
     left && {
       id: 'doses-left',
       figure: writeTyped(left.count, 'doses'),
-      caption: 'Still in the vial',
+      caption: `Still in the vial${full ? '' : loss}`,
     },
     count?.gt(0) &&
       leftOver.gt(0) && {
@@ -46,23 +52,22 @@ function supplyFacts({ full, left, pricePerDose }, unit) {
   ].filter(Boolean);
 }
 
-/** The figures under a result, the concentration first. One that was typed is never rounded. */
-export const factsOf = ({ mix, supply, isStated }, syringe) => [
-  concentrationFact(mix, isStated ? writeTyped : writeDerived),
+/** The figures under a result, the concentration first. */
+export const factsOf = ({ mix, supply }, syringe) => [
+  concentrationFact(mix),
   perStep(mix, syringe),
-  ...(supply ? supplyFacts(supply, mix.unit) : []),
+  ...(supply ? supplyFacts(supply, mix) : []),
 ];
 
 /** What a dose of a blend delivers: each part, then the whole. */
-export function blendLines({ dose, mix, amount }) {
+export function blendLines({ dose, mix }) {
   const parts = partAmounts(dose, mix.parts).map((part, index) => ({
     name: part.name,
     figure: (index === dose.part ? writeTyped : writeDerived)(part.amount, dose.unit),
   }));
-  const whole =
-    dose.unit === 'IU'
-      ? writeDerived(wholeAmount(dose, mix.parts), 'IU')
-      : writeHandy(amount, mix.unit);
+  const write = dose.derived || dose.part != null ? writeDerived : writeTyped;
+  const unit = stockUnit(dose.unit);
+  const whole = writeHandy(convert(wholeAmount(dose, mix.parts), dose.unit, unit), unit, write);
   return [...parts, { name: 'In all', figure: whole }];
 }
 
@@ -77,7 +82,7 @@ export function inBothUnits({ value, unit }) {
 
 /** Says that a label's figure is in use, and what the formula would have given. */
 export function describeLabel({ mix, byFormula }) {
-  const used = `Using the label’s ${writeConcentration(mix.concentration, mix.unit, writeTyped)}`;
+  const used = `Using the label’s ${writeStrength(mix)}`;
   return byFormula && !byFormula.equals(mix.concentration)
     ? `${used}, not amount ÷ diluent (${writeConcentration(byFormula, mix.unit)}).`
     : `${used}.`;
@@ -103,19 +108,20 @@ export const describeMix = ({ mix, diluentMl }, syringe) =>
     mix.total &&
       diluentMl &&
       `${writeTyped(mix.total, mix.unit)} in ${writeTyped(diluentMl, 'mL')}`,
-    writeConcentration(mix.concentration, mix.unit),
+    writeStrength(mix),
     `${syringe.name} syringe`,
     mix.deadSpaceMl?.gt(0) && `${writeTyped(mix.deadSpaceMl, 'mL')} dead space`,
   );
 
 /** A result in one line, for where there is no room for its card. */
-export function summarise({ mix, plan, combined }, syringe) {
+export function summarise({ mix, plan, combined, added }, syringe) {
   const volumeMl = combined?.totalMl ?? plan?.volumeMl;
-  if (!volumeMl) return mix ? writeConcentration(mix.concentration, mix.unit) : null;
-  const { length } = combined?.allWarnings ?? plan.warnings;
+  const topUp = added && `Add ${added}`;
+  if (!volumeMl) return mix ? factLine(topUp, writeStrength(mix)) : null;
   return factLine(
+    topUp,
     plan?.dose.derived && writeGivenDose(plan.dose),
     writeDrawInFull(volumeMl, syringe),
-    length && (length === 1 ? '1 warning' : `${length} warnings`),
+    countWarnings(combined?.allWarnings ?? plan.warnings),
   );
 }

@@ -1,7 +1,7 @@
 import { withdrawal } from '../doses/amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
-import { writeConcentration } from './concentration';
+import { writeStrength } from './concentration';
 import { onScale, syringeById, writeDraw, writeDrawInFull } from './syringes';
 import { writeGivenDose } from './wording';
 
@@ -31,11 +31,12 @@ export function describeChangeSince(log, { mix, parts, syringe }) {
   });
 }
 
-/** Old and new, if saving this mix would change a mixed vial's concentration. */
-export function describeNewStrength(vialMix, mix) {
-  if (!vialMix.concentration || vialMix.concentration.equals(mix.concentration)) return null;
-  const [was, now] = [vialMix, mix].map((each) =>
-    writeConcentration(each.concentration, each.unit),
-  );
-  return `This vial is ${was}, and would become ${now}. What is left stays the same.`;
+/** Says so where the figures in a calculator are not the mix that its saved vial holds. */
+export function describeOtherMix({ vial, mix: vialMix }, mix) {
+  if (!vialMix.concentration || mix?.concentration.equals(vialMix.concentration)) return null;
+  const now = writeStrength(vialMix);
+  if (mix) return `This is a different mix from the saved vial, which is ${now}.`;
+  return vial.topUps.length
+    ? `This vial was topped up, and is now ${now}. To draw from it, use Mixing and draw.`
+    : null;
 }

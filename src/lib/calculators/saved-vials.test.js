@@ -1,25 +1,18 @@
-import { TABLES } from '../../store/schema';
-import { mixOf } from '../vials/mix';
 import { BLANK_DRAW } from './forms/draw';
 import { drawFromVial, reconstitutionFromVial } from './forms/from-vial';
 import { BLANK_RECONSTITUTION, solveReconstitution, toggleBlend } from './forms/reconstitution';
 import { handOverToLog, handOverToVial } from './handover';
+import { describeOtherMix } from './mix-change';
 import { syringeById } from './syringes';
+import { savedVial } from './testing/saved';
 import { blendOf, codesOf, drawToDose, reconstitute, typedInto } from './testing/typed';
 import { canHold } from './vial-match';
 
 const syringe = syringeById(null);
-const usual = { amount: '250', unit: 'mcg', part: null };
 const PARTS = [
   { name: 'A', amount: '8' },
   { name: 'B', amount: '2' },
 ];
-
-function savedVial(fields, parts = []) {
-  const mixed = { total: '5', balance: '5', diluentMl: '2', concentration: '2.5' };
-  const vial = { ...TABLES.vials.columns, id: 'v', peptideId: 'p', ...mixed, ...fields };
-  return { vial, mix: mixOf(vial, { parts }), usual };
-}
 
 const reopen = (saved) =>
   solveReconstitution(reconstitutionFromVial(saved, BLANK_RECONSTITUTION), syringe, saved.mix);
@@ -43,6 +36,26 @@ describe('a calculator filled from a vial', () => {
 
   test('warns by what is left', () => {
     expect(codesOf(reopen(savedVial({ balance: '0.1' })).plan)).toEqual(['over-vial']);
+  });
+
+  test('counts what is left under a new mix too, and says that the mix differs', () => {
+    const saved = savedVial({ balance: '0.1' });
+    const { plan, mix } = reconstitute(
+      { vialAmount: '5', diluent: '1', dose: '200' },
+      null,
+      saved.mix,
+    );
+    expect(codesOf(plan)).toEqual(['over-vial']);
+    expect(describeOtherMix(saved, mix)).toContain('which is 2,500 mcg/mL');
+    expect(describeOtherMix(saved, reopen(saved).mix)).toBeNull();
+  });
+
+  test('leaves out a dose of one part where it cannot show the parts', () => {
+    const saved = {
+      ...savedVial({ unit: 'IU' }, PARTS),
+      usual: { amount: '1', unit: 'IU', part: 1 },
+    };
+    expect(reconstitutionFromVial(saved, BLANK_RECONSTITUTION).dose.text).toBe('');
   });
 
   test('keeps a typed dose, but never carries one peptide’s usual dose to another', () => {

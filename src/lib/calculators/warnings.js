@@ -3,7 +3,7 @@ import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { nearestOf } from './marks';
 import { fits, writeDraw } from './syringes';
-import { OTHER_MASS_UNIT, writeGivenDose, writeHandy, writePercent } from './wording';
+import { isAsTyped, OTHER_MASS_UNIT, writeGivenDose, writeHandy, writePercent } from './wording';
 
 const LEAST_ML = exact('0.02');
 const MOST_ML = exact(1);
@@ -18,8 +18,10 @@ function unitSlip({ dose, mix, volumeMl }) {
   const swapped = withdrawal({ ...dose, unit }, mix);
   if (!isUsualSize(swapped.volumeMl) || exceedsVial(swapped.cost, mix)) return null;
   const size = volumeMl.gt(MOST_ML) ? 'large' : 'small';
+  // A concentration typed in the wrong unit gives this same draw, so it is named too.
+  const suspects = mix.isStated ? 'the units of the dose and the concentration' : 'the unit';
   return {
-    message: `Check the unit: ${writeGivenDose(dose)} makes a very ${size} draw, and 1 mg is 1,000 mcg.`,
+    message: `Check ${suspects}: ${writeGivenDose(dose)} makes a very ${size} draw, and 1 mg is 1,000 mcg.`,
     // One tap may lower a dose a thousandfold, but never raise it.
     ...(unit === 'mcg' && {
       fix: { label: `Did you mean ${writeTyped(dose.amount, unit)}?`, unit },
@@ -27,19 +29,22 @@ function unitSlip({ dose, mix, volumeMl }) {
   };
 }
 
-function overVial({ mix, amount, cost }) {
+function overVial({ dose, mix, amount, cost }) {
   if (!exceedsVial(cost, mix)) return null;
   const subject = cost.equals(amount) ? 'This dose' : 'With dead space, this dose';
-  const available = writeHandy(mix.left ?? mix.total, mix.unit);
-  const isFull = !mix.left || mix.total?.equals(mix.left);
+  const write = cost.equals(amount) && isAsTyped({ dose, mix }) ? writeTyped : writeDerived;
+  const stock =
+    mix.left && !mix.total?.equals(mix.left)
+      ? `has ${writeHandy(mix.left, mix.unit)} left`
+      : `holds only ${writeHandy(mix.total, mix.unit, writeTyped)}`;
   return {
-    message: `${subject} takes ${writeHandy(cost, mix.unit)}. The vial ${isFull ? `holds only ${available}` : `has ${available} left`}.`,
+    message: `${subject} takes ${writeHandy(cost, mix.unit, write)}. The vial ${stock}.`,
   };
 }
 
 const overOneMl = ({ endMl }) =>
   endMl.gt(MOST_ML) && {
-    message: `${writeDerived(endMl, 'mL')} is more than 1 mL, which is a large injection. Check each figure.`,
+    message: 'This is more than 1 mL, which is a large injection. Check each figure and its unit.',
   };
 
 const overSyringe = ({ endMl, syringe }) =>
@@ -49,7 +54,8 @@ const overSyringe = ({ endMl, syringe }) =>
 
 const tooSmall = ({ volumeMl }) =>
   volumeMl.lt(LEAST_ML) && {
-    message: `${writeDerived(volumeMl, 'mL')} is below 0.02 mL, too little to measure well. Mixing with more diluent makes a larger draw.`,
+    message:
+      'This is below 0.02 mL, too little to measure well. Mixing with more diluent makes a larger draw.',
   };
 
 function offMark({ marks }) {

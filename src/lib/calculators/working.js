@@ -1,41 +1,44 @@
 import { convert, wholeAmount } from '../doses/amounts';
 import { sum } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writeConcentration } from './concentration';
+import { writerFor, writeStrength } from './concentration';
 import { fits, nameScale, writeDraw, writeDrawInFull } from './syringes';
-import { DISCLAIMER, writeGivenDose, writeHandy } from './wording';
+import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from './wording';
 
 /* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
 
 const workingUnit = (stockUnit) => (stockUnit === 'IU' ? 'IU' : 'mcg');
-const writeStock = (amount, unit) =>
-  writeDerived(convert(amount, unit, workingUnit(unit)), workingUnit(unit));
+const writeStock = (amount, unit, write = writeDerived) =>
+  write(convert(amount, unit, workingUnit(unit)), workingUnit(unit));
+const writeTotal = (mix) => writeStock(mix.total, mix.unit, writeTyped);
+const writeAmount = (plan) =>
+  writeStock(plan.amount, plan.mix.unit, isAsTyped(plan) ? writeTyped : writeDerived);
 const isRounded = (text) => text.startsWith('≈');
 const term = (text) => (isRounded(text) ? `(${text})` : text);
 const equation = (left, right) => `${left} ${isRounded(right) ? '' : '= '}${right}`;
 const restate = (given, worked) => (given === worked ? given : equation(given, worked));
 const step = (title, text) => ({ title, text });
-const strengthOf = (mix) => writeConcentration(mix.concentration, mix.unit);
 const writeReading = ({ value, unit }) => writeTyped(value, unit);
 
 export const statedConcentrationStep = (title, reading, mix) =>
-  step(title, reading ? restate(writeReading(reading), strengthOf(mix)) : strengthOf(mix));
+  step(title, reading ? restate(writeReading(reading), writeStrength(mix)) : writeStrength(mix));
 
 /** From the readings of what is in the vial (`contents`), and its diluent or label. */
 export function mixingSteps({ contents, diluent, label, mix }) {
-  const total = writeStock(mix.total, mix.unit);
+  const total = writeTotal(mix);
   return [
     step('In the vial', restate(contents.map(writeReading).join(' + '), total)),
     label
       ? statedConcentrationStep('Concentration, from the label', label, mix)
       : step(
           'Concentration',
-          equation(`${term(total)} ÷ ${writeReading(diluent)}`, strengthOf(mix)),
+          equation(`${term(total)} ÷ ${writeReading(diluent)}`, writeStrength(mix)),
         ),
   ];
 }
 
-function doseSteps({ dose, mix, amount }) {
+function doseSteps(plan) {
+  const { dose, mix } = plan;
   const steps = [];
   let given = writeGivenDose(dose);
   if (dose.part != null) {
@@ -50,11 +53,11 @@ function doseSteps({ dose, mix, amount }) {
   if ((dose.unit === 'IU') !== (mix.unit === 'IU')) {
     given = `${given} at ${writeTyped(mix.iuPerMg)} IU per mg`;
   }
-  return [...steps, step('Dose', restate(given, writeStock(amount, mix.unit)))];
+  return [...steps, step('Dose', restate(given, writeAmount(plan)))];
 }
 
-function describeMark({ endMl, marks, syringe }) {
-  const level = writeDraw(endMl, syringe);
+function describeMark({ dose, endMl, marks, syringe }) {
+  const level = writeDraw(endMl, syringe, dose.derived ? writeTyped : writeDerived);
   if (!fits(endMl, syringe)) {
     return `${level} is past the last mark, ${writeDraw(syringe.capacityMl, syringe)}`;
   }
@@ -65,9 +68,9 @@ function describeMark({ endMl, marks, syringe }) {
 }
 
 function volumeSteps(plan) {
-  const { mix, syringe, amount, volumeMl } = plan;
+  const { mix, syringe, volumeMl } = plan;
   const volume = writeDerived(volumeMl, 'mL');
-  const division = `${term(writeStock(amount, mix.unit))} ÷ ${term(strengthOf(mix))}`;
+  const division = `${term(writeAmount(plan))} ÷ ${term(writeStrength(mix))}`;
   const scaling = `${term(volume)} × ${syringe.perMl} units per mL`;
   return [
     ...doseSteps(plan),
@@ -76,30 +79,29 @@ function volumeSteps(plan) {
   ];
 }
 
-function readBackSteps({ mix, syringe, amount, volumeMl }) {
-  const volume = writeDerived(volumeMl, 'mL');
-  const scaling = `${term(writeDraw(volumeMl, syringe))} ÷ ${syringe.perMl} units per mL`;
+function readBackSteps(plan) {
+  const { mix, syringe, volumeMl } = plan;
+  const volume = writeTyped(volumeMl, 'mL');
+  const scaling = `${writeDraw(volumeMl, syringe, writeTyped)} ÷ ${syringe.perMl} units per mL`;
   return [
     syringe.scale && step(`Volume, on ${nameScale(syringe)}`, equation(scaling, volume)),
-    step(
-      'Dose',
-      equation(`${term(volume)} × ${term(strengthOf(mix))}`, writeStock(amount, mix.unit)),
-    ),
+    step('Dose', equation(`${term(volume)} × ${term(writeStrength(mix))}`, writeAmount(plan))),
   ];
 }
 
-function supplySteps({ mix, amount, cost }, { full, left, price, pricePerDose }) {
-  const each = writeStock(cost, mix.unit);
+function supplySteps(plan, { full, left, price, pricePerDose }) {
+  const { mix, amount, cost } = plan;
+  const each = cost.gt(amount) ? writeStock(cost, mix.unit) : writeAmount(plan);
   const division = (available, { count, leftOver }) =>
-    `${term(writeStock(available, mix.unit))} ÷ ${term(each)} = ${writeTyped(count, 'doses')}` +
+    `${term(available)} ÷ ${term(each)} = ${writeTyped(count, 'doses')}` +
     (leftOver.gt(0) ? `, with ${writeHandy(leftOver, mix.unit)} left over` : '');
   const withDeadSpace = () =>
-    `${term(writeStock(amount, mix.unit))} + ${writeTyped(mix.deadSpaceMl, 'mL')} × ${term(strengthOf(mix))}`;
+    `${term(writeAmount(plan))} + ${writeTyped(mix.deadSpaceMl, 'mL')} × ${term(writeStrength(mix))}`;
   const sharedPrice = () => `${writeTyped(price)} ÷ ${writeTyped(full.count, 'doses')}`;
   return [
     cost.gt(amount) && step('Each draw, with dead space', equation(withDeadSpace(), each)),
-    full && step('Doses per vial', division(mix.total, full)),
-    left && step('Doses left', division(mix.left, left)),
+    full && step('Doses per vial', division(writeTotal(mix), full)),
+    left && step('Doses left', division(writeStock(mix.left, mix.unit), left)),
     pricePerDose && step('Cost per dose', equation(sharedPrice(), writeDerived(pricePerDose))),
   ];
 }
@@ -118,14 +120,14 @@ export const combinedSteps = ({ pulls }) =>
       .map(({ title, text }) => step(`Draw ${index + 1}: ${title}`, text)),
   );
 
-export function topUpSteps({ before, addedMl, mix }) {
-  const left = term(writeStock(before.left, mix.unit));
+export function topUpSteps({ before, addedMl, added, mix }) {
+  const left = term(writeStock(before.left, mix.unit, writerFor(before)));
   const volumeMl = before.left.div(before.concentration);
   const [was, now] = [volumeMl, volumeMl.add(addedMl)].map((ml) => writeDerived(ml, 'mL'));
   return [
-    step('Liquid left', equation(`${left} ÷ ${term(strengthOf(before))}`, was)),
-    step('After the top-up', equation(`${term(was)} + ${term(writeDerived(addedMl, 'mL'))}`, now)),
-    step('New concentration', equation(`${left} ÷ ${term(now)}`, strengthOf(mix))),
+    step('Liquid left', equation(`${left} ÷ ${term(writeStrength(before))}`, was)),
+    step('After the top-up', equation(`${term(was)} + ${term(added)}`, now)),
+    step('New concentration', equation(`${left} ÷ ${term(now)}`, writeStrength(mix))),
   ];
 }
 

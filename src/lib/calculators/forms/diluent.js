@@ -2,7 +2,8 @@ import { withdrawal } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { diluentForDraw, suggestDiluents } from '../diluent';
 import { readDraw } from './draw';
-import { blank, formReader } from './reader';
+import { blank, formReader, givenDose } from './reader';
+import { readContents } from './reconstitution';
 
 export const MAX_DOSES = 5;
 
@@ -18,7 +19,7 @@ export const otherDoseField = (index) => ({ ...FIELDS.dose, label: `Dose ${index
 /** Answers "How much diluent?" for the powder and dose on the reconstitution form. */
 export function solveDiluent(finder, { form, powder, syringe }) {
   const reader = formReader();
-  if (!powder.total) reader.missing.push(FIELDS.vialAmount.label);
+  readContents(reader, form);
   const wantsMarks = finder.goal === 'marks';
   const readings = [
     reader.needed(form.dose, FIELDS.dose),
@@ -33,10 +34,7 @@ export function solveDiluent(finder, { form, powder, syringe }) {
   const answer = { missing: reader.missing, wrong: reader.wrong };
   if (!reader.isComplete()) return answer;
 
-  const part = powder.parts ? form.dosePart : null;
-  const doses = readings.flatMap(({ value, unit }) =>
-    value ? [{ amount: value, unit, part }] : [],
-  );
+  const doses = readings.filter(({ value }) => value).map((each) => givenDose(each, form, powder));
   const amounts = doses.map((dose) => withdrawal(dose, powder)?.amount);
   if (!amounts.every(Boolean)) {
     return { ...answer, missing: [FIELDS.iuPerMg.label], needsIuPerMg: true };
@@ -45,6 +43,7 @@ export function solveDiluent(finder, { form, powder, syringe }) {
   return {
     ...answer,
     doses,
+    overVial: doses.filter((_, index) => amounts[index].gt(total)),
     capacityMl,
     drawMl,
     suggested: wantsMarks && suggestDiluents({ total, amounts, syringe, capacityMl }),

@@ -4,7 +4,17 @@ import { planCombined } from '../combined';
 import { doseInDraw, planDraw } from '../draw';
 import { volumeOf } from '../syringes';
 import { combinedSteps, statedConcentrationStep } from '../working';
-import { blank, crossesIu, drawAnswer, formReader, NO_EXTRAS, readExtras, valueIn } from './reader';
+import {
+  blank,
+  crossesIu,
+  drawAnswer,
+  formReader,
+  givenDose,
+  NO_EXTRAS,
+  readExtras,
+  unitsOf,
+  valueIn,
+} from './reader';
 
 export const BLANK_DRAW = {
   vialId: null,
@@ -24,6 +34,9 @@ export const numberedFields = (index) =>
       { ...FIELDS[name], label: `${FIELDS[name].label} ${index + 1}` },
     ]),
   );
+
+export const withDraw = (draws, index, form) =>
+  draws.map((draw, at) => (at === index ? form : draw));
 
 /** A syringe marked in mL has no units, so on one the draw can only be typed in mL. */
 export const drawField = (field, syringe) => (syringe.scale ? field : { ...field, units: ['mL'] });
@@ -49,16 +62,16 @@ function readSource(reader, form, savedMix, fields) {
   return {
     price,
     stated,
-    mix: { unit, concentration, total, left: null, parts: null, ...extras },
-    units: [unit, stated.unit],
+    mix: { unit, concentration, total, left: null, parts: null, isStated: true, ...extras },
+    units: unitsOf(vialAmount, stated),
   };
 }
 
 function readDoseAndSource(reader, form, savedMix, fields) {
-  const { value, unit } = reader.needed(form.dose, fields.dose);
+  const reading = reader.needed(form.dose, fields.dose);
   const source = readSource(reader, form, savedMix, fields);
-  const dose = { amount: value, unit, part: source.mix.parts ? form.dosePart : null };
-  return { ...source, dose, units: [...source.units, unit] };
+  const dose = givenDose(reading, form, source.mix);
+  return { ...source, dose, units: [...source.units, ...unitsOf(reading)] };
 }
 
 function askForIuPerMg(reader, form, { units }, fields) {
@@ -74,7 +87,7 @@ function answerWith(reader, form, source, syringe, doseOf) {
   const { mix, price, stated } = source;
   const plan = planDraw({ dose: doseOf(mix), mix, syringe });
   const steps = [statedConcentrationStep('Concentration', stated, mix)];
-  return { ...answer, mix, price, isStated: Boolean(stated), ...drawAnswer(plan, price, steps) };
+  return { ...answer, mix, price, ...drawAnswer(plan, price, steps) };
 }
 
 export function solveDoseToDraw(form, syringe, savedMix) {

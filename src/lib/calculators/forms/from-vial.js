@@ -3,7 +3,7 @@ import { exactOrNull } from '../../numbers/exact';
 import { entryOf } from '../../numbers/read';
 import { concentrationOf } from '../concentration';
 import { BLANK_DRAW } from './draw';
-import { BLANK_RECONSTITUTION } from './reconstitution';
+import { BLANK_RECONSTITUTION, withParts } from './reconstitution';
 import { BLANK_TOP_UP } from './top-up';
 
 /*
@@ -44,19 +44,21 @@ function liquidFields({ vial, mix }) {
 }
 
 /** A blend's parts in this vial, which may be a larger or smaller one than the recipe. */
-function partsField({ mix }) {
-  if (!mix.parts?.length || mix.unit !== 'mg') return { dosePart: null };
+function partsIn({ mix }) {
+  if (!mix.parts?.length || mix.unit !== 'mg') return null;
   const parts = partAmounts({ amount: mix.total, part: null }, mix.parts);
-  return { parts: parts.map(({ name, amount }) => ({ name, amount: entryOf(amount, 'mg') })) };
+  return parts.map(({ name, amount }) => ({ name, amount: entryOf(amount, 'mg') }));
 }
 
-export const reconstitutionFromVial = (saved, current) => ({
-  ...BLANK_RECONSTITUTION,
-  ...sharedFields(saved, current),
-  ...vialFields(saved),
-  ...liquidFields(saved),
-  ...partsField(saved),
-});
+export function reconstitutionFromVial(saved, current) {
+  const form = {
+    ...BLANK_RECONSTITUTION,
+    ...sharedFields(saved, current),
+    ...vialFields(saved),
+    ...liquidFields(saved),
+  };
+  return { ...form, ...withParts(form, partsIn(saved)) };
+}
 
 export const drawFromVial = (saved, current) => ({
   ...BLANK_DRAW,

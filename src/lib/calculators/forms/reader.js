@@ -30,9 +30,20 @@ export function formReader() {
 
 export const crossesIu = (...units) => new Set(units.map(stockUnit)).size > 1;
 
+/** The units of those readings that have anything typed. An empty field asks for no IU per mg. */
+export const unitsOf = (...readings) =>
+  readings.filter(({ status }) => status !== 'empty').map(({ unit }) => unit);
+
 /** An amount or concentration that was read, in mg or IU. Null if absent or not convertible. */
 export const valueIn = ({ value, unit }, stock, iuPerMg) =>
   value && convert(value, unit.replace('/mL', ''), stock, iuPerMg);
+
+/** A reading as a dose from this mix. Only a blend has parts for it to be of. */
+export const givenDose = ({ value, unit }, form, { parts }) => ({
+  amount: value,
+  unit,
+  part: parts?.length ? form.dosePart : null,
+});
 
 export const NO_EXTRAS = { iuPerMg: blank(), deadSpace: blank('mL'), price: blank() };
 

@@ -4,9 +4,19 @@ import { sum } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
 import { concentrationOf } from '../concentration';
 import { planDraw } from '../draw';
-import { isInVial } from '../vial-match';
+import { canHold } from '../vial-match';
 import { mixingSteps } from '../working';
-import { blank, crossesIu, drawAnswer, formReader, NO_EXTRAS, readExtras, valueIn } from './reader';
+import {
+  blank,
+  crossesIu,
+  drawAnswer,
+  formReader,
+  givenDose,
+  NO_EXTRAS,
+  readExtras,
+  unitsOf,
+  valueIn,
+} from './reader';
 
 export const BLANK_PART = { name: '', amount: blank('mg') };
 
@@ -26,7 +36,7 @@ export const partName = ({ name }, index) => name.trim() || `Part ${index + 1}`;
 export const partField = (index) => ({ ...FIELDS.partAmount, label: `Part ${index + 1} amount` });
 
 /** The powder: one labelled amount, or the parts of a blend. `total` is null until all are read. */
-function readContents(reader, form) {
+export function readContents(reader, form) {
   const contents = form.parts?.map((part, index) =>
     reader.needed(part.amount, partField(index)),
   ) ?? [reader.needed(form.vialAmount, FIELDS.vialAmount)];
@@ -46,7 +56,7 @@ function readContents(reader, form) {
 /**
  * Answers the reconstitution form: a `mix` once the vial is described, and a `plan` once there is
  * a dose too. `powder` is what the diluent finder needs, and is known before any diluent is. While
- * the form describes the saved `vialMix`, what is left in that vial counts.
+ * the form states the labelled amount of the saved `vialMix`, what is left in that vial counts.
  */
 export function solveReconstitution(form, syringe, vialMix = null) {
   const reader = formReader();
@@ -59,8 +69,7 @@ export function solveReconstitution(form, syringe, vialMix = null) {
   const hasMix = reader.isComplete() && !labelNeedsIu;
 
   const dose = reader.needed(form.dose, FIELDS.dose);
-  const needsIuPerMg =
-    crossesIu(unit, dose.unit) || (Boolean(label.value) && crossesIu(unit, label.unit));
+  const needsIuPerMg = crossesIu(...unitsOf(...contents, label, dose));
   if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
   const powder = { unit, total, parts, ...extras };
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg, powder };
@@ -68,16 +77,14 @@ export function solveReconstitution(form, syringe, vialMix = null) {
 
   const diluentMl = diluent.value;
   const concentration = concentrationOf({ total, diluentMl, labelConcentration });
-  const typedMix = { ...powder, concentration, left: null };
-  const mix = { ...typedMix, left: vialMix && isInVial(vialMix, typedMix) ? vialMix.left : null };
-  const given = { amount: dose.value, unit: dose.unit, part: parts ? form.dosePart : null };
-  const plan = dose.value && planDraw({ dose: given, mix, syringe });
+  const left = vialMix && canHold(vialMix, powder) ? vialMix.left : null;
+  const mix = { ...powder, concentration, left, isStated: Boolean(labelConcentration) };
+  const plan = dose.value && planDraw({ dose: givenDose(dose, form, mix), mix, syringe });
   return {
     ...answer,
     mix,
     diluentMl,
     price,
-    isStated: Boolean(labelConcentration),
     byFormula: labelConcentration && concentrationOf({ total, diluentMl }),
     ...drawAnswer(
       plan,
@@ -88,7 +95,7 @@ export function solveReconstitution(form, syringe, vialMix = null) {
 }
 
 // A dose of one part is cleared along with that part, or it would come to mean the whole.
-const withParts = (form, parts) =>
+export const withParts = (form, parts) =>
   form.dosePart === null || parts?.[form.dosePart]
     ? { parts }
     : { parts, dosePart: null, dose: blank(form.dose.unit) };

@@ -1,11 +1,11 @@
 import { stockUnit } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { writeDerived, writeTyped } from '../../numbers/write';
-import { writeConcentration } from '../concentration';
+import { writeStrength } from '../concentration';
 import { planDraw } from '../draw';
 import { concentrationAfterTopUp, diluentToReach } from '../top-up';
 import { topUpSteps } from '../working';
-import { blank, crossesIu, drawAnswer, formReader, valueIn } from './reader';
+import { blank, crossesIu, drawAnswer, formReader, givenDose, unitsOf, valueIn } from './reader';
 
 export const BLANK_TOP_UP = {
   vialId: null,
@@ -29,8 +29,16 @@ function readBefore(reader, form, savedMix, iuPerMg) {
   const unit = stockUnit(left.unit);
   const concentration = valueIn(stated, unit, iuPerMg);
   return {
-    before: { unit, concentration, left: valueIn(left, unit), total: null, parts: null, iuPerMg },
-    units: [unit, stated.unit],
+    before: {
+      unit,
+      concentration,
+      left: valueIn(left, unit),
+      total: null,
+      parts: null,
+      iuPerMg,
+      isStated: true,
+    },
+    units: unitsOf(left, stated),
   };
 }
 
@@ -42,11 +50,11 @@ export function solveTopUp(form, syringe, savedMix) {
   const goal = isByVolume
     ? reader.needed(form.added, FIELDS.addedDiluent)
     : reader.needed(form.wanted, FIELDS.wantedConcentration);
-  const mixUnits = isByVolume ? units : [...units, goal.unit];
+  const mixUnits = isByVolume ? units : [...units, ...unitsOf(goal)];
   const hasMix = reader.isComplete() && (iuPerMg || !crossesIu(...mixUnits));
 
   const dose = reader.optional(form.dose, FIELDS.dose);
-  const needsIuPerMg = crossesIu(...mixUnits, ...(dose.value ? [dose.unit] : []));
+  const needsIuPerMg = crossesIu(...mixUnits, ...unitsOf(dose));
   if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg };
   if (!hasMix) return answer;
@@ -55,22 +63,22 @@ export function solveTopUp(form, syringe, savedMix) {
     ? goal.value
     : diluentToReach(before, valueIn(goal, before.unit, iuPerMg));
   if (!addedMl) {
-    const now = writeConcentration(before.concentration, before.unit);
     return {
       ...answer,
       wrong: [FIELDS.wantedConcentration.label],
-      refusal: `Diluent can only lower the concentration, which is ${now} now.`,
+      refusal: `Diluent can only lower the concentration, which is ${writeStrength(before)} now.`,
     };
   }
-  const mix = { ...before, concentration: concentrationAfterTopUp(before, addedMl) };
-  const given = { amount: dose.value, unit: dose.unit, part: mix.parts ? form.dosePart : null };
-  const plan = dose.value && planDraw({ dose: given, mix, syringe });
+  const concentration = concentrationAfterTopUp(before, addedMl);
+  const mix = { ...before, concentration, isStated: !isByVolume };
+  const added = (isByVolume ? writeTyped : writeDerived)(addedMl, 'mL');
+  const plan = dose.value && planDraw({ dose: givenDose(dose, form, mix), mix, syringe });
   return {
     ...answer,
     before,
     addedMl,
-    added: (isByVolume ? writeTyped : writeDerived)(addedMl, 'mL'),
+    added,
     mix,
-    ...drawAnswer(plan, null, topUpSteps({ before, addedMl, mix })),
+    ...drawAnswer(plan, null, topUpSteps({ before, addedMl, added, mix })),
   };
 }

@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { exact, toSaved } from '../../numbers/exact';
+import { syringeById } from '../syringes';
+import { savedVial } from '../testing/saved';
+import { typedInto } from '../testing/typed';
+import { BLANK_DRAW, solveDoseToDraw } from './draw';
+import { followDraw, followReconstitution, followTopUp } from './follow-vial';
+import { drawFromVial, reconstitutionFromVial, topUpFromVial } from './from-vial';
+import { BLANK_RECONSTITUTION, solveReconstitution } from './reconstitution';
+import { BLANK_TOP_UP } from './top-up';
+
+const syringe = syringeById(null);
+const before = savedVial();
+const remixed = savedVial({ diluentMl: '1', concentration: '5' });
+
+const vials = fc
+  .record({
+    total: fc.constantFrom('5', '10'),
+    diluentMl: fc.constantFrom('1', '2', '3'),
+    stated: fc.constantFrom(null, '4', '15/11'),
+    topUps: fc.constantFrom([], [{}]),
+    deadSpaceMl: fc.constantFrom(null, '0.084'),
+  })
+  .map(({ stated, ...vial }) =>
+    savedVial({ ...vial, concentration: stated ?? toSaved(exact(vial.total).div(vial.diluentMl)) }),
+  );
+
+test('however a vial changes, its forms give its new figures or none', () => {
+  fc.assert(
+    fc.property(vials, vials, (was, now) => {
+      const mixing = followReconstitution(
+        reconstitutionFromVial(was, BLANK_RECONSTITUTION),
+        was,
+        now,
+      );
+      const drawing = followDraw(drawFromVial(was, BLANK_DRAW), was, now);
+      const mixes = [
+        solveReconstitution(mixing, syringe, now.mix).mix ?? now.mix,
+        solveDoseToDraw(drawing, syringe, now.mix).mix,
+      ];
+      const { concentration, total, deadSpaceMl } = now.mix;
+      mixes.forEach((mix) => expect(mix).toMatchObject({ concentration, total, deadSpaceMl }));
+    }),
+  );
+});
+
+describe('reconstitution', () => {
+  const typed = (texts) => typedInto({ ...BLANK_RECONSTITUTION, vialId: 'v' }, texts);
+
+  test.each([
+    ['a dose is logged', { vialAmount: '5', diluent: '3' }, savedVial({ balance: '4' })],
+    ['its own mix is saved', { vialAmount: '5000 mcg', diluent: '1,0' }, remixed],
+    ['it states another vial', { vialAmount: '10', diluent: '3' }, remixed],
+  ])('keeps what was typed when %s', (_, texts, after) => {
+    expect(followReconstitution(typed(texts), before, after)).toEqual(typed(texts));
+  });
+});
+
+test('a concentration hidden behind a vial does not come back when the vial goes', () => {
+  const form = typedInto({ ...BLANK_DRAW, vialId: 'v' }, { dose: '300', concentration: '2500' });
+  const followed = followDraw(form, before, null);
+  expect(followed).toMatchObject({ vialId: null, goneVial: 'Sample', dose: { text: '300' } });
+  expect(solveDoseToDraw(followed, syringe).missing).toEqual(['Concentration']);
+});
+
+test('a usual dose goes when the vial turns out to hold another peptide', () => {
+  const after = { ...savedVial({ peptideId: 'other' }), usual: null };
+  expect(followDraw(drawFromVial(before, BLANK_DRAW), before, after).dose.text).toBe('');
+});
+
+test('a top-up that was made is not offered a second time', () => {
+  const form = typedInto(topUpFromVial(before, BLANK_TOP_UP), { added: '1' });
+  const after = savedVial({ concentration: '5/3', topUps: [{}] });
+  expect(followTopUp(form, before, after).added.text).toBe('');
+});
