@@ -1,26 +1,48 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
-import { dayOf, instantOf, timeOf } from '@/src/lib/time/days';
+import { Keyboard, Platform } from 'react-native';
+import { dayOf, timeOf } from '@/src/lib/time/days';
 import { writeFullDay } from '@/src/lib/time/write';
 import { Button } from './Button';
 import { PickerBox } from './Select';
 import { Sheet } from './Sheet';
 
+// The picker works in UTC, so that what it shows is what is read back. In local time the two differ
+// after a journey, as Hermes keeps the zone that it started in.
+const timeZoneName = 'UTC';
+
 const MODES = {
-  date: { icon: 'calendar-outline', read: dayOf, write: writeFullDay, at: (day) => [day, '12:00'] },
-  time: { icon: 'time-outline', read: timeOf, write: String, at: (time) => ['2001-01-15', time] },
+  date: {
+    icon: 'calendar-outline',
+    current: dayOf,
+    write: writeFullDay,
+    toPicker: (day) => new Date(`${day}T12:00:00Z`),
+    read: (picked) => picked.toISOString().slice(0, 10),
+  },
+  time: {
+    icon: 'time-outline',
+    current: timeOf,
+    write: String,
+    toPicker: (time) => new Date(`2001-01-15T${time}:00Z`),
+    read: (picked) => picked.toISOString().slice(11, 16),
+  },
 };
 
 export function MomentInput({ label, mode, value, onChange, invalid }) {
-  const { icon, read, write, at } = MODES[mode];
+  const { icon, current, write, toPicker, read } = MODES[mode];
   const [shown, setShown] = useState(null);
 
   function open() {
-    const start = new Date(value ? instantOf(...at(value)) : Date.now());
+    Keyboard.dismiss();
+    const start = toPicker(value || current(Date.now()));
     if (Platform.OS !== 'android') return setShown(start);
-    const onValueChange = (event, picked) => onChange(read(picked));
-    return DateTimePickerAndroid.open({ mode, value: start, is24Hour: true, onValueChange });
+    return DateTimePickerAndroid.open({
+      mode,
+      timeZoneName,
+      value: start,
+      is24Hour: true,
+      onValueChange: (event, picked) => onChange(read(picked)),
+    });
   }
 
   function accept() {
@@ -43,6 +65,7 @@ export function MomentInput({ label, mode, value, onChange, invalid }) {
           <DateTimePicker
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
+            timeZoneName={timeZoneName}
             value={shown}
             onValueChange={(event, picked) => setShown(picked)}
           />
