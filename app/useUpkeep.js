@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
 import { useStore } from '@/context/data';
 import { onTimePassing } from '@/src/services/clock';
-import { syncAlerts } from '@/src/services/push/alerts';
+import { showAlert, syncAlerts } from '@/src/services/push/alerts';
 import { upkeep } from '@/src/store/actions/upkeep';
+import { raiseVialAlerts } from '@/src/store/actions/vial-alerts';
 
 // Long enough for the screen to draw first, and for a burst of changes to be synced once.
 const SETTLE_MS = 200;
+
+// An action that touches reminders runs upkeep itself. A restore, which replaces all, does not.
+const wasReplaced = (before, after) =>
+  Object.keys(after).every((key) => before[key] !== after[key]);
 
 /** Keeps reminders and notifications in step with the clock and with the saved data. */
 export function useUpkeep(enabled) {
@@ -13,17 +18,27 @@ export function useUpkeep(enabled) {
   useEffect(() => {
     if (!enabled) return undefined;
     let timer;
-    // A failed write changes nothing, and the next minute tries again.
-    const tend = () =>
-      store
-        .run(upkeep)
-        .catch(() => {})
-        .then(() => syncAlerts(store.getState));
-    const tendSoon = () => {
+    let seen = store.getState();
+    // A failed write changes nothing, and the next minute or change tries again.
+    const attempt = (action, input) => store.run(action, input).catch(() => {});
+
+    async function catchUp() {
       clearTimeout(timer);
-      timer = setTimeout(tend, SETTLE_MS);
-    };
-    const stops = [onTimePassing(tend), store.subscribe(tendSoon), () => clearTimeout(timer)];
+      const before = seen;
+      seen = store.getState();
+      if (wasReplaced(before, seen)) await attempt(upkeep);
+      else if (before.vials !== seen.vials)
+        (await attempt(raiseVialAlerts, { before }))?.forEach(showAlert);
+      syncAlerts(store.getState);
+    }
+
+    function catchUpSoon() {
+      clearTimeout(timer);
+      timer = setTimeout(catchUp, SETTLE_MS);
+    }
+
+    const tend = () => attempt(upkeep).then(catchUp);
+    const stops = [onTimePassing(tend), store.subscribe(catchUpSoon), () => clearTimeout(timer)];
     tend();
     return () => stops.forEach((stop) => stop());
   }, [store, enabled]);

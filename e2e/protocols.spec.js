@@ -140,3 +140,111 @@ test('times are masked as they are typed, and an impossible one is an error', as
   await button(page, 'Save protocol').click();
   await expect(words(page, 'The time must be from 00:00 to 23:59.')).toBeVisible();
 });
+
+test('with the app open, midnight brings the new day and noon misses the old', async ({ page }) => {
+  await createProtocol(page, () => textbox(page, 'Time 1').fill('23:00'));
+  await reopenAt(page, '06T23:50', '/today');
+  await expect(shown(page, 'due-card')).toHaveCount(1);
+  await page.clock.fastForward('30:00');
+  await expect(words(page, 'Thursday 7 January')).toBeVisible();
+  await expect(shown(page, 'due-card')).toContainText(['Yesterday 23:00', '23:00']);
+  await page.clock.fastForward('11:00:00');
+  await expect(shown(page, 'due-card')).toHaveCount(1);
+  await button(page, 'Calendar').click();
+  await expectDay(page, 6, 'Missed');
+});
+
+test('after a long absence, every day between is missed', async ({ page }) => {
+  await createProtocol(page);
+  await reopenAt(page, '30T07:00', '/calendar');
+  for (const day of [6, 20, 21, 29]) await expectDay(page, day, 'Missed');
+  await expectDay(page, 30, 'Upcoming');
+});
+
+test('after a flight, the dose is due once, at the same time on the clock', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  await createProtocol(page, () => textbox(page, 'Time 1').fill('15:00'));
+  await reopenAt(page, '06T15:00', '/today');
+  await page.getByRole('button', { name: /^Done/ }).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+
+  const storageState = await page.context().storageState();
+  const abroad = await browser.newPage({ baseURL, storageState, timezoneId: 'America/New_York' });
+  // 22:30 in New York, when the reminder would be missed if it had kept its instant.
+  await abroad.clock.install({ time: '2027-01-08T03:30:00Z' });
+  await abroad.goto('/today');
+  await expect(words(abroad, '1-day streak')).toBeVisible();
+  await expect(shown(abroad, 'due-card')).toContainText(['15:00']);
+  await abroad.close();
+});
+
+test('a chosen date counts without being added, and one before the start is an error', async ({
+  page,
+}) => {
+  await createProtocol(page, async () => {
+    await radio(page, 'Custom').click();
+    await radio(page, 'On dates').click();
+    await momentInput(page, 'Date to add').fill('2027-01-02');
+    await button(page, 'Save protocol').click();
+    await expect(words(page, '2 Jan 2027 is before the start date.')).toBeVisible();
+    await momentInput(page, 'Date to add').fill('2027-01-09');
+    await button(page, 'Add this date').click();
+    await momentInput(page, 'Date to add').fill('2027-01-28');
+  });
+  await page.goto('/calendar');
+  for (const day of [9, 28]) await expectDay(page, day, 'Upcoming');
+});
+
+test('an unnamed protocol follows its peptide, and the editor pauses and deletes', async ({
+  page,
+}) => {
+  await createProtocol(page);
+  await button(page, 'Edit').click();
+  await pickPeptide(page, 'Semaglutide');
+  await textbox(page, 'Dose').fill('250');
+  await button(page, 'Save protocol').click();
+  await button(page, 'Edit').click();
+  await button(page, 'More for Semaglutide').click();
+  await button(page, 'Pause').click();
+  await expect(words(page, 'Paused')).toBeVisible();
+  await button(page, 'More for Semaglutide').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Delete protocol').click();
+  await expect(words(page, 'No protocols yet')).toBeVisible();
+});
+
+test('a day is a thumb wide on the narrowest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/calendar');
+  const box = (day) => page.getByTestId(`day-2027-01-${day}`).boundingBox();
+  const [monday, sunday] = [await box('04'), await box('10')];
+  expect((sunday.x - monday.x) / 6).toBeGreaterThanOrEqual(44);
+  expect(sunday.x + sunday.width).toBeLessThanOrEqual(320);
+});
+
+test('where a page may not make notifications, a service worker shows them', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    window.Notification = class {
+      static permission = 'granted';
+      constructor() {
+        throw new TypeError('Illegal constructor');
+      }
+    };
+  });
+  await createProtocol(page, () => textbox(page, 'Time 1').fill('09:00'));
+  await page.clock.runFor(1000);
+  await page.clock.fastForward('01:00:00');
+  const shownAlerts = () =>
+    page.evaluate(async () => {
+      const worker = await navigator.serviceWorker.ready;
+      return (await worker.getNotifications()).map(({ body }) => body);
+    });
+  await expect.poll(shownAlerts).toEqual(['Your 09:00 reminder.']);
+});

@@ -1,36 +1,77 @@
-const IOS_LIMIT = 64;
+import { Platform } from 'react-native';
 
-export const system = {
+const IOS_LIMIT = 64;
+const isAndroid = Platform.OS === 'android';
+
+const fresh = () => ({
   status: 'undetermined',
+  /** What the user answers to the system's prompt. */
+  answer: 'granted',
+  channels: new Set(),
   scheduled: new Map(),
+  /** The ids that will really fire. A force stop on Android empties this, but not `scheduled`. */
+  alarms: new Set(),
   shown: [],
   refused: [],
-  tap: null,
-};
+  lastResponse: null,
+});
 
-export const resetSystem = () =>
-  Object.assign(system, { status: 'undetermined', scheduled: new Map(), shown: [], refused: [] });
+export const system = { ...fresh(), tap: null };
+
+export const resetSystem = () => Object.assign(system, fresh());
+
+async function getPermissionsAsync() {
+  const { status } = system;
+  return {
+    // Android 13 reports notifications that were never asked for as denied.
+    status: isAndroid && status === 'undetermined' ? 'denied' : status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+  };
+}
+
+function isRefused({ identifier, trigger }) {
+  if (isAndroid && !system.channels.has(trigger?.channelId)) return true;
+  const isFull = system.scheduled.size >= IOS_LIMIT && !system.scheduled.has(identifier);
+  return (
+    Boolean(trigger?.date) && (trigger.type !== 'date' || trigger.date <= Date.now() || isFull)
+  );
+}
 
 /** expo-notifications, holding the app to the limits that the phones set. */
 export const notificationsDouble = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler() {},
-  async setNotificationChannelAsync() {},
-  requestPermissionsAsync: async () => Object.assign(system, { status: 'granted' }),
-  getPermissionsAsync: async () => ({ status: system.status }),
+  setNotificationChannelAsync: async (id) => system.channels.add(id),
+  getPermissionsAsync,
+  requestPermissionsAsync() {
+    const prompts = system.status === 'undetermined' && (!isAndroid || system.channels.size);
+    if (prompts) system.status = system.answer;
+    return getPermissionsAsync();
+  },
   getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
-  cancelScheduledNotificationAsync: async (id) => system.scheduled.delete(id),
+  async cancelScheduledNotificationAsync(id) {
+    system.scheduled.delete(id);
+    system.alarms.delete(id);
+  },
   async scheduleNotificationAsync(request) {
-    const date = request.trigger?.date;
-    if (!date) system.shown.push(request.content);
-    else if (date <= Date.now() || system.scheduled.size >= IOS_LIMIT) system.refused.push(request);
-    else system.scheduled.set(request.identifier, request);
+    if (isRefused(request)) system.refused.push(request);
+    else if (!request.trigger?.date) system.shown.push(request.content);
+    else {
+      system.scheduled.set(request.identifier, request);
+      system.alarms.add(request.identifier);
+    }
   },
   addNotificationResponseReceivedListener(listener) {
-    system.tap = (request) => listener({ notification: { request } });
+    system.tap = (request) => {
+      system.lastResponse = { notification: { request } };
+      return listener(system.lastResponse);
+    };
     return { remove() {} };
   },
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
+  getLastNotificationResponse: () => system.lastResponse,
+  clearLastNotificationResponse() {
+    system.lastResponse = null;
+  },
 };

@@ -2,15 +2,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useStore } from '@/context/data';
-import { syncAlerts } from '@/src/services/push/alerts';
-import { requestPermission } from '@/src/services/push/local';
+import { allowAlerts } from '@/src/services/push/alerts';
 
 export function PermissionScreen({ onDone }) {
   const store = useStore();
 
   // The system's prompt stays up over the app, so there is no need to wait for its answer.
   function allow() {
-    requestPermission().then(() => syncAlerts(store.getState));
+    allowAlerts(store.getState);
     onDone();
   }
 

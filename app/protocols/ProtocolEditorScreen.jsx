@@ -4,6 +4,7 @@ import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { MomentField } from '@/components/ui/MomentField';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -12,30 +13,46 @@ import { useToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { doseEntry } from '@/src/lib/doses/form';
+import { nameOf } from '@/src/lib/schedule/agenda';
 import { protocolInput, protocolSchema, protocolValues } from '@/src/lib/schedule/form';
+import { capitalise } from '@/src/lib/words';
 import { saveProtocol } from '@/src/store/actions/protocols';
 import { PatternFields } from './components/PatternFields';
 import { TimeFields } from './components/TimeFields';
+import { useProtocolActions } from './useProtocolActions';
+
+function ProtocolMenu({ protocol, name, beforeDelete }) {
+  const { toggle, end, remove } = useProtocolActions(protocol, { beforeDelete });
+  return <MenuButton title={name} actions={[toggle, end, remove]} />;
+}
 
 function ProtocolEditor({ protocol }) {
-  const { settings, peptides } = useData();
+  const state = useData();
   const act = useAct();
   const toast = useToast();
-  const { form, submit } = useScreenForm({
+  const { form, submit, leave } = useScreenForm({
     schema: protocolSchema,
-    defaultValues: protocolValues(protocol, settings, useNow()),
+    defaultValues: protocolValues(state, protocol, useNow()),
     async save(values) {
       const { result } = await act(saveProtocol, { id: protocol?.id, ...protocolInput(values) });
-      if (result?.problem) form.setError('endDate', { message: result.problem });
-      if (result)
-        toast({ text: result.problem ? 'Check the schedule’s dates.' : 'Protocol saved' });
-      return Boolean(result?.protocolId);
+      if (!result) return false;
+      if (result.problem) {
+        form.setError(values.endDate ? 'endDate' : 'customDates', { message: result.problem });
+      }
+      toast({ text: result.problem ?? 'Protocol saved' });
+      return !result.problem;
     },
   });
 
   return (
     <Screen
       title={protocol ? 'Edit protocol' : 'New protocol'}
+      overline={protocol && capitalise(protocol.status)}
+      action={
+        protocol && (
+          <ProtocolMenu protocol={protocol} name={nameOf(state, protocol)} beforeDelete={leave} />
+        )
+      }
       footer={<Button title="Save protocol" kind="primary" onPress={submit} />}
     >
       <Card>
@@ -46,7 +63,7 @@ function ProtocolEditor({ protocol }) {
           name="peptideId"
           onChange={(next, previous) => previous && form.setValues(doseEntry(null))}
         />
-        <DoseFields form={form} peptide={peptides.get(form.watch('peptideId'))} />
+        <DoseFields form={form} peptide={state.peptides.get(form.watch('peptideId'))} />
         <FormField
           as={TextField}
           form={form}

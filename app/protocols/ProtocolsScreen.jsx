@@ -2,12 +2,15 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
+import { useNow } from '@/hooks/useNow';
 import { ProtocolCard } from './components/ProtocolCard';
 
 const ORDER = ['active', 'paused', 'ended'];
 
 export function ProtocolsScreen({ navigation }) {
-  const protocols = useData((state) => state.protocols);
+  const state = useData();
+  const now = useNow();
+  const { protocols } = state;
   const create = { icon: 'add', onPress: () => navigation.navigate('ProtocolEditor') };
   return (
     <Screen
@@ -15,7 +18,7 @@ export function ProtocolsScreen({ navigation }) {
       action={protocols.size ? <Button label="Create protocol" kind="primary" {...create} /> : null}
       list={{
         data: ORDER.flatMap((status) => protocols.where('status', status)),
-        renderItem: ({ item }) => <ProtocolCard protocol={item} />,
+        renderItem: ({ item }) => <ProtocolCard protocol={item} state={state} now={now} />,
         ListEmptyComponent: (
           <EmptyState
             icon="repeat"

@@ -2,7 +2,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { streaks } from '@/src/lib/progress/streaks';
+import { currentStreak } from '@/src/lib/progress/streaks';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 import { DueList } from './components/DueList';
@@ -13,12 +13,11 @@ import { StockNotices } from './components/StockNotices';
 export function TodayScreen() {
   const now = useNow();
   const state = useData();
-  const { current } = streaks(state);
   return (
     <Screen
       title="Today"
       overline={writeDayAs(dayOf(now), 'EEEE d MMMM')}
-      action={<Pill icon="flame" text={`${current}-day streak`} />}
+      action={<Pill icon="flame" text={`${currentStreak(state)}-day streak`} />}
     >
       <StockNotices />
       <DueList state={state} now={now} />

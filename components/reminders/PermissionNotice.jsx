@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useStore } from '@/context/data';
 import { onTimePassing } from '@/src/services/clock';
-import { syncAlerts } from '@/src/services/push/alerts';
-import { permission, PLATFORM_NOTE, requestPermission } from '@/src/services/push/local';
+import { allowAlerts } from '@/src/services/push/alerts';
+import { openSystemSettings, permission, PLATFORM_NOTE } from '@/src/services/push/local';
 
 export function PermissionNotice() {
   const store = useStore();
@@ -17,23 +17,24 @@ export function PermissionNotice() {
   }, []);
 
   async function allow() {
-    await requestPermission();
+    await allowAlerts(store.getState);
     setStatus(await permission());
-    syncAlerts(store.getState);
   }
 
   if (!status) return null;
   if (status === 'granted') return PLATFORM_NOTE && <Notice tone="accent" text={PLATFORM_NOTE} />;
-  const advice =
-    status === 'denied' && 'You can allow them in your device’s or browser’s settings.';
+  const denied = status === 'denied';
   const text = [
     'Notifications are off, so reminders will not alert you. They still show in the app.',
-    advice,
+    denied && !openSystemSettings && 'You can allow them in your browser’s settings.',
     PLATFORM_NOTE,
   ];
   return (
     <Notice text={text.filter(Boolean).join(' ')}>
-      {status === 'denied' ? null : <Button title="Allow reminders" onPress={allow} />}
+      {denied ? null : <Button title="Allow reminders" onPress={allow} />}
+      {denied && openSystemSettings ? (
+        <Button title="Open phone settings" onPress={openSystemSettings} />
+      ) : null}
     </Notice>
   );
 }

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { CardRow } from '@/components/ui/CardRow';
 import { Pill } from '@/components/ui/Pill';
-import { useData } from '@/context/data';
-import { GRACE } from '@/src/lib/schedule/agenda';
+import { isLoggable, nameOf } from '@/src/lib/schedule/agenda';
+import { dueTimeOf } from '@/src/lib/schedule/days';
+import { factLine } from '@/src/lib/words';
 import { STATUSES } from './statuses';
 
 /** A reminder, which opens its dose, or Log Dose if it can still be logged. */
-export function ReminderRow({ reminder, now }) {
+export function ReminderRow({ reminder, state, now, ...props }) {
   const navigation = useNavigation();
-  const protocol = useData((state) => state.protocols.get(reminder.protocolId));
-  const { id, doseLogId, dueAt, time, status } = reminder;
-  const loggable = id && protocol && status !== 'completed' && dueAt - now <= GRACE;
+  const { id, protocolId, doseLogId, status } = reminder;
+  const protocol = state.protocols.get(protocolId);
+  const loggable = isLoggable(reminder, now);
   const params = doseLogId ? { doseId: doseLogId } : loggable && { reminderId: id };
   return (
     <CardRow
       testID="reminder-row"
-      title={protocol?.name ?? 'Deleted protocol'}
-      detail={loggable ? `${time} · tap to log it` : time}
+      title={protocol ? nameOf(state, protocol) : 'Deleted protocol'}
+      detail={factLine(dueTimeOf(reminder), loggable && 'tap to log it')}
       onPress={params ? () => navigation.navigate('Log', params) : undefined}
+      {...props}
     >
       <Pill text={STATUSES[status].text} tone={STATUSES[status].tone} />
     </CardRow>

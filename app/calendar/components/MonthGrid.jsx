@@ -15,9 +15,9 @@ const Dot = ({ status }) => (
 
 export function MonthGrid({ weeks, selected, today, onSelect }) {
   const styles = useStyles();
-  const dayCell = ({ day, statuses }) => (
+  const dayCell = ({ day, statuses }, column) => (
     <Tappable
-      key={day}
+      key={column}
       testID={`day-${day}`}
       aria-label={[writeDayAs(day, 'd MMMM'), ...statuses.map((s) => STATUSES[s].text)].join(', ')}
       aria-pressed={day === selected}
@@ -37,22 +37,22 @@ export function MonthGrid({ weeks, selected, today, onSelect }) {
   return (
     <View>
       <View style={styles.week}>
-        {[...WEEKDAYS.slice(1), WEEKDAYS[0]].map((name) => (
-          <Text key={name} variant="caption" tone="muted" centred style={styles.cell}>
-            {name}
+        {WEEKDAYS.map(({ label }) => (
+          <Text key={label} variant="caption" tone="muted" centred style={styles.cell}>
+            {label}
           </Text>
         ))}
       </View>
       {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((cell, column) =>
-            cell ? dayCell(cell) : <View key={column} style={styles.cell} />,
+            cell ? dayCell(cell, column) : <View key={column} style={styles.cell} />,
           )}
         </View>
       ))}
       <Row style={styles.legend}>
         {Object.entries(STATUSES).map(([status, { text }]) => (
-          <Row key={status} nowrap>
+          <Row key={status} nowrap style={styles.key}>
             <Dot status={status} />
             <Text variant="caption" tone="muted">
               {text}
@@ -70,4 +70,5 @@ const useStyles = themedStyles((palette) => ({
   selected: { backgroundColor: palette.accentWash },
   dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', minHeight: 14 },
   legend: { justifyContent: 'center', paddingTop: space.sm },
+  key: { gap: 2 },
 }));

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
@@ -8,7 +7,7 @@ import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { WEEKDAYS } from '@/src/lib/schedule/days';
-import { SCHEDULE_FIELDS } from '@/src/lib/schedule/form';
+import { allDates, SCHEDULE_FIELDS } from '@/src/lib/schedule/form';
 import { isDay } from '@/src/lib/time/days';
 import { writeFullDay } from '@/src/lib/time/write';
 import { capitalise } from '@/src/lib/words';
@@ -21,32 +20,36 @@ const CUSTOM = [
   { value: 'interval', label: 'Every N days' },
   { value: 'dates', label: 'On dates' },
 ];
-const DAYS = WEEKDAYS.map((label, value) => ({ value, label }));
 
 const Weekdays = ({ value, onChange, error }) => (
   <Field label="Weekdays" error={error}>
-    <Chips label="Weekdays" options={DAYS} value={value} onChange={onChange} multiple />
+    <Chips label="Weekdays" options={WEEKDAYS} value={value} onChange={onChange} multiple />
   </Field>
 );
 
 function Dates({ value, onChange, error }) {
-  const [day, setDay] = useState('');
+  const { added, picked } = value;
   return (
     <>
-      <MomentField label="Date to add" value={day} onChange={setDay} error={error} />
+      <MomentField
+        label="Date to add"
+        value={picked}
+        onChange={(day) => onChange({ added, picked: day })}
+        error={error}
+      />
       <Button
         title="Add this date"
-        disabled={!isDay(day)}
-        onPress={() => onChange([...new Set([...value, day])].sort())}
+        disabled={!isDay(picked)}
+        onPress={() => onChange({ added: allDates(value), picked: '' })}
       />
       <Row>
-        {value.map((date) => (
+        {added.map((date) => (
           <Button
             key={date}
             icon="close"
             title={writeFullDay(date)}
             label={`Remove ${writeFullDay(date)}`}
-            onPress={() => onChange(value.filter((other) => other !== date))}
+            onPress={() => onChange({ added: added.filter((other) => other !== date), picked })}
           />
         ))}
       </Row>

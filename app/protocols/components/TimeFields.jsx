@@ -1,9 +1,11 @@
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
+import { space, textStyles } from '@/constants/tokens';
 import { MAX_TIMES, tidyTime, timeMask } from '@/src/lib/schedule/form';
 
 function TimeField({ value, onChange, ...props }) {
@@ -27,13 +29,14 @@ export function TimeFields({ form }) {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <Row key={id} nowrap>
+        <Row key={id} nowrap style={styles.row}>
           <Column grow>
             <FormField
               as={TimeField}
               form={form}
               name={`times.${index}.time`}
               label={`Time ${index + 1}`}
+              hint={index === fields.length - 1 && '24-hour clock: 8 in the evening is 20:00.'}
             />
           </Column>
           {fields.length > 1 ? (
@@ -41,6 +44,7 @@ export function TimeFields({ form }) {
               icon="close"
               label={`Remove time ${index + 1}`}
               kind="quiet"
+              style={styles.remove}
               onPress={() => remove(index)}
             />
           ) : null}
@@ -52,3 +56,9 @@ export function TimeFields({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  // Level with the box, which sits under its label.
+  remove: { marginTop: textStyles.captionStrong.lineHeight + space.xs },
+});

@@ -7,35 +7,38 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useAct } from '@/context/data';
-import { useToast } from '@/context/toast';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { nameScale, writeDraw } from '@/src/lib/calculators/syringes';
 import { writeBlendBreakdown, writeDose } from '@/src/lib/doses/describe';
 import { draftOf, newValues } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { writeDerived } from '@/src/lib/numbers/write';
+import { dueTimeOf } from '@/src/lib/schedule/days';
 import { siteById } from '@/src/lib/sites/rotation';
 import { dayOf } from '@/src/lib/time/days';
+import { writeNearDay } from '@/src/lib/time/write';
 import { writeLeft, writeMixed } from '@/src/lib/vials/describe';
-import { factLine } from '@/src/lib/words';
-import { reopenReminder, skipReminder } from '@/src/store/actions/reminders';
+import { capitalise, factLine } from '@/src/lib/words';
+import { useSkip } from '../useSkip';
 
 /** A due dose, showing exactly what Done will record. */
 export function DueCard({ reminder, state, now, held, onAnswer }) {
   const navigation = useNavigation();
   const doses = useDoseActions();
-  const act = useAct();
-  const toast = useToast();
-  const given = { reminderId: reminder.id };
-  const draft = draftOf(newValues(state, given, now), { given });
+  const skip = useSkip();
+  const given = { reminderId: reminder.id, takenNow: true };
+  const draft = { ...draftOf(newValues(state, given, now), { given }), takenAt: null };
   const { peptide, vial, plan, syringe, warnings } = reviewDose(
     state,
     { ...draft, takenAt: now },
     now,
   );
-  const subject = `${peptide.name} at ${reminder.time}`;
-  const source = vial ? factLine(`vial with ${writeLeft(vial)}`, writeMixed(vial, now)) : 'no vial';
+  const time = dueTimeOf(reminder);
+  const day = reminder.date === dayOf(now) ? '' : `${writeNearDay(reminder.date, now)} `;
+  const subject = `${peptide.name} ${day}at ${time}`;
+  const source = vial
+    ? factLine(`${writeLeft(vial)} in the vial`, writeMixed(vial, now))
+    : 'no vial';
   const openForm = () => navigation.navigate('Log', given);
 
   function done() {
@@ -44,27 +47,21 @@ export function DueCard({ reminder, state, now, held, onAnswer }) {
     return doses.save(draft);
   }
 
-  async function skip() {
+  function skipIt() {
     onAnswer();
-    if (!(await act(skipReminder, reminder)).ok) return;
-    toast({
-      text: 'Skipped',
-      action: { title: 'Undo', onPress: () => act(reopenReminder, reminder) },
-    });
+    return skip(reminder);
   }
 
   return (
     <Card testID="due-card">
       <Column gap="xs">
-        <Row spread nowrap>
+        <Row spread>
           <Text
             variant="heading"
             level={2}
             grow
           >{`${peptide.name} · ${writeDose(draft, peptide)}`}</Text>
-          <Pill
-            text={reminder.date === dayOf(now) ? reminder.time : `Yesterday ${reminder.time}`}
-          />
+          <Pill text={capitalise(day + time)} />
         </Row>
         {plan?.volumeMl ? (
           <Row baseline>
@@ -100,7 +97,7 @@ export function DueCard({ reminder, state, now, held, onAnswer }) {
           disabled={held}
           onPress={done}
         />
-        <Button title="Skip" label={`Skip ${subject}`} grow disabled={held} onPress={skip} />
+        <Button title="Skip" label={`Skip ${subject}`} grow disabled={held} onPress={skipIt} />
         <Button title="Log" label={`Log ${subject}`} grow onPress={openForm} />
       </Row>
     </Card>

@@ -1,11 +1,12 @@
-import { array, lazy, object, string } from 'yup';
+import { array, lazy, mixed, object } from 'yup';
 import { doseEntry } from '../doses/form';
-import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../forms/inputs';
+import { choiceInput, dayInput, fail, numberInput, textInput, timeInput } from '../forms/inputs';
 import { MAX_NAME_LENGTH } from '../limits';
 import { toSaved } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';
 import { entryOf } from '../numbers/read';
-import { dayOf } from '../time/days';
+import { dayOf, isDay } from '../time/days';
+import { writeFullDay } from '../time/write';
 import { doseOf } from './agenda';
 
 export const MAX_TIMES = 12;
@@ -47,12 +48,26 @@ const baseSchema = object({
 
 const countInput = (name) => ({ [name]: numberInput(SCHEDULE_FIELDS[name]) });
 
+/** The dates that were added, and the one that is picked but not added yet. */
+export const allDates = ({ added, picked }) =>
+  [...new Set(isDay(picked) ? [...added, picked] : added)].sort();
+
+const datesInput = mixed()
+  .transform((dates) => (Array.isArray(dates) ? dates : allDates(dates)))
+  .test((dates, context) => {
+    const { startDate, endDate } = context.parent;
+    const stray = (date, where) => fail(context, `${writeFullDay(date)} is ${where} date.`);
+    if (!dates.length) return fail(context, 'Add at least one date.');
+    if (dates[0] < startDate) return stray(dates[0], 'before the start');
+    return !endDate || dates.at(-1) <= endDate || stray(dates.at(-1), 'after the end');
+  });
+
 const PARAMETERS = {
   daily: {},
   weekly: { weekdays: array().min(1, 'Choose at least one weekday.') },
   cycling: { ...countInput('cycleOnDays'), ...countInput('cycleOffDays') },
   interval: countInput('everyNDays'),
-  dates: { customDates: array(string()).min(1, 'Add at least one date.') },
+  dates: { customDates: datesInput },
 };
 
 const kindOf = ({ scheduleType, customBy }) =>
@@ -60,14 +75,15 @@ const kindOf = ({ scheduleType, customBy }) =>
 
 export const protocolSchema = lazy((values) => baseSchema.shape(PARAMETERS[kindOf(values)]));
 
-export const protocolValues = (protocol, settings, now) => ({
+export const protocolValues = ({ settings, peptides }, protocol, now) => ({
   ...doseEntry(protocol && doseOf(protocol)),
-  name: protocol?.name ?? '',
+  // A name that only repeats the peptide's stays blank, so that it follows a change of peptide.
+  name: !protocol || protocol.name === peptides.get(protocol.peptideId).name ? '' : protocol.name,
   peptideId: protocol?.peptideId ?? null,
   scheduleType: protocol?.scheduleType ?? 'daily',
   customBy: protocol?.customDates.length ? 'dates' : 'interval',
   weekdays: protocol?.weekdays ?? [],
-  customDates: protocol?.customDates ?? [],
+  customDates: { added: protocol?.customDates ?? [], picked: '' },
   ...Object.fromEntries(
     Object.keys(SCHEDULE_FIELDS).map((name) => [name, entryOf(protocol?.[name] || null)]),
   ),

@@ -1,27 +1,41 @@
-import { addDays, instantOf, monthOf, weekdayOf } from '../time/days';
-import { agendaOn } from './agenda';
+import { addDays, daysBetween, instantOf, monthOf, weekdayOf } from '../time/days';
+import { activeProtocols, unstoredOn } from './agenda';
 
-export const firstOfNextMonth = (day) => `${monthOf(addDays(`${monthOf(day)}-01`, 31))}-01`;
-export const firstOfLastMonth = (day) => `${monthOf(addDays(`${monthOf(day)}-01`, -1))}-01`;
+/** A month is "YYYY-MM". */
+export const firstOf = (month) => `${month}-01`;
+export const nextMonth = (month) => monthOf(addDays(firstOf(month), 31));
+export const previousMonth = (month) => monthOf(addDays(firstOf(month), -1));
 
 export const dosesOn = (state, day) =>
   state.doseLogs.between(instantOf(day), instantOf(addDays(day, 1)) - 1);
 
-function statusesOn(state, day) {
-  const statuses = agendaOn(state, day).map(({ status }) => status);
-  return [...new Set(dosesOn(state, day).length ? ['completed', ...statuses] : statuses)];
+/** A dose has a dot of its own only where no reminder of its protocol speaks for that day. */
+function statusesOf(reminders, doses) {
+  const unscheduled = doses.some(
+    ({ protocolId }) => !protocolId || reminders.every((each) => each.protocolId !== protocolId),
+  );
+  const statuses = reminders.map(({ status }) => status);
+  return [...new Set(unscheduled ? ['completed', ...statuses] : statuses)];
 }
 
 /** A month's weeks from Monday, each of seven {day, statuses}, or null outside the month. */
-export function monthGrid(state, anyDay) {
-  const first = `${monthOf(anyDay)}-01`;
-  const lead = (weekdayOf(first) + 6) % 7;
-  const cell = (index) => {
-    const day = addDays(first, index - lead);
-    return monthOf(day) === monthOf(first) ? { day, statuses: statusesOn(state, day) } : null;
-  };
-  const weeks = Array.from({ length: 6 }, (_, week) =>
-    Array.from({ length: 7 }, (__, weekday) => cell(week * 7 + weekday)),
+export function monthGrid(state, month) {
+  const [first, after] = [firstOf(month), firstOf(nextMonth(month))];
+  const protocols = activeProtocols(state);
+  const stored = state.reminders.page(month);
+  const doses = state.doseLogs.between(instantOf(first), instantOf(after) - 1);
+
+  const cells = Array((weekdayOf(first) + 6) % 7).fill(null);
+  for (let index = 0; index < daysBetween(first, after); index++) {
+    const day = addDays(first, index);
+    const [start, end] = [instantOf(day), instantOf(addDays(day, 1))];
+    const statuses = statusesOf(
+      [...stored.filter(({ date }) => date === day), ...unstoredOn(protocols, day)],
+      doses.filter(({ takenAt }) => takenAt >= start && takenAt < end),
+    );
+    cells.push({ day, statuses });
+  }
+  return Array.from({ length: Math.ceil(cells.length / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (__, weekday) => cells[week * 7 + weekday] ?? null),
   );
-  return weeks.filter((week) => week.some(Boolean));
 }

@@ -1,28 +1,52 @@
 import { plannedAlerts } from '../../lib/alerts/plan';
-import { MINUTE } from '../../lib/time/days';
-import { cancel, permission, schedule, scheduledIds } from './local';
+import { GRACE } from '../../lib/schedule/agenda';
+import { cancel, permission, requestPermission, schedule, scheduledIds } from './local';
 
 let queue = Promise.resolve();
+
+// A force stop on Android clears the alarms but not the list of them, so each run sets its own.
+const setInThisRun = new Set();
 
 // Tracking never waits on an alert or fails with one, and the next sync tries again.
 const inTurn = (task) => (queue = queue.then(task).catch(() => {}));
 
 const allowed = async () => (await permission()) === 'granted';
+const idsOf = (alerts) => alerts.map(({ id }) => id);
 
-// Ids start with their instant. One that has just come due may not have been delivered yet.
-const isArriving = (id, now) => parseInt(id, 10) <= now && parseInt(id, 10) > now - MINUTE;
+async function set(alert) {
+  await schedule(alert);
+  setInThisRun.add(alert.id);
+}
+
+function unset(id) {
+  setInThisRun.delete(id);
+  return cancel(id);
+}
+
+/** Android may deliver an alert an hour late, so one that is past stays while it is still true. */
+function staleAmong(unwanted, state, now) {
+  if (!unwanted.length) return unwanted;
+  const awaited = idsOf(plannedAlerts(state, now - GRACE).filter(({ at }) => at <= now));
+  return unwanted.filter((id) => !awaited.includes(id));
+}
 
 /** Makes what the system has scheduled match the saved data. */
 export const syncAlerts = (getState) =>
   inTurn(async () => {
     const [scheduled, granted] = await Promise.all([scheduledIds(), allowed()]);
-    const now = Date.now();
-    const wanted = granted ? plannedAlerts(getState(), now) : [];
-    const stale = scheduled.filter(
-      (id) => !isArriving(id, now) && !wanted.some((alert) => alert.id === id),
-    );
-    await Promise.all(stale.map(cancel));
-    await Promise.all(wanted.filter(({ id }) => !scheduled.includes(id)).map(schedule));
+    const [state, now] = [getState(), Date.now()];
+    const wanted = granted ? plannedAlerts(state, now) : [];
+    const wantedIds = idsOf(wanted);
+    const unwanted = scheduled.filter((id) => !wantedIds.includes(id));
+    const missing = wanted.filter(({ id }) => !scheduled.includes(id) || !setInThisRun.has(id));
+    await Promise.allSettled(staleAmong(unwanted, state, now).map(unset));
+    await Promise.allSettled(missing.map(set));
   });
+
+/** Asks the user to allow notifications, and schedules them if they do. */
+export async function allowAlerts(getState) {
+  await requestPermission().catch(() => {});
+  await syncAlerts(getState);
+}
 
 export const showAlert = (alert) => inTurn(async () => (await allowed()) && schedule(alert));

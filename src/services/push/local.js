@@ -1,9 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const channelId = 'reminders';
 
 export const PLATFORM_NOTE = null;
+
+export const openSystemSettings = () => Linking.openSettings();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -28,8 +30,13 @@ export async function requestPermission() {
   await Notifications.requestPermissionsAsync();
 }
 
-/** 'granted', 'denied' or 'undetermined'. */
-export const permission = async () => (await Notifications.getPermissionsAsync()).status;
+/** 'granted', 'denied', or 'undetermined' while the app may still ask. */
+export async function permission() {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return status;
+  // From Android 13 the status is 'denied' even before the first prompt.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
 
 export const scheduledIds = async () =>
   (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
@@ -56,7 +63,7 @@ export function onOpen(handler) {
     if (!request || request.identifier === handledId) return;
     handledId = request.identifier;
     Notifications.clearLastNotificationResponse();
-    handler(request.content.data);
+    if (request.content.data) handler(request.content.data);
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(handle);
   handle(Notifications.getLastNotificationResponse());

@@ -1,9 +1,14 @@
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
+import { GRACE } from '../../lib/schedule/agenda';
+import { onTimePassing } from '../clock';
 
-const timers = new Map();
+const WORKER = '/alerts-worker.js';
+
+const waiting = new Map();
 const handlers = new Set();
 
 export const PLATFORM_NOTE = 'In a browser, reminders can alert you only while this page is open.';
+
+export const openSystemSettings = null;
 
 export const requestPermission = async () => window.Notification?.requestPermission();
 
@@ -12,25 +17,41 @@ export async function permission() {
   return status === 'default' ? 'undetermined' : status;
 }
 
-export const scheduledIds = async () => [...timers.keys()];
+export const scheduledIds = async () => [...waiting.keys()];
 
-export async function cancel(id) {
-  clearTimeout(timers.get(id));
-  timers.delete(id);
+export const cancel = async (id) => void waiting.delete(id);
+
+const opened = (data) => handlers.forEach((handler) => handler(data));
+
+async function show({ id, title, body, data }) {
+  const options = { body, tag: id, data };
+  try {
+    new Notification(title, options).onclick = () => {
+      window.focus();
+      opened(data);
+    };
+  } catch {
+    // Chrome on Android shows a notification only through a service worker.
+    await navigator.serviceWorker.register(WORKER);
+    await (await navigator.serviceWorker.ready).showNotification(title, options);
+  }
 }
 
-function show({ id, title, body, data }) {
-  timers.delete(id);
-  new Notification(title, { body, tag: id }).onclick = () => {
-    window.focus();
-    handlers.forEach((handler) => handler(data));
-  };
-}
+navigator.serviceWorker?.addEventListener('message', ({ data }) => opened(data));
 
+// The clock is read each minute, since a long timer stands still while the computer sleeps.
+onTimePassing(() => {
+  const now = Date.now();
+  for (const alert of [...waiting.values()].filter(({ at }) => at <= now)) {
+    waiting.delete(alert.id);
+    if (now - alert.at < GRACE) show(alert).catch(() => {});
+  }
+});
+
+/** Schedules an alert for its instant `at`, or with none shows it now. */
 export async function schedule(alert) {
-  const delay = alert.at - Date.now();
-  if (!alert.at) show(alert);
-  else if (delay < LONGEST_TIMER_MS) timers.set(alert.id, setTimeout(show, delay, alert));
+  if (alert.at) waiting.set(alert.id, alert);
+  else await show(alert);
 }
 
 export function onOpen(handler) {

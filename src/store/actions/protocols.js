@@ -2,26 +2,24 @@ import { exact } from '../../lib/numbers/exact';
 import { pendingReminders } from '../../lib/progress/outcomes';
 import { existing, refuseIf } from '../../lib/refusal';
 import { GRACE, reminderFor } from '../../lib/schedule/agenda';
-import { occursOn } from '../../lib/schedule/days';
-import { addDays, dayOf } from '../../lib/time/days';
+import { firstDayFrom, slotsOn } from '../../lib/schedule/days';
+import { dayOf } from '../../lib/time/days';
 import { newId } from '../ids';
 import { plan, upkeep } from './upkeep';
 
-const LONGEST_CYCLE_DAYS = 730;
-
-function dropPending(state, id, fromDay = '') {
-  const pending = pendingReminders(state);
-  const remove = pending.filter(({ protocolId, date }) => protocolId === id && date >= fromDay);
+function dropPending(state, id, isDropped = () => true) {
+  const remove = pendingReminders(state).filter((r) => r.protocolId === id && isDropped(r));
   return { ...state, reminders: state.reminders.change({ remove }) };
 }
 
-/** A dose logged before its reminder existed still completes it. */
-function claimLoggedDoses(state, { id: protocolId, peptideId }, now) {
+/** A dose logged before its reminder existed still completes it. `known` reminders did exist. */
+function claimLoggedDoses(state, { id: protocolId, peptideId }, known, now) {
   let { reminders, doseLogs } = state;
   for (const log of doseLogs.between(now - 2 * GRACE, now)) {
     if (log.peptideId !== peptideId || reminders.latest('doseLogId', log.id)) continue;
     const reminder = reminderFor({ ...state, reminders }, { ...log, protocolId });
     if (reminder?.status !== 'pending' || reminder.date !== dayOf(now)) continue;
+    if (known.includes(reminder)) continue;
     if (reminder.dueAt > now && dayOf(log.takenAt) !== reminder.date) continue;
     reminders = reminders.update(reminder, { status: 'completed', doseLogId: log.id });
     doseLogs = doseLogs.update(log, { protocolId });
@@ -29,18 +27,24 @@ function claimLoggedDoses(state, { id: protocolId, peptideId }, now) {
   return { ...state, reminders, doseLogs };
 }
 
+/** Plans a protocol afresh from today. A reminder at one of today's times is left as it is. */
 function replan(state, id, now) {
   const protocol = state.protocols.get(id);
-  if (protocol.status !== 'active') return state;
+  if (protocol.status !== 'active') return upkeep(state, null, now);
   const today = dayOf(now);
-  const planned = plan(dropPending(state, id, today), protocol, today, now, now - GRACE);
-  return upkeep(claimLoggedDoses(planned, protocol, now), null, now);
+  const times = slotsOn(protocol, today).map(({ time }) => time);
+  const isOutdated = ({ date, time }) => date > today || (date === today && !times.includes(time));
+  const planned = plan(dropPending(state, id, isOutdated), protocol, today, now, now - GRACE);
+  const known = state.reminders.between(today, today);
+  return upkeep(claimLoggedDoses(planned, protocol, known, now), null, now);
 }
 
-function hasDayFrom(protocol, today) {
-  const from = protocol.startDate > today ? protocol.startDate : today;
-  const soon = Array.from({ length: LONGEST_CYCLE_DAYS }, (_, offset) => addDays(from, offset));
-  return [...soon, ...protocol.customDates].some((day) => day >= from && occursOn(protocol, day));
+/** A protocol that ran to its end date carries on when that date is moved on or cleared. */
+function standingAfterEdit({ status, endDate, pausedAt, resumedAt }, edit, now) {
+  const hasPassed = (day) => Boolean(day) && day < dayOf(now);
+  const extended = status === 'ended' && hasPassed(endDate) && !hasPassed(edit.endDate);
+  if (!extended) return { status, pausedAt, resumedAt };
+  return pausedAt ? { status: 'paused', pausedAt } : { status: 'active', resumedAt: now };
 }
 
 /** Adds a protocol, or with an `id` edits one. Only what is pending changes. */
@@ -48,20 +52,20 @@ export function saveProtocol(initial, { id, ...fields }, now) {
   const state = upkeep(initial, null, now);
   const peptide = existing(state.peptides.get(fields.peptideId), 'peptide');
   const old = id ? existing(state.protocols.get(id), 'protocol') : null;
-  const { status = 'active', createdAt = now, pausedAt, resumedAt } = old ?? {};
   const protocol = {
     customDates: [],
     ...fields,
     id: id ?? newId(),
     name: fields.name || peptide.name,
-    status,
-    createdAt,
-    pausedAt,
-    resumedAt,
+    createdAt: old?.createdAt ?? now,
+    ...(old ? standingAfterEdit(old, fields, now) : { status: 'active' }),
   };
   refuseIf(exact(protocol.dose).lte(0), 'The dose must be more than 0.');
-  if (status !== 'ended' && !hasDayFrom(protocol, dayOf(now))) {
-    return { result: { problem: 'This schedule has no day left between its start and its end.' } };
+  if (!firstDayFrom(protocol, protocol.startDate)) {
+    return { result: { problem: 'This schedule has no day between its start and its end.' } };
+  }
+  if (!old && !firstDayFrom(protocol, dayOf(now))) {
+    return { result: { problem: 'Every day of this schedule is in the past.' } };
   }
   const protocols = state.protocols.change({ remove: old ? [old] : [], add: [protocol] });
   return {
@@ -70,19 +74,31 @@ export function saveProtocol(initial, { id, ...fields }, now) {
   };
 }
 
-function withFields(initial, id, fields, now) {
-  const state = upkeep(initial, null, now);
+function withFields(state, id, fields) {
   const protocol = existing(state.protocols.get(id), 'protocol');
   return dropPending({ ...state, protocols: state.protocols.update(protocol, fields) }, id);
 }
 
-export const pauseProtocol = (state, { id }, now) =>
-  withFields(state, id, { status: 'paused', pausedAt: now }, now);
+/** A screen can be out of date, and must neither revive an ended protocol nor repeat a change. */
+const onlyWhile =
+  (status, change) =>
+  (initial, { id }, now) => {
+    const state = upkeep(initial, null, now);
+    const protocol = existing(state.protocols.get(id), 'protocol');
+    refuseIf(protocol.status === 'ended', 'This protocol has ended.');
+    return protocol.status === status ? change(state, id, now) : state;
+  };
 
-export const resumeProtocol = (state, { id }, now) =>
-  replan(withFields(state, id, { status: 'active', pausedAt: null, resumedAt: now }, now), id, now);
+export const pauseProtocol = onlyWhile('active', (state, id, now) =>
+  withFields(state, id, { status: 'paused', pausedAt: now }),
+);
 
-export const endProtocol = (state, { id }, now) => withFields(state, id, { status: 'ended' }, now);
+export const resumeProtocol = onlyWhile('paused', (state, id, now) =>
+  replan(withFields(state, id, { status: 'active', pausedAt: null, resumedAt: now }), id, now),
+);
+
+export const endProtocol = (state, { id }, now) =>
+  withFields(upkeep(state, null, now), id, { status: 'ended' });
 
 /** Its doses and past reminders stay, with no protocol. */
 export function deleteProtocol(initial, { id }, now) {

@@ -2,12 +2,19 @@ import fc from 'fast-check';
 import { openTracker } from '@/test/tracker';
 import { plannedAlerts } from '../../lib/alerts/plan';
 import { streaks } from '../../lib/progress/streaks';
-import { todaysReminders } from '../../lib/schedule/agenda';
+import { looseEnds, nextDose, todaysReminders } from '../../lib/schedule/agenda';
 import { tidyTime } from '../../lib/schedule/form';
+import { monthGrid } from '../../lib/schedule/month';
 import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '../../lib/time/days';
 import { writeOutlook } from '../../lib/vials/outlook';
 import { deleteDose, undoDose } from './doses';
-import { deleteProtocol, pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
+import {
+  deleteProtocol,
+  endProtocol,
+  pauseProtocol,
+  resumeProtocol,
+  saveProtocol,
+} from './protocols';
 import { skipReminder } from './reminders';
 import { upkeep } from './upkeep';
 import { discardVial } from './vials';
@@ -258,5 +265,132 @@ test.each([
   const vialId = await tracker.vial('5 mg', { mix: { expiresAt } });
   expect(writeOutlook(tracker.state, tracker.state.vials.get(vialId), tracker.clock.now)).toBe(
     outlook,
+  );
+});
+
+const WEDNESDAYS = { scheduleType: 'weekly', weekdays: [3] };
+
+test('a skipped time is named as the clock shows it', async () => {
+  const { tracker } = await scheduled('2027-03-27 20:00', { times: ['02:30'] }, 'Europe/Berlin');
+  expect(plannedAlerts(tracker.state, tracker.clock.now)[0].body).toBe('Your 03:30 reminder.');
+});
+
+test('an edit leaves a pending time that it does not touch, and an extra dose an extra', async () => {
+  const plan = await scheduled('2027-01-06 08:00', { times: ['08:00', '18:00'] });
+  await plan.log();
+  await plan.goTo('2027-01-06 17:00');
+  await plan.log({ reminderId: null });
+  const evening = plan.reminders('2027-01-06')[1];
+  await plan.edit({ times: ['18:00'] });
+  expect(plan.on('2027-01-06')).toEqual(['08:00 completed', '18:00 pending']);
+  expect(plan.tracker.state.reminders.get(evening.id)).toEqual(evening);
+});
+
+test('a protocol can be edited after its last dose, and ended by a date in the past', async () => {
+  const plan = await scheduled('2027-01-06 08:00', { ...WEDNESDAYS, endDate: '2027-01-10' });
+  await plan.goTo('2027-01-08 08:00');
+  expect(await plan.edit({ name: 'Renamed' })).toEqual({ protocolId: plan.id });
+  await plan.edit({ endDate: '2027-01-07' });
+  expect(plan.tracker.state.protocols.get(plan.id).status).toBe('ended');
+  expect(await plan.edit({ startDate: '2027-01-07' })).toHaveProperty('problem');
+});
+
+test('a later end date carries on a protocol that ran out, with nothing missed between', async () => {
+  const plan = await scheduled('2027-01-06 08:00', { endDate: '2027-01-06' });
+  await plan.log();
+  await plan.goTo('2027-01-10 07:00');
+  await plan.edit({ endDate: '2027-01-11' });
+  expect(plan.tracker.state.reminders.all().map(({ date }) => date.slice(8))).toEqual([
+    '06',
+    '10',
+    '11',
+  ]);
+});
+
+test('a protocol that the user ended stays ended', async () => {
+  const plan = await scheduled('2027-01-06 10:00', { times: ['20:00'] });
+  const { log } = await plan.log();
+  await plan.tracker.run(endProtocol, plan);
+  await plan.edit({ endDate: '2027-06-01' });
+  await expect(plan.tracker.run(pauseProtocol, plan)).rejects.toThrow('has ended');
+  await expect(plan.tracker.run(resumeProtocol, plan)).rejects.toThrow('has ended');
+  await plan.tracker.run(deleteDose, log);
+  expect(plan.tracker.state.reminders.size).toBe(0);
+});
+
+test('a time offered on resuming lapses, but a deleted dose from before is missed', async () => {
+  const plan = await scheduled('2027-01-06 08:00');
+  const { log } = await plan.log();
+  await plan.tracker.run(pauseProtocol, plan);
+  await plan.goTo('2027-01-09 10:00');
+  await plan.tracker.run(resumeProtocol, plan);
+  expect(plan.on('2027-01-09')).toEqual(['08:00 pending']);
+  await plan.goTo('2027-01-09 21:00');
+  await plan.tracker.run(deleteDose, log);
+  expect([plan.on('2027-01-06'), plan.on('2027-01-09')]).toEqual([['08:00 missed'], []]);
+});
+
+test('reminders come back when a clock that ran ahead is put right', async () => {
+  const plan = await scheduled('2027-01-06 07:00');
+  await plan.goTo('2027-03-06 07:00');
+  await plan.goTo('2027-01-06 07:05');
+  expect(plan.tracker.state.reminders.where('status', 'missed')).toEqual([]);
+  expect(plannedAlerts(plan.tracker.state, plan.tracker.clock.now)[0].at).toBe(
+    at('2027-01-06 08:00'),
+  );
+});
+
+test('two protocols of one peptide at one time take a dose each', async () => {
+  const plan = await scheduled('2027-01-06 08:00');
+  await plan.edit({ id: undefined });
+  await plan.log();
+  await plan.log();
+  expect(plan.on('2027-01-06')).toEqual(['08:00 completed', '08:00 completed']);
+});
+
+test('a missed weekly dose is a loose end until a dose or the next reminder overtakes it', async () => {
+  const plan = await scheduled('2027-01-06 07:00', WEDNESDAYS);
+  async function looseOn(day) {
+    await plan.goTo(`2027-01-${day} 07:00`);
+    return looseEnds(plan.tracker.state, plan.tracker.clock.now).map(({ date }) => date);
+  }
+  expect(await looseOn('07')).toEqual(['2027-01-06']);
+  expect(await looseOn('13')).toEqual([]);
+  expect(await looseOn('14')).toEqual(['2027-01-13']);
+  await plan.log();
+  expect(await looseOn('15')).toEqual([]);
+});
+
+test('the next dose is known beyond the stored days', async () => {
+  const plan = await scheduled('2027-01-06 08:00', { scheduleType: 'custom', everyNDays: 30 });
+  await plan.log();
+  const { state } = plan.tracker;
+  expect(nextDose(state, state.protocols.all()).date).toBe('2027-02-05');
+});
+
+test('a dose just after midnight does not colour the new day as completed', async () => {
+  const plan = await scheduled('2027-01-11 20:00', { times: ['23:00'] });
+  await plan.goTo('2027-01-12 00:20');
+  await plan.log();
+  const [monday, tuesday] = monthGrid(plan.tracker.state, '2027-01')[2];
+  expect([monday, tuesday]).toEqual([
+    { day: '2027-01-11', statuses: ['completed'] },
+    { day: '2027-01-12', statuses: ['pending'] },
+  ]);
+});
+
+test('the current streak is the days kept since the last one missed', async () => {
+  const status = fc.constantFrom('completed', 'completed', 'skipped', 'pending', 'missed', null);
+  const { state } = await openTracker();
+  fc.assert(
+    fc.property(fc.array(status, { maxLength: 90, size: 'max' }), (days) => {
+      const add = days
+        .map((each, id) => ({ id, status: each, date: dayOf(at('2027-01-25') + id * DAY) }))
+        .filter((reminder) => reminder.status);
+      const since = days.slice(days.lastIndexOf('missed') + 1);
+      expect(streaks({ reminders: state.reminders.change({ add }) }).current).toBe(
+        since.filter((each) => each === 'completed' || each === 'skipped').length,
+      );
+    }),
   );
 });

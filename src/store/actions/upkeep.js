@@ -5,16 +5,18 @@ import { slotsOn } from '../../lib/schedule/days';
 import { addDays, dayOf, instantOf } from '../../lib/time/days';
 import { newId } from '../ids';
 
+const LAST_DAY = '9999-12-31';
+
 /** A day's slots, less one for each dose already taken or skipped, even at a time since changed. */
 function openSlots(state, protocol, day) {
-  let slots = slotsOn(protocol, day);
-  for (const { protocolId, status, time, dueAt } of state.reminders.between(day, day)) {
-    if (protocolId !== protocol.id) continue;
+  const all = slotsOn(protocol, day);
+  const stored = state.reminders.between(day, day).filter((r) => r.protocolId === protocol.id);
+  let slots = all.filter((slot) => stored.every(({ time }) => time !== slot.time));
+  for (const { status, time, dueAt } of stored) {
     const settled = status === 'completed' || status === 'skipped';
-    const taken =
-      slots.find((slot) => slot.time === time) ??
-      (settled && nearestTo(dueAt, slots, (slot) => slot.dueAt));
-    slots = slots.filter((slot) => slot !== taken);
+    if (!settled || all.some((slot) => slot.time === time)) continue;
+    const moved = nearestTo(dueAt, slots, (slot) => slot.dueAt);
+    slots = slots.filter((slot) => slot !== moved);
   }
   return slots;
 }
@@ -43,18 +45,32 @@ function planAhead(state, protocol, now) {
   return plan(state, protocol, last?.date ?? dayOf(now), now, last?.dueAt ?? now - GRACE);
 }
 
+/** A dose cannot be missed before it is due. One is marked so if the clock was once set ahead. */
+function reopenEarlyMisses(state, now) {
+  const early = state.reminders
+    .between(addDays(dayOf(now), -1), LAST_DAY)
+    .filter(({ status, dueAt }) => status === 'missed' && dueAt > now);
+  return { ...state, reminders: state.reminders.update(early, { status: 'pending' }) };
+}
+
+/** Whether a reminder is one that resuming offered for a time that was still in the pause. */
+const fellInPause = ({ date, dueAt }, protocol) =>
+  dueAt < protocol?.resumedAt && date >= dayOf(protocol.resumedAt - GRACE);
+
+const hasStopped = (protocol, { dueAt }, now) =>
+  !protocol || protocol.status === 'paused' || (protocol.status === 'ended' && dueAt > now);
+
 /** Moves pending reminders to local time, and closes those that are 12 hours old. */
 function agePending(state, now) {
   const [remove, add] = [[], []];
-  for (const reminder of pendingReminders(state)) {
-    const protocol = state.protocols.get(reminder.protocolId);
-    const dueAt = instantOf(reminder.date, reminder.time);
-    const overdue = now - dueAt >= GRACE;
-    const stopped = !protocol || protocol.status === 'paused';
-    if (!overdue && !stopped && dueAt === reminder.dueAt) continue;
-    remove.push(reminder);
-    const lapses = overdue ? dueAt < protocol?.resumedAt : stopped;
-    if (!lapses) add.push({ ...reminder, dueAt, status: overdue ? 'missed' : 'pending' });
+  for (const stored of pendingReminders(state)) {
+    const protocol = state.protocols.get(stored.protocolId);
+    const reminder = { ...stored, dueAt: instantOf(stored.date, stored.time) };
+    const overdue = now - reminder.dueAt >= GRACE;
+    const lapses = overdue ? fellInPause(reminder, protocol) : hasStopped(protocol, reminder, now);
+    if (!overdue && !lapses && reminder.dueAt === stored.dueAt) continue;
+    remove.push(stored);
+    if (!lapses) add.push({ ...reminder, status: overdue ? 'missed' : 'pending' });
   }
   return state.reminders.change({ remove, add });
 }
@@ -71,7 +87,7 @@ function awardBadges(state, now) {
 export function upkeep(initial, input, now) {
   const planned = activeProtocols(initial).reduce(
     (next, protocol) => planAhead(next, protocol, now),
-    initial,
+    reopenEarlyMisses(initial, now),
   );
   const state = { ...planned, reminders: agePending(planned, now) };
   const over = state.protocols
