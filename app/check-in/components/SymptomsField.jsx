@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/layout';
 import { Segmented } from '@/components/ui/Segmented';
 import { tagChoices, withSeverity, withTags } from '@/src/lib/wellness/entries';
 import { SEVERITIES } from '@/src/lib/wellness/fields';
+import { capitalise } from '@/src/lib/words';
 
 export function SymptomsField({ value, onChange }) {
   return (
@@ -16,7 +17,7 @@ export function SymptomsField({ value, onChange }) {
         onChange={(tags) => onChange(withTags(value, tags))}
       />
       {value.map(({ tag, severity }) => (
-        <Field key={tag} label={tag}>
+        <Field key={tag} label={capitalise(tag)}>
           <Segmented
             label={`Severity of ${tag.toLowerCase()}`}
             options={SEVERITIES}

@@ -1,11 +1,14 @@
+import { capitalise } from '../words';
 import { SEVERITIES, SYMPTOM_TAGS } from './fields';
 
 export const entryOn = (entries, date) => entries.between(date, date)[0] ?? null;
 
-/** The usual tags, and any others that a restored entry brought with it. */
-export const tagChoices = (symptoms) => [
-  ...new Set([...SYMPTOM_TAGS, ...symptoms.map(({ tag }) => tag)]),
-];
+/** The usual tags as the entry spells them, then any others that a restore brought with it. */
+export function tagChoices(symptoms) {
+  const tags = [...SYMPTOM_TAGS, ...symptoms.map(({ tag }) => tag)];
+  const spellings = new Map(tags.map((tag) => [tag.toLowerCase(), tag]));
+  return [...spellings.values()].map((tag) => ({ value: tag, label: capitalise(tag) }));
+}
 
 /** The symptoms with exactly these tags. A new one starts as mild. */
 export const withTags = (symptoms, tags) =>

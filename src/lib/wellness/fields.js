@@ -6,6 +6,8 @@ export const SLEEP = { label: 'Sleep', units: ['hours'], allowZero: true, range:
 export const SCORES = [1, 2, 3, 4, 5];
 export const RATINGS = { mood: 'Mood', energy: 'Energy', sleepQuality: 'Sleep quality' };
 
+export const MEASURES = ['weightKg', 'sleepHours', ...Object.keys(RATINGS)];
+
 export const SEVERITIES = [
   { value: 1, label: 'Mild' },
   { value: 2, label: 'Moderate' },

@@ -14,7 +14,11 @@ export const checkInSchema = object({
   sleep: numberInput(SLEEP, { optional: true }),
 });
 
-export function checkInValues({ wellnessEntries, settings: { weightUnit } }, date) {
+export function checkInValues(
+  { wellnessEntries, settings },
+  date,
+  weightUnit = settings.weightUnit,
+) {
   const entry = entryOn(wellnessEntries, date) ?? {};
   const { weightKg, sleepHours, mood = null, energy = null, sleepQuality = null } = entry;
   return {

@@ -2,13 +2,18 @@ import { exact, toSaved } from '../../lib/numbers/exact';
 import { refuseIf } from '../../lib/refusal';
 import { dayOf, isDay } from '../../lib/time/days';
 import { entryOn } from '../../lib/wellness/entries';
-import { RATINGS, SCORES, SEVERITIES, SLEEP, WEIGHT_RANGE } from '../../lib/wellness/fields';
+import {
+  MEASURES,
+  RATINGS,
+  SCORES,
+  SEVERITIES,
+  SLEEP,
+  WEIGHT_RANGE,
+} from '../../lib/wellness/fields';
 import { FUTURE_DATE } from '../../lib/wellness/form';
 import { fromKg, toKg } from '../../lib/wellness/weight';
 import { newId } from '../ids';
 import { updateSettings } from './settings';
-
-const MEASURES = ['weightKg', 'sleepHours', ...Object.keys(RATINGS)];
 
 const isBlank = (entry) => !entry.symptoms?.length && MEASURES.every((name) => entry[name] == null);
 
@@ -38,7 +43,7 @@ function rewrite({ wellnessEntries }, date, now, fieldsFrom) {
   const blank = isBlank(entry);
   refuseIf(blank && !previous, 'Fill in at least one field.');
   const change = { remove: previous ? [previous] : [], add: blank ? [] : [entry] };
-  return { wellnessEntries: wellnessEntries.change(change) };
+  return { wellnessEntries: wellnessEntries.change(change), result: { removed: blank } };
 }
 
 function savedWeight(weight, unit, previous) {

@@ -19,6 +19,14 @@ test('a weight shown rounded in lb stays as it was when saved untouched', async 
   expect(tracker.state.wellnessEntries.all()).toMatchObject([{ weightKg: '80' }]);
 });
 
+test('a weight typed in lb shows to one place in kg, and stays as it was', async () => {
+  const tracker = await openTracker();
+  await tracker.run(saveCheckIn, { date, weight: '180.3', weightUnit: 'lb' });
+  expect(checkInValues(tracker.state, date, 'kg').weight.text).toBe('81.8');
+  await tracker.run(saveCheckIn, { date, weight: '81.8', weightUnit: 'kg' });
+  expect(checkInValues(tracker.state, date, 'lb').weight.text).toBe('180.3');
+});
+
 test('the quick-check keeps the other fields of the one entry', async () => {
   const tracker = await openTracker();
   const symptoms = [{ tag: 'Nausea', severity: 2 }];
