@@ -17,5 +17,5 @@ export function writeHalfLife(hours) {
   const inUnit = (count, unit) => `about ${count} ${unit}${count === 1 ? '' : 's'}`;
   const toTenths = (value) => Math.round(value * 10) / 10;
   if (hours < 1) return inUnit(toTenths(hours * 60), 'minute');
-  return hours < 48 ? inUnit(hours, 'hour') : inUnit(toTenths(hours / 24), 'day');
+  return hours < 48 ? inUnit(toTenths(hours), 'hour') : inUnit(toTenths(hours / 24), 'day');
 }

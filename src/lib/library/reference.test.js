@@ -14,6 +14,11 @@ test('search finds aliases and forgives a typo', () => {
   expect(findTerms('bac water')[0].name).toBe('Bacteriostatic water');
 });
 
+test('a short query matches only as it is spelt', () => {
+  expect(findEntries('reta').map(({ name }) => name)).toEqual(['Retatrutide']);
+  expect(findEntries('glp')).toEqual([]);
+});
+
 test.each([
   [0.133, 'about 8 minutes'],
   [1, 'about 1 hour'],
