@@ -1,20 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { periodOf, RANGES, WEEK } from '@/src/lib/insights/period';
+import { periodOf, rangeById, RANGES, WEEK } from '@/src/lib/insights/period';
 import { dayOf } from '@/src/lib/time/days';
 import { HalfLifeCard } from './components/HalfLifeCard';
 import { StatisticsCard } from './components/StatisticsCard';
 import { TrendCards } from './components/TrendCards';
 
-export function InsightsScreen({ navigation }) {
+export function InsightsScreen({ navigation, route }) {
   const state = useData();
   const today = dayOf(useNow());
-  const [range, setRange] = useState(30);
+  const range = rangeById(route.params?.rangeId);
   const period = useMemo(() => periodOf(state, range, today), [state, range, today]);
   const { weightUnit } = state.settings;
   const checkIn = { title: 'Check in', onPress: () => navigation.navigate('CheckIn') };
@@ -34,7 +34,13 @@ export function InsightsScreen({ navigation }) {
 
   return (
     <Screen title="Insights" action={<Button icon="add" {...checkIn} />}>
-      <Chips fill label="Range" options={RANGES} value={range} onChange={setRange} />
+      <Chips
+        fill
+        label="Range"
+        options={RANGES}
+        value={range.value}
+        onChange={(rangeId) => navigation.setParams({ rangeId })}
+      />
       <StatisticsCard
         title={range === WEEK ? 'Weekly summary' : 'Statistics'}
         period={period}

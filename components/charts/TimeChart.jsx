@@ -5,7 +5,7 @@ import { DrawingText } from '@/components/body-map/DrawingText';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/context/palette';
-import { layOut, MARGIN } from './geometry';
+import { layOut } from './geometry';
 
 function Plot({ unit, markers = [], ...chart }) {
   const palette = usePalette();
@@ -18,8 +18,8 @@ function Plot({ unit, markers = [], ...chart }) {
       <DrawingText x={0} y={8} anchor="start" {...label}>
         {unit}
       </DrawingText>
-      {shapes.valueTicks.map(({ y, text }) => (
-        <DrawingText key={y} x={MARGIN.left - 6} y={y} anchor="end" {...label}>
+      {shapes.valueTicks.map(({ x, y, text }) => (
+        <DrawingText key={y} x={x} y={y} anchor="end" {...label}>
           {text}
         </DrawingText>
       ))}
@@ -28,6 +28,7 @@ function Plot({ unit, markers = [], ...chart }) {
           {text}
         </DrawingText>
       ))}
+      {shapes.shade ? <Path d={shapes.shade} fill={palette.accent} fillOpacity={0.2} /> : null}
       <Path
         d={shapes.line}
         fill="none"
@@ -45,7 +46,8 @@ function Plot({ unit, markers = [], ...chart }) {
 
 /**
  * A line through `points` of {at, value} over a `period` of {from, to}, with its `summary` in words.
- * `markers` are instants to flag. The value axis fits the points unless `domain` or `fromZero` is set.
+ * Points with a `low` are shaded down to it, and `markers` are instants to flag.
+ * The value axis fits the points unless `domain` or `fromZero` is set.
  */
 export function TimeChart({ name, summary, height = 150, ...chart }) {
   const [width, setWidth] = useState(0);

@@ -16,18 +16,21 @@ import { untilNow } from '@/src/lib/insights/period';
 function Curve({ doseLogs, peptide, period }) {
   const curve = halfLifeCurve(doseLogs, peptide, untilNow(period, useNow()));
   if (!curve) return <Text tone="muted">{`Half-life not available for ${peptide.name}.`}</Text>;
-  if (!curve.points.length) return <Text tone="muted">No doses of it in this range.</Text>;
   return (
     <>
-      <TimeChart
-        name="Half-life"
-        points={curve.points}
-        unit={curve.unit}
-        summary={describeCurve(curve, peptide)}
-        period={period}
-        height={180}
-        fromZero
-      />
+      {curve.points.length ? (
+        <TimeChart
+          name="Half-life"
+          points={curve.outline ?? curve.points}
+          unit={curve.unit}
+          summary={describeCurve(curve, peptide)}
+          period={period}
+          height={180}
+          fromZero
+        />
+      ) : (
+        <Text tone="muted">No doses of it to draw in this range.</Text>
+      )}
       {curve.leftOut ? <Notice text={describeLeftOut(curve)} /> : null}
     </>
   );
@@ -35,7 +38,7 @@ function Curve({ doseLogs, peptide, period }) {
 
 export function HalfLifeCard({ state: { peptides, doseLogs }, period }) {
   const [chosenId, setChosenId] = useState(null);
-  const peptide = peptides.get(chosenId ?? doseLogs.newest(1)[0]?.peptideId);
+  const peptide = peptides.get(chosenId) ?? peptides.get(doseLogs.newest(1)[0]?.peptideId);
   return (
     <Card title="Half-life curve">
       <Text variant="captionStrong" tone="caution">

@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { middleOf } from '@/src/lib/insights/period';
-import { seriesOf, trendOf, weightSeries } from '@/src/lib/insights/series';
+import { inWeightUnit, trendOf } from '@/src/lib/insights/series';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { RATINGS } from '@/src/lib/wellness/fields';
 
@@ -26,13 +25,13 @@ function TrendCard({ name, points, unit, children, ...chart }) {
 }
 
 export const TrendCards = memo(function TrendCards({ period, weightUnit }) {
-  const { entries, doseDays } = period;
+  const { readings, doseDays } = period;
   return (
     <>
       <TrendCard
         name="Weight"
-        points={weightSeries(entries, weightUnit)}
-        markers={doseDays.map(middleOf)}
+        points={inWeightUnit(readings.weightKg, weightUnit)}
+        markers={doseDays}
         unit={weightUnit}
         period={period}
         height={200}
@@ -47,19 +46,13 @@ export const TrendCards = memo(function TrendCards({ period, weightUnit }) {
         <TrendCard
           key={field}
           name={name}
-          points={seriesOf(entries, field)}
+          points={readings[field]}
           unit="of 5"
           domain={SCORE_DOMAIN}
           period={period}
         />
       ))}
-      <TrendCard
-        name="Sleep"
-        points={seriesOf(entries, 'sleepHours')}
-        unit="hours"
-        fromZero
-        period={period}
-      />
+      <TrendCard name="Sleep" points={readings.sleepHours} unit="hours" fromZero period={period} />
     </>
   );
 });

@@ -1,27 +1,36 @@
 import { convert, wholeAmount } from '../doses/amounts';
+import { writeHalfLife } from '../library/reference';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { HOUR } from '../time/days';
-import { highest } from './series';
+import { highest, inSlices, lowest } from './series';
 
 export const MODEL_LABEL = 'Educational model — not medical advice';
 
 const SAMPLES = 300;
 // After this many half-lives, less than a trillionth of a dose is left.
 const HALF_LIVES_REMEMBERED = 40;
+// A range in which under this share of the last dose is left has nothing to draw.
+const TRACE = 1e-4;
+const MAX_RISES_DRAWN = 45;
+const MAX_OUTLINE_SLICES = 70;
+
+const SIZE_FIELDS = ['amount', 'unit', 'part', 'iuPerMg'];
 
 /** The doses that can be stated in `unit`, as {at, amount}. */
 function inUnit(logs, peptide, unit) {
-  const known = new Map();
-  return logs.flatMap((log) => {
-    // Years of doses repeat a few amounts, and exact conversion is slow.
-    const key = `${log.amount} ${log.unit} ${log.part} ${log.iuPerMg}`;
-    if (!known.has(key)) {
-      const amount = convert(wholeAmount(log, peptide.parts), log.unit, unit, log.iuPerMg);
-      known.set(key, amount?.valueOf());
+  const doses = [];
+  let last = {};
+  let amount;
+  for (const log of logs) {
+    // Years of doses repeat the one before, and exact conversion is slow.
+    if (SIZE_FIELDS.some((field) => log[field] !== last[field])) {
+      amount = convert(wholeAmount(log, peptide.parts), log.unit, unit, log.iuPerMg)?.valueOf();
+      last = log;
     }
-    return known.get(key) === undefined ? [] : { at: log.takenAt, amount: known.get(key) };
-  });
+    if (amount !== undefined) doses.push({ at: log.takenAt, amount });
+  }
+  return doses;
 }
 
 /** Σ dose × 0.5^(t/h) at even steps, and just before and at each dose, so every peak is true. */
@@ -42,7 +51,17 @@ function levels(doses, halfLife, from, to) {
   return points;
 }
 
-/** A peptide's modelled amount over time as {points, unit, leftOut}; null with no half-life. */
+/** Each slice of time as its peak, with the `low` that it falls to. A slice spans several doses. */
+const outlineOf = (points, period, rises) =>
+  inSlices(points, period, Math.min(Math.floor(rises / 2), MAX_OUTLINE_SLICES)).map((slice) => ({
+    ...highest(slice),
+    low: lowest(slice).value,
+  }));
+
+/**
+ * A peptide's modelled amount over time as {points, outline, unit, leftOut}; null with no half-life.
+ * Where doses lie too close to tell apart, there is an `outline` to draw in place of the points.
+ */
 export function halfLifeCurve(doseLogs, peptide, { from, to }) {
   if (peptide.halfLifeHours == null) return null;
   const halfLife = exact(peptide.halfLifeHours).valueOf() * HOUR;
@@ -51,15 +70,23 @@ export function halfLifeCurve(doseLogs, peptide, { from, to }) {
     .filter((log) => log.peptideId === peptide.id);
   const unit = logs.findLast((log) => log.unit !== 'IU')?.unit ?? 'IU';
   const doses = inUnit(logs, peptide, unit);
-  const points = doses.length ? levels(doses, halfLife, from, to) : [];
-  return { points, unit, leftOut: logs.length - doses.length };
+  const points = levels(doses, halfLife, from, to);
+  const rises = doses.filter(({ at }) => at >= from).length;
+  return {
+    points: highest(points).value > TRACE * doses.at(-1)?.amount ? points : [],
+    outline: rises > MAX_RISES_DRAWN ? outlineOf(points, { from, to }, rises) : null,
+    unit,
+    leftOut: logs.length - doses.length,
+  };
 }
 
-export function describeCurve({ points, unit }, peptide) {
-  const write = ({ value }) => writeDerived(value.toFixed(4), unit, 3);
-  const halfLife = writeDerived(peptide.halfLifeHours, 'hours');
-  const [now, peak] = [write(points.at(-1)), write(highest(points))];
-  return `With a half-life of ${halfLife}, the model gives ${now} now and ${peak} at its highest.`;
+export function describeCurve({ points, outline, unit }, peptide) {
+  const write = ({ value }) => writeDerived(value.toPrecision(12), unit, 3);
+  const halfLife = writeHalfLife(exact(peptide.halfLifeHours).valueOf());
+  const [latest, peak] = [points.at(-1), highest(points)];
+  const now = latest.value < TRACE * peak.value ? 'next to nothing' : write(latest);
+  const figures = `With a half-life of ${halfLife}, the model gives ${now} now and ${write(peak)} at its highest.`;
+  return outline ? `${figures} The line joins the peaks, and the shade reaches the lows.` : figures;
 }
 
 export const describeLeftOut = ({ leftOut, unit }) =>

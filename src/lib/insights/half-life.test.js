@@ -2,8 +2,8 @@ import { TABLES } from '@/src/store/schema';
 import { Table } from '@/src/store/table';
 import { START } from '@/test/tracker';
 import { DAY, HOUR } from '../time/days';
-import { halfLifeCurve } from './half-life';
-import { highest, thin } from './series';
+import { describeCurve, halfLifeCurve } from './half-life';
+import { highest } from './series';
 
 const tableOf = (logs) =>
   new Table(TABLES.doseLogs).change({
@@ -28,12 +28,22 @@ test.each([8 / 60, 2.4, 13, 168])('equals the sum of doses for a %d hour half-li
   }
 });
 
-test('an 8 minute peak keeps its height when ten years are thinned', () => {
-  const period = lastDays(3650);
-  const { points } = halfLifeCurve(tableOf(LOGS), peptide('2/15'), period);
-  const drawn = thin(points, period, 100);
-  expect(drawn.length).toBeLessThan(210);
-  expect(highest(drawn).value).toBeCloseTo(3, 8);
+test.each([90, 365, 3650])(
+  'an 8 minute peak keeps its height in the outline of %d days',
+  (days) => {
+    const { outline } = halfLifeCurve(tableOf(LOGS), peptide('2/15'), lastDays(days));
+    expect(outline.length).toBeLessThanOrEqual(70);
+    expect(highest(outline).value).toBeCloseTo(3, 8);
+    expect(outline.at(-1).low).toBeCloseTo(0, 8);
+  },
+);
+
+test('a dose that has long worn off draws nothing, or reads as next to nothing', () => {
+  const logs = tableOf([{ takenAt: START - 10 * DAY, amount: '1' }]);
+  expect(halfLifeCurve(logs, peptide('4'), lastDays(7)).points).toEqual([]);
+  expect(describeCurve(halfLifeCurve(logs, peptide('4'), lastDays(30)), peptide('4'))).toBe(
+    'With a half-life of about 4 hours, the model gives next to nothing now and 1 mg at its highest.',
+  );
 });
 
 test('sums in one unit, and counts the IU doses that it cannot convert', () => {

@@ -1,21 +1,25 @@
-import { addDays, dayOf, instantOf, MINUTE } from '../time/days';
+import { addDays, dayOf, HOUR, instantOf, MINUTE } from '../time/days';
+import { readingsOf } from './series';
 
 export const RANGES = [
-  { value: 7, label: '7 days' },
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 'all', label: 'All time' },
+  { value: 'week', label: '7 days', days: 7 },
+  { value: 'month', label: '30 days', days: 30 },
+  { value: 'quarter', label: '90 days', days: 90 },
+  { value: 'all', label: 'All time', days: null },
 ];
 
-export const WEEK = 7;
+const USUAL_RANGE = RANGES[1];
+export const WEEK = RANGES[0];
+
+export const rangeById = (id) => RANGES.find(({ value }) => value === id) ?? USUAL_RANGE;
 
 const oldest = (table) => table.page(table.names[0])[0];
 
 function firstDay(state, range, today) {
-  if (range !== 'all') return addDays(today, 1 - range);
+  if (range.days) return addDays(today, 1 - range.days);
   const dose = oldest(state.doseLogs);
   const starts = [
-    addDays(today, 1 - WEEK),
+    addDays(today, 1 - WEEK.days),
     dose && dayOf(dose.takenAt),
     oldest(state.wellnessEntries)?.date,
     oldest(state.reminders)?.date,
@@ -23,24 +27,34 @@ function firstDay(state, range, today) {
   return starts.filter(Boolean).sort()[0];
 }
 
+/** The noon of each day that has one of these doses, which are in order. */
+function middaysOf(doses) {
+  const middays = [];
+  for (const { takenAt } of doses) {
+    // A dose that close to the last noon is on the same day, even across a clock change.
+    if (takenAt - middays.at(-1) < 10 * HOUR) continue;
+    const midday = new Date(takenAt).setHours(12, 0, 0, 0);
+    if (midday !== middays.at(-1)) middays.push(midday);
+  }
+  return middays;
+}
+
 /** The records of a range that ends today. `from` and `to` are the instants at its two ends. */
 export function periodOf(state, range, today) {
   const first = firstDay(state, range, today);
   const [from, to] = [instantOf(first), instantOf(addDays(today, 1)) - 1];
   const doses = state.doseLogs.between(from, to);
+  const entries = state.wellnessEntries.between(first, today);
   return {
     from,
     to,
     doses,
-    doseDays: [...new Set(doses.map(({ takenAt }) => dayOf(takenAt)))],
-    entries: state.wellnessEntries.between(first, today),
+    doseDays: middaysOf(doses),
+    readings: readingsOf(entries),
+    checkIns: entries.length,
     reminders: state.reminders.between(first, today),
   };
 }
-
-/** Where a day's reading is drawn: its noon, which no clock change skips or repeats. */
-export const middleOf = (day) =>
-  new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12).getTime();
 
 /** The period up to the end of the current `minute`, which takes in a dose logged moments ago. */
 export const untilNow = ({ from }, minute) => ({ from, to: minute + MINUTE - 1 });

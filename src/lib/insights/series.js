@@ -2,30 +2,37 @@ import { exact } from '../numbers/exact';
 import { writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeFullDay } from '../time/write';
+import { MEASURES } from '../wellness/fields';
 import { roughlyFromKg } from '../wellness/weight';
-import { middleOf } from './period';
-
-const toNumber = (saved) => Number(saved) || exact(saved).valueOf();
 
 const MAX_READINGS_DRAWN = 90;
 const AVERAGED_SLICES = 60;
 
-export const meanOf = (values) => values.reduce((a, b) => a + b) / values.length;
+const toNumber = (saved) => Number(saved) || exact(saved).valueOf();
 
-export const valuesOf = (entries, field) =>
-  entries.filter((entry) => entry[field] != null).map((entry) => toNumber(entry[field]));
+/** Where a day is drawn: its noon, which no clock change skips or repeats. */
+export const middleOf = (day) =>
+  new Date(day.slice(0, 4), day.slice(5, 7) - 1, day.slice(8), 12).getTime();
 
-/** One field of the entries that have it, as points of {at, value}. */
-export const seriesOf = (entries, field) =>
-  entries
-    .filter((entry) => entry[field] != null)
-    .map((entry) => ({ at: middleOf(entry.date), value: toNumber(entry[field]) }));
+/** For each measure, the entries that have it as points of {at, value}. */
+export function readingsOf(entries) {
+  const readings = Object.fromEntries(MEASURES.map((measure) => [measure, []]));
+  for (const entry of entries) {
+    const at = middleOf(entry.date);
+    for (const measure of MEASURES) {
+      if (entry[measure] != null) readings[measure].push({ at, value: toNumber(entry[measure]) });
+    }
+  }
+  return readings;
+}
 
-export const weightSeries = (entries, unit) =>
-  seriesOf(entries, 'weightKg').map(({ at, value }) => ({ at, value: roughlyFromKg(value, unit) }));
+export const inWeightUnit = (points, unit) =>
+  points.map(({ at, value }) => ({ at, value: roughlyFromKg(value, unit) }));
 
 export const writeReading = (value, unit) => writeTyped(value.toFixed(2), unit);
 
+export const meanOf = (points, key = 'value') =>
+  points.reduce((total, point) => total + point[key], 0) / points.length;
 export const lowest = (points) => points.reduce((a, b) => (b.value < a.value ? b : a));
 export const highest = (points) => points.reduce((a, b) => (b.value > a.value ? b : a));
 
@@ -35,24 +42,17 @@ function describeSeries(points, unit) {
   const latest = `Latest ${writeReading(value, unit)} on ${writeFullDay(dayOf(at))}.`;
   if (points.length === 1) return latest;
   const [least, most] = [lowest(points).value, highest(points).value];
-  return `${latest} Lowest ${writeReading(least, unit)}, highest ${writeReading(most, unit)}.`;
+  return `${latest} Lowest ${writeReading(least)}, highest ${writeReading(most)}.`;
 }
 
-function inSlices(points, { from, to }, count) {
+/** The points in groups, one for each of `count` equal spans of the period that has any. */
+export function inSlices(points, { from, to }, count) {
   const slices = [];
   for (const point of points) {
-    (slices[Math.floor(((point.at - from) / (to - from)) * count)] ??= []).push(point);
+    const index = Math.floor(((point.at - from) / (to - from)) * count);
+    (slices[Math.min(index, count - 1)] ??= []).push(point);
   }
   return slices.filter(Boolean);
-}
-
-/** Keeps the ends, and the lowest and highest point of each slice of time, so no peak is lost. */
-export function thin(points, period, sliceCount) {
-  if (points.length <= sliceCount) return points;
-  const extremes = inSlices(points, period, sliceCount).flatMap((slice) =>
-    [lowest(slice), highest(slice)].sort((a, b) => a.at - b.at),
-  );
-  return [points[0], ...extremes, points.at(-1)];
 }
 
 /** A series' {points, summary} to chart. Years of readings would blur, so they become averages. */
@@ -61,8 +61,8 @@ export function trendOf(points, period, unit) {
   if (points.length <= MAX_READINGS_DRAWN) return { points, summary };
   return {
     points: inSlices(points, period, AVERAGED_SLICES).map((slice) => ({
-      at: meanOf(slice.map(({ at }) => at)),
-      value: meanOf(slice.map(({ value }) => value)),
+      at: meanOf(slice, 'at'),
+      value: meanOf(slice),
     })),
     summary: `${summary} The line shows averages of nearby days.`,
   };

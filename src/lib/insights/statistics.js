@@ -1,17 +1,14 @@
 import { writeTyped } from '../numbers/write';
 import { RATINGS } from '../wellness/fields';
 import { roughlyFromKg } from '../wellness/weight';
-import { meanOf, valuesOf, writeReading } from './series';
+import { meanOf, writeReading } from './series';
 
-function average(entries, field, unit) {
-  const values = valuesOf(entries, field);
-  return values.length ? writeTyped(meanOf(values).toFixed(1), unit) : null;
-}
+const average = (points, unit) =>
+  points.length ? writeTyped(meanOf(points).toFixed(1), unit) : null;
 
-function weightChange(entries, unit) {
-  const weights = valuesOf(entries, 'weightKg');
+function weightChange(weights, unit) {
   if (weights.length < 2) return null;
-  const change = roughlyFromKg(weights.at(-1) - weights[0], unit);
+  const change = Number(roughlyFromKg(weights.at(-1).value - weights[0].value, unit).toFixed(2));
   return `${change > 0 ? '+' : ''}${writeReading(change, unit)}`;
 }
 
@@ -22,16 +19,16 @@ function scheduledTaken(reminders) {
 }
 
 /** A period's figures as [label, text], less those that it has no data for. */
-export const statisticsOf = ({ doses, doseDays, entries, reminders }, weightUnit) =>
+export const statisticsOf = ({ doses, doseDays, checkIns, readings, reminders }, weightUnit) =>
   [
     ['Doses logged', writeTyped(doses.length)],
     ['Days with a dose', writeTyped(doseDays.length)],
     ['Scheduled doses taken', scheduledTaken(reminders)],
-    ['Check-ins', writeTyped(entries.length)],
-    ['Weight change', weightChange(entries, weightUnit)],
-    ['Average sleep', average(entries, 'sleepHours', 'hours')],
+    ['Check-ins', writeTyped(checkIns)],
+    ['Weight change', weightChange(readings.weightKg, weightUnit)],
+    ['Average sleep', average(readings.sleepHours, 'hours')],
     ...Object.entries(RATINGS).map(([field, label]) => [
       `Average ${label.toLowerCase()}`,
-      average(entries, field, 'of 5'),
+      average(readings[field], 'of 5'),
     ]),
   ].filter(([, text]) => text !== null);

@@ -1,0 +1,37 @@
+import { saveCheckIn } from '@/src/store/actions/wellness';
+import { openTracker } from '@/test/tracker';
+import { instantOf } from '../time/days';
+import { periodOf, rangeById } from './period';
+import { statisticsOf } from './statistics';
+
+test.each(['UTC', 'Europe/Berlin', 'Pacific/Auckland'])(
+  'a week counts whole local days in %s, across a clock change',
+  async (zone) => {
+    setTimeZone(zone);
+    const today = '2027-03-30';
+    const tracker = await openTracker({ now: instantOf(today, '23:00') });
+    const peptideId = await tracker.peptide();
+    const moments = ['23 23:59', '24 00:00', '24 23:59', '27 23:30', '28 00:10', '28 23:50'];
+    for (const [day, time] of moments.map((moment) => moment.split(' '))) {
+      await tracker.log('1 mg', { peptideId, takenAt: instantOf(`2027-03-${day}`, time) });
+    }
+    await tracker.run(saveCheckIn, { date: '2027-03-23', weight: '90', mood: 1 });
+    await tracker.run(saveCheckIn, { date: '2027-03-24', weight: '80', sleepHours: '0', mood: 2 });
+    await tracker.run(saveCheckIn, { date: today, weight: '79.4', sleepHours: '7', mood: 5 });
+
+    const figures = (id, unit) =>
+      Object.fromEntries(statisticsOf(periodOf(tracker.state, rangeById(id), today), unit));
+    expect(figures('week', 'kg')).toEqual({
+      'Doses logged': '5',
+      'Days with a dose': '3',
+      'Check-ins': '2',
+      'Weight change': '−0.6 kg',
+      'Average sleep': '3.5 hours',
+      'Average mood': '3.5 of 5',
+    });
+    expect(figures('all', 'lb')).toMatchObject({
+      'Days with a dose': '4',
+      'Weight change': '−23.37 lb',
+    });
+  },
+);
