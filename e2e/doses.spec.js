@@ -120,6 +120,10 @@ test.describe('with a vial in use', () => {
     await expect(shown(page, 'draw-units')).toHaveText('40 units');
     await button(page, 'Save dose').click();
     await expect(toast(page)).toContainText('4 mg left');
+    await openTab(page, 'Inventory');
+    await vialMenu(page, 'History');
+    await expect(shown(page, 'vial-card')).toContainText('3 IU per mg');
+    await expect(shown(page, 'dose-row')).toContainText('1 mg off the vial');
   });
 
   test('bad input names its cause and keeps the form, and leaving asks', async ({ page }) => {
@@ -155,10 +159,14 @@ test.describe('with a vial in use', () => {
     await button(page, 'Save protocol').click();
     await expect(toast(page)).toHaveText('Protocol saved');
     await page.goto('/log');
+    await textbox(page, 'Dose').fill('');
+    await button(page, 'Save dose').click();
+    await expect(page.getByRole('alert')).toHaveText('Dose is needed.');
     await button(page, 'Protocol: None chosen').click();
     await page.getByRole('radio', { name: /^Semaglutide/ }).click();
     await expect(button(page, 'Peptide: Semaglutide')).toBeVisible();
     await expect(textbox(page, 'Dose')).toHaveValue('0.5');
+    await expect(page.getByRole('alert')).toHaveCount(0);
     await button(page, 'Save dose').click();
     await expect(toast(page)).toContainText('Saved 0.5 mg');
   });

@@ -11,6 +11,7 @@ import { useAct, useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
+import { fill } from '@/hooks/useSchemaForm';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { dayOf } from '@/src/lib/time/days';
@@ -62,7 +63,7 @@ function VialForm({ vial }) {
 
   function fillBlendAmount(peptideId) {
     const entry = blendAmount(store.getState().peptides.get(peptideId));
-    if (entry && !amount.text) form.setValue('amount', entry);
+    if (entry && !amount.text) fill(form, { amount: entry });
   }
 
   return (

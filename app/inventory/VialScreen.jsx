@@ -12,7 +12,7 @@ import { capitalise } from '@/src/lib/words';
 import { VialCard } from './components/VialCard';
 
 function HistoryEntry({ entry, vial, now }) {
-  if (entry.kind === 'dose') return <DoseRow log={entry.log} now={now} />;
+  if (entry.kind === 'dose') return <DoseRow log={entry.log} vial={vial} now={now} />;
   const [icon, title] =
     entry.kind === 'correction'
       ? ['options-outline', `Corrected to ${writeTyped(entry.left, vial.unit)}`]

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/layout';
@@ -5,6 +6,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Meter } from '@/components/ui/Meter';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
 import { useData } from '@/context/data';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { vialStatus, writeLeft, writeVialFacts } from '@/src/lib/vials/describe';
@@ -46,12 +48,15 @@ export function VialCard({ vial, now, onHistory, onDelete }) {
           </Text>
         ) : null}
       </Column>
-      <Row nowrap>
+      <Row>
         {main.map((action) => (
-          <Button key={action.title} grow {...action} />
+          <Button key={action.title} grow style={styles.action} {...action} />
         ))}
         <MenuButton title={`${name} vial`} actions={more} />
       </Row>
     </Card>
   );
 }
+
+// Narrow enough for three buttons in a row on a 320 pt screen.
+const styles = StyleSheet.create({ action: { paddingHorizontal: space.sm } });

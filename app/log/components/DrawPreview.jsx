@@ -3,6 +3,7 @@ import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { NumberField } from '@/components/ui/NumberField';
+import { fill } from '@/hooks/useSchemaForm';
 import { stockUnit } from '@/src/lib/doses/amounts';
 import { writeDose } from '@/src/lib/doses/describe';
 import { doseEntry } from '@/src/lib/doses/form';
@@ -22,7 +23,7 @@ export function DrawPreview({ form, review }) {
       {usual ? (
         <Button
           title={`Use my usual ${writeDose(usual, peptide)}`}
-          onPress={() => form.setValues(doseEntry(usual))}
+          onPress={() => fill(form, doseEntry(usual))}
         />
       ) : null}
       {needsIuPerMg || iuPerMg.text ? (
@@ -31,7 +32,7 @@ export function DrawPreview({ form, review }) {
       <DrawSummary plan={plan} syringe={syringe} />
       <DrawWarnings
         warnings={review.warnings.filter(({ code }) => code !== 'same-site')}
-        onFix={(unit) => form.setValue('dose', { text: splitTyped(dose.text).figure, unit })}
+        onFix={(unit) => fill(form, { dose: { text: splitTyped(dose.text).figure, unit } })}
       />
     </>
   );

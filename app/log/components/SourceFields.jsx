@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Select } from '@/components/ui/Select';
 import { useStore } from '@/context/data';
+import { fill } from '@/hooks/useSchemaForm';
 import { protocolChoices, vialChoices } from '@/src/lib/doses/choices';
 import { afterPeptideChange, afterProtocolChange } from '@/src/lib/doses/form-changes';
 import { sealedVialToStart } from '@/src/lib/vials/stock';
@@ -18,13 +19,13 @@ export function SourceFields({ form, state, draft, given, now }) {
 
   // The picker may have just added the peptide, so these read the store afresh.
   const follow = (after) => () =>
-    form.setValues(after(store.getState(), form.getValues(), { draft, given, now }));
+    fill(form, after(store.getState(), form.getValues(), { draft, given, now }));
 
   function startSealed() {
     const stop = navigation.addListener('focus', () => {
       stop();
       const isStarted = store.getState().vials.get(sealed.id)?.state === 'in_use';
-      if (isStarted) form.setValue('vialId', sealed.id);
+      if (isStarted) fill(form, { vialId: sealed.id });
     });
     navigation.navigate('StartVial', { vialId: sealed.id });
   }

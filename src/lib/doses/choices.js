@@ -45,10 +45,12 @@ export function protocolChoices(state, { protocolId }) {
     { value: null, label: 'None chosen' },
     ...protocols.map((protocol) => {
       const peptide = state.peptides.get(protocol.peptideId);
+      const label = protocol.name || peptide.name;
+      const dose = writeDose(doseOf(protocol), peptide);
       return {
         value: protocol.id,
-        label: protocol.name || peptide.name,
-        detail: factLine(peptide.name, writeDose(doseOf(protocol), peptide)),
+        label,
+        detail: factLine(label !== peptide.name && peptide.name, dose),
       };
     }),
   ];

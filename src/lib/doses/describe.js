@@ -1,7 +1,8 @@
 import { syringeById, writeDrawInFull } from '../calculators/syringes';
+import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { listOf } from '../words';
-import { convert, partAmounts, wholeAmount } from './amounts';
+import { convert, partAmounts, wholeAmount, withdrawal } from './amounts';
 
 /** "250 mcg", or for a blend "500 mcg of B" or "3.5 mg of the whole blend". */
 export function writeDose({ amount, unit, part }, { parts }) {
@@ -22,3 +23,11 @@ export function writeBlendBreakdown(dose, { parts }) {
 
 export const writeLoggedDraw = (log) =>
   log.volumeMl && writeDrawInFull(log.volumeMl, syringeById(log.syringeId));
+
+/** What a log took from its vial, where dead space or IU per mg keeps the dose from saying so. */
+export function writeDeduction(log, { unit }, { parts }) {
+  if (!log.deducted) return null;
+  const plain = withdrawal(log, { unit, parts })?.amount;
+  if (plain?.equals(exact(log.deducted))) return null;
+  return `${writeDerived(log.deducted, unit)} off the vial${plain ? ', with dead space' : ''}`;
+}
