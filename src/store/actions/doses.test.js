@@ -90,6 +90,22 @@ describe('what is left', () => {
     expect(tracker.stock(vialId)).toBe('8 mg in_use');
   });
 
+  test('a vial restored as full never holds more than its label', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const { log } = await tracker.log('1 mg', { vialId });
+    await tracker.run(({ vials }) => ({
+      vials: vials.update(vials.get(vialId), { balance: '5' }),
+    }));
+    await tracker.run(deleteDose, log);
+    await tracker.log('1 mg', { vialId });
+    expect(tracker.stock(vialId)).toBe('4 mg in_use');
+  });
+
+  test('a blend cannot have two parts of one name', async () => {
+    const parts = ['A', 'a '].map((name) => ({ name, amount: '5' }));
+    await expect(tracker.peptide('Mix', parts)).rejects.toThrow('Two parts are named “a”');
+  });
+
   test('a correction already counts the doses before it', async () => {
     const vialId = await tracker.vial('5 mg');
     const { log } = await tracker.log('1 mg', { vialId });

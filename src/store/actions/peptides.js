@@ -33,10 +33,12 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
     parts.length && (parts.length < BLEND_PARTS.least || parts.length > BLEND_PARTS.most),
     `A blend has ${BLEND_PARTS.least} to ${BLEND_PARTS.most} parts.`,
   );
+  // Saved doses name a part by its place and share, so those stay once anything refers to them.
+  const partsAreFixed = isInUse(state, id);
   const twin = parts.find((part, index) =>
     parts.slice(0, index).some((other) => sameName(other.name, part.name)),
   );
-  refuseIf(twin, `Two parts are named “${twin?.name.trim()}”.`);
+  refuseIf(twin && !partsAreFixed, `Two parts are named “${twin?.name.trim()}”.`);
 
   const fields = {
     name,
@@ -46,7 +48,6 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
   if (!id) return added(state, fields);
 
   const peptide = existing(state.peptides.get(id), 'peptide');
-  // Saved doses name a part by its place and share, so those stay once anything refers to them.
-  if (isInUse(state, id)) fields.parts = peptide.parts;
+  if (partsAreFixed) fields.parts = peptide.parts;
   return { peptides: state.peptides.update(peptide, fields), result: { peptideId: id } };
 }
