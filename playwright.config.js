@@ -34,6 +34,7 @@ module.exports = defineConfig({
         DATA_DIR: path.join(tmpdir(), `peptide-e2e-${Date.now()}`),
         DATABASE_URL: '',
         PUSH_RELAY_URL: '',
+        SIGN_INS_PER_MINUTE: '1000',
       },
       url: `http://127.0.0.1:${backendPort}/health`,
     },
