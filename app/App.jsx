@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { palettes } from '@/constants/palettes';
+import { CommunityProvider } from '@/context/community';
 import { StoreContext } from '@/context/data';
 import { DialogsProvider } from '@/context/dialogs';
 import { PaletteContext } from '@/context/palette';
@@ -35,7 +36,9 @@ export function App() {
             <ToastProvider>
               <StatusBar style="auto" />
               <ErrorBoundary>
-                <Startup fontsSettled={fontsLoaded || Boolean(fontError)} />
+                <CommunityProvider>
+                  <Startup fontsSettled={fontsLoaded || Boolean(fontError)} />
+                </CommunityProvider>
               </ErrorBoundary>
             </ToastProvider>
           </DialogsProvider>

@@ -7,7 +7,7 @@ const WITH_ACTION_MS = 8000;
 
 const ToastContext = createContext(null);
 
-/** Gives `toast({text, action?: {title, onPress}})`. */
+/** Gives `toast({text, action?: {title, onPress}})`, which also takes `(showing) => toast`. */
 export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }) {

@@ -1,123 +1,120 @@
 import { randomUUID } from 'node:crypto';
+import { button, expect, radio, test as base, textbox, toast, words } from './support';
 import {
-  button,
-  expect,
-  onboard,
-  pickPeptide,
-  radio,
-  test,
-  textbox,
-  toast,
-  words,
-} from './support';
-import { communityDouble } from './support/community-double';
+  allowFailedRequests,
+  attachPhoto,
+  comment,
+  joinAsNewUser,
+  post,
+} from './support/community';
 
-// The browser logs each request that these tests make fail.
-test.afterEach(({ browserProblems }) => {
-  const others = browserProblems.filter((text) => !text.startsWith('Failed to load resource'));
-  browserProblems.splice(0, Infinity, ...others);
+// These run against the real backend, in two browsers. They share one feed, so they take turns.
+const test = base.extend({
+  async reader({ browser }, runTest) {
+    const page = await browser.newPage();
+    await runTest(page);
+    await page.close();
+  },
 });
+test.describe.configure({ mode: 'default', timeout: 90_000 });
+test.afterEach(allowFailedRequests);
 
-async function join(page, name) {
-  await onboard(page, '/community');
-  await radio(page, 'Join').click();
-  await textbox(page, 'Name').fill(name);
-  await textbox(page, 'Email').fill(`${randomUUID()}@example.com`);
-  await page.getByLabel('Password').fill('a long password');
-  await page.getByRole('switch', { name: 'I accept the community rules' }).click();
-  await button(page, 'Create account').click();
-  await expect(textbox(page, 'New post')).toBeVisible();
+/** The author posts, and the reader opens that post. Answers its text. */
+async function postAndOpen(author, reader) {
+  const text = `Week one <b>${randomUUID()}</b>`;
+  await post(author, text);
+  await expect(textbox(author, 'New post')).toHaveValue('');
+  await joinAsNewUser(reader, 'Reader');
+  await expect(words(reader, text)).toBeVisible();
+  await button(reader, 'Comments (0)').first().click();
+  return text;
 }
 
-async function logFirstDose(page) {
-  await page.goto('/log');
-  await pickPeptide(page, 'BPC-157');
-  await textbox(page, 'Dose').fill('250');
-  await button(page, 'Save dose').click();
-  await expect(toast(page)).toContainText('Saved');
+async function fromMenu(page, subject, action) {
+  await button(page, `More for ${subject}`).first().click();
+  await button(page, action).click();
 }
-
-test('check 10: signed out, tracking makes no call and Community says it is offline', async ({
-  page,
-  context,
-}) => {
-  const backend = await communityDouble(context);
-  backend.mode = 'down';
-  await onboard(page, '/settings');
-  await logFirstDose(page);
-  await page.goto('/today');
-  await button(page, 'Community').waitFor();
-  expect(backend.calls).toBe(0);
-  await button(page, 'Community').click();
-  await expect(words(page, "You're offline")).toBeVisible();
-  backend.mode = 'up';
-  await button(page, 'Retry').click();
-  await expect(words(page, "You're offline")).toBeHidden();
-});
-
-test('check 10: signed in and offline, a failed post survives a restart', async ({
-  page,
-  context,
-}) => {
-  const backend = await communityDouble(context);
-  await join(page, 'Ada');
-  backend.mode = 'down';
-  await textbox(page, 'New post').fill('Week one');
-  await button(page, 'Post').click();
-  await expect(words(page, 'Not sent')).toBeVisible();
-  await logFirstDose(page);
-  await page.goto('/community');
-  await expect(words(page, "You're offline")).toBeVisible();
-  backend.mode = 'up';
-  await button(page, 'Retry post').click();
-  await expect(button(page, 'Comments (0)')).toBeVisible();
-  expect(backend.posts.map(({ text }) => text)).toEqual(['Week one']);
-});
-
-test('a slow backend counts as offline, and a 401 returns to Sign in', async ({
-  page,
-  context,
-}) => {
-  const backend = await communityDouble(context);
-  await join(page, 'Ada');
-  backend.mode = 'slow';
-  await button(page, 'Refresh').click();
-  await expect(words(page, "You're offline")).toBeVisible({ timeout: 15_000 });
-  backend.mode = 'expired';
-  await page.reload();
-  await expect(button(page, 'Sign in')).toBeVisible();
-});
 
 test('check 11: a comment from another browser alerts the author and opens the post', async ({
   page,
-  browser,
+  reader,
 }) => {
-  test.slow();
-  await join(page, 'Ada');
-  await textbox(page, 'New post').fill('Week one');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (await chooser).setFiles('assets/icon.png');
+  await joinAsNewUser(page, 'Author');
+  await attachPhoto(page);
   await button(page, 'Remove photo').waitFor();
-  await button(page, 'Post').click();
-  await expect(page.getByAltText('Photo by Ada').first()).toBeVisible();
+  await postAndOpen(page, reader);
+  await button(page, 'Back').click();
+  await expect(reader.getByRole('img', { name: 'Photo by Author' })).toBeVisible();
+  await comment(reader, 'Well done');
 
-  const other = await browser.newPage();
-  await join(other, 'Ben');
-  await radio(other, 'Support 0').first().click();
-  await expect(radio(other, 'Support 1').first()).toBeChecked();
-  await button(other, 'Comments (0)').first().click();
-  await textbox(other, 'Comment').fill('Well done');
-  await button(other, 'Send comment').click();
-  await expect(words(other, 'Well done')).toBeVisible();
-  await other.close();
-
+  await expect(toast(page)).toContainText('Reader commented on your post.', { timeout: 15_000 });
   await button(page, 'Open').click();
-  await expect(page).toHaveURL(/community\/posts\//);
-  await expect(page.getByText('Well done', { exact: true })).toBeVisible();
+  await expect(page).toHaveURL(reader.url());
+  await expect(words(page, 'Well done')).toBeVisible();
+});
 
-  await page.goto('/settings');
-  await button(page, 'Delete account').click();
-  await button(page, 'Delete my account').click();
-  await expect(button(page, 'Sign out')).toBeHidden();
+test('replies wait in the feed until their post is opened', async ({ page, reader }) => {
+  await joinAsNewUser(page, 'Author');
+  await postAndOpen(page, reader);
+  await radio(reader, 'Support 0').click();
+  await expect(radio(reader, 'Support 1')).toBeChecked();
+  await comment(reader, 'Well done');
+  await expect(words(reader, 'Well done')).toBeVisible();
+
+  const waiting = page.getByRole('button', { name: /commented on your post. It has 1 more reply/ });
+  await waiting.click({ timeout: 25_000 });
+  await expect(radio(page, 'Support 1')).not.toBeChecked();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Comments (1)').first()).toBeVisible();
+  await expect(waiting).toBeHidden();
+});
+
+test('a member reports a post, blocks its author and undoes the block', async ({
+  page,
+  reader,
+}) => {
+  await joinAsNewUser(page, 'Author');
+  const text = await postAndOpen(page, reader);
+  await fromMenu(reader, "Author's post", 'Report');
+  await expect(toast(reader)).toHaveText('Reported to the moderators');
+  await fromMenu(reader, "Author's post", 'Block');
+  await button(reader.getByRole('dialog', { name: 'Block Author?' }), 'Block').click();
+  await expect(textbox(reader, 'New post')).toBeVisible();
+  await expect(words(reader, text)).toBeHidden();
+
+  await reader.goto('/settings');
+  await button(reader, 'Blocked members').click();
+  await button(reader, 'Unblock Author').click();
+  await expect(words(reader, 'You have not blocked anyone.')).toBeVisible();
+  await reader.goto('/community');
+  await expect(words(reader, text)).toBeVisible();
+});
+
+test('members delete their own comment and post', async ({ page, reader }) => {
+  await joinAsNewUser(page, 'Author');
+  const text = await postAndOpen(page, reader);
+  await comment(reader, 'Well done');
+  await fromMenu(reader, "Reader's comment", 'Delete');
+  await button(reader.getByRole('dialog', { name: 'Delete this comment?' }), 'Delete').click();
+  await expect(words(reader, 'No comments yet')).toBeVisible();
+
+  await fromMenu(page, "Author's post", 'Delete');
+  await button(page.getByRole('dialog', { name: 'Delete this post?' }), 'Delete').click();
+  await expect(words(page, text)).toBeHidden();
+  await reader.reload();
+  await expect(words(reader, 'This post is not here')).toBeVisible();
+  await button(reader, 'Go to the feed').click();
+  await expect(textbox(reader, 'New post')).toBeVisible();
+});
+
+test('text past the limit and a file that is no photo are refused, and nothing is lost', async ({
+  page,
+}) => {
+  await joinAsNewUser(page, 'Author');
+  await post(page, 'x'.repeat(2001));
+  await expect(page.getByRole('alert')).toHaveText('Use at most 2,000 characters.');
+  await attachPhoto(page, { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('hi') });
+  await expect(words(page, 'That file could not be read as a photo')).toBeVisible();
+  await button(page, 'OK').click();
+  await expect(textbox(page, 'New post')).toHaveValue('x'.repeat(2001));
 });

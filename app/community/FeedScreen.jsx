@@ -1,55 +1,56 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { fetchFeed } from '@/src/services/community/api';
 import { Composer } from './components/Composer';
 import { PostCard } from './components/PostCard';
 import { RemoteStatus } from './components/RemoteStatus';
+import { Replies } from './components/Replies';
 import { membersOnly } from './membersOnly';
-import { useAttempt } from './useAttempt';
-import { useRemote } from './useRemote';
+import { useFeed } from './queries';
+
+function FeedEnd({ feed }) {
+  if (feed.isFetchNextPageError || feed.isFetchingNextPage) {
+    const { error, isFetching, fetchNextPage } = feed;
+    return <RemoteStatus error={error} loading={isFetching} onRetry={fetchNextPage} />;
+  }
+  return feed.hasNextPage ? <Button title="Show older posts" onPress={feed.fetchNextPage} /> : null;
+}
 
 export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
-  const feed = useRemote(fetchFeed);
-  const attempt = useAttempt();
-  const { posts, nextCursor } = feed.data ?? {};
-
-  async function showOlder() {
-    const page = await fetchFeed(nextCursor);
-    feed.update((old) =>
-      old.nextCursor === nextCursor ? { ...page, posts: [...old.posts, ...page.posts] } : old,
-    );
-  }
-  const replace = (post) =>
-    feed.update((old) => ({
-      ...old,
-      posts: old.posts.map((each) => (each.id === post.id ? post : each)),
-    }));
+  const feed = useFeed();
+  const open = (postId) => navigation.push('Post', { postId });
 
   const list = {
-    data: posts,
-    renderItem: ({ item }) => (
-      <PostCard
-        post={item}
-        onChange={replace}
-        onGone={feed.reload}
-        onOpen={() => navigation.push('Post', { postId: item.id })}
-      />
-    ),
-    ListFooterComponent: nextCursor ? (
-      <Button title="Show older posts" onPress={() => attempt(showOlder)} />
-    ) : null,
+    data: feed.data,
+    renderItem: ({ item }) => <PostCard post={item} onOpen={() => open(item.id)} />,
+    ListFooterComponent: <FeedEnd feed={feed} />,
+    onEndReached: () => feed.hasNextPage && !feed.isFetching && !feed.error && feed.fetchNextPage(),
+    onRefresh: feed.refetch,
+    refreshing: false,
   };
 
   return (
     <Screen
       title="Community"
       list={list}
-      action={<Button icon="refresh" label="Refresh" kind="quiet" onPress={feed.reload} />}
+      action={
+        <Button
+          icon="refresh"
+          label="Refresh"
+          kind="quiet"
+          disabled={feed.isFetching}
+          onPress={feed.refetch}
+        />
+      }
     >
-      <Composer user={user} onPosted={feed.reload} />
-      <RemoteStatus remote={feed} />
-      {posts?.length === 0 ? (
+      <Replies onOpen={open} />
+      <Composer user={user} />
+      <RemoteStatus
+        error={feed.isFetchNextPageError ? null : feed.error}
+        loading={feed.isLoading}
+        onRetry={feed.refetch}
+      />
+      {feed.isSuccess && feed.data.length === 0 ? (
         <EmptyState icon="people-outline" title="No posts yet" text="Write the first one above." />
       ) : null}
     </Screen>

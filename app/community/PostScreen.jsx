@@ -1,77 +1,62 @@
-import { randomUUID } from 'expo-crypto';
-import { useCallback, useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { MAX_COMMENT } from '@/src/lib/community/forms';
-import { createComment, fetchPost } from '@/src/services/community/api';
 import { Byline } from './components/Byline';
+import { CommentForm } from './components/CommentForm';
 import { PostCard } from './components/PostCard';
 import { RemoteStatus } from './components/RemoteStatus';
 import { membersOnly } from './membersOnly';
-import { useRemote } from './useRemote';
+import { useCommunityCache, useReplies, useThread } from './queries';
 
-const commentOf = (text = '') => ({ id: randomUUID(), text });
-
-function CommentForm({ postId, onSent }) {
-  const [comment, setComment] = useState(commentOf);
-  const [error, setError] = useState(null);
-
-  async function send() {
-    if (!comment.text.trim()) return setError('Write something first.');
-    setError(null);
-    try {
-      await createComment(postId, comment);
-    } catch ({ message }) {
-      return setError(message);
-    }
-    setComment((typed) => (typed === comment ? commentOf() : typed));
-    return onSent();
-  }
-
-  return (
-    <>
-      <TextField
-        label="Comment"
-        maxLength={MAX_COMMENT}
-        value={comment.text}
-        error={error}
-        onChange={(text) => setComment(commentOf(text))}
-      />
-      <Button title="Send comment" kind="primary" onPress={send} />
-    </>
-  );
-}
+const renderComment = ({ item }) => (
+  <Card>
+    <Byline kind="comment" item={item} />
+    <Text>{item.text}</Text>
+  </Card>
+);
 
 export const PostScreen = membersOnly(function Post({ route, navigation }) {
   const { postId } = route.params;
-  const remote = useRemote(useCallback(() => fetchPost(postId), [postId]));
-  const post = remote.data;
-  const list = {
-    data: post?.comments,
-    renderItem: ({ item }) => (
-      <Card>
-        <Byline kind="comment" item={item} onGone={remote.reload} />
-        <Text>{item.text}</Text>
-      </Card>
-    ),
-  };
+  const { data: post, error, isLoading, refetch } = useThread(postId);
+  const { clearReplies } = useCommunityCache();
+  const unread = useReplies().some((reply) => reply.postId === postId);
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (unread && focused) clearReplies(postId);
+  }, [unread, focused, postId, clearReplies]);
+
+  // The backend turns down an id that it could never have given out.
+  if ([400, 404].includes(error?.status)) {
+    return (
+      <Screen title="Post">
+        <EmptyState
+          icon="chatbubble-outline"
+          title="This post is not here"
+          text="It may have been deleted."
+          action={{ title: 'Go to the feed', onPress: () => navigation.popTo('Community') }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
       title="Post"
-      list={list}
-      footer={post && <CommentForm postId={postId} onSent={remote.reload} />}
+      list={{ data: post?.comments, renderItem: renderComment }}
+      footer={post && <CommentForm postId={postId} />}
     >
-      <RemoteStatus remote={remote} />
+      <RemoteStatus error={error} loading={isLoading} onRetry={refetch} />
       {post ? (
-        <PostCard
-          post={post}
-          onChange={(changed) => remote.update((old) => ({ ...old, ...changed }))}
-          onGone={() => navigation.goBack()}
-        />
+        <>
+          <PostCard post={post} onGone={navigation.goBack} />
+          <Text variant="heading" level={2}>
+            {post.comments.length ? 'Comments' : 'No comments yet'}
+          </Text>
+        </>
       ) : null}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,41 +9,55 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
+import { useDialogs } from '@/context/dialogs';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signInSchema } from '@/src/lib/community/forms';
 import { signInWithEmail, signInWithGoogle } from '@/src/services/community/account';
 import { checkHealth } from '@/src/services/community/api';
-import { hasGoogle } from '@/src/services/community/google';
 import { RemoteStatus } from './components/RemoteStatus';
-import { useRemote } from './useRemote';
 
 const MODES = [
   { value: false, label: 'Sign in' },
   { value: true, label: 'Join' },
 ];
-const BLANK = { create: false, displayName: '', email: '', password: '' };
-const RULES = 'No selling or sourcing, no medical advice, and no abuse.';
+const BLANK = { create: false, displayName: '', email: '', password: '', accepted: false };
+const RULES = {
+  title: 'Community rules',
+  message: 'No selling or sourcing, no medical advice, and no abuse.',
+  action: 'Accept the rules',
+};
 
 export function SignInScreen() {
-  const health = useRemote(checkHealth);
+  const health = useQuery({ queryKey: ['health'], queryFn: checkHealth });
   const form = useSchemaForm({ schema: signInSchema, defaultValues: BLANK });
-  const [accepted, setAccepted] = useState(false);
-  const [error, setError] = useState(null);
+  const { confirm } = useDialogs();
+  const [refusal, setRefusal] = useState(null);
   const create = form.watch('create');
 
-  async function enter(signIn, mayJoin) {
-    if (mayJoin && !accepted) return setError('Accept the community rules first.');
-    setError(null);
-    return signIn().catch(({ message }) => setError(message));
+  function enter(signIn) {
+    setRefusal(null);
+    return signIn().catch(({ message }) => setRefusal(message));
   }
-  const submit = form.handleSubmit((fields) => enter(() => signInWithEmail(fields), create));
+  const submit = form.handleSubmit((fields) => enter(() => signInWithEmail(fields)));
+  // A first sign-in with Google is also joining.
+  const acceptRules = () => form.getValues('accepted') || confirm(RULES);
 
   return (
     <Screen title="Community">
-      {health.error ? <RemoteStatus remote={health} /> : null}
+      {health.error ? <RemoteStatus error={health.error} onRetry={health.refetch} /> : null}
       <Card>
         <Text tone="muted">Members see your name and posts, never your email or your records.</Text>
-        <FormField as={Segmented} form={form} name="create" label="Account" options={MODES} />
+        <FormField
+          as={Segmented}
+          form={form}
+          name="create"
+          label="Account"
+          options={MODES}
+          onChange={() => {
+            form.clearErrors();
+            setRefusal(null);
+          }}
+        />
         {create ? <FormField as={TextField} form={form} name="displayName" label="Name" /> : null}
         <FormField
           as={TextField}
@@ -52,6 +67,7 @@ export function SignInScreen() {
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
+          autoCorrect={false}
         />
         <FormField
           as={TextField}
@@ -61,29 +77,29 @@ export function SignInScreen() {
           secureTextEntry
           autoCapitalize="none"
           autoComplete={create ? 'new-password' : 'current-password'}
+          onSubmitEditing={submit}
         />
-        {create || hasGoogle ? (
-          <Toggle
+        {create ? (
+          <FormField
+            as={Toggle}
+            form={form}
+            name="accepted"
             label="I accept the community rules"
-            detail={RULES}
-            value={accepted}
-            onChange={setAccepted}
+            detail={RULES.message}
           />
         ) : null}
-        <FieldError message={error} />
+        <FieldError message={form.formState.errors.accepted?.message ?? refusal} />
         <Button
           title={create ? 'Create account' : 'Sign in'}
           kind="primary"
           disabled={form.formState.isSubmitting}
           onPress={submit}
         />
-        {hasGoogle ? (
-          <Button
-            title="Continue with Google"
-            icon="logo-google"
-            onPress={() => enter(signInWithGoogle, true)}
-          />
-        ) : null}
+        <Button
+          title="Continue with Google"
+          icon="logo-google"
+          onPress={() => enter(() => signInWithGoogle(acceptRules))}
+        />
       </Card>
     </Screen>
   );

@@ -1,5 +1,5 @@
+import { useSession } from '@/context/community';
 import { SignInScreen } from './SignInScreen';
-import { useSession } from './useSession';
 
 /** Shows Sign in at the screen's own address, so that a link still leads to its post afterwards. */
 export const membersOnly = (Content) =>

@@ -11,7 +11,8 @@ export function useAlertTaps() {
   const act = useAct();
   useEffect(
     () =>
-      pushService.onOpen(async ({ postId, vialId, protocolId, date, time }) => {
+      pushService.onOpen(async (data) => {
+        const { postId, vialId, protocolId, date, time } = data ?? {};
         if (postId) return navigation.push('Post', { postId });
         await act(upkeep);
         if (vialId) return navigation.push('Vial', { vialId });

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useSession } from '@/context/community';
+import { useAttempt } from '@/hooks/useAttempt';
 import { deleteAccount, signOut } from '@/src/services/community/account';
-import { useAttempt } from '../community/useAttempt';
-import { useSession } from '../community/useSession';
+import { loadDraft } from '@/src/services/community/drafts';
+import { BlockedMembers } from './BlockedMembers';
 
 const DELETION = {
   title: 'Delete your account?',
@@ -11,19 +14,35 @@ const DELETION = {
   action: 'Delete my account',
 };
 
+const UNSENT_POST = {
+  title: 'Discard your unsent post?',
+  message: 'Signing out removes it from this device.',
+  action: 'Discard and sign out',
+};
+
 export function AccountCard() {
   const session = useSession();
   const attempt = useAttempt();
+  const [showBlocks, setShowBlocks] = useState(false);
   if (!session) return null;
+
+  async function leave() {
+    const { text, photo } = await loadDraft(session.user.id);
+    await attempt(signOut, (text || photo) && UNSENT_POST);
+  }
+
   return (
     <Card title="Community account">
       <Text tone="muted">{`Signed in as ${session.user.displayName}`}</Text>
-      <Button title="Sign out" icon="log-out-outline" onPress={signOut} />
+      <Button title="Blocked members" icon="ban-outline" onPress={() => setShowBlocks(true)} />
+      <Button title="Sign out" icon="log-out-outline" onPress={leave} />
       <Button
         title="Delete account"
+        icon="person-remove-outline"
         kind="danger"
         onPress={() => attempt(deleteAccount, DELETION)}
       />
+      {showBlocks ? <BlockedMembers onClose={() => setShowBlocks(false)} /> : null}
     </Card>
   );
 }

@@ -3,15 +3,17 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/hooks/useAttempt';
 import { setReaction } from '@/src/services/community/api';
 import { photoSource } from '@/src/services/community/client';
-import { useAttempt } from '../useAttempt';
+import { useCommunityCache } from '../queries';
 import { Byline } from './Byline';
 import { Photo } from './Photo';
 
 const REACTIONS = { like: 'Like', support: 'Support', insight: 'Insight' };
 
-export function PostCard({ post, onChange, onGone, onOpen }) {
+export function PostCard({ post, onGone, onOpen }) {
+  const { replacePost } = useCommunityCache();
   const attempt = useAttempt();
   const { id, photoPath, myReaction } = post;
   const source = useMemo(() => photoPath && photoSource(photoPath), [photoPath]);
@@ -20,7 +22,7 @@ export function PostCard({ post, onChange, onGone, onOpen }) {
     label: `${name} ${post.reactions[value]}`,
   }));
   const react = (kind) =>
-    attempt(() => setReaction(id, kind === myReaction ? null : kind).then(onChange));
+    attempt(() => setReaction(id, kind === myReaction ? null : kind).then(replacePost));
 
   return (
     <Card>

@@ -1,14 +1,18 @@
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { usePalette } from '@/context/palette';
 
-export function RemoteStatus({ remote: { data, error, reload } }) {
-  if (!error) return data ? null : <ActivityIndicator aria-label="Loading" />;
+/** Shows that a call to the backend is under way or has failed. */
+export function RemoteStatus({ error, loading, onRetry }) {
+  const { accent } = usePalette();
+  if (loading) return <ActivityIndicator aria-label="Loading" color={accent} />;
+  if (!error) return null;
   return (
     <EmptyState
       icon={error.offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={error.offline ? error.message : 'Not available'}
       text={error.offline ? 'Community needs a connection. Tracking still works.' : error.message}
-      action={{ title: 'Retry', onPress: reload }}
+      action={{ title: 'Retry', onPress: onRetry }}
     />
   );
 }

@@ -1,13 +1,33 @@
 import { boolean, object, string } from 'yup';
+import limits from '../../../server/src/limits.json';
 
-export const MAX_POST = 2000;
-export const MAX_COMMENT = 1000;
+// The backend counts characters as people do, so an emoji is one.
+const upTo = (max) =>
+  string().test(
+    'length',
+    `Use at most ${max.toLocaleString('en-US')} characters.`,
+    (text = '') => [...text].length <= max,
+  );
+
+const message = (max) => upTo(max).trim().required('Write something first.');
+
+export const postText = message(limits.post);
+
+export const commentSchema = object({ text: message(limits.comment) });
+
+const whenJoining = (schema, extend) =>
+  schema.when('create', ([create], base) => (create ? extend(base) : base));
 
 export const signInSchema = object({
   create: boolean(),
-  email: string().trim().required('Enter your email.').email('Enter a valid email.'),
-  password: string().min(8, 'Use at least 8 characters.').max(200, 'Use at most 200 characters.'),
-  displayName: string().when('create', ([create], name) =>
-    create ? name.trim().required('Enter a name.').max(40, 'Use at most 40 characters.') : name,
+  displayName: whenJoining(string(), () =>
+    upTo(limits.displayName).trim().required('Enter a name.'),
+  ),
+  email: upTo(limits.email).trim().required('Enter your email.').email('Enter a valid email.'),
+  password: whenJoining(upTo(limits.passwordMax).required('Enter your password.'), (password) =>
+    password.min(limits.passwordMin, `Use at least ${limits.passwordMin} characters.`),
+  ),
+  accepted: whenJoining(boolean(), (accepted) =>
+    accepted.isTrue('Accept the community rules to join.'),
   ),
 });

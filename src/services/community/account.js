@@ -9,8 +9,13 @@ export async function signInWithEmail({ create, displayName, email, password }) 
   await startSession(await request('post', '/auth/email', fields));
 }
 
-export async function signInWithGoogle() {
-  const idToken = await googleIdToken();
+export async function signInWithGoogle(acceptRules) {
+  const clientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
+  if (!clientId) throw new Error('Google sign-in is not set up for this community. Use email.');
+  if (!(await acceptRules())) return;
+  const idToken = await googleIdToken(clientId).catch(() => {
+    throw new Error('Google could not sign you in. Try again, or use email.');
+  });
   if (idToken) await startSession(await request('post', '/auth/google', { idToken }));
 }
 

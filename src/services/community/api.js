@@ -12,6 +12,8 @@ export const setReaction = (id, kind) => request('put', `${postUrl(id)}/reaction
 export const createComment = (id, comment) => request('post', `${postUrl(id)}/comments`, comment);
 export const deleteComment = (id) => request('delete', `/comments/${id}`);
 export const report = (subject) => request('post', '/reports', subject);
+export const fetchBlocks = () => request('get', '/blocks');
+export const unblockMember = (id) => request('delete', `/blocks/${id}`);
 export const blockMember = (id) => request('put', `/blocks/${id}`, {});
 
 export function uploadPhoto(file) {

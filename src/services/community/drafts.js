@@ -8,7 +8,7 @@ const KEY = 'community/draft';
 const readDraft = async () => JSON.parse(await storage.getItem(KEY));
 
 /** The id is made once, so that a retry never posts twice. */
-export const newDraft = (authorId) => ({ id: randomUUID(), authorId, text: '', photo: null });
+const newDraft = (authorId) => ({ id: randomUUID(), authorId, text: '', photo: null });
 
 export async function loadDraft(authorId) {
   const draft = await readDraft().catch(() => null);
@@ -23,8 +23,18 @@ export async function discardDraft() {
   if (draft?.photo) dropPhoto(draft.photo);
 }
 
-export async function sendDraft({ id, text, photo }) {
+/**
+ * Answers the next draft, which is blank unless an unanswered try had arrived after all and the
+ * member has edited since. The backend then keeps the first version, and the edit stays here.
+ */
+export async function sendDraft({ id, authorId, text, photo }) {
   const { photoPath } = photo ? await uploadPhoto(await photoPart(photo)) : {};
-  await createPost({ id, text: text.trim(), photoPath });
-  await discardDraft();
+  const post = await createPost({ id, text: text.trim(), photoPath });
+  if (post.text === text.trim() && Boolean(post.photoPath) === Boolean(photo)) {
+    await discardDraft();
+    return newDraft(authorId);
+  }
+  const edit = { ...newDraft(authorId), text, photo };
+  await saveDraft(edit);
+  return edit;
 }

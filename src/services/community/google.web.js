@@ -1,4 +1,24 @@
-// Google's native library cannot load in a browser, where members sign in by email.
-export const hasGoogle = false;
+import { AuthRequest } from 'expo-auth-session/build/AuthRequest';
+import { randomUUID } from 'expo-crypto';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-export const googleIdToken = async () => null;
+const GOOGLE = { authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth' };
+
+// Google sends its pop-up back to this app, which hands the answer to the window that opened it.
+if (window.opener) maybeCompleteAuthSession();
+
+/** Answers nothing if the user cancels. */
+export async function googleIdToken(clientId) {
+  const request = new AuthRequest({
+    clientId,
+    redirectUri: `${window.location.origin}/community`,
+    responseType: 'id_token',
+    scopes: ['openid', 'profile'],
+    prompt: 'select_account',
+    usePKCE: false,
+    extraParams: { nonce: randomUUID() },
+  });
+  const { params, error } = await request.promptAsync(GOOGLE);
+  if (error && error.code !== 'access_denied') throw error;
+  return params?.id_token;
+}

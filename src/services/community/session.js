@@ -11,7 +11,6 @@ function publish(session) {
   listeners.forEach((listener) => listener());
 }
 
-/** {token, user}; null when signed out, and undefined until it has been loaded. */
 export const getSession = () => current;
 
 export function onSessionChange(listener) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { request } from '../community/client';
 import { storage } from '../storage';
-import { systemDevice } from './device';
+import { releaseSystemDevice, systemDevice } from './device';
 import { onOpen } from './local';
 
 const KEY = 'community/device';
@@ -19,7 +19,8 @@ export const pushService = {
     await request('post', '/devices', device);
     return device.token;
   },
-  unregister: () => storage.removeItem(KEY),
+  /** The token dies with this, so pushes stop even if the backend never hears of the sign-out. */
+  unregister: () => Promise.all([storage.removeItem(KEY), releaseSystemDevice()]),
   collect: async (token) =>
     (await request('get', `/pushes?token=${encodeURIComponent(token)}`)).pushes,
   onOpen,

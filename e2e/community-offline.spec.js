@@ -1,0 +1,129 @@
+import { button, expect, onboard, pickPeptide, test, textbox, toast, words } from './support';
+import {
+  allowFailedRequests,
+  attachPhoto,
+  comment,
+  joinAsNewUser,
+  post,
+  routeToDouble,
+} from './support/community';
+
+test.afterEach(allowFailedRequests);
+
+async function logFirstDose(page) {
+  await page.goto('/log');
+  await pickPeptide(page, 'BPC-157');
+  await textbox(page, 'Dose').fill('250');
+  await button(page, 'Save dose').click();
+  await expect(toast(page)).toContainText('Saved');
+}
+
+const texts = (items) => items.map(({ text }) => text);
+
+test('check 10: signed out, tracking makes no call and Community says it is offline', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  backend.mode = 'down';
+  await onboard(page, '/settings');
+  await logFirstDose(page);
+  await page.goto('/today');
+  await button(page, 'Community').waitFor();
+  expect(backend.calls).toEqual([]);
+  await button(page, 'Community').click();
+  await expect(words(page, "You're offline")).toBeVisible();
+  backend.mode = 'up';
+  await button(page, 'Retry').click();
+  await expect(words(page, "You're offline")).toBeHidden();
+});
+
+test('check 10: signed in and offline, a failed post and its photo survive a restart', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  await attachPhoto(page);
+  await button(page, 'Remove photo').waitFor();
+  backend.mode = 'down';
+  await post(page, 'Week one');
+  await expect(words(page, 'Not sent')).toBeVisible();
+  await logFirstDose(page);
+  await page.goto('/community');
+  await expect(words(page, "You're offline")).toBeVisible();
+  await expect(page.getByAltText('Your photo')).toBeVisible();
+  backend.mode = 'up';
+  await button(page, 'Retry post').click();
+  await expect(button(page, 'Comments (0)')).toBeVisible();
+  expect(backend.posts).toMatchObject([{ text: 'Week one', photoPath: '/media/photo' }]);
+});
+
+test('a post or comment whose answer was lost is never sent twice', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  backend.mode = 'deaf';
+  await post(page, 'Week one');
+  await expect(words(page, 'Not sent')).toBeVisible();
+  backend.mode = 'up';
+  await button(page, 'Retry post').click();
+  await button(page, 'Comments (0)').click();
+
+  backend.mode = 'deaf';
+  await comment(page, 'So far so good');
+  await expect(page.getByRole('alert')).toHaveText("You're offline");
+  backend.mode = 'up';
+  await button(page, 'Send comment').click();
+  await expect(textbox(page, 'Comment')).toHaveValue('');
+  expect(texts(backend.posts)).toEqual(['Week one']);
+  expect(texts(backend.posts[0].comments)).toEqual(['So far so good']);
+});
+
+test('an edit to a post that had arrived after all is kept', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  backend.mode = 'deaf';
+  await post(page, 'Week one');
+  await expect(words(page, 'Not sent')).toBeVisible();
+  backend.mode = 'up';
+  await textbox(page, 'New post').fill('Week two');
+  await button(page, 'Retry post').click();
+  await expect(page.getByRole('alert')).toContainText('earlier version was posted');
+  await expect(textbox(page, 'New post')).toHaveValue('Week two');
+  expect(texts(backend.posts)).toEqual(['Week one']);
+});
+
+test('a slow backend counts as offline, and a 401 returns to Sign in', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  await words(page, 'No posts yet').waitFor();
+  backend.mode = 'slow';
+  await button(page, 'Refresh').click();
+  await expect(words(page, "You're offline")).toBeVisible({ timeout: 15_000 });
+  backend.mode = 'expired';
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('the feed loads older posts as it scrolls, and keeps its place after a post is opened', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  for (let number = 1; number <= 45; number++) {
+    backend.addPost({ id: `post-${number}`, text: `Post ${number}` });
+  }
+  await joinAsNewUser(page);
+  const oldest = words(page, /^Post 1$/);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(oldest).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Comments (0)').last().click();
+  await button(page, 'Back').click();
+  await expect(oldest).toBeInViewport();
+});

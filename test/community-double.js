@@ -1,0 +1,77 @@
+const PAGE_SIZE = 20;
+const USER = { id: 'member', displayName: 'Member' };
+const TOKEN = 'session-token';
+const POST_PATH = /^\/posts\/([^/]+)/;
+
+const refuse = (status, message) => ({ status, body: { error: { message } } });
+
+/**
+ * The backend's routes, in memory. `mode` is 'up', 'down', 'slow' (no answer ever comes),
+ * 'deaf' (a post is saved, but its answer is lost) or 'expired' (401).
+ */
+export function communityDouble() {
+  const double = { mode: 'up', calls: [], posts: [], pushes: [], devices: [], addPost, answer };
+
+  const byMember = (fields) => ({
+    authorId: USER.id,
+    authorName: USER.displayName,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  });
+  const postOf = (id) => double.posts.find((post) => post.id === id);
+
+  function addPost(fields) {
+    const reactions = { like: 0, support: 0, insight: 0 };
+    const post = byMember({ comments: [], commentCount: 0, reactions, ...fields });
+    if (!postOf(post.id)) double.posts.unshift(post);
+    return postOf(post.id);
+  }
+
+  const ROUTES = {
+    'GET /health': () => ({}),
+    'POST /auth/email': () => ({ token: TOKEN, user: USER }),
+    'POST /auth/google': () => ({ token: TOKEN, user: USER }),
+    'POST /auth/sign-out': () => ({}),
+    'DELETE /account': () => ({}),
+    'POST /devices': ({ body }) => ({ count: double.devices.push(body) }),
+    'GET /pushes': () => ({ pushes: double.pushes.splice(0) }),
+    'POST /media': () => ({ photoPath: '/media/photo' }),
+    'POST /posts': ({ body }) => addPost(body),
+    'GET /posts'({ query }) {
+      const start = Number(query.get('cursor'));
+      const end = start + PAGE_SIZE;
+      const nextCursor = end < double.posts.length ? String(end) : null;
+      return { posts: double.posts.slice(start, end), nextCursor };
+    },
+    'GET /posts/:id': ({ post }) => post,
+    'POST /posts/:id/comments'({ post, body }) {
+      if (!post.comments.some(({ id }) => id === body.id)) post.comments.push(byMember(body));
+      post.commentCount = post.comments.length;
+      return post.comments.at(-1);
+    },
+    'PUT /posts/:id/reactions'({ post, body: { kind } }) {
+      if (post.myReaction) post.reactions[post.myReaction] -= 1;
+      if (kind) post.reactions[kind] += 1;
+      return Object.assign(post, { myReaction: kind });
+    },
+  };
+
+  /** Answers {status, body}, or null when the connection fails. */
+  async function answer({ method, url, body, authorization }) {
+    const { pathname, searchParams: query } = new URL(url);
+    const postId = pathname.match(POST_PATH)?.[1];
+    const route = `${method} ${pathname.replace(POST_PATH, '/posts/:id')}`;
+    double.calls.push({ route, body });
+    if (double.mode === 'slow') return new Promise(() => {});
+    if (double.mode === 'down') return null;
+
+    const open = /health|email|google/.test(route);
+    const signedIn = double.mode !== 'expired' && authorization === `Bearer ${TOKEN}`;
+    if (!open && !signedIn) return refuse(401, 'Sign in to continue.');
+    const reply = ROUTES[route]?.({ body, query, post: postOf(postId) });
+    if (double.mode === 'deaf' && route.startsWith('POST /posts')) return null;
+    return reply ? { status: 200, body: reply } : refuse(404, 'That was not found.');
+  }
+
+  return double;
+}

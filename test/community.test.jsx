@@ -1,0 +1,188 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { screen } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { act } from 'react';
+import { Platform } from 'react-native';
+import { phone, resetPhone } from './community-phone';
+import { system } from './notifications-double';
+import { answerAlert, launch, launchAsNewUser, press, relaunch, type } from './phone';
+
+jest.mock('axios', () => require('./community-phone').axiosToDouble(jest.requireActual('axios')));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => require('./community-phone').secureStore);
+jest.mock('expo-file-system', () => require('./community-phone').fileSystem);
+jest.mock('expo-image-picker', () => require('./community-phone').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./community-phone').imageManipulator);
+jest.mock('expo-notifications', () => ({
+  ...require('./notifications-double').notificationsDouble,
+  getDevicePushTokenAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+}));
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: { configure() {}, hasPlayServices() {}, signOut() {}, signIn: jest.fn() },
+}));
+
+beforeEach(() => {
+  resetPhone();
+  jest.clearAllMocks();
+  Notifications.getLastNotificationResponse.mockReturnValue(null);
+  Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'device' });
+});
+
+const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+const hasButton = (name) => Boolean(screen.queryByRole('button', { name }));
+const routesCalled = () => phone.backend.calls.map(({ route }) => route);
+const pushFor = (postId) => ({ identifier: `push-${postId}`, content: { data: { postId } } });
+
+async function signIn() {
+  await launchAsNewUser();
+  await press('Community');
+  await type('Email', 'member@example.com');
+  await type('Password', 'a long password');
+  await press('Sign in');
+  await screen.findByLabelText('New post');
+  await wait();
+}
+
+describe('the session token', () => {
+  test('lives only in the secure store, and outlasts a restart', async () => {
+    await signIn();
+    const [token] = phone.secrets.values();
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(token).toBe('session-token');
+    expect(JSON.stringify(stored)).not.toContain(token);
+    await relaunch();
+    await press('Community');
+    expect(await screen.findByLabelText('New post')).toBeOnTheScreen();
+  });
+
+  test('is erased on the first run after a reinstall', async () => {
+    await signIn();
+    screen.unmount();
+    await AsyncStorage.clear();
+    await launch();
+    expect(phone.secrets.size).toBe(0);
+  });
+
+  test('is erased by a 401', async () => {
+    await signIn();
+    phone.backend.mode = 'expired';
+    await press('Refresh');
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    expect(phone.secrets.size).toBe(0);
+  });
+
+  test('goes with the push token at sign-out, also offline', async () => {
+    await signIn();
+    phone.backend.mode = 'down';
+    await press('Back');
+    await press('Settings');
+    await press('Sign out');
+    expect(phone.secrets.size).toBe(0);
+    expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Google', () => {
+  afterEach(() => delete process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID);
+
+  async function continueWithGoogle(answer) {
+    process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'client';
+    GoogleSignin.signIn.mockResolvedValue(answer);
+    await launchAsNewUser();
+    await press('Community');
+    await press('Continue with Google');
+    await answerAlert('Accept the rules');
+    await wait();
+  }
+
+  test('signs in with its ID token', async () => {
+    await continueWithGoogle({ type: 'success', data: { idToken: 'id-token' } });
+    expect(phone.backend.calls).toContainEqual({
+      route: 'POST /auth/google',
+      body: { idToken: 'id-token' },
+    });
+    expect(await screen.findByLabelText('New post')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled with no error', async () => {
+    await continueWithGoogle({ type: 'cancelled', data: null });
+    expect(routesCalled()).toEqual(['GET /health']);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('says so where the operator has not set it up', async () => {
+    await launchAsNewUser();
+    await press('Community');
+    await press('Continue with Google');
+    expect(screen.getByRole('alert')).toHaveTextContent(/not set up/);
+  });
+});
+
+describe('photos', () => {
+  test.each(['Add photo', 'Take photo'])(
+    '%s keeps a small JPEG through a failed post and a cleared cache',
+    async (source) => {
+      await signIn();
+      await press(source);
+      await type('New post', 'Week one');
+      phone.backend.mode = 'down';
+      await press('Post');
+      phone.files.forEach((_, uri) => uri.startsWith('cache/') && phone.files.delete(uri));
+      expect([...phone.files.values()]).toEqual([{ format: 'jpeg', width: 1280 }]);
+
+      phone.backend.mode = 'up';
+      await relaunch();
+      await press('Community');
+      await press('Retry post');
+      await wait();
+      expect(phone.backend.posts).toMatchObject([{ text: 'Week one', photoPath: '/media/photo' }]);
+      expect(phone.files.size).toBe(0);
+    },
+  );
+
+  test('a denied permission hides that source alone', async () => {
+    await signIn();
+    phone.answerToPrompts = 'denied';
+    await press('Take photo');
+    await wait();
+    expect([hasButton('Add photo'), hasButton('Take photo')]).toEqual([true, false]);
+    await press('Add photo');
+    await wait();
+    expect([hasButton('Add photo'), hasButton('Post')]).toEqual([false, true]);
+  });
+});
+
+describe('pushes', () => {
+  beforeEach(() => phone.backend.addPost({ id: 'post', text: 'Week one' }));
+
+  test('go to the system token, and a tap opens the post', async () => {
+    await signIn();
+    expect(phone.backend.devices).toEqual([{ platform: Platform.OS, token: 'device' }]);
+    await act(async () => system.tap(pushFor('post')));
+    expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  });
+
+  test('open the post from a cold start, once', async () => {
+    await signIn();
+    const request = pushFor('post');
+    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+    await relaunch();
+    await act(async () => system.tap(request));
+    expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('are collected while the app runs, even where the system gives no token', async () => {
+    Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('Not in Expo Go'));
+    await signIn();
+    expect(phone.backend.devices).toMatchObject([{ platform: 'local' }]);
+    phone.backend.pushes.push({ id: 'push', postId: 'post', body: 'Reader commented.' });
+    await wait(10_000);
+    await press('Open');
+    expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  });
+});
