@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const RULES_TESTS = ['src/lib/**/*.test.js', 'src/store/**/*.test.js'];
+const RULES_TESTS = ['src/lib', 'src/store', 'plugins'].map((folder) => `${folder}/**/*.test.js`);
 const PHONE_TESTS = ['app', 'components', 'context', 'hooks', 'src/services', 'test'].map(
   (folder) => `${folder}/**/*.test.{js,jsx}`,
 );
