@@ -26,7 +26,11 @@ module.exports = defineConfig({
     launchOptions: chromiumLaunchOptions(toTestBackend),
   },
   webServer: [
-    { command: 'node scripts/serve.mjs', env: { PORT: port }, url: baseURL },
+    {
+      command: process.env.SERVE_COMMAND ?? 'node scripts/serve.mjs',
+      env: { PORT: port },
+      url: baseURL,
+    },
     {
       command: 'npm start -w server',
       env: {

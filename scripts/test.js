@@ -1,9 +1,9 @@
 const { installIfNeeded } = require('./support/install');
-const { run, runTool } = require('./support/run');
+const { runNpm, runTool } = require('./support/run');
 
 const jestArgs = process.argv.slice(2);
 
 installIfNeeded().then(async () => {
   await runTool('jest/bin/jest', jestArgs);
-  if (jestArgs.length === 0) await run('npm test -w server', [], { shell: true });
+  if (jestArgs.length === 0) await runNpm('test -w server');
 });

@@ -18,4 +18,7 @@ async function run(command, args, options) {
 const runTool = (script, args, env) =>
   run(process.execPath, [require.resolve(script), ...args], { env: { ...process.env, ...env } });
 
-module.exports = { run, runTool };
+// On Windows npm is a batch file, which only a shell can start.
+const runNpm = (command, options) => run(`npm ${command}`, [], { shell: true, ...options });
+
+module.exports = { runNpm, runTool };
