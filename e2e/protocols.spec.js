@@ -248,3 +248,21 @@ test('where a page may not make notifications, a service worker shows them', asy
     });
   await expect.poll(shownAlerts).toEqual(['Your 09:00 reminder.']);
 });
+
+test('a skip keeps the streak, also for a missed dose, and Undo takes it back', async ({
+  page,
+}) => {
+  await createProtocol(page);
+  await openTab(page, 'Today');
+  await page.getByRole('button', { name: /^Skip/ }).click();
+  await expect(words(page, '1-day streak')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'due-card')).toBeVisible();
+
+  await reopenAt(page, '06T21:00', '/today');
+  await shown(page, 'reminder-row').click();
+  await page.getByRole('button', { name: /^I skipped it/ }).click();
+  await expect(words(page, '1-day streak')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'reminder-row')).toContainText('Missed');
+});

@@ -33,6 +33,8 @@ export function AchievementsScreen() {
     <Screen
       title="Achievements"
       list={{
+        // Nothing in it can take the focus, so a keyboard scrolls it by focusing the list.
+        tabIndex: 0,
         data: runs,
         keyExtractor: (run) => run.from,
         renderItem: ({ item }) => (

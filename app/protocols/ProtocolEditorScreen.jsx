@@ -23,7 +23,7 @@ import { useProtocolActions } from './useProtocolActions';
 
 function ProtocolMenu({ protocol, name, beforeDelete }) {
   const { toggle, end, remove } = useProtocolActions(protocol, { beforeDelete });
-  return <MenuButton title={name} actions={[toggle, end, remove]} />;
+  return <MenuButton kind="quiet" title={name} actions={[toggle, end, remove]} />;
 }
 
 function ProtocolEditor({ protocol }) {
@@ -47,7 +47,7 @@ function ProtocolEditor({ protocol }) {
   return (
     <Screen
       title={protocol ? 'Edit protocol' : 'New protocol'}
-      overline={protocol && capitalise(protocol.status)}
+      overline={protocol && protocol.status !== 'active' && capitalise(protocol.status)}
       action={
         protocol && (
           <ProtocolMenu protocol={protocol} name={nameOf(state, protocol)} beforeDelete={leave} />

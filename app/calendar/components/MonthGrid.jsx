@@ -15,6 +15,7 @@ const Dot = ({ status }) => (
 
 export function MonthGrid({ weeks, selected, today, onSelect }) {
   const styles = useStyles();
+  // Cells and dots are keyed by place, so that turning a month updates them and mounts few.
   const dayCell = ({ day, statuses }, column) => (
     <Tappable
       key={column}
@@ -28,8 +29,8 @@ export function MonthGrid({ weeks, selected, today, onSelect }) {
         {Number(day.slice(8))}
       </Text>
       <View style={styles.dots}>
-        {statuses.map((status) => (
-          <Dot key={status} status={status} />
+        {statuses.map((status, place) => (
+          <Dot key={place} status={status} />
         ))}
       </View>
     </Tappable>
@@ -65,7 +66,7 @@ export function MonthGrid({ weeks, selected, today, onSelect }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', marginBottom: space.xs },
   cell: { flex: 1, minWidth: 0, alignItems: 'center', borderRadius: radius.sm },
   selected: { backgroundColor: palette.accentWash },
   dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', minHeight: 14 },

@@ -28,7 +28,7 @@ export function ProtocolCard({ protocol, state, now }) {
   return (
     <Card testID="protocol-card">
       <Column gap="xs">
-        <Row spread nowrap>
+        <Row spread>
           <Text variant="heading" level={2} grow>
             {name}
           </Text>

@@ -36,7 +36,7 @@ export function TimeFields({ form }) {
               form={form}
               name={`times.${index}.time`}
               label={`Time ${index + 1}`}
-              hint={index === fields.length - 1 && '24-hour clock: 8 in the evening is 20:00.'}
+              hint={index === fields.length - 1 && '24-hour clock: 8 pm is 20:00.'}
             />
           </Column>
           {fields.length > 1 ? (

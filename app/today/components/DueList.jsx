@@ -12,7 +12,8 @@ const CARDS = { pending: DueCard, missed: MissedDose };
 
 export function DueList({ state, now }) {
   const [held, setHeld] = useState(false);
-  const reminders = [...looseEnds(state, now), ...todaysReminders(state, now)];
+  const todays = todaysReminders(state, now);
+  const reminders = [...looseEnds(state, now), ...todays];
 
   useEffect(() => {
     const timer = held && setTimeout(setHeld, HOLD_MS, false);
@@ -34,7 +35,7 @@ export function DueList({ state, now }) {
         <NextUp
           state={state}
           now={now}
-          title={reminders.length ? 'Nothing else is due today' : 'Nothing is due today'}
+          title={todays.length ? 'Nothing else is due today' : 'Nothing is due today'}
         />
       )}
     </>
