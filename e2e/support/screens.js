@@ -1,0 +1,55 @@
+/**
+ * Every tracking screen, by the controls that lead to it from Today. The tour and the benchmark
+ * both walk this list.
+ */
+export const SCREENS = {
+  Today: ['Protocols', 'Today'],
+  Protocols: ['Protocols'],
+  'New protocol': ['Protocols', /^(Create|New) protocol/],
+  Inventory: ['Inventory'],
+  'Add vial': ['Inventory', 'Add vial'],
+  Insights: ['Insights'],
+  Reconstitution: ['Calculators'],
+  'Mixing and draw': ['Calculators', /^Mixing/],
+  'Log Dose': ['Log a dose'],
+  'Body Map': ['Body map'],
+  Calendar: ['Calendar'],
+  Achievements: ['Achievements'],
+  History: ['History'],
+  'Check-in': ['Check-in'],
+  Library: ['Library'],
+  'Library entry': ['Library', /^BPC-157/],
+  Settings: ['Settings'],
+};
+
+const vialMenu = (action) => ['Inventory', /^More for/, action];
+
+/** These exist once there is a protocol, a dose, a vial in use and a sealed one. */
+export const SCREENS_OF_RECORDS = {
+  'Edit protocol': ['Protocols', 'Edit'],
+  'Finished vials': ['Inventory', /^Empty or discarded/],
+  Vial: vialMenu('History'),
+  'Edit vial': vialMenu('Edit'),
+  'Correct amount': vialMenu('Correct amount'),
+  Restock: ['Inventory', 'Restock'],
+  'Start using': ['Inventory', 'Start using'],
+  'Edit dose': ['History', /250 mcg/],
+};
+
+export const control = (page, name) =>
+  ['tab', 'button', 'radio']
+    .map((role) => page.getByRole(role, { name, exact: true }))
+    .reduce((any, next) => any.or(next))
+    .first();
+
+/** Opens the app afresh and presses each control in turn. */
+export async function walk(page, controls) {
+  await page.goto('/today');
+  for (const name of controls) await control(page, name).click();
+}
+
+/** Puts [key, value] pairs in the browser's storage, as if the app had saved them. */
+export async function preload(page, stored) {
+  await page.goto('/metadata.json');
+  await page.evaluate((pairs) => pairs.forEach((pair) => localStorage.setItem(...pair)), stored);
+}
