@@ -1,13 +1,15 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
+import { sql } from 'kysely';
 import { answerError, ApiError, notFound } from './errors.js';
+import { limitWrites, registerRateLimits } from './rate-limits.js';
 import { accountRoutes } from './routes/account.js';
 import { mediaRoutes } from './routes/media.js';
 import { postRoutes } from './routes/posts.js';
 import { safetyRoutes } from './routes/safety.js';
 import { signInRoutes } from './routes/sign-in.js';
+import { compileValidator } from './schemas.js';
 import { findMember } from './store/accounts.js';
 
 async function memberRoutes(app, { db, config }) {
@@ -17,16 +19,19 @@ async function memberRoutes(app, { db, config }) {
     request.member = token && (await findMember(db, token));
     if (!request.member) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
   });
-  app.addHook(
-    'onRequest',
-    app.rateLimit({
-      max: config.writesPerMinute,
-      keyGenerator: ({ member, routeOptions }) => `${member.id} ${routeOptions.url}`,
-      allowList: ({ method }) => !['POST', 'PUT'].includes(method),
-    }),
-  );
+  limitWrites(app, config.writesPerMinute);
   for (const routes of [accountRoutes, mediaRoutes, postRoutes, safetyRoutes])
     app.register(routes, { db });
+}
+
+/** Clients label a request that has no body as JSON or as a form. */
+function acceptEmptyBodies(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  const asText = { parseAs: 'string' };
+  app.addContentTypeParser('application/json', asText, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(),
+  );
+  app.addContentTypeParser('application/x-www-form-urlencoded', asText, async () => undefined);
 }
 
 export async function buildApp({ db, config, googleKeys }) {
@@ -35,27 +40,30 @@ export async function buildApp({ db, config, googleKeys }) {
     bodyLimit: 32 * 1024,
     requestTimeout: 60_000,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
-    ajv: { customOptions: { coerceTypes: false } },
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+    // A HEAD of /pushes would collect them and answer nothing.
+    exposeHeadRoutes: false,
   });
+  app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => {
     throw notFound('address');
   });
-  // Some clients label a request with no body as a form.
-  app.addContentTypeParser(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    async () => undefined,
-  );
+  acceptEmptyBodies(app);
+  app.addHook('onSend', async (_request, reply) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A connection kept alive would hold up a stopping server.
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Any origin may call: there are no cookies for another site to ride on.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 600 });
-  await app.register(rateLimit, {
-    global: false,
-    timeWindow: 60_000,
-    errorResponseBuilder: () => new ApiError(429, 'rate_limited', 'Too many tries. Wait a minute.'),
+  await registerRateLimits(app, db);
+  app.get('/health', { exposeHeadRoute: true }, async () => {
+    await sql`select 1`.execute(db);
+    return { ok: true };
   });
-  app.get('/health', async () => ({ ok: true }));
   app.register(signInRoutes, { db, config, googleKeys });
   app.register(memberRoutes, { db, config });
   return app;

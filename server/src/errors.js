@@ -1,3 +1,5 @@
+import { isMissingParent } from './db/rows.js';
+
 export class ApiError extends Error {
   constructor(statusCode, code, message) {
     super(message);
@@ -8,15 +10,21 @@ export class ApiError extends Error {
 export const invalid = (message) => new ApiError(400, 'invalid', message);
 export const notFound = (thing) => new ApiError(404, 'not_found', `That ${thing} was not found.`);
 export const notYours = (thing) => new ApiError(403, 'forbidden', `That ${thing} is not yours.`);
+export const tooLarge = (message) => new ApiError(413, 'too_large', message);
+export const tooOften = (message) => new ApiError(429, 'rate_limited', message);
 
-// A row that another request deleted between our check and our write.
-const MISSING_PARENT = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+const FASTIFY_MESSAGES = {
+  FST_ERR_BAD_URL: 'That address is not valid.',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON.',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as JSON.',
+};
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
-  if (MISSING_PARENT.includes(error.code)) return notFound('item');
-  if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That is too large to send.');
-  if (error.statusCode < 500) return new ApiError(error.statusCode, 'invalid', error.message);
+  if (isMissingParent(error)) return new ApiError(404, 'not_found', 'That has just been deleted.');
+  if (error.statusCode === 413) return tooLarge('That is too long to send.');
+  if (error.statusCode < 500)
+    return new ApiError(error.statusCode, 'invalid', FASTIFY_MESSAGES[error.code] ?? error.message);
   return new ApiError(500, 'server_error', 'Something went wrong. Try again.');
 }
 
@@ -24,4 +32,10 @@ export function answerError(error, request, reply) {
   const { statusCode, code, message } = toApiError(error);
   if (statusCode === 500) request.log.error(error);
   reply.code(statusCode).send({ error: { code, message } });
+}
+
+/** Ends a command with its cause. A host with several addresses fails with no message of its own. */
+export function exitWith(prefix, error) {
+  console.error(`${prefix}: ${error.message || error.errors?.[0]?.message}`);
+  process.exit(1);
 }

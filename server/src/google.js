@@ -8,17 +8,21 @@ const CHECKS = {
   requiredClaims: ['sub', 'exp'],
 };
 
-const unavailable = (message) => new ApiError(503, 'google_unavailable', message);
+const KEY_FAILURES = ['ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID', 'ERR_JOSE_GENERIC'];
+
+const unavailable = (status, message) => new ApiError(status, 'google_unavailable', message);
 const keysUnreachable = (error) =>
-  !/^ERR_J[WO]/.test(error.code) || ['ERR_JWKS_TIMEOUT', 'ERR_JOSE_GENERIC'].includes(error.code);
+  !/^ERR_J[WO]/.test(error.code) || KEY_FAILURES.includes(error.code);
 
 export function createGoogleVerifier(audience, keys = createRemoteJWKSet(KEYS_URL)) {
   return async (idToken) => {
-    if (audience.length === 0) throw unavailable('Google sign-in is not set up. Use your email.');
+    // A refusal, since the app shows any 5xx as being offline.
+    if (audience.length === 0)
+      throw unavailable(403, 'Google sign-in is not set up. Use your email.');
     try {
       return (await jwtVerify(idToken, keys, { ...CHECKS, audience })).payload;
     } catch (error) {
-      if (keysUnreachable(error)) throw unavailable('Google could not be reached. Try again.');
+      if (keysUnreachable(error)) throw unavailable(503, 'Google could not be reached. Try again.');
       throw new ApiError(401, 'wrong_credentials', 'Google sign-in failed. Try again.');
     }
   };

@@ -1,9 +1,15 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from './app.js';
 import { readConfig } from './config.js';
 import { openDatabase } from './db/open.js';
+import { exitWith } from './errors.js';
 import { relayDuePushes } from './push/relay.js';
 import { sweep } from './store/sweep.js';
+
+const SWEEP_EVERY_MS = 3_600_000;
+const RELAY_EVERY_MS = 1_000;
+const GRACE_MS = 5_000;
 
 const stopping = new AbortController();
 const { signal } = stopping;
@@ -15,21 +21,25 @@ async function repeat(everyMs, job, log) {
   }
 }
 
-async function serve(config) {
+async function closeOnSignal(app) {
+  await once(signal, 'abort');
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  await app.close();
+}
+
+async function serve() {
+  const config = readConfig();
   const db = await openDatabase(config);
   const app = await buildApp({ db, config });
   const address = await app.listen({ port: config.port, host: config.host });
-  console.log(`Community server listening at ${address}`);
   ['SIGINT', 'SIGTERM'].forEach((name) => process.on(name, () => stopping.abort()));
+  console.log(`Community server listening at ${address}`);
   await Promise.all([
-    repeat(3_600_000, () => sweep(db), app.log),
-    config.pushRelayUrl && repeat(1_000, () => relayDuePushes(db, config), app.log),
+    closeOnSignal(app),
+    repeat(SWEEP_EVERY_MS, () => sweep(db), app.log),
+    config.pushEndpoint && repeat(RELAY_EVERY_MS, () => relayDuePushes(db, config), app.log),
   ]);
-  await app.close();
   await db.destroy();
 }
 
-serve(readConfig()).catch((error) => {
-  console.error(`The community server stopped: ${error.message}`);
-  process.exit(1);
-});
+serve().catch((error) => exitWith('The community server stopped', error));

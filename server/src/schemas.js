@@ -1,18 +1,115 @@
-// PostgreSQL cannot store NUL, so both databases refuse it.
-export const text = (minLength, maxLength) => ({
-  type: 'string',
-  minLength,
-  maxLength,
-  pattern: '^[^\\u0000]*$',
+import { boolean, mixed, object, string, ValidationError } from 'yup';
+import { invalid } from './errors.js';
+import { LIMITS } from './limits.js';
+import { CURSOR, REACTION_KINDS } from './store/feed.js';
+import { lengthOf, tidyEmail, tidyName, tidyText } from './text.js';
+
+const PLATFORMS = ['ios', 'android', 'local'];
+const NOT_AN_OBJECT = 'Send the request as a JSON object.';
+
+const count = new Intl.NumberFormat('en-US').format;
+const either = (words) => new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(words);
+
+// Yup trips over an unknown key that every object has, such as toString, so it sees only known ones.
+const knownFields = (sent, _original, schema) =>
+  schema.isType(sent) && sent
+    ? Object.fromEntries(Object.keys(schema.fields).map((name) => [name, sent[name]]))
+    : sent;
+
+const fields = (shape) =>
+  object(shape).transform(knownFields).required(NOT_AN_OBJECT).typeError(NOT_AN_OBJECT);
+
+/** A string field that is tidied first. Yup alone would turn a number into text. */
+const text = (tidy = (value) => value) =>
+  string()
+    .transform((_cast, sent) => (typeof sent === 'string' ? tidy(sent) : sent))
+    .nullable()
+    .typeError(({ path }) => `Send "${path}" as text.`);
+
+const atMost = (max, thing) => ({
+  name: 'atMost',
+  message: `${thing} can have at most ${count(max)} characters.`,
+  test: (value) => !value || lengthOf(value) <= max,
 });
 
-export const ID = { type: 'string', pattern: '^[\\w-]{1,64}$' };
+const oneOf = (choices, message) => mixed().oneOf(choices, message).required(message);
 
-export const object = (properties, required = Object.keys(properties)) => ({
-  type: 'object',
-  properties,
-  required,
+const optionalId = text().matches(/^[\w-]{1,64}$/, 'An id has 1 to 64 letters, digits or dashes.');
+const id = optionalId.required('Send an id.');
+
+const deviceToken = text()
+  .required('Send the device token.')
+  .matches(/^\P{Cc}*$/u, 'That device token is not valid.')
+  .test(atMost(512, 'A device token'));
+
+export const BY_ID = fields({ id });
+
+export const PAGE = fields({
+  cursor: text().matches(CURSOR, {
+    message: 'That cursor is not valid.',
+    excludeEmptyString: true,
+  }),
 });
 
-/** Route options for a path with an `:id`, and a body if it takes one. */
-export const byId = (body) => ({ schema: { params: object({ id: ID }), ...(body && { body }) } });
+export const CREDENTIALS = fields({
+  email: text(tidyEmail)
+    .required('Enter your email.')
+    .test(atMost(LIMITS.email, 'An email'))
+    .matches(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, {
+      message: 'Enter a valid email.',
+      excludeEmptyString: true,
+    }),
+  password: text()
+    .required('Enter your password.')
+    .test(atMost(LIMITS.passwordMax, 'A password'))
+    .test(
+      'longEnough',
+      `Use a password of at least ${LIMITS.passwordMin} characters.`,
+      (value, { parent }) => !parent.create || !value || lengthOf(value) >= LIMITS.passwordMin,
+    ),
+  displayName: text(tidyName).when('create', ([create], name) =>
+    create ? name.required('Enter a name.').test(atMost(LIMITS.displayName, 'A name')) : name,
+  ),
+  create: boolean().nullable().typeError('Send "create" as true or false.'),
+});
+
+export const GOOGLE_TOKEN = fields({ idToken: text().required('Send the Google ID token.') });
+
+export const POST = fields({
+  id,
+  text: text(tidyText).test(atMost(LIMITS.post, 'A post')),
+  photoPath: text(tidyText),
+}).test('notEmpty', 'Write something first.', (post) => Boolean(post?.text || post?.photoPath));
+
+export const COMMENT = fields({
+  id,
+  text: text(tidyText).required('Write something first.').test(atMost(LIMITS.comment, 'A comment')),
+});
+
+const CHOOSE_REACTION = `A reaction is ${either(REACTION_KINDS)}, or null to take it back.`;
+export const REACTION = fields({ kind: oneOf(REACTION_KINDS, CHOOSE_REACTION).nullable() });
+
+export const REPORT = fields({ postId: optionalId, commentId: optionalId }).test(
+  'hasSubject',
+  'Choose a post or comment to report.',
+  (report) => Boolean(report?.postId || report?.commentId),
+);
+
+export const DEVICE = fields({
+  token: deviceToken,
+  platform: oneOf(PLATFORMS, `A platform is ${either(PLATFORMS)}.`),
+});
+
+export const OWN_DEVICE = fields({ token: deviceToken });
+
+/** Fastify's validator for these schemas. It answers the tidied value, or the first fault. */
+export const compileValidator =
+  ({ schema }) =>
+  (sent) => {
+    try {
+      return { value: schema.validateSync(sent, { abortEarly: false }) };
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      return { error: invalid(error.errors[0]) };
+    }
+  };

@@ -1,40 +1,31 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, Migrator } from 'kysely';
 import * as community from './migrations/001-community.js';
+import * as limits from './migrations/002-limits.js';
+import { connectPostgres } from './postgres.js';
+import { connectSqlite } from './sqlite.js';
 
-const MIGRATIONS = { '001-community': community };
+const MIGRATIONS = { '001-community': community, '002-limits': limits };
 
-async function postgres({ databaseUrl }) {
-  const { default: pg } = await import('pg');
-  const pool = new pg.Pool({ connectionString: databaseUrl });
-  // Without a listener, losing an idle connection would end the process.
-  pool.on('error', (error) => console.error(`Database connection lost: ${error.message}`));
-  return { dialect: new PostgresDialect({ pool }), binaryType: 'bytea' };
-}
-
-async function sqlite({ dataDir }) {
-  const { default: Database } = await import('better-sqlite3');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(path.join(dataDir, 'community.sqlite'));
-  ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'].forEach((setting) =>
-    database.pragma(setting),
-  );
-  return { dialect: new SqliteDialect({ database }), binaryType: 'blob' };
-}
-
-export async function openDatabase(config) {
-  const { dialect, binaryType } = await (config.databaseUrl ? postgres : sqlite)(config);
-  const db = new Kysely({ dialect });
+async function migrate(db, binaryType, name) {
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, { up }]) => [
-      name,
+    Object.entries(MIGRATIONS).map(([key, { up }]) => [
+      key,
       { up: (trx) => up(trx, { binaryType }) },
     ]),
   );
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await (name ? migrator.migrateTo(name) : migrator.migrateToLatest());
+  if (error) throw error;
+}
+
+/** Opens the database and migrates it: to the latest version, or only up to the one named. */
+export async function openDatabase(config, lastMigration) {
+  const connect = config.databaseUrl ? connectPostgres : connectSqlite;
+  const { dialect, binaryType, atomically } = await connect(config);
+  const db = new Kysely({ dialect });
+  try {
+    await atomically(() => migrate(db, binaryType, lastMigration));
+  } catch (error) {
     await db.destroy();
     throw error;
   }

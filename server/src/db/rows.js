@@ -1,4 +1,24 @@
+import { createHash } from 'node:crypto';
+
 export const DAY_MS = 86_400_000;
+
+const POSTGRES_DEADLOCK = '40P01';
+
+export const digest = (text) => createHash('sha256').update(text).digest('hex');
+
+/** Tells whether a write failed because another request had deleted a row that it refers to. */
+export const isMissingParent = ({ code }) =>
+  ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(code);
+
+/** Runs a transaction, and once more if it lost a race with another. */
+export async function inTransaction(db, work) {
+  try {
+    return await db.transaction().execute(work);
+  } catch (error) {
+    if (!isMissingParent(error) && error.code !== POSTGRES_DEADLOCK) throw error;
+    return db.transaction().execute(work);
+  }
+}
 
 export const timestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
 

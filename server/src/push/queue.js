@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { timestamp } from '../db/rows.js';
 
 const LEASE_MS = 60_000;
+// The most that gorush takes in one request, by default.
 const BATCH_SIZE = 100;
 const MAX_ATTEMPTS = 8;
 const FIRST_RETRY_MS = 5_000;
@@ -28,17 +29,33 @@ export async function queuePush(trx, actor, post, content) {
   await trx.insertInto('pushes').values(rows).execute();
 }
 
-/** Hands a running app its pushes. Deleting and reading in one statement gives each out once. */
-export function collectPushes(db, userId, deviceId) {
-  const ownDevices = db.selectFrom('devices').select('id').where('userId', '=', userId);
-  return db
-    .deleteFrom('pushes')
+/** Hands a running app its pushes, oldest first. Deleting as it reads gives each out once. */
+export async function collectPushes(db, userId, deviceId) {
+  const isFree = (where) => where('leasedUntil', '<=', timestamp());
+  const batch = db
+    .selectFrom('pushes')
+    .innerJoin('devices', 'devices.id', 'deviceId')
+    .select('pushes.id')
     .where('deviceId', '=', deviceId)
-    .where('deviceId', 'in', ownDevices)
-    .where('leasedUntil', '<=', timestamp())
-    .returning(['id', 'title', 'body', 'postId'])
+    .where('userId', '=', userId)
+    .where(isFree)
+    .orderBy('pushes.createdAt')
+    .limit(BATCH_SIZE);
+  const pushes = await db
+    .deleteFrom('pushes')
+    .where('id', 'in', batch)
+    .where(isFree)
+    .returning(['id', 'title', 'body', 'postId', 'createdAt'])
     .execute();
+  return pushes.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
+
+export const cancelPushes = (db, { from, to }) =>
+  db
+    .deleteFrom('pushes')
+    .where('actorId', '=', from)
+    .where('deviceId', 'in', db.selectFrom('devices').select('id').where('userId', '=', to))
+    .execute();
 
 export function leaseDuePushes(db) {
   const now = timestamp();
@@ -48,6 +65,7 @@ export function leaseDuePushes(db) {
     .select('id')
     .where(isDue)
     .orderBy('dueAt')
+    .orderBy('id')
     .limit(BATCH_SIZE);
   // The outer test is repeated because PostgreSQL rechecks it after waiting for another instance.
   return db

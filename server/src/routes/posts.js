@@ -1,17 +1,10 @@
 import { deleteById, findBy } from '../db/rows.js';
 import { notFound, notYours } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { byId, ID, object, text } from '../schemas.js';
-import { REACTION_KINDS, readFeed, readThread } from '../store/feed.js';
+import { BY_ID, COMMENT, PAGE, POST, REACTION } from '../schemas.js';
+import { readFeed, readThread } from '../store/feed.js';
 import { addComment, createPost, removePost, setReaction } from '../store/posts.js';
 
-const PAGE = object({ cursor: { type: 'string', pattern: '^([\\w:.-]{24}~[\\w-]{1,64})?$' } }, []);
-const POST = object(
-  { id: ID, text: text(0, LIMITS.post), photoPath: { ...text(0, 80), nullable: true } },
-  ['id', 'text'],
-);
-const COMMENT = object({ id: ID, text: text(1, LIMITS.comment) });
-const REACTION = object({ kind: { enum: [...REACTION_KINDS, null] } });
+const byId = (schema) => ({ schema: { params: BY_ID, ...schema } });
 
 export async function postRoutes(app, { db }) {
   async function requireOwn(thing, { member, params }) {
@@ -26,12 +19,14 @@ export async function postRoutes(app, { db }) {
   app.post('/posts', { schema: { body: POST } }, ({ member, body }) =>
     createPost(db, member, body),
   );
-  app.get('/posts/:id', byId(), ({ member, params }) => readThread(db, member.id, params.id));
-  app.post('/posts/:id/comments', byId(COMMENT), ({ member, params, body }) =>
+  app.get('/posts/:id', byId({ querystring: PAGE }), ({ member, params, query }) =>
+    readThread(db, member.id, params.id, query.cursor),
+  );
+  app.post('/posts/:id/comments', byId({ body: COMMENT }), ({ member, params, body }) =>
     addComment(db, member, params.id, body),
   );
 
-  app.put('/posts/:id/reactions', byId(REACTION), async ({ member, params, body }) => {
+  app.put('/posts/:id/reactions', byId({ body: REACTION }), async ({ member, params, body }) => {
     await setReaction(db, member, params.id, body.kind);
     return readThread(db, member.id, params.id);
   });

@@ -1,41 +1,22 @@
-import { insertIfNew, timestamp } from '../db/rows.js';
-import { invalid } from '../errors.js';
-import { byId, ID, object } from '../schemas.js';
-
-const REPORT = object({ postId: ID, commentId: ID }, []);
+import { BY_ID, REPORT } from '../schemas.js';
+import { block, listBlocked, unblock } from '../store/blocks.js';
+import { addReport } from '../store/reports.js';
 
 export async function safetyRoutes(app, { db }) {
   app.post('/reports', { schema: { body: REPORT } }, async ({ member, body }) => {
-    const target = body.commentId ? { commentId: body.commentId } : { postId: body.postId };
-    const targetId = body.commentId ?? body.postId;
-    if (!targetId) throw invalid('Choose a post or comment to report.');
-    const id = `${member.id}:${targetId}`;
-    await insertIfNew(db, 'reports', { id, userId: member.id, createdAt: timestamp(), ...target });
+    await addReport(db, member.id, body);
     return {};
   });
 
-  app.put('/blocks/:id', byId(), async ({ member, params }) => {
-    if (params.id === member.id) throw invalid('You cannot block yourself.');
-    await insertIfNew(db, 'blocks', { userId: member.id, blockedId: params.id });
+  app.get('/blocks', async ({ member }) => ({ members: await listBlocked(db, member.id) }));
+
+  app.put('/blocks/:id', { schema: { params: BY_ID } }, async ({ member, params }) => {
+    await block(db, member.id, params.id);
     return {};
   });
 
-  app.delete('/blocks/:id', byId(), async ({ member, params }) => {
-    await db
-      .deleteFrom('blocks')
-      .where('userId', '=', member.id)
-      .where('blockedId', '=', params.id)
-      .execute();
+  app.delete('/blocks/:id', { schema: { params: BY_ID } }, async ({ member, params }) => {
+    await unblock(db, member.id, params.id);
     return {};
   });
-
-  app.get('/blocks', async ({ member }) => ({
-    members: await db
-      .selectFrom('blocks')
-      .innerJoin('users', 'users.id', 'blockedId')
-      .select(['users.id', 'displayName'])
-      .where('userId', '=', member.id)
-      .orderBy('displayName')
-      .execute(),
-  }));
 }

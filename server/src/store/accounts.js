@@ -1,29 +1,40 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { DAY_MS, findBy, insertIfNew, timestamp } from '../db/rows.js';
+import { DAY_MS, digest, findBy, insertIfNew, timestamp } from '../db/rows.js';
 import { ApiError } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { tidyName } from '../text.js';
 
 const SESSION_MS = 90 * DAY_MS;
 // Checked for unknown emails, so that they take as long as a wrong password.
 const DECOY_HASH = await hash(randomUUID());
 
-const digest = (token) => createHash('sha256').update(token).digest('hex');
+// Keyboards differ in how they encode the same accented letter.
+const normalized = (password) => password.normalize('NFKC');
 const newUser = (fields) => ({ id: randomUUID(), createdAt: timestamp(), ...fields });
 
 export async function register(db, { email, password, displayName }) {
-  const user = newUser({ email, displayName, passwordHash: await hash(password) });
+  const user = newUser({ email, displayName, passwordHash: await hash(normalized(password)) });
   if (await insertIfNew(db, 'users', user)) return user;
   throw new ApiError(409, 'email_taken', 'That email already has an account. Sign in instead.');
 }
 
 export async function checkPassword(db, { email, password }) {
   const user = await findBy(db, 'users', 'email', email);
-  if ((await verify(user?.passwordHash ?? DECOY_HASH, password)) && user) return user;
+  // Older accounts hold the hash of the password exactly as it was typed.
+  for (const spelling of new Set([normalized(password), password]))
+    if ((await verify(user?.passwordHash ?? DECOY_HASH, spelling)) && user) return user;
   throw new ApiError(401, 'wrong_credentials', 'The email or password is wrong.');
 }
 
-export async function googleUser(db, { sub, name }) {
-  const displayName = [...(name?.trim() || 'Member')].slice(0, 40).join('');
+/** The member never chose to show a surname, nor the email that some profiles have for a name. */
+function publicName(profile) {
+  const name = tidyName(profile.given_name ?? profile.name ?? '');
+  return !name || name.includes('@') ? 'Member' : [...name].slice(0, LIMITS.displayName).join('');
+}
+
+export async function googleUser(db, { sub, ...profile }) {
+  const displayName = publicName(profile);
   await insertIfNew(db, 'users', newUser({ googleSub: sub, displayName }));
   return findBy(db, 'users', 'googleSub', sub);
 }

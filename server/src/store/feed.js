@@ -1,68 +1,75 @@
 import { sql } from 'kysely';
 import { notFound } from '../errors.js';
+import { visibleTo } from './blocks.js';
+import { photoPathOf } from './photos.js';
 
-const PAGE_SIZE = 20;
+const POSTS_PER_PAGE = 20;
+const COMMENTS_PER_PAGE = 200;
 export const REACTION_KINDS = ['like', 'support', 'insight'];
+export const CURSOR = /^[\w:.-]{24}~[\w-]{1,64}$/;
 
-// A block hides each of the two members from the other.
-const visibleTo = (viewerId, column) => sql`not exists (select 1 from blocks
-  where ("userId" = ${viewerId} and "blockedId" = ${sql.ref(column)})
-     or ("blockedId" = ${viewerId} and "userId" = ${sql.ref(column)}))`;
+/** Reads the newest rows before the cursor. Its cost does not grow with the depth of the page. */
+async function readPage(query, size, cursor) {
+  const [createdAt, id] = cursor?.split('~') ?? [];
+  const rows = await query
+    .$if(Boolean(cursor), (page) => page.where(sql`("createdAt", id) < (${createdAt}, ${id})`))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(size + 1)
+    .execute();
+  const last = rows[size - 1];
+  const nextCursor = rows.length > size ? `${last.createdAt}~${last.id}` : null;
+  return { rows: rows.slice(0, size), nextCursor };
+}
+
+const selectVisible = (db, table, viewerId) =>
+  db
+    .selectFrom(table)
+    .selectAll(table)
+    .select(sql`(select "displayName" from users where id = "authorId")`.as('authorName'))
+    .where(visibleTo(viewerId, `${table}.authorId`));
 
 const reactionCount = (kind) =>
   sql`(select count(*) from reactions where "postId" = posts.id and kind = ${kind})`.as(kind);
 
 const selectPosts = (db, viewerId) =>
-  db
-    .selectFrom('posts')
-    .selectAll('posts')
-    .select([
-      sql`(select "displayName" from users where id = posts."authorId")`.as('authorName'),
-      sql`(select count(*) from comments where "postId" = posts.id
-        and ${visibleTo(viewerId, 'comments.authorId')})`.as('commentCount'),
-      sql`(select kind from reactions
-        where "postId" = posts.id and "userId" = ${viewerId})`.as('myReaction'),
-      ...REACTION_KINDS.map(reactionCount),
-    ])
-    .where(visibleTo(viewerId, 'posts.authorId'));
+  selectVisible(db, 'posts', viewerId).select([
+    sql`(select count(*) from comments where "postId" = posts.id
+      and ${visibleTo(viewerId, 'comments.authorId')})`.as('commentCount'),
+    sql`(select kind from reactions
+      where "postId" = posts.id and "userId" = ${viewerId})`.as('myReaction'),
+    ...REACTION_KINDS.map(reactionCount),
+  ]);
 
 // PostgreSQL returns counts as strings.
 const toPost = ({ photoId, commentCount, like, support, insight, ...post }) => ({
   ...post,
-  photoPath: photoId && `/media/${photoId}`,
+  photoPath: photoPathOf(photoId),
   commentCount: Number(commentCount),
   reactions: { like: Number(like), support: Number(support), insight: Number(insight) },
 });
 
 export async function readFeed(db, viewerId, cursor) {
-  let query = selectPosts(db, viewerId).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  if (cursor) {
-    const [createdAt, id] = cursor.split('~');
-    query = query.where(sql`("createdAt", id) < (${createdAt}, ${id})`);
-  }
-  const rows = await query.limit(PAGE_SIZE + 1).execute();
-  const posts = rows.slice(0, PAGE_SIZE).map(toPost);
-  const last = posts.at(-1);
-  return { posts, nextCursor: rows.length > PAGE_SIZE ? `${last.createdAt}~${last.id}` : null };
+  const { rows, nextCursor } = await readPage(selectPosts(db, viewerId), POSTS_PER_PAGE, cursor);
+  return { posts: rows.map(toPost), nextCursor };
 }
 
-export async function readPost(db, viewerId, id) {
-  const row = await selectPosts(db, viewerId).where('id', '=', id).executeTakeFirst();
+async function onePost(query, id) {
+  const row = await query.where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('post');
-  return toPost(row);
+  return row;
 }
 
-export async function readThread(db, viewerId, id) {
+/** The post's own row, without the counts. */
+export const findPost = (db, viewerId, id) => onePost(selectVisible(db, 'posts', viewerId), id);
+
+export const readPost = async (db, viewerId, id) =>
+  toPost(await onePost(selectPosts(db, viewerId), id));
+
+/** The post with its latest comments, or those before the cursor, in reading order. */
+export async function readThread(db, viewerId, id, cursor) {
   const post = await readPost(db, viewerId, id);
-  const comments = await db
-    .selectFrom('comments')
-    .innerJoin('users', 'users.id', 'authorId')
-    .selectAll('comments')
-    .select('displayName as authorName')
-    .where('postId', '=', id)
-    .where(visibleTo(viewerId, 'comments.authorId'))
-    .orderBy('comments.createdAt')
-    .orderBy('comments.id')
-    .execute();
-  return { ...post, comments };
+  const comments = selectVisible(db, 'comments', viewerId).where('postId', '=', id);
+  const { rows, nextCursor } = await readPage(comments, COMMENTS_PER_PAGE, cursor);
+  return { ...post, comments: rows.reverse(), earlierCursor: nextCursor };
 }

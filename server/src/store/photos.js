@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { DAY_MS, timestamp } from '../db/rows.js';
+import { invalid, notFound, notYours, tooOften } from '../errors.js';
+import { visibleTo } from './blocks.js';
+
+const PHOTOS_PER_DAY = 100;
+const PATH_PREFIX = '/media/';
+
+export const photoPathOf = (id) => id && PATH_PREFIX + id;
+
+export async function checkPhotoAllowance(db, userId) {
+  const { today } = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.countAll().as('today'))
+    .where('userId', '=', userId)
+    .where('createdAt', '>', timestamp(-DAY_MS))
+    .executeTakeFirst();
+  if (Number(today) >= PHOTOS_PER_DAY)
+    throw tooOften(`You can add ${PHOTOS_PER_DAY} photos a day. Try again tomorrow.`);
+}
+
+export async function savePhoto(db, userId, bytes) {
+  const id = randomUUID();
+  await db.insertInto('photos').values({ id, userId, bytes, createdAt: timestamp() }).execute();
+  return photoPathOf(id);
+}
+
+export async function readPhoto(db, viewerId, id) {
+  const photo = await db
+    .selectFrom('photos')
+    .select('bytes')
+    .where('id', '=', id)
+    .where(visibleTo(viewerId, 'photos.userId'))
+    .executeTakeFirst();
+  if (!photo) throw notFound('photo');
+  return photo.bytes;
+}
+
+export async function ownPhotoId(db, userId, photoPath) {
+  const photo = await db
+    .selectFrom('photos')
+    .select(['id', 'userId'])
+    .where('id', '=', photoPath.replace(PATH_PREFIX, ''))
+    .executeTakeFirst();
+  if (!photo) throw invalid('That photo has expired. Attach it again.');
+  if (photo.userId !== userId) throw notYours('photo');
+  return photo.id;
+}
+
+/** Deletes the photos that match the condition and that no post shows. */
+export const dropUnusedPhotos = (db, ...condition) =>
+  db
+    .deleteFrom('photos')
+    .where(...condition)
+    .where(sql`not exists (select 1 from posts where "photoId" = photos.id)`)
+    .execute();
