@@ -1,9 +1,6 @@
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
-import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { Meter } from '@/components/ui/Meter';
-import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useData } from '@/context/data';
@@ -12,19 +9,7 @@ import { writeTyped } from '@/src/lib/numbers/write';
 import { badgeProgress } from '@/src/lib/progress/badges';
 import { streaks } from '@/src/lib/progress/streaks';
 import { writeFullDay } from '@/src/lib/time/write';
-
-const Badge = ({ code, name, goal, icon, earnedAt, progress, target }) => (
-  <Column gap="xs" testID={`badge-${code}`}>
-    <ListRow icon={earnedAt ? icon : 'lock-closed-outline'} title={name} detail={goal}>
-      {earnedAt ? (
-        <Pill text="Earned" tone="good" />
-      ) : (
-        <Pill text={`${progress} of ${target}`} tone="muted" />
-      )}
-    </ListRow>
-    {earnedAt ? null : <Meter label={name} share={progress / target} />}
-  </Column>
-);
+import { BadgeGrid } from './components/BadgeGrid';
 
 export function AchievementsScreen() {
   const state = useData();
@@ -56,11 +41,10 @@ export function AchievementsScreen() {
           detail={`Best: ${writeTyped(best, 'days')}`}
         />
       </Card>
-      <Card title="Badges">
-        {badgeProgress(state, useNow()).map((badge) => (
-          <Badge key={badge.code} {...badge} />
-        ))}
-      </Card>
+      <Text variant="heading" level={2}>
+        Badges
+      </Text>
+      <BadgeGrid badges={badgeProgress(state, useNow())} />
       <Text variant="heading" level={2}>
         Streak history
       </Text>

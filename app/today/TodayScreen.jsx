@@ -2,6 +2,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
+import { writeTyped } from '@/src/lib/numbers/write';
 import { currentStreak } from '@/src/lib/progress/streaks';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
@@ -17,7 +18,7 @@ export function TodayScreen() {
     <Screen
       title="Today"
       overline={writeDayAs(dayOf(now), 'EEEE d MMMM')}
-      action={<Pill icon="flame" text={`${currentStreak(state)}-day streak`} />}
+      action={<Pill icon="flame" text={`${writeTyped(currentStreak(state))}-day streak`} />}
     >
       <StockNotices />
       <DueList state={state} now={now} />

@@ -78,7 +78,12 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
   },
   header: { minHeight: 72, paddingTop: space.md, paddingBottom: space.sm },
-  stackedHeader: { minHeight: 52, paddingTop: space.sm, paddingBottom: 0, paddingLeft: space.xs },
+  stackedHeader: {
+    minHeight: 56,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingLeft: space.xs,
+  },
   titles: { flex: 1 },
   content: { gap: space.md, paddingTop: space.xs },
   footer: { gap: space.sm, paddingTop: space.sm },

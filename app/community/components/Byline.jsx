@@ -4,6 +4,7 @@ import { useSession } from '@/context/community';
 import { useToast } from '@/context/toast';
 import { useAttempt } from '@/hooks/useAttempt';
 import { writeMoment } from '@/src/lib/time/write';
+import { capitalise } from '@/src/lib/words';
 import { blockMember, deleteComment, deletePost, report } from '@/src/services/community/api';
 import { useCommunityCache } from '../queries';
 
@@ -47,7 +48,7 @@ export function Byline({ kind, item: { id, authorId, authorName, createdAt }, on
   ];
 
   return (
-    <ListRow title={authorName} detail={writeMoment(Date.parse(createdAt), Date.now())}>
+    <ListRow title={authorName} detail={capitalise(writeMoment(Date.parse(createdAt), Date.now()))}>
       <MenuButton title={`${authorName}'s ${kind}`} kind="quiet" actions={actions} />
     </ListRow>
   );
