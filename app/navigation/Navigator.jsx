@@ -11,6 +11,7 @@ import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
 import { useAlertTaps } from './useAlertTaps';
+import { useSystemZone } from './useSystemZone';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -26,6 +27,7 @@ const screensOf = (navigator, routes) =>
 function Tabs() {
   useAlertTaps();
   usePushes();
+  useSystemZone();
   return (
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
       {screensOf(Tab, TABS)}

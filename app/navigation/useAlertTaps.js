@@ -16,6 +16,7 @@ export function useAlertTaps() {
         if (postId) return navigation.push('Post', { postId });
         await act(upkeep);
         if (vialId) return navigation.push('Vial', { vialId });
+        if (!date) return undefined;
         const reminder = store
           .getState()
           .reminders.between(date, date)

@@ -1,0 +1,2 @@
+// A browser's clock follows the system's zone by itself.
+export const followSystemZone = () => {};
