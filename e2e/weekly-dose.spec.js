@@ -2,6 +2,7 @@ import {
   button,
   expect,
   expectAccessible,
+  momentInput,
   onboard,
   openTab,
   pickPeptide,
@@ -59,6 +60,9 @@ test('two months of a weekly dose from a pre-mixed vial, once a day late', async
   await shown(page, 'reminder-row').click();
   await expectAccessible(page);
   await page.getByRole('button', { name: /^I am taking it now/ }).click();
+  await page.getByRole('button', { name: /^Log [^a]/ }).click();
+  await expect(momentInput(page, 'Date')).toHaveValue('2027-02-25');
+  await button(page, 'Back').click();
   await takeDose();
   await expect(words(page, '3-day streak')).toBeVisible();
   await expect(shown(page, 'next-up')).toContainText('Wed 3 Mar at 08:00');

@@ -26,7 +26,8 @@ export async function furnish(tracker) {
   };
   const { protocolId } = await tracker.run(protocols.saveProtocol, schedule);
   const { log, undo } = await tracker.log('1 mg', { vialId });
-  return { vialId, otherId, log, undo, peptideId, protocolId, schedule };
+  const { vialId: sealedId } = await tracker.run(vials.restockVial, { vialId, count: 1 });
+  return { vialId, otherId, sealedId, log, undo, peptideId, protocolId, schedule };
 }
 
 const onVial =
@@ -53,6 +54,8 @@ export const EVERY_ACTION = {
   'adopt a bundled peptide': (tracker) => tracker.run(adoptPeptide, { libraryEntryId: 'kpv' }),
   'add a vial': (tracker) => tracker.vial('2 mg'),
   'restock a vial': onVial(vials.restockVial, { count: 3 }),
+  'start a vial': (tracker, { sealedId }) =>
+    tracker.run(vials.startVial, { vialId: sealedId, mix: { concentration: '5' } }),
   'save a mix': onVial(vials.saveMix, { mix: { concentration: '5' } }),
   'top up a vial': onVial(vials.topUpVial, { addedMl: '1' }),
   'correct a vial': onVial(vials.correctVial, { left: '0' }),

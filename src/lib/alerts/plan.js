@@ -4,8 +4,6 @@ import { dueTimeOf } from '../schedule/days';
 import { openVials } from '../vials/stock';
 import { scheduledExpiryAlerts } from './vials';
 
-export { lowStockAlert } from './vials';
-
 // iOS keeps 64 pending notifications and drops the rest.
 const MOST_SCHEDULED = 60;
 const HORIZON_DAYS = 400;

@@ -98,6 +98,7 @@ export function newValues(state, given, now) {
   const dose = given.amount
     ? { dose: { text: given.amount, unit: given.unit }, part: given.part ?? null }
     : doseEntry(protocol ? doseOf(protocol) : dueDose(state, peptideId, now));
+  const isCatchingUp = reminder && !given.takenNow && now - reminder.dueAt >= GRACE;
   return {
     ...dose,
     peptideId,
@@ -106,7 +107,7 @@ export function newValues(state, given, now) {
     siteId: suggestedSite(state).id,
     protocolId: protocol?.id ?? null,
     reminder: reminder && { id: reminder.id },
-    when: reminder && now - reminder.dueAt >= GRACE ? whenOf(reminder.dueAt) : null,
+    when: isCatchingUp ? whenOf(reminder.dueAt) : null,
     note: '',
   };
 }

@@ -1,4 +1,4 @@
-import { lowStockAlert } from '../../lib/alerts/plan';
+import { lowStockAlert } from '../../lib/alerts/vials';
 import { syringeById } from '../../lib/calculators/syringes';
 import { stockUnit } from '../../lib/doses/amounts';
 import { reviewDose } from '../../lib/doses/review';
