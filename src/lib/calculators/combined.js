@@ -1,4 +1,4 @@
-import { ZERO } from '../numbers/exact';
+import { clamp, sum, ZERO } from '../numbers/exact';
 import { planDraw } from './draw';
 import { syringeThatHits } from './marks';
 
@@ -6,13 +6,25 @@ export const MAX_DRAWS = 4;
 
 const isAboutTotal = ({ code }) => code === 'over-1-ml' || code === 'over-syringe';
 
-/** Several {dose, mix} pulled in turn into one syringe. Null if any of them has no volume. */
+/** A draw's mix, less what the `earlier` ones took from the same saved vial. */
+function mixAfter(earlier, { mix, vialId }) {
+  if (!vialId || !mix.left) return mix;
+  const taken = sum(earlier.filter((plan) => plan.vialId === vialId).map((plan) => plan.cost));
+  return { ...mix, left: clamp(mix.left.sub(taken), ZERO, mix.left) };
+}
+
+/** Several {dose, mix, vialId?} pulled in turn into one syringe. Null if any of them has no volume. */
 export function planCombined(draws, syringe) {
   const plans = [];
   for (const draw of draws) {
-    const plan = planDraw({ ...draw, syringe, startMl: plans.at(-1)?.endMl ?? ZERO });
+    const plan = planDraw({
+      dose: draw.dose,
+      mix: mixAfter(plans, draw),
+      syringe,
+      startMl: plans.at(-1)?.endMl ?? ZERO,
+    });
     if (!plan?.volumeMl) return null;
-    plans.push(plan);
+    plans.push({ ...plan, vialId: draw.vialId });
   }
   const levelsMl = plans.map((plan) => plan.endMl);
   const pulls = plans.map((plan) => ({

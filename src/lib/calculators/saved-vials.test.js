@@ -1,4 +1,4 @@
-import { BLANK_DRAW } from './forms/draw';
+import { BLANK_DRAW, solveCombined } from './forms/draw';
 import { drawFromVial, reconstitutionFromVial } from './forms/from-vial';
 import { BLANK_RECONSTITUTION, solveReconstitution, toggleBlend } from './forms/reconstitution';
 import { handOverToLog, handOverToVial } from './handover';
@@ -74,6 +74,15 @@ test('a mix goes only on a vial of its amount, and a blend only on its proportio
   expect(canHold(savedVial().mix, blend('4', '1'))).toBe(false);
   expect(canHold(mix, reconstitute({ parts: blendOf('4', '') }).powder)).toBe(true);
   expect(canHold(mix, reconstitute({ vialAmount: '5 IU', diluent: '2' }).mix)).toBe(false);
+});
+
+test('two draws from one vial share what is left in it', () => {
+  const saved = savedVial({ balance: '0.4' });
+  const form = drawFromVial(saved, BLANK_DRAW);
+  const codesWith = (second) =>
+    solveCombined([form, second], syringe, [saved.mix, saved.mix]).combined.pulls.map(codesOf);
+  expect(codesWith(form)).toEqual([[], ['over-vial']]);
+  expect(codesWith({ ...form, vialId: 'another' })).toEqual([[], []]);
 });
 
 test('a dose of one part does not outlive its blend', () => {

@@ -109,7 +109,8 @@ export function solveCombined(forms, syringe, savedMixes) {
   const draws = forms.map((form, index) => {
     const fields = numberedFields(index);
     const source = readDoseAndSource(reader, form, savedMixes[index], fields);
-    return { ...source, needsIuPerMg: askForIuPerMg(reader, form, source, fields) };
+    const needsIuPerMg = askForIuPerMg(reader, form, source, fields);
+    return { ...source, vialId: form.vialId, needsIuPerMg };
   });
   const combined = reader.isComplete() ? planCombined(draws, syringe) : null;
   return {
