@@ -58,7 +58,7 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
             hint="To count the doses in a vial."
           />
         )}
-        <SupplyFields form={form} change={change} />
+        <SupplyFields deadSpace={form.deadSpace} price={form.price} change={change} />
       </Disclosure>
       <ResultActions answer={answer} saved={saved} vials={vials} change={change} />
     </>

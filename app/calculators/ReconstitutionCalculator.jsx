@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/NumberField';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { describeLabel } from '@/src/lib/calculators/facts';
 import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
 import { topUpFromVial } from '@/src/lib/calculators/forms/from-vial';
@@ -22,6 +23,7 @@ import { LinkedVial } from './components/LinkedVial';
 import { MixingOptions } from './components/MixingOptions';
 import { ResultActions } from './components/ResultActions';
 import { VialAmountField } from './components/SourceFields';
+import { isAnyWrong } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
@@ -44,19 +46,19 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
     setFinding(false);
   }
 
-  function openTopUp() {
+  const openTopUp = useStableCallback(() => {
     if (holdsLiquid(saved) && forms.topUp.form.vialId !== form.vialId) {
       forms.topUp.replace(topUpFromVial(vials.withUsualDose(form.vialId), forms.topUp.form));
     }
     onMode('topUp');
-  }
+  });
 
   return (
     <>
       <Card>
         <LinkedVial saved={saved} form={form} blankForm={BLANK_RECONSTITUTION} replace={replace} />
         {form.parts ? (
-          <BlendFields form={form} change={change} />
+          <BlendFields parts={form.parts} change={change} />
         ) : (
           <VialAmountField form={form} change={change} inline />
         )}
@@ -99,9 +101,12 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
       )}
       {found ? null : <Working steps={answer.steps} warnings={plan?.warnings} />}
       <MixingOptions
-        form={form}
+        isBlend={Boolean(form.parts)}
+        label={form.label}
+        deadSpace={form.deadSpace}
+        price={form.price}
+        hasError={isAnyWrong(answer.wrong, FIELDS.labelConcentration)}
         change={change}
-        wrong={answer.wrong}
         onBlend={scrollToTop}
         onTopUp={openTopUp}
       />

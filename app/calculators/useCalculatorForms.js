@@ -9,10 +9,18 @@ import {
 import { BLANK_RECONSTITUTION } from '@/src/lib/calculators/forms/reconstitution';
 import { BLANK_TOP_UP } from '@/src/lib/calculators/forms/top-up';
 
+/** `change` takes the fields to change, or a function from the form to them. */
 function useForm(initial) {
   const [form, replace] = useState(initial);
   const edits = useMemo(
-    () => ({ replace, change: (changes) => replace((current) => ({ ...current, ...changes })) }),
+    () => ({
+      replace,
+      change: (changes) =>
+        replace((current) => ({
+          ...current,
+          ...(typeof changes === 'function' ? changes(current) : changes),
+        })),
+    }),
     [],
   );
   return { form, ...edits };

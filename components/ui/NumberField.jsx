@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { readNumber, withUnit } from '@/src/lib/numbers/read';
 import { Button } from './Button';
 import { Field, FieldError } from './Field';
@@ -12,6 +13,9 @@ const INLINE_MIN_WIDTH = 360;
 const TYPING_PAUSE_MS = 700;
 // "0." is on its way to "0.5", so its error waits for a pause in the typing.
 const UNFINISHED = /^\s*0?[.,]?0*$/;
+
+// The units are most of a field's cost to render, and a key seldom changes them.
+const UnitChoice = memo(Segmented);
 
 function useSettled(text) {
   const [settledText, setSettledText] = useState(text);
@@ -46,6 +50,8 @@ export function NumberField(props) {
   const labelBeside = inline && width / fontScale >= INLINE_MIN_WIDTH;
   const { units = [] } = field;
 
+  const chooseUnit = useStableCallback((unit) => onChange(withUnit(value, unit, field)));
+
   function type(text) {
     setLastTyped(text);
     onChange({ text, unit: readNumber({ ...value, text }, field).unit });
@@ -70,11 +76,11 @@ export function NumberField(props) {
           style={[styles.box, !labelBeside && styles.roomyBox]}
         />
         {units.length > 1 ? (
-          <Segmented
+          <UnitChoice
             label={`Unit of ${label.toLowerCase()}`}
             options={units}
             value={reading.unit}
-            onChange={(unit) => onChange(withUnit(value, unit, field))}
+            onChange={chooseUnit}
           />
         ) : null}
         {units.length === 1 || (!units.length && (inline || accessory)) ? (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
@@ -7,8 +8,7 @@ import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
 import { AmountField } from './AmountField';
 import { Divider } from './Divider';
 
-export function BlendFields({ form, change }) {
-  const { parts } = form;
+export const BlendFields = memo(function BlendFields({ parts, change }) {
   const changePart = (index, changes) =>
     change({ parts: parts.map((part, at) => (at === index ? { ...part, ...changes } : part)) });
 
@@ -49,14 +49,14 @@ export function BlendFields({ form, change }) {
             title={`Remove part ${parts.length}`}
             icon="remove"
             kind="quiet"
-            onPress={() => change(withoutLastPart(form))}
+            onPress={() => change(withoutLastPart)}
           />
         ) : null}
       </Row>
       <Divider />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   part: { alignItems: 'flex-start' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -6,22 +7,19 @@ import { toggleBlend } from '@/src/lib/calculators/forms/reconstitution';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { AmountField } from './AmountField';
 import { Divider } from './Divider';
-import { isAnyWrong, SupplyFields } from './SupplyFields';
+import { SupplyFields } from './SupplyFields';
 
 /** All of reconstitution that the common case does without. */
-export function MixingOptions({ form, change, wrong, onBlend, onTopUp }) {
+export const MixingOptions = memo(function MixingOptions(props) {
+  const { isBlend, label, deadSpace, price, hasError, change, onBlend, onTopUp } = props;
   return (
-    <Disclosure
-      title="More"
-      summary="blend, label strength, top-up"
-      forceOpen={isAnyWrong(wrong, FIELDS.labelConcentration)}
-    >
+    <Disclosure title="More" summary="blend, label strength, top-up" forceOpen={hasError}>
       <Toggle
         label="Blend"
         detail="Two to five peptides in one vial"
-        value={Boolean(form.parts)}
+        value={isBlend}
         onChange={() => {
-          change(toggleBlend(form));
+          change(toggleBlend);
           onBlend();
         }}
       />
@@ -36,12 +34,12 @@ export function MixingOptions({ form, change, wrong, onBlend, onTopUp }) {
       <AmountField
         field={FIELDS.labelConcentration}
         usualUnit="mg/mL"
-        value={form.label}
-        onChange={(label) => change({ label })}
+        value={label}
+        onChange={(typed) => change({ label: typed })}
         optional
         hint="For a pre-mixed vial, or a label that states one. It wins over amount ÷ diluent."
       />
-      <SupplyFields form={form} change={change} />
+      <SupplyFields deadSpace={deadSpace} price={price} change={change} />
     </Disclosure>
   );
-}
+});

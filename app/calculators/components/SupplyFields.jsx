@@ -10,29 +10,29 @@ const USUAL_DEAD_SPACES = [
 ];
 
 /** What changes the doses a vial gives, and their cost. */
-export function SupplyFields({ form, change }) {
+export function SupplyFields({ deadSpace, price, change }) {
   return (
     <>
       <Column gap="sm">
         <NumberField
           field={FIELDS.deadSpace}
-          value={form.deadSpace}
-          onChange={(deadSpace) => change({ deadSpace })}
+          value={deadSpace}
+          onChange={(typed) => change({ deadSpace: typed })}
           optional
           hint="Liquid lost in the needle and hub with each draw. Type it, or take a typical figure."
         />
         <Chips
           label="Typical dead space"
           options={USUAL_DEAD_SPACES}
-          value={form.deadSpace.text}
+          value={deadSpace.text}
           onChange={(text) => change({ deadSpace: { text, unit: 'mL' } })}
           fill
         />
       </Column>
       <NumberField
         field={FIELDS.price}
-        value={form.price}
-        onChange={(price) => change({ price })}
+        value={price}
+        onChange={(typed) => change({ price: typed })}
         optional
         hint="In any currency, for the cost per dose."
       />
