@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,8 @@ import { TrendCards } from './components/TrendCards';
 export function InsightsScreen({ navigation, route }) {
   const state = useData();
   const today = dayOf(useNow());
-  const range = rangeById(route.params?.rangeId);
+  const [chosenId, setChosenId] = useState(null);
+  const range = rangeById(chosenId ?? route.params?.rangeId);
   const period = useMemo(() => periodOf(state, range, today), [state, range, today]);
   const { weightUnit } = state.settings;
   const checkIn = { title: 'Check in', onPress: () => navigation.navigate('CheckIn') };
@@ -34,13 +35,7 @@ export function InsightsScreen({ navigation, route }) {
 
   return (
     <Screen title="Insights" action={<Button icon="add" {...checkIn} />}>
-      <Chips
-        fill
-        label="Range"
-        options={RANGES}
-        value={range.value}
-        onChange={(rangeId) => navigation.setParams({ rangeId })}
-      />
+      <Chips fill label="Range" options={RANGES} value={range.value} onChange={setChosenId} />
       <StatisticsCard
         title={range === WEEK ? 'Weekly summary' : 'Statistics'}
         period={period}
