@@ -2,9 +2,10 @@ import { boolean, mixed, object, string, ValidationError } from 'yup';
 import { invalid } from './errors.js';
 import { LIMITS } from './limits.js';
 import { CURSOR, REACTION_KINDS } from './store/feed.js';
-import { lengthOf, tidyEmail, tidyName, tidyText } from './text.js';
+import { isVisible, lengthOf, tidyEmail, tidyLine, tidyText } from './text.js';
 
 const PLATFORMS = ['ios', 'android', 'local'];
+const NOTHING_WRITTEN = 'Write something first.';
 const NOT_AN_OBJECT = 'Send the request as a JSON object.';
 
 const count = new Intl.NumberFormat('en-US').format;
@@ -31,6 +32,12 @@ const atMost = (max, thing) => ({
   message: `${thing} can have at most ${count(max)} characters.`,
   test: (value) => !value || lengthOf(value) <= max,
 });
+
+// PostgreSQL cannot store NUL, so both databases refuse it.
+const writing = (max, thing) =>
+  text(tidyText)
+    .test(atMost(max, thing))
+    .test('noNul', `${thing} cannot hold a NUL character.`, (value) => !value?.includes('\0'));
 
 const oneOf = (choices, message) => mixed().oneOf(choices, message).required(message);
 
@@ -67,7 +74,7 @@ export const CREDENTIALS = fields({
       `Use a password of at least ${LIMITS.passwordMin} characters.`,
       (value, { parent }) => !parent.create || !value || lengthOf(value) >= LIMITS.passwordMin,
     ),
-  displayName: text(tidyName).when('create', ([create], name) =>
+  displayName: text(tidyLine).when('create', ([create], name) =>
     create ? name.required('Enter a name.').test(atMost(LIMITS.displayName, 'A name')) : name,
   ),
   create: boolean().nullable().typeError('Send "create" as true or false.'),
@@ -77,13 +84,13 @@ export const GOOGLE_TOKEN = fields({ idToken: text().required('Send the Google I
 
 export const POST = fields({
   id,
-  text: text(tidyText).test(atMost(LIMITS.post, 'A post')),
-  photoPath: text(tidyText),
-}).test('notEmpty', 'Write something first.', (post) => Boolean(post?.text || post?.photoPath));
+  text: writing(LIMITS.post, 'A post'),
+  photoPath: text(tidyLine),
+}).test('notEmpty', NOTHING_WRITTEN, (post) => isVisible(post?.text) || Boolean(post?.photoPath));
 
 export const COMMENT = fields({
   id,
-  text: text(tidyText).required('Write something first.').test(atMost(LIMITS.comment, 'A comment')),
+  text: writing(LIMITS.comment, 'A comment').test('notEmpty', NOTHING_WRITTEN, isVisible),
 });
 
 const CHOOSE_REACTION = `A reaction is ${either(REACTION_KINDS)}, or null to take it back.`;

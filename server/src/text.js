@@ -1,18 +1,18 @@
-// PostgreSQL cannot store NUL, and no control character but a tab or line break belongs in text.
-const CONTROLS = /(?![\t\n])\p{Cc}/gu;
-// In a name, these would reverse the words around it.
-const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+// Direction overrides would reverse the words around a name.
+const UNFIT_FOR_A_LINE = /(?!\s)\p{Cc}|[\u202a-\u202e\u2066-\u2069]/gu;
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
-export function tidyText(text) {
-  const tidy = text.toWellFormed().replace(/\r\n?/g, '\n').replace(CONTROLS, '').trim();
-  return VISIBLE.test(tidy) ? tidy : '';
+export const isVisible = (text) => VISIBLE.test(text ?? '');
+
+/** Changes no more than this, since the app compares a post's answer with what it sent. */
+export const tidyText = (text) => text.toWellFormed().trim();
+
+export function tidyLine(text) {
+  const line = tidyText(text.replace(UNFIT_FOR_A_LINE, '')).replace(/\s+/g, ' ');
+  return isVisible(line) ? line : '';
 }
 
-export const tidyName = (name) =>
-  tidyText(name.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ');
+export const tidyEmail = (email) => tidyLine(email).normalize().toLowerCase();
 
-export const tidyEmail = (email) => tidyText(email).normalize().toLowerCase();
-
-/** Counts code points, so that the server never refuses what a form's `maxLength` let through. */
+/** Counts code points, as the app's forms do. */
 export const lengthOf = (text) => [...text].length;

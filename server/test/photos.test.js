@@ -136,9 +136,13 @@ test('a member can add 100 photos a day', async (t) => {
 
 test('a retry that uploads again leaves one post and one photo', async (t) => {
   const { author, db } = await community(t);
-  await postPhoto(author, { id: 'draft' });
-  const { photoPath } = await postPhoto(author, { id: 'draft' });
-  await succeeds(author.post({ id: 'draft', photoPath }));
+  const first = await postPhoto(author, { id: 'draft' });
+  const { photoPath } = await author.upload(SMALL_PHOTO);
+  for (const retried of [photoPath, photoPath, first.photoPath])
+    assert.equal(
+      (await author.post({ id: 'draft', photoPath: retried })).photoPath,
+      first.photoPath,
+    );
   assert.equal((await rowsOf(db, 'photos')).length, 1);
   await succeeds(author.call('GET', (await author.open({ id: 'draft' })).photoPath));
 });
@@ -151,6 +155,13 @@ test('a photo goes with the last post that shows it', async (t) => {
   await succeeds(author.call('GET', photoPath));
   await author.call('DELETE', `/posts/${second.id}`);
   await refused(author.call('GET', photoPath), 404, 'That photo was not found.');
+});
+
+test("a retry cannot discard another's upload", async (t) => {
+  const { author, reader, post } = await community(t);
+  const { photoPath } = await reader.upload(SMALL_PHOTO);
+  await author.post({ id: post.id, photoPath });
+  await succeeds(reader.call('GET', photoPath));
 });
 
 test("a post can show neither another's photo nor an outside address", async (t) => {

@@ -68,24 +68,22 @@ test('retries post once, even side by side', async (t) => {
   assert.deepEqual(idsOf(await author.feed()), ['draft', post.id]);
 });
 
-test('a draft edited before its retry keeps the edit', async (t) => {
+test('a retry with other words answers the first version, so the app can tell', async (t) => {
   const { author, post } = await community(t);
-  await author.post({ id: post.id, text: 'Hello again' });
-  const feed = (await author.feed()).map(({ text, createdAt }) => [text, createdAt]);
-  assert.deepEqual(feed, [['Hello again', post.createdAt]]);
+  const { text, createdAt } = await author.post({ id: post.id, text: 'Hello again' });
+  assert.deepEqual([text, createdAt], ['Hello', post.createdAt]);
 });
 
-test('a retry cannot rewrite a reported post', async (t) => {
-  const { author, reader, post } = await community(t);
-  await reader.report({ postId: post.id });
-  assert.equal((await author.post({ id: post.id, text: 'Harmless' })).text, 'Hello');
-});
-
-test('text keeps its lines, scripts and joined emoji, and loses control codes', async (t) => {
+test('text comes back as sent, less the space around it', async (t) => {
   const { author } = await community(t);
-  const kept = '250 µg <b>\'a\' & "b"</b>\n\n\tשלום 你好 👩‍🔬 ❤️';
+  const kept = '250 µg <b>\'a\' & "b"</b>\r\n\n\tשלום 你好 cafe\u0301 👩‍🔬 ❤️';
   assert.equal((await author.post({ text: ` ${kept}\n` })).text, kept);
-  assert.equal((await author.post({ text: 'a\0\u001b\r\nb\ud83d' })).text, 'a\nb\ufffd');
+});
+
+test('both databases treat half an emoji and NUL alike', async (t) => {
+  const { author } = await community(t);
+  assert.equal((await author.post({ text: 'a\ud83d' })).text, 'a\ufffd');
+  await refused(author.post({ text: 'a\0' }), 400, 'A post cannot hold a NUL character.');
 });
 
 test('a post takes 2,000 characters, an emoji being one', async (t) => {

@@ -3,7 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { DAY_MS, digest, findBy, insertIfNew, timestamp } from '../db/rows.js';
 import { ApiError } from '../errors.js';
 import { LIMITS } from '../limits.js';
-import { tidyName } from '../text.js';
+import { tidyLine } from '../text.js';
 
 const SESSION_MS = 90 * DAY_MS;
 // Checked for unknown emails, so that they take as long as a wrong password.
@@ -29,7 +29,7 @@ export async function checkPassword(db, { email, password }) {
 
 /** The member never chose to show a surname, nor the email that some profiles have for a name. */
 function publicName(profile) {
-  const name = tidyName(profile.given_name ?? profile.name ?? '');
+  const name = tidyLine(profile.given_name ?? profile.name ?? '');
   return !name || name.includes('@') ? 'Member' : [...name].slice(0, LIMITS.displayName).join('');
 }
 

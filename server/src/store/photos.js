@@ -8,6 +8,7 @@ const PHOTOS_PER_DAY = 100;
 const PATH_PREFIX = '/media/';
 
 export const photoPathOf = (id) => id && PATH_PREFIX + id;
+const photoIdOf = (photoPath) => photoPath.replace(PATH_PREFIX, '');
 
 export async function checkPhotoAllowance(db, userId) {
   const { today } = await db
@@ -41,7 +42,7 @@ export async function ownPhotoId(db, userId, photoPath) {
   const photo = await db
     .selectFrom('photos')
     .select(['id', 'userId'])
-    .where('id', '=', photoPath.replace(PATH_PREFIX, ''))
+    .where('id', '=', photoIdOf(photoPath))
     .executeTakeFirst();
   if (!photo) throw invalid('That photo has expired. Attach it again.');
   if (photo.userId !== userId) throw notYours('photo');
@@ -55,3 +56,6 @@ export const dropUnusedPhotos = (db, ...condition) =>
     .where(...condition)
     .where(sql`not exists (select 1 from posts where "photoId" = photos.id)`)
     .execute();
+
+export const dropUpload = (db, userId, photoPath) =>
+  dropUnusedPhotos(db, (where) => where.and({ id: photoIdOf(photoPath), userId }));

@@ -1,54 +1,34 @@
-import { sql } from 'kysely';
 import { findBy, insertIfNew, inTransaction, timestamp } from '../db/rows.js';
 import { notYours } from '../errors.js';
 import { queuePush } from '../push/queue.js';
 import { findPost, readPost } from './feed.js';
-import { dropUnusedPhotos, ownPhotoId } from './photos.js';
+import { dropUnusedPhotos, dropUpload, ownPhotoId } from './photos.js';
 
-/**
- * Saves a post or comment under the id that the app made, and answers the row it had before.
- * A draft may be edited between an answer that was lost and its retry, so the last version wins,
- * unless the first has been reported.
- */
-async function saveOnce(trx, kind, { id, ...owner }, content) {
-  const table = `${kind}s`;
-  if (await insertIfNew(trx, table, { id, ...owner, ...content, createdAt: timestamp() }))
-    return null;
-  const earlier = await trx
-    .selectFrom(table)
-    .selectAll()
-    .where((where) => where.and({ id, ...owner }))
-    .executeTakeFirst();
-  if (!earlier) throw notYours(kind);
-  await trx
-    .updateTable(table)
-    .set(content)
-    .where('id', '=', id)
-    .where(sql`not exists (select 1 from reports where ${sql.ref(`${kind}Id`)} = ${id})`)
-    .execute();
-  return earlier;
-}
-
+/** The app makes the id, so a retry answers the post that arrived first. */
 export async function createPost(db, member, { id, text, photoPath }) {
-  const photoId = photoPath ? await ownPhotoId(db, member.id, photoPath) : null;
-  const content = { text: text ?? '', photoId };
-  await inTransaction(db, async (trx) => {
-    const earlier = await saveOnce(trx, 'post', { id, authorId: member.id }, content);
-    // A retry uploads its photo again.
-    if (earlier?.photoId) await dropUnusedPhotos(trx, 'id', '=', earlier.photoId);
-  });
-  return readPost(db, member.id, id);
+  if (!(await findBy(db, 'posts', 'id', id))) {
+    const photoId = photoPath ? await ownPhotoId(db, member.id, photoPath) : null;
+    const row = { id, authorId: member.id, text: text ?? '', photoId, createdAt: timestamp() };
+    await insertIfNew(db, 'posts', row);
+  }
+  const post = await readPost(db, member.id, id);
+  if (post.authorId !== member.id) throw notYours('post');
+  // A retry uploads its photo again.
+  if (photoPath && photoPath !== post.photoPath) await dropUpload(db, member.id, photoPath);
+  return post;
 }
 
 export async function addComment(db, member, postId, { id, text }) {
   const post = await findPost(db, member.id, postId);
+  const row = { id, postId, authorId: member.id, text, createdAt: timestamp() };
   return inTransaction(db, async (trx) => {
-    const earlier = await saveOnce(trx, 'comment', { id, postId, authorId: member.id }, { text });
-    if (!earlier) {
+    if (await insertIfNew(trx, 'comments', row)) {
       const body = `${member.displayName} commented on your post.`;
       await queuePush(trx, member, post, { title: 'New comment', body, commentId: id });
     }
-    return { ...(await findBy(trx, 'comments', 'id', id)), authorName: member.displayName };
+    const comment = await findBy(trx, 'comments', 'id', id);
+    if (comment?.authorId !== member.id || comment.postId !== postId) throw notYours('comment');
+    return { ...comment, authorName: member.displayName };
   });
 }
 
