@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 // In a shorter query, one wrong letter matches nearly anything.
 const SHORTEST_WITH_TYPO = 5;

@@ -1,9 +1,8 @@
-import axios from 'axios';
 import { endSession, getSession } from './session';
 
 const baseURL = (process.env.EXPO_PUBLIC_API_URL || 'http://127.0.0.1:8787').replace(/\/$/, '');
 
-const http = axios.create({ baseURL, timeout: 10_000, allowAbsoluteUrls: false });
+const BACKEND = { baseURL, timeout: 10_000, allowAbsoluteUrls: false };
 
 const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
@@ -11,8 +10,10 @@ const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 export async function request(method, url, data, headers) {
   const token = getSession()?.token;
   try {
-    return (await http.request({ method, url, data, headers: { ...headers, ...bearer(token) } }))
-      .data;
+    // Loaded on use, which keeps it out of a browser's first load. Failing to load is being offline.
+    const { default: axios } = await import('axios');
+    const call = { ...BACKEND, method, url, data, headers: { ...headers, ...bearer(token) } };
+    return (await axios.request(call)).data;
   } catch ({ response }) {
     const status = response?.status;
     // A late refusal of an old token must not end a newer session.
