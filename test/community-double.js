@@ -5,6 +5,12 @@ const POST_PATH = /^\/posts\/([^/]+)/;
 
 const refuse = (status, message) => ({ status, body: { error: { message } } });
 
+function pageOf(items, query) {
+  const start = Number(query.get('cursor'));
+  const end = start + PAGE_SIZE;
+  return [items.slice(start, end), end < items.length ? String(end) : null];
+}
+
 /**
  * The backend's routes, in memory. `mode` is 'up', 'down', 'slow' (no answer ever comes),
  * 'deaf' (a post is saved, but its answer is lost) or 'expired' (401).
@@ -38,12 +44,14 @@ export function communityDouble() {
     'POST /media': () => ({ photoPath: '/media/photo' }),
     'POST /posts': ({ body }) => addPost(body),
     'GET /posts'({ query }) {
-      const start = Number(query.get('cursor'));
-      const end = start + PAGE_SIZE;
-      const nextCursor = end < double.posts.length ? String(end) : null;
-      return { posts: double.posts.slice(start, end), nextCursor };
+      const [posts, nextCursor] = pageOf(double.posts, query);
+      return { posts, nextCursor };
     },
-    'GET /posts/:id': ({ post }) => post,
+    'GET /posts/:id'({ post, query }) {
+      if (!post) return null;
+      const [latest, earlierCursor] = pageOf(post.comments.toReversed(), query);
+      return { ...post, comments: latest.reverse(), earlierCursor };
+    },
     'POST /posts/:id/comments'({ post, body }) {
       if (!post.comments.some(({ id }) => id === body.id)) post.comments.push(byMember(body));
       post.commentCount = post.comments.length;

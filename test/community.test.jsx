@@ -18,7 +18,6 @@ jest.mock('expo-notifications', () => ({
   ...require('./notifications-double').notificationsDouble,
   getDevicePushTokenAsync: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure() {}, hasPlayServices() {}, signOut() {}, signIn: jest.fn() },
@@ -27,7 +26,6 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 beforeEach(() => {
   resetPhone();
   jest.clearAllMocks();
-  Notifications.getLastNotificationResponse.mockReturnValue(null);
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'device' });
 });
 
@@ -168,7 +166,7 @@ describe('pushes', () => {
   test('open the post from a cold start, once', async () => {
     await signIn();
     const request = pushFor('post');
-    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+    system.lastResponse = { notification: { request } };
     await relaunch();
     await act(async () => system.tap(request));
     expect(await screen.findByText('No comments yet')).toBeOnTheScreen();

@@ -2,19 +2,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Composer } from './components/Composer';
+import { FirstPageStatus, NextPage } from './components/paging';
 import { PostCard } from './components/PostCard';
-import { RemoteStatus } from './components/RemoteStatus';
 import { Replies } from './components/Replies';
 import { membersOnly } from './membersOnly';
 import { useFeed } from './queries';
-
-function FeedEnd({ feed }) {
-  if (feed.isFetchNextPageError || feed.isFetchingNextPage) {
-    const { error, isFetching, fetchNextPage } = feed;
-    return <RemoteStatus error={error} loading={isFetching} onRetry={fetchNextPage} />;
-  }
-  return feed.hasNextPage ? <Button title="Show older posts" onPress={feed.fetchNextPage} /> : null;
-}
 
 export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
   const feed = useFeed();
@@ -23,7 +15,7 @@ export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
   const list = {
     data: feed.data,
     renderItem: ({ item }) => <PostCard post={item} onOpen={() => open(item.id)} />,
-    ListFooterComponent: <FeedEnd feed={feed} />,
+    ListFooterComponent: <NextPage query={feed} title="Show older posts" />,
     onEndReached: () => feed.hasNextPage && !feed.isFetching && !feed.error && feed.fetchNextPage(),
     onRefresh: feed.refetch,
     refreshing: false,
@@ -45,11 +37,7 @@ export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
     >
       <Replies onOpen={open} />
       <Composer user={user} />
-      <RemoteStatus
-        error={feed.isFetchNextPageError ? null : feed.error}
-        loading={feed.isLoading}
-        onRetry={feed.refetch}
-      />
+      <FirstPageStatus query={feed} />
       {feed.isSuccess && feed.data.length === 0 ? (
         <EmptyState icon="people-outline" title="No posts yet" text="Write the first one above." />
       ) : null}

@@ -6,8 +6,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Byline } from './components/Byline';
 import { CommentForm } from './components/CommentForm';
+import { FirstPageStatus, NextPage } from './components/paging';
 import { PostCard } from './components/PostCard';
-import { RemoteStatus } from './components/RemoteStatus';
 import { membersOnly } from './membersOnly';
 import { useCommunityCache, useReplies, useThread } from './queries';
 
@@ -20,7 +20,8 @@ const renderComment = ({ item }) => (
 
 export const PostScreen = membersOnly(function Post({ route, navigation }) {
   const { postId } = route.params;
-  const { data: post, error, isLoading, refetch } = useThread(postId);
+  const thread = useThread(postId);
+  const { data: post, error } = thread;
   const { clearReplies } = useCommunityCache();
   const unread = useReplies().some((reply) => reply.postId === postId);
   const focused = useIsFocused();
@@ -49,13 +50,14 @@ export const PostScreen = membersOnly(function Post({ route, navigation }) {
       list={{ data: post?.comments, renderItem: renderComment }}
       footer={post && <CommentForm postId={postId} />}
     >
-      <RemoteStatus error={error} loading={isLoading} onRetry={refetch} />
+      <FirstPageStatus query={thread} />
       {post ? (
         <>
           <PostCard post={post} onGone={navigation.goBack} />
           <Text variant="heading" level={2}>
             {post.comments.length ? 'Comments' : 'No comments yet'}
           </Text>
+          <NextPage query={thread} title="Show earlier comments" />
         </>
       ) : null}
     </Screen>

@@ -16,7 +16,16 @@ export const useFeed = () =>
   });
 
 export const useThread = (postId) =>
-  useQuery({ queryKey: threadKey(postId), queryFn: () => fetchPost(postId) });
+  useInfiniteQuery({
+    queryKey: threadKey(postId),
+    queryFn: ({ pageParam }) => fetchPost(postId, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.earlierCursor,
+    select: ({ pages }) => ({
+      ...pages[0],
+      comments: [...pages].reverse().flatMap((page) => page.comments),
+    }),
+  });
 
 /** The pushes whose post the member has not opened yet, newest first. */
 export const useReplies = () =>
@@ -28,16 +37,15 @@ export function useCommunityCache() {
   return useMemo(() => {
     cache.setQueryDefaults(REPLIES, { gcTime: Infinity });
     const refresh = () => cache.invalidateQueries({ queryKey: ['posts'] });
+    const updatePages = (key, update) =>
+      cache.setQueryData(key, (old) => old && { ...old, pages: old.pages.map(update) });
     return {
       refresh,
-      /** Shows a post as the backend last sent it, wherever it is on screen. */
-      replacePost(post) {
-        const replace = (old) => (old.id === post.id ? post : old);
-        cache.setQueryData(threadKey(post.id), post);
-        cache.setQueryData(FEED, (feed) => {
-          const pages = feed?.pages.map((page) => ({ ...page, posts: page.posts.map(replace) }));
-          return feed && { ...feed, pages };
-        });
+      /** Shows a post's reactions as the backend last sent them, wherever it is on screen. */
+      showReactions({ id, reactions, myReaction }) {
+        const update = (post) => (post.id === id ? { ...post, reactions, myReaction } : post);
+        updatePages(threadKey(id), update);
+        updatePages(FEED, (page) => ({ ...page, posts: page.posts.map(update) }));
       },
       addReplies(pushes) {
         cache.setQueryData(REPLIES, (old = []) => [...[...pushes].reverse(), ...old]);

@@ -22,7 +22,7 @@ export function useDraft(authorId) {
   }
 
   async function setPhoto(photo) {
-    await change({ photo });
+    await change({ photo, photoChanged: draft.failed });
     if (draft.photo) dropPhoto(draft.photo);
   }
 
@@ -31,13 +31,14 @@ export function useDraft(authorId) {
     setSending(true);
     try {
       postText.validateSync(draft.text);
+      // Until an answer comes it counts as failed, also if the app is closed meanwhile.
+      await change({ failed: true });
       const next = await sendDraft(draft);
       setDraft(next);
       if (next.text) setError('Your earlier version was posted after all. This edit was not.');
       refresh();
     } catch ({ offline, message }) {
-      if (offline) await change({ failed: true });
-      else setError(message);
+      if (!offline) setError(message);
     }
     setSending(false);
   }

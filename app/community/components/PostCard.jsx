@@ -13,7 +13,7 @@ import { Photo } from './Photo';
 const REACTIONS = { like: 'Like', support: 'Support', insight: 'Insight' };
 
 export function PostCard({ post, onGone, onOpen }) {
-  const { replacePost } = useCommunityCache();
+  const { showReactions } = useCommunityCache();
   const attempt = useAttempt();
   const { id, photoPath, myReaction } = post;
   const source = useMemo(() => photoPath && photoSource(photoPath), [photoPath]);
@@ -22,7 +22,7 @@ export function PostCard({ post, onGone, onOpen }) {
     label: `${name} ${post.reactions[value]}`,
   }));
   const react = (kind) =>
-    attempt(() => setReaction(id, kind === myReaction ? null : kind).then(replacePost));
+    attempt(() => setReaction(id, kind === myReaction ? null : kind).then(showReactions));
 
   return (
     <Card>

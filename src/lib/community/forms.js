@@ -2,11 +2,13 @@ import { boolean, object, string } from 'yup';
 import limits from '../../../server/src/limits.json';
 
 // The backend counts characters as people do, so an emoji is one.
+const lengthOf = (text = '') => [...text].length;
+
 const upTo = (max) =>
   string().test(
     'length',
     `Use at most ${max.toLocaleString('en-US')} characters.`,
-    (text = '') => [...text].length <= max,
+    (text) => lengthOf(text) <= max,
   );
 
 const message = (max) => upTo(max).trim().required('Write something first.');
@@ -25,7 +27,11 @@ export const signInSchema = object({
   ),
   email: upTo(limits.email).trim().required('Enter your email.').email('Enter a valid email.'),
   password: whenJoining(upTo(limits.passwordMax).required('Enter your password.'), (password) =>
-    password.min(limits.passwordMin, `Use at least ${limits.passwordMin} characters.`),
+    password.test(
+      'shortest',
+      `Use at least ${limits.passwordMin} characters.`,
+      (text) => !text || lengthOf(text) >= limits.passwordMin,
+    ),
   ),
   accepted: whenJoining(boolean(), (accepted) =>
     accepted.isTrue('Accept the community rules to join.'),

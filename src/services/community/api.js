@@ -1,11 +1,12 @@
 import { request } from './client';
 
 const postUrl = (id) => `/posts/${encodeURIComponent(id)}`;
+const fetchPage = (url, cursor) =>
+  request('get', cursor ? `${url}?cursor=${encodeURIComponent(cursor)}` : url);
 
 export const checkHealth = () => request('get', '/health');
-export const fetchFeed = (cursor) =>
-  request('get', cursor ? `/posts?cursor=${encodeURIComponent(cursor)}` : '/posts');
-export const fetchPost = (id) => request('get', postUrl(id));
+export const fetchFeed = (cursor) => fetchPage('/posts', cursor);
+export const fetchPost = (id, cursor) => fetchPage(postUrl(id), cursor);
 export const createPost = (post) => request('post', '/posts', post);
 export const deletePost = (id) => request('delete', postUrl(id));
 export const setReaction = (id, kind) => request('put', `${postUrl(id)}/reactions`, { kind });

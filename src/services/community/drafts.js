@@ -27,10 +27,11 @@ export async function discardDraft() {
  * Answers the next draft, which is blank unless an unanswered try had arrived after all and the
  * member has edited since. The backend then keeps the first version, and the edit stays here.
  */
-export async function sendDraft({ id, authorId, text, photo }) {
+export async function sendDraft({ id, authorId, text, photo, photoChanged }) {
   const { photoPath } = photo ? await uploadPhoto(await photoPart(photo)) : {};
   const post = await createPost({ id, text: text.trim(), photoPath });
-  if (post.text === text.trim() && Boolean(post.photoPath) === Boolean(photo)) {
+  const samePhoto = !photoChanged || (post.photoPath ?? null) === (photoPath ?? null);
+  if (post.text === text.trim() && samePhoto) {
     await discardDraft();
     return newDraft(authorId);
   }

@@ -1,4 +1,14 @@
-import { button, expect, onboard, pickPeptide, test, textbox, toast, words } from './support';
+import {
+  button,
+  expect,
+  onboard,
+  pickPeptide,
+  radio,
+  test,
+  textbox,
+  toast,
+  words,
+} from './support';
 import {
   allowFailedRequests,
   attachPhoto,
@@ -95,6 +105,20 @@ test('an edit to a post that had arrived after all is kept', async ({ page, cont
   expect(texts(backend.posts)).toEqual(['Week one']);
 });
 
+test('a photo added to a post that had arrived after all is kept', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  backend.mode = 'deaf';
+  await post(page, 'Week one');
+  await expect(words(page, 'Not sent')).toBeVisible();
+  backend.mode = 'up';
+  await attachPhoto(page);
+  await button(page, 'Remove photo').waitFor();
+  await button(page, 'Retry post').click();
+  await expect(page.getByRole('alert')).toContainText('earlier version was posted');
+  await expect(page.getByAltText('Your photo')).toBeVisible();
+});
+
 test('a slow backend counts as offline, and a 401 returns to Sign in', async ({
   page,
   context,
@@ -128,4 +152,23 @@ test('the feed loads older posts as it scrolls, and keeps its place after a post
   await button(page, 'Comments (0)').last().click();
   await button(page, 'Back').click();
   await expect(oldest).toBeInViewport();
+});
+
+test('a long thread shows its earlier comments on request', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  const thread = backend.addPost({ id: 'post', text: 'Week one' });
+  thread.comments = Array.from({ length: 25 }, (_, index) => ({
+    ...thread,
+    id: `comment-${index}`,
+    text: `Comment ${index + 1}`,
+  }));
+  await joinAsNewUser(page);
+  await page.goto('/community/posts/post');
+  const topComment = words(page, /^Comment \d+$/).first();
+  await expect(topComment).toHaveText('Comment 6');
+  await button(page, 'Show earlier comments').click();
+  await radio(page, 'Like 0').click();
+  await expect(radio(page, 'Like 1')).toBeChecked();
+  await expect(topComment).toHaveText('Comment 1');
+  await expect(button(page, 'Show earlier comments')).toBeHidden();
 });
