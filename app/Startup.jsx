@@ -1,6 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useData, useStore } from '@/context/data';
+import { discardExports } from '@/src/services/files';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { Navigator } from './navigation/Navigator';
 import { NoticeScreen } from './onboarding/NoticeScreen';
@@ -25,6 +26,7 @@ export function Startup({ fontsSettled }) {
     if (ready) hideSplash();
   }, [ready]);
 
+  useEffect(discardExports, []);
   useUpkeep(opened);
 
   if (failure) throw failure;

@@ -70,6 +70,7 @@ export const notificationsDouble = {
     };
     return { remove() {} };
   },
+  async unregisterForNotificationsAsync() {},
   getLastNotificationResponse: () => system.lastResponse,
   clearLastNotificationResponse() {
     system.lastResponse = null;

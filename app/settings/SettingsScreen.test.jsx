@@ -12,10 +12,6 @@ import { answerAlert, launchAsNewUser, press } from '@/test/phone';
 // expo-file-system is the real package, on the file system in memory that it ships for Jest.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-notifications', () => ({
-  ...require('@/test/notifications-double').notificationsDouble,
-  unregisterForNotificationsAsync: async () => {},
-}));
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const lastAlert = () => Alert.alert.mock.lastCall.slice(0, 2).join(' ');

@@ -9,21 +9,21 @@ const READING_TIME = 10 * MINUTE;
 
 let discardTimer;
 
-function discard(file) {
+function tidy(remove) {
   try {
-    file.delete();
+    remove();
   } catch {
-    // The system clears the cache when it likes, so the file may be gone already.
+    // The system clears the cache when it likes, so what was there may be gone already.
   }
 }
+
+const discard = (file) => tidy(() => file.delete());
 
 /** Removes the copies of health data that exports left in the cache. */
 export function discardExports() {
   clearTimeout(discardTimer);
-  Paths.cache
-    .list()
-    .filter(({ name }) => name.startsWith(NAME_PREFIX))
-    .forEach(discard);
+  const isExport = ({ name }) => name.startsWith(NAME_PREFIX);
+  tidy(() => Paths.cache.list().filter(isExport).forEach(discard));
 }
 
 /** Hands a JSON file with `label` in its name to the system's share sheet. */

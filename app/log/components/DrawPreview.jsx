@@ -9,7 +9,7 @@ import { writeDose } from '@/src/lib/doses/describe';
 import { doseEntry } from '@/src/lib/doses/form';
 import { usualDose } from '@/src/lib/doses/history';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { splitTyped } from '@/src/lib/numbers/read';
+import { withUnit } from '@/src/lib/numbers/read';
 
 /** What follows from the dose as typed: its draw, its warnings, and any figure still needed. */
 export function DrawPreview({ form, review }) {
@@ -32,7 +32,7 @@ export function DrawPreview({ form, review }) {
       <DrawSummary plan={plan} syringe={syringe} />
       <DrawWarnings
         warnings={review.warnings.filter(({ code }) => code !== 'same-site')}
-        onFix={(unit) => fill(form, { dose: { text: splitTyped(dose.text).figure, unit } })}
+        onFix={(unit) => fill(form, { dose: withUnit(dose, unit, FIELDS.dose) })}
       />
     </>
   );

@@ -25,7 +25,7 @@ const plainText = (text) =>
     .trim();
 
 /** Splits typed text into its leading figure and whatever follows. */
-export function splitTyped(text) {
+function splitTyped(text) {
   const [, figure, suffix] = plainText(text).match(/^([\d.,' ]*)(.*)$/);
   return { figure: figure.trim(), suffix };
 }

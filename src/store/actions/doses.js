@@ -115,7 +115,9 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   if (question) return { result: { question } };
 
   const reminder = reminderFor(state, draft);
-  const log = { ...logOf(review), protocolId: reminder?.protocolId ?? draft.protocolId };
+  // A reminder outlives its protocol.
+  const protocolId = state.protocols.get(reminder?.protocolId)?.id ?? draft.protocolId;
+  const log = { ...logOf(review), protocolId };
   const next = swapLog(state, review.edited, log);
   const undo = {
     remove: log.id,

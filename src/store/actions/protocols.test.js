@@ -140,10 +140,12 @@ test('a long absence is missed, a backdated dose repairs a day, and deleting it 
   expect(plan.on('2027-02-09')).toEqual(['08:00 missed']);
 });
 
-test('deleting a protocol keeps its doses', async () => {
+test('deleting a protocol keeps its doses, and editing one does not tie it back', async () => {
   const plan = await scheduled('2027-01-06 08:00');
   await plan.log();
   await plan.tracker.run(deleteProtocol, plan);
+  expect(plan.tracker.state.doseLogs.all()).toMatchObject([{ protocolId: null }]);
+  await plan.tracker.edit(plan.tracker.state.doseLogs.all()[0], { note: 'Edited' });
   expect(plan.tracker.state.doseLogs.all()).toMatchObject([{ protocolId: null }]);
 });
 
