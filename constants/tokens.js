@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { sm: 10, md: 14, lg: 20, xl: 24, pill: 999 };
 
 export const TOUCH_TARGET = 44;
@@ -17,3 +17,6 @@ export const textStyles = {
   caption: { fontSize: 13, lineHeight: 18 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
 };
+
+/** From the top of a field to its box, for lining a button up with the box. */
+export const FIELD_LABEL_HEIGHT = textStyles.captionStrong.lineHeight + space.xs;

@@ -2,7 +2,8 @@ import { Fragment } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MAX_DRAWS } from '@/src/lib/calculators/combined';
-import { BLANK_DRAW, solveCombined, withDraw } from '@/src/lib/calculators/forms/draw';
+import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
+import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
 import { Divider } from './components/Divider';
@@ -21,7 +22,7 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
   const answer = solveCombined(draws, syringe, sources.map(liquidIn));
 
   const changeAt = (index) => (changes) =>
-    replace(withDraw(draws, index, { ...draws[index], ...changes }));
+    replace(replaceAt(draws, index, { ...draws[index], ...changes }));
 
   return (
     <>

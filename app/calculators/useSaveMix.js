@@ -1,8 +1,8 @@
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { valueIn } from '@/src/lib/calculators/forms/reader';
 import { handOverToVial } from '@/src/lib/calculators/handover';
+import { valueIn } from '@/src/lib/doses/amounts';
 import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { readUseBy } from '@/src/lib/vials/use-by';
 import { thud } from '@/src/services/haptics';

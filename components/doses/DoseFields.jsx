@@ -2,6 +2,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { NumberField } from '@/components/ui/NumberField';
+import { partChoices } from '@/src/lib/doses/choices';
 import { writeBlendBreakdown } from '@/src/lib/doses/describe';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { readNumber } from '@/src/lib/numbers/read';
@@ -23,10 +24,7 @@ export function DoseFields({ form, peptide }) {
             form={form}
             name="part"
             label="This amount is of"
-            options={[
-              { value: null, label: 'The whole blend' },
-              ...peptide.parts.map(({ name }, index) => ({ value: index, label: name })),
-            ]}
+            options={partChoices(peptide.parts)}
           />
         </Field>
       ) : null}

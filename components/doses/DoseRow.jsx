@@ -5,8 +5,8 @@ import { useData } from '@/context/data';
 import {
   writeBlendBreakdown,
   writeDeduction,
-  writeDose,
   writeLoggedDraw,
+  writeNamedDose,
 } from '@/src/lib/doses/describe';
 import { siteById } from '@/src/lib/sites/rotation';
 import { writeMoment } from '@/src/lib/time/write';
@@ -26,7 +26,7 @@ export const DoseRow = memo(function DoseRow({ log, vial, now }) {
   return (
     <CardRow
       testID="dose-row"
-      title={`${peptide.name} · ${writeDose(log, peptide)}`}
+      title={writeNamedDose(log, peptide)}
       detail={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('Log', { doseId: log.id })}
     />

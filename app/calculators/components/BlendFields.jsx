@@ -5,12 +5,13 @@ import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { BLANK_PART, partField, withoutLastPart } from '@/src/lib/calculators/forms/reconstitution';
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
+import { replaceAt } from '@/src/lib/lists';
 import { AmountField } from './AmountField';
 import { Divider } from './Divider';
 
 export const BlendFields = memo(function BlendFields({ parts, change }) {
   const changePart = (index, changes) =>
-    change({ parts: parts.map((part, at) => (at === index ? { ...part, ...changes } : part)) });
+    change({ parts: replaceAt(parts, index, { ...parts[index], ...changes }) });
 
   return (
     <>

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { BLANK_DRAW, numberedFields, withDraw } from '@/src/lib/calculators/forms/draw';
+import { BLANK_DRAW, numberedFields } from '@/src/lib/calculators/forms/draw';
 import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
+import { replaceAt } from '@/src/lib/lists';
 import { holdsLiquid, liquidIn } from '../useSavedVials';
 import { BandSwatch } from './BandSwatch';
 import { DoseFields, IuPerMgField } from './DoseFields';
@@ -14,7 +15,7 @@ import { VialChooser } from './VialChooser';
 /** Memoised, so that a key typed into one draw leaves the fields of the others alone. */
 export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
   const { index, form, setDraws, vials, needsIuPerMg, canRemove } = props;
-  const replace = (next) => setDraws((draws) => withDraw(draws, index, next));
+  const replace = (next) => setDraws((draws) => replaceAt(draws, index, next));
   const change = (changes) => replace({ ...form, ...changes });
   const remove = () => setDraws((draws) => draws.filter((_, at) => at !== index));
   const fields = numberedFields(index);

@@ -6,6 +6,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/constants/tokens';
 import { MAX_DOSES, otherDoseField } from '@/src/lib/calculators/forms/diluent';
 import { blank } from '@/src/lib/calculators/forms/reader';
+import { replaceAt } from '@/src/lib/lists';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { AmountField } from './AmountField';
 import { DiluentOptions } from './DiluentOptions';
@@ -27,7 +28,7 @@ function OtherDoses({ doses, unit, onChange }) {
           field={otherDoseField(index)}
           usualUnit={unit}
           value={entry}
-          onChange={(typed) => onChange(doses.map((dose, at) => (at === index ? typed : dose)))}
+          onChange={(typed) => onChange(replaceAt(doses, index, typed))}
           inline
           optional
         />

@@ -1,6 +1,7 @@
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { NumberField } from '@/components/ui/NumberField';
+import { partChoices } from '@/src/lib/doses/choices';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
 import { AmountField } from './AmountField';
@@ -14,10 +15,7 @@ export function DoseFields({ form, change, parts, field = FIELDS.dose, ...props 
         <Field label={question}>
           <Chips
             label={question}
-            options={[
-              { value: null, label: 'The whole blend' },
-              ...parts.map(({ name }, index) => ({ value: index, label: name })),
-            ]}
+            options={partChoices(parts)}
             value={form.dosePart}
             onChange={(dosePart) => change({ dosePart })}
           />

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
+import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { commentSchema } from '@/src/lib/community/forms';
 import { createComment } from '@/src/services/community/api';
@@ -52,9 +53,7 @@ export function CommentForm({ postId }) {
   );
 }
 
-const LABEL_HEIGHT = 22;
-
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  send: { marginTop: LABEL_HEIGHT },
+  send: { marginTop: FIELD_LABEL_HEIGHT },
 });

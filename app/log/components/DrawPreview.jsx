@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { NumberField } from '@/components/ui/NumberField';
 import { fill } from '@/hooks/useSchemaForm';
-import { stockUnit } from '@/src/lib/doses/amounts';
+import { crossesIu } from '@/src/lib/doses/amounts';
 import { writeDose } from '@/src/lib/doses/describe';
 import { doseEntry } from '@/src/lib/doses/form';
 import { usualDose } from '@/src/lib/doses/history';
@@ -16,7 +16,7 @@ export function DrawPreview({ form, review }) {
   const { state, draft, peptide, vial, mix, plan, syringe } = review;
   const { dose, iuPerMg } = form.getValues();
   const usual = !dose.text && usualDose(state, peptide.id);
-  const needsIuPerMg = stockUnit(draft.unit) !== mix.unit && !vial?.iuPerMg;
+  const needsIuPerMg = crossesIu(draft.unit, mix.unit) && !vial?.iuPerMg;
 
   return (
     <>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
-import { space, textStyles } from '@/constants/tokens';
+import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
 import { MAX_TIMES, tidyTime, timeMask } from '@/src/lib/schedule/form';
 
 function TimeField({ value, onChange, ...props }) {
@@ -59,6 +59,5 @@ export function TimeFields({ form }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  // Level with the box, which sits under its label.
-  remove: { marginTop: textStyles.captionStrong.lineHeight + space.xs },
+  remove: { marginTop: FIELD_LABEL_HEIGHT },
 });

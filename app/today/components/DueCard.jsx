@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { nameScale, writeDraw } from '@/src/lib/calculators/syringes';
-import { writeBlendBreakdown, writeDose } from '@/src/lib/doses/describe';
+import { writeBlendBreakdown, writeNamedDose } from '@/src/lib/doses/describe';
 import { draftOf, newValues } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { writeDerived } from '@/src/lib/numbers/write';
@@ -56,11 +56,9 @@ export function DueCard({ reminder, state, now, held, onAnswer }) {
     <Card testID="due-card">
       <Column gap="xs">
         <Row spread>
-          <Text
-            variant="heading"
-            level={2}
-            grow
-          >{`${peptide.name} · ${writeDose(draft, peptide)}`}</Text>
+          <Text variant="heading" level={2} grow>
+            {writeNamedDose(draft, peptide)}
+          </Text>
           <Pill text={capitalise(day + time)} />
         </Row>
         {plan?.volumeMl ? (

@@ -8,8 +8,11 @@ export function concentrationOf({ total, diluentMl, labelConcentration }) {
   return total != null && diluentMl != null ? exact(total).div(exact(diluentMl)) : null;
 }
 
+/** The unit per mL in which a concentration is shown. */
+export const concentrationUnit = (stockUnit) => (stockUnit === 'IU' ? 'IU' : 'mcg');
+
 export function writeConcentration(concentration, stockUnit, write = writeDerived) {
-  const unit = stockUnit === 'IU' ? 'IU' : 'mcg';
+  const unit = concentrationUnit(stockUnit);
   return write(convert(concentration, stockUnit, unit), `${unit}/mL`);
 }
 

@@ -4,7 +4,13 @@ import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
 import { writeConcentration, writerFor, writeStrength } from './concentration';
 import { writeDraw, writeDrawInFull } from './syringes';
-import { countWarnings, OTHER_MASS_UNIT, writeGivenDose, writeHandy } from './wording';
+import {
+  countWarnings,
+  OTHER_MASS_UNIT,
+  writeDeadSpace,
+  writeGivenDose,
+  writeHandy,
+} from './wording';
 
 /* A fact is a figure for the result card: {id, figure, caption}. */
 
@@ -110,7 +116,7 @@ export const describeMix = ({ mix, diluentMl }, syringe) =>
       `${writeTyped(mix.total, mix.unit)} in ${writeTyped(diluentMl, 'mL')}`,
     writeStrength(mix),
     `${syringe.name} syringe`,
-    mix.deadSpaceMl?.gt(0) && `${writeTyped(mix.deadSpaceMl, 'mL')} dead space`,
+    writeDeadSpace(mix.deadSpaceMl),
   );
 
 /** A result in one line, for where there is no room for its card. */

@@ -1,7 +1,7 @@
 import { ZERO } from '../numbers/exact';
 import { fits, SYRINGES } from './syringes';
 
-export const isOnMark = (volumeMl, syringe) => volumeMl.div(syringe.markMl).d === 1n;
+const isOnMark = (volumeMl, syringe) => volumeMl.div(syringe.markMl).d === 1n;
 
 /**
  * The two marks around a draw, each with its `error` as a share of the draw; none when it is on a

@@ -1,4 +1,4 @@
-import { withdrawal } from '../doses/amounts';
+import { isPartUsed, withdrawal } from '../doses/amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { nearestOf } from './marks';
@@ -33,10 +33,9 @@ function overVial({ dose, mix, amount, cost }) {
   if (!exceedsVial(cost, mix)) return null;
   const subject = cost.equals(amount) ? 'This dose' : 'With dead space, this dose';
   const write = cost.equals(amount) && isAsTyped({ dose, mix }) ? writeTyped : writeDerived;
-  const stock =
-    mix.left && !mix.total?.equals(mix.left)
-      ? `has ${writeHandy(mix.left, mix.unit)} left`
-      : `holds only ${writeHandy(mix.total, mix.unit, writeTyped)}`;
+  const stock = isPartUsed(mix)
+    ? `has ${writeHandy(mix.left, mix.unit)} left`
+    : `holds only ${writeHandy(mix.total, mix.unit, writeTyped)}`;
   return {
     message: `${subject} takes ${writeHandy(cost, mix.unit, write)}. The vial ${stock}.`,
   };

@@ -1,4 +1,5 @@
-import { convert, stockUnit } from '../doses/amounts';
+import { convert, crossesIu } from '../doses/amounts';
+import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 
 export const DISCLAIMER = 'Education only — not medical advice';
@@ -26,7 +27,10 @@ export const writeGivenDose = ({ amount, unit, derived }) =>
 
 /** Whether a plan's `amount` is the typed dose itself, with at most its point moved. */
 export const isAsTyped = ({ dose, mix }) =>
-  !dose.derived && dose.part == null && stockUnit(dose.unit) === mix.unit;
+  !dose.derived && dose.part == null && !crossesIu(dose.unit, mix.unit);
+
+export const writeDeadSpace = (volumeMl) =>
+  volumeMl && exact(volumeMl).gt(0) && `${writeTyped(volumeMl, 'mL')} dead space`;
 
 /** A fraction of the whole as a size in per cent: "6.7%". */
 export function writePercent(share) {
@@ -40,5 +44,4 @@ export function writeError(share) {
   return size === TINY_PERCENT ? `${size} ${word}` : `${sign}${size}`;
 }
 
-export const countWarnings = ({ length }) =>
-  length ? `${length} ${length === 1 ? 'warning' : 'warnings'}` : null;
+export const countWarnings = ({ length }) => (length ? writeTyped(length, 'warnings') : null);

@@ -1,15 +1,14 @@
-import { convert, wholeAmount } from '../doses/amounts';
+import { convert, crossesIu, wholeAmount } from '../doses/amounts';
 import { sum } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writerFor, writeStrength } from './concentration';
+import { concentrationUnit, writerFor, writeStrength } from './concentration';
 import { fits, nameScale, writeDraw, writeDrawInFull } from './syringes';
 import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from './wording';
 
 /* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
 
-const workingUnit = (stockUnit) => (stockUnit === 'IU' ? 'IU' : 'mcg');
 const writeStock = (amount, unit, write = writeDerived) =>
-  write(convert(amount, unit, workingUnit(unit)), workingUnit(unit));
+  write(convert(amount, unit, concentrationUnit(unit)), concentrationUnit(unit));
 const writeTotal = (mix) => writeStock(mix.total, mix.unit, writeTyped);
 const writeAmount = (plan) =>
   writeStock(plan.amount, plan.mix.unit, isAsTyped(plan) ? writeTyped : writeDerived);
@@ -50,7 +49,7 @@ function doseSteps(plan) {
     );
     given = whole;
   }
-  if ((dose.unit === 'IU') !== (mix.unit === 'IU')) {
+  if (crossesIu(dose.unit, mix.unit)) {
     given = `${given} at ${writeTyped(mix.iuPerMg)} IU per mg`;
   }
   return [...steps, step('Dose', restate(given, writeAmount(plan)))];

@@ -10,6 +10,9 @@ import { exact, sum, ZERO } from '../numbers/exact';
 /** The unit that vials of this kind are counted in. */
 export const stockUnit = (unit) => (unit.startsWith('IU') ? 'IU' : 'mg');
 
+/** Whether IU and mass both occur among these units, so that they need an IU-per-mg value. */
+export const crossesIu = (...units) => new Set(units.map(stockUnit)).size > 1;
+
 /** Converts among mcg, mg and IU. Null where it would need an IU-per-mg value that is missing. */
 export function convert(amount, from, to, iuPerMg = null) {
   if (from === to) return exact(amount);
@@ -18,10 +21,14 @@ export function convert(amount, from, to, iuPerMg = null) {
   return exact(amount).div(exact(perMg[from])).mul(exact(perMg[to]));
 }
 
+/** An amount or concentration that was read, in mg or IU. Null if absent or not convertible. */
+export const valueIn = ({ value, unit }, stock, iuPerMg) =>
+  value && convert(value, unit.replace('/mL', ''), stock, iuPerMg);
+
 /** A field's reading of an amount or a concentration, restated in mg or IU: {value, unit}. */
-export function inStockUnit({ value, unit }) {
-  const to = stockUnit(unit);
-  return { value: convert(value, unit.replace('/mL', ''), to), unit: to };
+export function inStockUnit(reading) {
+  const unit = stockUnit(reading.unit);
+  return { value: valueIn(reading, unit), unit };
 }
 
 export const shareOfBlend = (parts, index) =>
@@ -49,6 +56,8 @@ export function withdrawal(dose, mix) {
   const lost = mix.concentration.mul(mix.deadSpaceMl ?? ZERO);
   return { amount, volumeMl: amount.div(mix.concentration), cost: amount.add(lost) };
 }
+
+export const isPartUsed = ({ left, total }) => Boolean(left) && !total?.equals(left);
 
 /** The whole doses that an amount gives, and what is left over. */
 export function wholeDoses(available, cost) {

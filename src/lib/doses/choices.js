@@ -1,4 +1,4 @@
-import { doseOf } from '../schedule/agenda';
+import { doseOf, nameOf } from '../schedule/agenda';
 import { DAY } from '../time/days';
 import { describeVial, vialStatus, writeVialDates, writeVialSettings } from '../vials/describe';
 import { vialsInUse } from '../vials/stock';
@@ -45,7 +45,7 @@ export function protocolChoices(state, { protocolId }) {
     { value: null, label: 'None chosen' },
     ...protocols.map((protocol) => {
       const peptide = state.peptides.get(protocol.peptideId);
-      const label = protocol.name || peptide.name;
+      const label = nameOf(state, protocol);
       const dose = writeDose(doseOf(protocol), peptide);
       return {
         value: protocol.id,
@@ -55,3 +55,9 @@ export function protocolChoices(state, { protocolId }) {
     }),
   ];
 }
+
+/** What a dose of a blend can be of. */
+export const partChoices = (parts) => [
+  { value: null, label: 'The whole blend' },
+  ...parts.map(({ name }, index) => ({ value: index, label: name })),
+];

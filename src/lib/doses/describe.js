@@ -1,7 +1,7 @@
 import { syringeById, writeDrawInFull } from '../calculators/syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { listOf } from '../words';
+import { factLine, listOf } from '../words';
 import { convert, partAmounts, wholeAmount, withdrawal } from './amounts';
 
 /** "250 mcg", or for a blend "500 mcg of B" or "3.5 mg of the whole blend". */
@@ -9,6 +9,9 @@ export function writeDose({ amount, unit, part }, { parts }) {
   if (!parts.length) return writeTyped(amount, unit);
   return `${writeTyped(amount, unit)} of ${part == null ? 'the whole blend' : parts[part].name}`;
 }
+
+/** "BPC-157 · 250 mcg". */
+export const writeNamedDose = (dose, peptide) => factLine(peptide.name, writeDose(dose, peptide));
 
 /** The other side of a blend's dose: what each part delivers, and the whole. Null for no blend. */
 export function writeBlendBreakdown(dose, { parts }) {

@@ -1,6 +1,13 @@
 import { object, string } from 'yup';
 import { syringeById } from '../calculators/syringes';
-import { choiceInput, dayInput, numberInput, textInput, timeInput } from '../forms/inputs';
+import {
+  choiceInput,
+  dayInput,
+  numberInput,
+  peptideIdInput,
+  textInput,
+  timeInput,
+} from '../forms/inputs';
 import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
@@ -14,6 +21,8 @@ import { differsFromCalculated } from './source';
 // A form's vial is an id, null for no vial, or this while the user has yet to say which.
 export const UNDECIDED = '';
 
+export const FUTURE_TIME = 'That time is in the future.';
+
 /** The instant in a form, or null while it is left at "now". An untouched edit keeps its seconds. */
 function takenAtOf({ when }, edited) {
   if (!when || !isDay(when.day) || !isTime(when.time)) return null;
@@ -23,7 +32,7 @@ function takenAtOf({ when }, edited) {
 
 // Its context is {now}.
 export const doseSchema = object({
-  peptideId: choiceInput('Choose a peptide.'),
+  peptideId: peptideIdInput,
   vialId: string()
     .nullable()
     .notOneOf([UNDECIDED], 'The concentrations differ, so choose the vial you drew from.'),
@@ -34,7 +43,7 @@ export const doseSchema = object({
     .nullable()
     .test(
       'past',
-      'That time is in the future.',
+      FUTURE_TIME,
       (when, { options }) => (takenAtOf({ when }) ?? 0) <= options.context.now,
     ),
   note: textInput('The note', MAX_NOTE_LENGTH),

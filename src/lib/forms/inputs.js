@@ -22,6 +22,8 @@ export const textInput = (label, limit) =>
 
 export const choiceInput = (message) => string().nullable().required(message);
 
+export const peptideIdInput = choiceInput('Choose a peptide.');
+
 export const dayInput = (label, { optional } = {}) =>
   string().test('day', `${label} needs a full date.`, (day) => (optional && !day) || isDay(day));
 

@@ -1,4 +1,4 @@
-import { exact } from '../numbers/exact';
+import { toNumber } from '../numbers/exact';
 import { writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeFullDay } from '../time/write';
@@ -7,8 +7,6 @@ import { roughlyFromKg } from '../wellness/weight';
 
 const MAX_READINGS_DRAWN = 90;
 const AVERAGED_SLICES = 60;
-
-const toNumber = (saved) => Number(saved) || exact(saved).valueOf();
 
 /** Where a day is drawn: its noon, which no clock change skips or repeats. */
 export const middleOf = (day) =>

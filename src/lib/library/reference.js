@@ -1,4 +1,5 @@
 import glossary from '../../data/glossary.json';
+import { writeTyped } from '../numbers/write';
 import { LIBRARY } from '../peptides/catalogue';
 import { search } from '../search';
 
@@ -14,8 +15,7 @@ export const termsOf = (entry) =>
 /** In the unit that suits its length, and no finer than the sources give it. */
 export function writeHalfLife(hours) {
   if (hours == null) return 'not available';
-  const inUnit = (count, unit) => `about ${count} ${unit}${count === 1 ? '' : 's'}`;
-  const toTenths = (value) => Math.round(value * 10) / 10;
-  if (hours < 1) return inUnit(toTenths(hours * 60), 'minute');
-  return hours < 48 ? inUnit(toTenths(hours), 'hour') : inUnit(toTenths(hours / 24), 'day');
+  const about = (count, unit) => `about ${writeTyped(Math.round(count * 10) / 10, unit)}`;
+  if (hours < 1) return about(hours * 60, 'minutes');
+  return hours < 48 ? about(hours, 'hours') : about(hours / 24, 'days');
 }

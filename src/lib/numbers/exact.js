@@ -24,6 +24,10 @@ export function toDecimal(value) {
 export const toSaved = (value) =>
   value == null ? null : (toDecimal(value) ?? exact(value).toFraction());
 
+/** Saved text as a float, for charts and files. Only a ratio needs the slow, exact reading. */
+export const toNumber = (saved) =>
+  String(saved).includes('/') ? exact(saved).valueOf() : Number(saved);
+
 export const sum = (values) => values.reduce((total, value) => total.add(exact(value)), ZERO);
 
 export function clamp(value, least, most) {

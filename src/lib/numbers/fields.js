@@ -1,6 +1,6 @@
 // What each number field accepts, declared once for every screen that shows it.
-export const AMOUNT_UNITS = ['mcg', 'mg', 'IU'];
-export const CONCENTRATION_UNITS = ['mcg/mL', 'mg/mL', 'IU/mL'];
+const AMOUNT_UNITS = ['mcg', 'mg', 'IU'];
+const CONCENTRATION_UNITS = ['mcg/mL', 'mg/mL', 'IU/mL'];
 
 export const FIELDS = {
   dose: { label: 'Dose', units: AMOUNT_UNITS },

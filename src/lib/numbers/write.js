@@ -1,7 +1,19 @@
 import { exact, toDecimal } from './exact';
 
 const SIGNIFICANT_DIGITS = 4;
-const SINGULAR = { units: 'unit', hours: 'hour', days: 'day', doses: 'dose', vials: 'vial' };
+const SINGULAR = {
+  units: 'unit',
+  minutes: 'minute',
+  hours: 'hour',
+  days: 'day',
+  doses: 'dose',
+  vials: 'vial',
+  protocols: 'protocol',
+  'check-ins': 'check-in',
+  warnings: 'warning',
+  'chosen dates': 'chosen date',
+  'more replies': 'more reply',
+};
 
 function written(decimal, unit) {
   const figure = decimal

@@ -30,7 +30,7 @@ const PATTERNS = {
     write: ({ everyNDays, customDates: { length } }) =>
       everyNDays
         ? `Every ${writeTyped(everyNDays, 'days')}`
-        : `On ${length} chosen ${length === 1 ? 'date' : 'dates'}`,
+        : `On ${writeTyped(length, 'chosen dates')}`,
   },
 };
 

@@ -1,4 +1,4 @@
-import { writeDose } from '../doses/describe';
+import { writeNamedDose } from '../doses/describe';
 import { writeFullDay, writeNearDay } from '../time/write';
 import { factLine } from '../words';
 import { doseOf, nextDose } from './agenda';
@@ -8,11 +8,8 @@ import { dueTimeOf, writeSchedule } from './days';
 export const writeDue = (reminder, now) =>
   `${writeNearDay(reminder.date, now)} at ${dueTimeOf(reminder)}`;
 
-/** "BPC-157 · 250 mcg". */
-export function writeProtocolDose({ peptides }, protocol) {
-  const peptide = peptides.get(protocol.peptideId);
-  return factLine(peptide.name, writeDose(doseOf(protocol), peptide));
-}
+export const writeProtocolDose = ({ peptides }, protocol) =>
+  writeNamedDose(doseOf(protocol), peptides.get(protocol.peptideId));
 
 export const writeScheduleAndDates = (protocol) =>
   factLine(

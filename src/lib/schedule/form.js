@@ -1,6 +1,6 @@
 import { array, lazy, mixed, object } from 'yup';
 import { doseEntry } from '../doses/form';
-import { choiceInput, dayInput, fail, numberInput, textInput, timeInput } from '../forms/inputs';
+import { dayInput, fail, numberInput, peptideIdInput, textInput, timeInput } from '../forms/inputs';
 import { MAX_NAME_LENGTH } from '../limits';
 import { toSaved } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';
@@ -35,7 +35,7 @@ export function timeMask(text = '') {
 
 const baseSchema = object({
   name: textInput('The name', MAX_NAME_LENGTH),
-  peptideId: choiceInput('Choose a peptide.'),
+  peptideId: peptideIdInput,
   dose: numberInput(FIELDS.dose),
   times: array(object({ time: timeInput('The time').transform(tidyTime) })),
   startDate: dayInput('The start'),

@@ -13,7 +13,7 @@ const lastUsedAt = (state, siteId) => state.doseLogs.latest('siteId', siteId)?.t
 export const lastUsedSite = (state) => siteById(state.doseLogs.newest(1)[0]?.siteId) ?? null;
 
 /** The sites that may be suggested, the longest rested first. Never used counts as longest. */
-export function sitesByRest(state) {
+function sitesByRest(state) {
   const allowed = SITES.filter((site) => !state.settings.excludedSiteIds.includes(site.id));
   return (allowed.length ? allowed : SITES)
     .map((site) => ({ site, at: lastUsedAt(state, site.id) ?? 0 }))

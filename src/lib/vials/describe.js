@@ -1,5 +1,5 @@
 import { writeConcentration } from '../calculators/concentration';
-import { exact } from '../numbers/exact';
+import { writeDeadSpace } from '../calculators/wording';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeDay } from '../time/write';
@@ -43,10 +43,7 @@ export const writeVialDates = (vial, now) =>
 
 /** The saved figures, beside the concentration, that change what a dose takes. */
 export const writeVialSettings = ({ iuPerMg, deadSpaceMl }) =>
-  factLine(
-    iuPerMg && `${writeTyped(iuPerMg)} IU per mg`,
-    deadSpaceMl && exact(deadSpaceMl).gt(0) && `${writeTyped(deadSpaceMl, 'mL')} dead space`,
-  );
+  factLine(iuPerMg && `${writeTyped(iuPerMg)} IU per mg`, writeDeadSpace(deadSpaceMl));
 
 export const writeVialFacts = (vial, now) =>
   factLine(writeStrength(vial), writeVialDates(vial, now), writeVialSettings(vial));

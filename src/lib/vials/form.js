@@ -1,18 +1,18 @@
-import { boolean, lazy, mixed, object } from 'yup';
+import { boolean, lazy, object } from 'yup';
 import { concentrationOf, writeConcentration } from '../calculators/concentration';
 import { convert, inStockUnit, stockUnit } from '../doses/amounts';
-import { choiceInput, dayInput, fail, numberInput } from '../forms/inputs';
+import { dayInput, fail, numberInput, peptideIdInput } from '../forms/inputs';
 import { exact, sum } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { defaultThreshold } from './stock';
-import { entryOfUseBy, readUseBy } from './use-by';
+import { entryOfUseBy, inputOfUseBy, readUseBy } from './use-by';
 
 // The schemas' context is {today, vial?}.
 const optional = { optional: true };
-const stockValue = (reading) => reading.value && inStockUnit(reading).value;
+const stockValue = (reading) => inStockUnit(reading).value;
 
 const inVialUnit = (reading, context) => {
   const unit = stockUnit(context.parent.amount?.unit ?? context.options.context.vial.unit);
@@ -44,10 +44,7 @@ const MIX_INPUTS = {
     'That date is in the future.',
     (day, { options }) => day <= options.context.today,
   ),
-  useBy: mixed().test((useBy, context) => {
-    const { error } = readUseBy(useBy, context.parent.mixedOn);
-    return !error || fail(context, error);
-  }),
+  useBy: inputOfUseBy(({ mixedOn }) => mixedOn),
 };
 
 const RESTOCK_INPUTS = {
@@ -57,7 +54,7 @@ const RESTOCK_INPUTS = {
 
 const sealedSchema = object({
   ...RESTOCK_INPUTS,
-  peptideId: choiceInput('Choose a peptide.'),
+  peptideId: peptideIdInput,
   amount: numberInput(FIELDS.vialAmount),
   lowStock: numberInput(FIELDS.lowStock, optional).test(inVialUnit).test(withinVial),
   iuPerMg: numberInput(FIELDS.iuPerMg, optional),

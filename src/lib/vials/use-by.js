@@ -1,3 +1,5 @@
+import { mixed } from 'yup';
+import { fail } from '../forms/inputs';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { addDays, isDay } from '../time/days';
@@ -20,3 +22,10 @@ export function readUseBy({ given, day, days }, mixedOn) {
   if (!isDay(day)) return { error: 'The use-by date needs a full date.' };
   return day < mixedOn ? { error: 'The use-by date is before the day it was mixed.' } : { day };
 }
+
+/** A use-by field in a form's schema. `mixedOnIn(values)` gives the day that it counts from. */
+export const inputOfUseBy = (mixedOnIn) =>
+  mixed().test((entry, context) => {
+    const { error } = readUseBy(entry, mixedOnIn(context.parent));
+    return !error || fail(context, error);
+  });

@@ -1,15 +1,16 @@
 import { lowStockAlert } from '../../lib/alerts/vials';
 import { syringeById } from '../../lib/calculators/syringes';
-import { stockUnit } from '../../lib/doses/amounts';
+import { FUTURE_TIME } from '../../lib/doses/form';
 import { reviewDose } from '../../lib/doses/review';
 import { exact, toSaved } from '../../lib/numbers/exact';
 import { existing, refuseIf } from '../../lib/refusal';
-import { isFreeFor, reminderFor } from '../../lib/schedule/agenda';
+import { reminderFor } from '../../lib/schedule/agenda';
 import { siteById } from '../../lib/sites/rotation';
 import { amountLeft, withBalance, withDose, withoutDose } from '../../lib/vials/ledger';
 import { isLow } from '../../lib/vials/stock';
 import { followTopUps } from '../../lib/vials/top-ups';
 import { newId } from '../ids';
+import { checkDoseAmount, checkReminderFree } from './checks';
 import { upkeep } from './upkeep';
 
 /** A vial once the log `before` has become `after`, and `doseLogs` are the logs that result. */
@@ -74,21 +75,18 @@ function check(state, draft, now) {
   existing(state.peptides.get(draft.peptideId), 'peptide');
   if (draft.isEdit) existing(state.doseLogs.get(draft.id), 'dose');
   if (draft.protocolId) existing(state.protocols.get(draft.protocolId), 'protocol');
-  refuseIf(exact(draft.amount).lte(0), 'The dose must be more than 0.');
-  refuseIf(draft.takenAt > now, 'That time is in the future.');
+  checkDoseAmount(draft.amount);
+  refuseIf(draft.takenAt > now, FUTURE_TIME);
   refuseIf(!siteById(draft.siteId), 'Choose an injection site.');
   const answered = state.reminders.get(draft.reminderId);
-  refuseIf(
-    answered && !isFreeFor(answered, draft.id),
-    'A dose is already logged for this reminder.',
-  );
+  if (answered) checkReminderFree(answered, draft.id);
   if (!draft.vialId) return;
   const vial = existing(state.vials.get(draft.vialId), 'vial');
   refuseIf(vial.peptideId !== draft.peptideId, 'That vial holds another peptide.');
 }
 
 function logOf({ draft, vial, mix, plan, syringe }) {
-  const crossesUnits = stockUnit(draft.unit) !== mix.unit;
+  const involvesIu = draft.unit === 'IU' || mix.unit === 'IU';
   const usualSyringe = !plan?.volumeMl || syringe === syringeById(null);
   return {
     ...draft,
@@ -96,7 +94,7 @@ function logOf({ draft, vial, mix, plan, syringe }) {
     deducted: toSaved(vial && plan?.cost),
     volumeMl: toSaved(plan?.volumeMl),
     syringeId: usualSyringe ? null : syringe.id,
-    iuPerMg: crossesUnits || draft.unit === 'IU' ? toSaved(mix.iuPerMg) : null,
+    iuPerMg: involvesIu ? toSaved(mix.iuPerMg) : null,
   };
 }
 

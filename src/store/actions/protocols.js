@@ -1,10 +1,10 @@
-import { exact } from '../../lib/numbers/exact';
 import { pendingReminders } from '../../lib/progress/outcomes';
 import { existing, refuseIf } from '../../lib/refusal';
 import { GRACE, reminderFor } from '../../lib/schedule/agenda';
 import { firstDayFrom, slotsOn } from '../../lib/schedule/days';
 import { dayOf } from '../../lib/time/days';
 import { newId } from '../ids';
+import { checkDoseAmount } from './checks';
 import { plan, upkeep } from './upkeep';
 
 function dropPending(state, id, isDropped = () => true) {
@@ -60,7 +60,7 @@ export function saveProtocol(initial, { id, ...fields }, now) {
     createdAt: old?.createdAt ?? now,
     ...(old ? standingAfterEdit(old, fields, now) : { status: 'active' }),
   };
-  refuseIf(exact(protocol.dose).lte(0), 'The dose must be more than 0.');
+  checkDoseAmount(protocol.dose);
   if (!firstDayFrom(protocol, protocol.startDate)) {
     return { result: { problem: 'This schedule has no day between its start and its end.' } };
   }

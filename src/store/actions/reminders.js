@@ -1,9 +1,10 @@
-import { existing, refuseIf } from '../../lib/refusal';
+import { existing } from '../../lib/refusal';
+import { checkReminderFree } from './checks';
 import { upkeep } from './upkeep';
 
 function mark(state, id, status, now) {
   const reminder = existing(state.reminders.get(id), 'reminder');
-  refuseIf(reminder.status === 'completed', 'A dose is already logged for this reminder.');
+  checkReminderFree(reminder);
   return upkeep({ ...state, reminders: state.reminders.update(reminder, { status }) }, null, now);
 }
 

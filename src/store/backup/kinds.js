@@ -1,4 +1,4 @@
-import { exact, toSaved } from '../../lib/numbers/exact';
+import { toNumber, toSaved } from '../../lib/numbers/exact';
 import { isDay, isTime } from '../../lib/time/days';
 
 /*
@@ -74,13 +74,12 @@ export const whole = (least, most) =>
   );
 
 const textOf = (number) => (String(number).includes('e') ? toSaved(number) : String(number));
-const numberOf = (saved) => (String(saved).includes('/') ? exact(saved).valueOf() : Number(saved));
 
 /** Exact text in the app, and a JSON number in the file. */
 function amountThatIs(expected, allows) {
   const fits = (value) =>
     typeof value === 'number' && Math.abs(value) < LARGEST_AMOUNT && allows(value);
-  return { ...kind(expected, fits, textOf, numberOf), isAmount: true };
+  return { ...kind(expected, fits, textOf, toNumber), isAmount: true };
 }
 
 export const signed = amountThatIs('a number', () => true);
@@ -105,7 +104,7 @@ export const list = (item) =>
 
 // The number has the last word, so that a figure changed by hand is not silently ignored.
 const refines = (saved, number) =>
-  isText(saved) && EXACT_TEXT.test(saved) && numberOf(saved) === number;
+  isText(saved) && EXACT_TEXT.test(saved) && toNumber(saved) === number;
 
 /**
  * An object of `fields`. An amount that no JSON number holds, such as 10/3, is also written as text

@@ -1,6 +1,7 @@
 import { withdrawal } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
-import { diluentForDraw, suggestDiluents } from '../diluent';
+import { entryOf } from '../../numbers/read';
+import { diluentForDraw, suggestDiluents, USUAL_VIAL_CAPACITY_ML } from '../diluent';
 import { readDraw } from './draw';
 import { blank, formReader, givenDose } from './reader';
 import { readContents } from './reconstitution';
@@ -10,7 +11,7 @@ export const MAX_DOSES = 5;
 export const BLANK_FINDER = {
   goal: 'marks',
   otherDoses: [],
-  capacity: { text: '3', unit: 'mL' },
+  capacity: entryOf(USUAL_VIAL_CAPACITY_ML, 'mL'),
   wantedDraw: blank('units'),
 };
 

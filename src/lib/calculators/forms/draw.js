@@ -1,19 +1,18 @@
-import { stockUnit } from '../../doses/amounts';
+import { stockUnit, valueIn } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { planCombined } from '../combined';
 import { doseInDraw, planDraw } from '../draw';
 import { volumeOf } from '../syringes';
 import { combinedSteps, statedConcentrationStep } from '../working';
+import { drawAnswer } from './answer';
 import {
+  askForIuPerMg,
   blank,
-  crossesIu,
-  drawAnswer,
   formReader,
   givenDose,
   NO_EXTRAS,
   readExtras,
   unitsOf,
-  valueIn,
 } from './reader';
 
 export const BLANK_DRAW = {
@@ -34,9 +33,6 @@ export const numberedFields = (index) =>
       { ...FIELDS[name], label: `${FIELDS[name].label} ${index + 1}` },
     ]),
   );
-
-export const withDraw = (draws, index, form) =>
-  draws.map((draw, at) => (at === index ? form : draw));
 
 /** A syringe marked in mL has no units, so on one the draw can only be typed in mL. */
 export const drawField = (field, syringe) => (syringe.scale ? field : { ...field, units: ['mL'] });
@@ -74,14 +70,8 @@ function readDoseAndSource(reader, form, savedMix, fields) {
   return { ...source, dose, units: [...source.units, ...unitsOf(reading)] };
 }
 
-function askForIuPerMg(reader, form, { units }, fields) {
-  const isNeeded = crossesIu(...units);
-  if (isNeeded && !form.iuPerMg.text.trim()) reader.missing.push(fields.iuPerMg.label);
-  return isNeeded;
-}
-
 function answerWith(reader, form, source, syringe, doseOf) {
-  const needsIuPerMg = askForIuPerMg(reader, form, source, FIELDS);
+  const needsIuPerMg = askForIuPerMg(reader, form, source.units);
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg };
   if (!reader.isComplete()) return answer;
   const { mix, price, stated } = source;
@@ -109,7 +99,7 @@ export function solveCombined(forms, syringe, savedMixes) {
   const draws = forms.map((form, index) => {
     const fields = numberedFields(index);
     const source = readDoseAndSource(reader, form, savedMixes[index], fields);
-    const needsIuPerMg = askForIuPerMg(reader, form, source, fields);
+    const needsIuPerMg = askForIuPerMg(reader, form, source.units, fields.iuPerMg);
     return { ...source, vialId: form.vialId, needsIuPerMg };
   });
   const combined = reader.isComplete() ? planCombined(draws, syringe) : null;

@@ -1,8 +1,6 @@
-import { convert, stockUnit } from '../../doses/amounts';
+import { crossesIu } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { readNumber } from '../../numbers/read';
-import { drawSteps } from '../working';
-import { supplyOf } from '../supply';
 
 export const blank = (unit) => ({ text: '', unit });
 
@@ -28,15 +26,16 @@ export function formReader() {
   };
 }
 
-export const crossesIu = (...units) => new Set(units.map(stockUnit)).size > 1;
+/** Whether these `units` need an IU-per-mg value. If so, a blank one holds back the result. */
+export function askForIuPerMg(reader, form, units, field = FIELDS.iuPerMg) {
+  const isNeeded = crossesIu(...units);
+  if (isNeeded && !form.iuPerMg.text.trim()) reader.missing.push(field.label);
+  return isNeeded;
+}
 
 /** The units of those readings that have anything typed. An empty field asks for no IU per mg. */
 export const unitsOf = (...readings) =>
   readings.filter(({ status }) => status !== 'empty').map(({ unit }) => unit);
-
-/** An amount or concentration that was read, in mg or IU. Null if absent or not convertible. */
-export const valueIn = ({ value, unit }, stock, iuPerMg) =>
-  value && convert(value, unit.replace('/mL', ''), stock, iuPerMg);
 
 /** A reading as a dose from this mix. Only a blend has parts for it to be of. */
 export const givenDose = ({ value, unit }, form, { parts }) => ({
@@ -52,9 +51,3 @@ export const readExtras = (reader, form) => ({
   deadSpaceMl: reader.optional(form.deadSpace, FIELDS.deadSpace).value,
   price: reader.optional(form.price, FIELDS.price).value,
 });
-
-/** What every calculator adds to its answer once it has a plan. */
-export function drawAnswer(plan, price, earlierSteps) {
-  const supply = plan && supplyOf(plan, price);
-  return { plan, supply, steps: [...earlierSteps, ...(plan ? drawSteps(plan, supply) : [])] };
-}

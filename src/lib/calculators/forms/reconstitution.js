@@ -1,4 +1,4 @@
-import { stockUnit } from '../../doses/amounts';
+import { stockUnit, valueIn } from '../../doses/amounts';
 import { BLEND_PARTS } from '../../limits';
 import { sum } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
@@ -6,16 +6,15 @@ import { concentrationOf } from '../concentration';
 import { planDraw } from '../draw';
 import { canHold } from '../vial-match';
 import { mixingSteps } from '../working';
+import { drawAnswer } from './answer';
 import {
+  askForIuPerMg,
   blank,
-  crossesIu,
-  drawAnswer,
   formReader,
   givenDose,
   NO_EXTRAS,
   readExtras,
   unitsOf,
-  valueIn,
 } from './reader';
 
 export const BLANK_PART = { name: '', amount: blank('mg') };
@@ -31,7 +30,7 @@ export const BLANK_RECONSTITUTION = {
   ...NO_EXTRAS,
 };
 
-export const partName = ({ name }, index) => name.trim() || `Part ${index + 1}`;
+const partName = ({ name }, index) => name.trim() || `Part ${index + 1}`;
 
 export const partField = (index) => ({ ...FIELDS.partAmount, label: `Part ${index + 1} amount` });
 
@@ -69,8 +68,7 @@ export function solveReconstitution(form, syringe, vialMix = null) {
   const hasMix = reader.isComplete() && !labelNeedsIu;
 
   const dose = reader.needed(form.dose, FIELDS.dose);
-  const needsIuPerMg = crossesIu(...unitsOf(...contents, label, dose));
-  if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
+  const needsIuPerMg = askForIuPerMg(reader, form, unitsOf(...contents, label, dose));
   const powder = { unit, total, parts, ...extras };
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg, powder };
   if (!hasMix) return answer;

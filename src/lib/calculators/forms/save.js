@@ -1,8 +1,8 @@
-import { lazy, mixed, object } from 'yup';
-import { choiceInput, fail, numberInput, textInput } from '../../forms/inputs';
+import { lazy, object } from 'yup';
+import { numberInput, peptideIdInput, textInput } from '../../forms/inputs';
 import { MAX_NAME_LENGTH } from '../../limits';
 import { FIELDS } from '../../numbers/fields';
-import { entryOfUseBy, readUseBy } from '../../vials/use-by';
+import { entryOfUseBy, inputOfUseBy } from '../../vials/use-by';
 import { canHold, isSameBlend } from '../vial-match';
 import { blank } from './reader';
 
@@ -15,16 +15,19 @@ export const totalField = ({ unit }) => ({
 export const blendsLike = (mix, peptides) =>
   peptides.filter((peptide) => isSameBlend(mix.parts, peptide.parts));
 
-export const saveValues = (mix, saved) => ({
-  vialId: saved && canHold(saved.mix, mix) ? saved.vial.id : null,
-  peptideId: saved && canHold(saved.mix, mix) ? saved.peptide.id : null,
-  blendName: (mix.parts ?? [])
-    .map((part) => part.name)
-    .join(' + ')
-    .slice(0, MAX_NAME_LENGTH),
-  total: blank(mix.unit),
-  useBy: entryOfUseBy(null),
-});
+export function saveValues(mix, saved) {
+  const target = saved && canHold(saved.mix, mix) ? saved : null;
+  return {
+    vialId: target?.vial.id ?? null,
+    peptideId: target?.peptide.id ?? null,
+    blendName: (mix.parts ?? [])
+      .map((part) => part.name)
+      .join(' + ')
+      .slice(0, MAX_NAME_LENGTH),
+    total: blank(mix.unit),
+    useBy: entryOfUseBy(null),
+  };
+}
 
 /** Which questions "Save to vial" has to ask, given the `target` vial (null for a new one). */
 export function questionsFor({ mix, target, peptideId }) {
@@ -40,16 +43,13 @@ export function questionsFor({ mix, target, peptideId }) {
 
 export const saveSchema = lazy(({ vialId, peptideId }, { context: { mix, vials, today } }) => {
   const asks = questionsFor({ mix, target: vials.find(vialId), peptideId });
-  const useByInput = mixed().test((entry, context) => {
-    const { error } = readUseBy(entry, today);
-    return !error || fail(context, error);
-  });
+
   return object({
-    ...(asks.peptide && { peptideId: choiceInput('Choose a peptide.') }),
+    ...(asks.peptide && { peptideId: peptideIdInput }),
     ...(asks.blendName && {
       blendName: textInput('The name', MAX_NAME_LENGTH).required('The blend needs a name.'),
     }),
     ...(asks.total && { total: numberInput(totalField(mix)) }),
-    ...(asks.useBy && { useBy: useByInput }),
+    ...(asks.useBy && { useBy: inputOfUseBy(() => today) }),
   });
 });

@@ -1,11 +1,12 @@
-import { stockUnit } from '../../doses/amounts';
+import { crossesIu, stockUnit, valueIn } from '../../doses/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { writeDerived, writeTyped } from '../../numbers/write';
 import { writeStrength } from '../concentration';
 import { planDraw } from '../draw';
 import { concentrationAfterTopUp, diluentToReach } from '../top-up';
 import { topUpSteps } from '../working';
-import { blank, crossesIu, drawAnswer, formReader, givenDose, unitsOf, valueIn } from './reader';
+import { drawAnswer } from './answer';
+import { askForIuPerMg, blank, formReader, givenDose, unitsOf } from './reader';
 
 export const BLANK_TOP_UP = {
   vialId: null,
@@ -54,8 +55,7 @@ export function solveTopUp(form, syringe, savedMix) {
   const hasMix = reader.isComplete() && (iuPerMg || !crossesIu(...mixUnits));
 
   const dose = reader.optional(form.dose, FIELDS.dose);
-  const needsIuPerMg = crossesIu(...mixUnits, ...unitsOf(dose));
-  if (needsIuPerMg && !form.iuPerMg.text.trim()) reader.missing.push(FIELDS.iuPerMg.label);
+  const needsIuPerMg = askForIuPerMg(reader, form, [...mixUnits, ...unitsOf(dose)]);
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg };
   if (!hasMix) return answer;
 

@@ -1,0 +1,10 @@
+import { exact } from '../../lib/numbers/exact';
+import { refuseIf } from '../../lib/refusal';
+import { isFreeFor } from '../../lib/schedule/agenda';
+
+export const checkDoseAmount = (amount) =>
+  refuseIf(exact(amount).lte(0), 'The dose must be more than 0.');
+
+/** Refuses a reminder that any dose but the one with `logId` has completed. */
+export const checkReminderFree = (reminder, logId) =>
+  refuseIf(!isFreeFor(reminder, logId), 'A dose is already logged for this reminder.');
