@@ -2,7 +2,7 @@ import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { writeDose } from '@/src/lib/doses/describe';
-import { writeLeft, writeStrength } from '@/src/lib/vials/describe';
+import { writeLeft, writeVialStrength } from '@/src/lib/vials/describe';
 import { factLine } from '@/src/lib/words';
 import { thud } from '@/src/services/haptics';
 import { showAlert } from '@/src/services/push/alerts';
@@ -18,7 +18,7 @@ export function useDoseActions() {
     const text = factLine(
       outcome,
       vial && (log.deducted ? `${writeLeft(vial)} left` : 'not deducted'),
-      remixed && `the topped-up vial is now ${writeStrength(remixed)}`,
+      remixed && `the topped-up vial is now ${writeVialStrength(remixed)}`,
     );
     toast({ text, action: { title: 'Undo', onPress: () => act(undoDose, undo) } });
   }

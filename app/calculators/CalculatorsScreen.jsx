@@ -7,6 +7,7 @@ import {
   reconstitutionFromVial,
   topUpFromVial,
 } from '@/src/lib/calculators/forms/from-vial';
+import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
 import { DISCLAIMER } from '@/src/lib/calculators/wording';
 import { CombinedCalculator } from './CombinedCalculator';
 import { VialChooser } from './components/VialChooser';
@@ -16,7 +17,7 @@ import { ReconstitutionCalculator } from './ReconstitutionCalculator';
 import { SyringeContext, useSyringeChoice } from './syringe-context';
 import { TopUpCalculator } from './TopUpCalculator';
 import { useCalculatorForms } from './useCalculatorForms';
-import { holdsLiquid, useSavedVials } from './useSavedVials';
+import { useSavedVials } from './useSavedVials';
 
 const KINDS = [
   { value: 'reconstitution', label: 'Reconstitution' },

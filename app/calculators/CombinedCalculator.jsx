@@ -1,8 +1,9 @@
 import { Fragment } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MAX_DRAWS } from '@/src/lib/calculators/combined';
+import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/calculators/combined';
 import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
+import { liquidIn } from '@/src/lib/calculators/saved-vials';
 import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
@@ -11,9 +12,6 @@ import { changeDoseUnit } from './components/DoseFields';
 import { DrawModes } from './components/DrawModes';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
-import { liquidIn } from './useSavedVials';
-
-const LEAST_DRAWS = 2;
 
 export function CombinedCalculator({ forms, vials, mode, onMode }) {
   const { form: draws, replace } = forms.combined;
@@ -36,7 +34,7 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
               setDraws={replace}
               vials={vials}
               needsIuPerMg={answer.needsIuPerMg[index]}
-              canRemove={draws.length > LEAST_DRAWS}
+              canRemove={draws.length > MIN_DRAWS}
             />
             {index + 1 < MAX_DRAWS ? <Divider /> : null}
           </Fragment>

@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '@/src/lib/calculators/forms/draw';
+import { liquidIn } from '@/src/lib/calculators/saved-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawField } from './components/DrawField';
@@ -8,12 +9,11 @@ import { DrawModes } from './components/DrawModes';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { ResultActions } from './components/ResultActions';
-import { ConcentrationField, VialAmountField } from './components/SourceFields';
 import { isAnyWrong, SupplyFields } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
+import { ConcentrationField, VialAmountField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
-import { liquidIn } from './useSavedVials';
 
 /** Dose to draw, and the same sum backwards. They share their source, so one checks the other. */
 export function DrawCalculator({ forms, vials, mode, onMode }) {

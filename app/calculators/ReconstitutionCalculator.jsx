@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/NumberField';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { describeLabel } from '@/src/lib/calculators/facts';
+import { describeLabel } from '@/src/lib/calculators/describe';
 import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
 import { topUpFromVial } from '@/src/lib/calculators/forms/from-vial';
 import {
@@ -12,6 +12,7 @@ import {
   solveReconstitution,
 } from '@/src/lib/calculators/forms/reconstitution';
 import { describeOtherMix } from '@/src/lib/calculators/mix-change';
+import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
@@ -22,12 +23,11 @@ import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { MixingOptions } from './components/MixingOptions';
 import { ResultActions } from './components/ResultActions';
-import { VialAmountField } from './components/SourceFields';
 import { isAnyWrong } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
+import { VialAmountField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
-import { holdsLiquid } from './useSavedVials';
 
 export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) {
   const { form, change, replace } = forms.reconstitution;

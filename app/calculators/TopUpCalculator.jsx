@@ -4,8 +4,9 @@ import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { summarise } from '@/src/lib/calculators/facts';
+import { summarise } from '@/src/lib/calculators/describe';
 import { BLANK_TOP_UP, LEFT_TO_DILUTE, solveTopUp } from '@/src/lib/calculators/forms/top-up';
+import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { AmountField } from './components/AmountField';
 import { Divider } from './components/Divider';
@@ -13,13 +14,12 @@ import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseField
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { Waiting } from './components/ResultFrame';
-import { ConcentrationField } from './components/SourceFields';
 import { TopUpActions } from './components/TopUpActions';
 import { TopUpResult } from './components/TopUpResult';
+import { ConcentrationField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useEcho } from './keyboard-echo';
 import { useSyringe } from './syringe-context';
-import { holdsLiquid } from './useSavedVials';
 
 const WAYS = [
   { value: 'volume', label: 'Add a volume' },

@@ -11,7 +11,8 @@ export function useCheckInForm(now) {
   const store = useStore();
   const act = useAct();
   const toast = useToast();
-  const [defaultValues] = useState(() => checkInValues(store.getState(), dayOf(now)));
+  const today = dayOf(now);
+  const [defaultValues] = useState(() => checkInValues(store.getState(), today));
   const entered = useRef({});
 
   async function save(values) {
@@ -20,7 +21,12 @@ export function useCheckInForm(now) {
     return ok;
   }
 
-  const { form, submit } = useScreenForm({ schema: checkInSchema, defaultValues, save });
+  const { form, submit } = useScreenForm({
+    schema: checkInSchema,
+    defaultValues,
+    context: { today },
+    save,
+  });
 
   function showEntry() {
     const { date, weight } = form.getValues();

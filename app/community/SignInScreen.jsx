@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { RemoteStatus } from '@/components/RemoteStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
@@ -14,7 +15,6 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signInSchema } from '@/src/lib/community/forms';
 import { signInWithEmail, signInWithGoogle } from '@/src/services/community/account';
 import { checkHealth } from '@/src/services/community/api';
-import { RemoteStatus } from './components/RemoteStatus';
 
 const MODES = [
   { value: false, label: 'Sign in' },

@@ -1,7 +1,7 @@
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { restockInput, restockSchema, restockValues } from '@/src/lib/vials/form';
 import { restockVial } from '@/src/store/actions/vials';
-import { SupplyFields } from './components/SupplyFields';
+import { RestockFields } from './components/RestockFields';
 import { VialTaskScreen } from './components/VialTaskScreen';
 
 const RESTOCK = {
@@ -16,6 +16,6 @@ const RESTOCK = {
 
 export const RestockScreen = screenOfRecord('vial', 'vials', ({ vial }) => (
   <VialTaskScreen vial={vial} task={RESTOCK}>
-    {(form) => <SupplyFields form={form} />}
+    {(form) => <RestockFields form={form} />}
   </VialTaskScreen>
 ));

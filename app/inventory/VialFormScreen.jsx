@@ -18,7 +18,7 @@ import { dayOf } from '@/src/lib/time/days';
 import { blendAmount, vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
 import { addVials, editVial } from '@/src/store/actions/vials';
 import { MixFields } from './components/MixFields';
-import { SupplyFields } from './components/SupplyFields';
+import { RestockFields } from './components/RestockFields';
 
 function Extras({ form, inUse }) {
   const { lowStock, iuPerMg, deadSpace } = form.formState.errors;
@@ -74,7 +74,7 @@ function VialForm({ vial }) {
       <Card>
         <FormField as={PeptidePicker} form={form} name="peptideId" onChange={fillBlendAmount} />
         <FormField as={NumberField} form={form} name="amount" field={FIELDS.vialAmount} />
-        <SupplyFields form={form} withCount={!vial} />
+        <RestockFields form={form} withCount={!vial} />
       </Card>
       {!vial || inUse ? (
         <Card>

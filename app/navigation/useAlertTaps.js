@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAct, useStore } from '@/context/data';
+import { reminderAt } from '@/src/lib/schedule/agenda';
 import { pushService } from '@/src/services/push/service';
 import { upkeep } from '@/src/store/actions/upkeep';
 
@@ -17,10 +18,7 @@ export function useAlertTaps() {
         await act(upkeep);
         if (vialId) return navigation.push('Vial', { vialId });
         if (!date) return undefined;
-        const reminder = store
-          .getState()
-          .reminders.between(date, date)
-          .find((each) => each.protocolId === protocolId && each.time === time);
+        const reminder = reminderAt(store.getState(), { protocolId, date, time });
         if (!reminder) return undefined;
         const { id, doseLogId } = reminder;
         return navigation.push('Log', doseLogId ? { doseId: doseLogId } : { reminderId: id });

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { EXPORT_AS_IT_IS, useExportAsItIs } from '@/hooks/useExportAsItIs';
 import { NewerData, UnreadableData } from '@/src/store/errors';
-import { EXPORT_AS_IT_IS, useExportAsItIs } from './useExportAsItIs';
 
 const START_AFRESH = Platform.select({
   web: 'clear this site’s data in the browser’s settings',

@@ -12,7 +12,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
 import { isTime } from '@/src/lib/time/days';
 import { updateSettings } from '@/src/store/actions/settings';
-import { AccountCard } from './AccountCard';
+import { AccountCard } from './components/AccountCard';
 import { useDataActions } from './useDataActions';
 
 function UsualTime({ saved, onSave }) {

@@ -1,6 +1,7 @@
 import { useAct, useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
+import { EXPORT_AS_IT_IS, useExportAsItIs } from '@/hooks/useExportAsItIs';
 import { dayOf } from '@/src/lib/time/days';
 import { signOut } from '@/src/services/community/account';
 import { discardExports, readChosenFile, shareJson } from '@/src/services/files';
@@ -9,7 +10,6 @@ import { describeBackup } from '@/src/store/backup/describe';
 import { readBackupFile } from '@/src/store/backup/read';
 import { writeBackup } from '@/src/store/backup/write';
 import { UnreadableData } from '@/src/store/errors';
-import { EXPORT_AS_IT_IS, useExportAsItIs } from '../recovery/useExportAsItIs';
 
 export function useDataActions() {
   const store = useStore();

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { Segmented } from '@/components/ui/Segmented';
 import { radius } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
-import sites from '@/src/data/sites.json';
+import { siteById, SITES } from '@/src/lib/sites/rotation';
 import { FIGURE_HEIGHT, FIGURE_WIDTH } from './anatomy';
 import { Figure } from './Figure';
 import { FigureLabels } from './FigureLabels';
@@ -18,7 +18,7 @@ const SIDES = [
 
 /** The side on show: that of `siteId` whenever it changes, until the user turns the figure. */
 function useSideFollowing(siteId) {
-  const siteSide = sites.find((site) => site.id === siteId)?.side;
+  const siteSide = siteById(siteId)?.side;
   const [view, setView] = useState({ siteId, side: siteSide ?? 'front' });
   if (view.siteId !== siteId) setView({ siteId, side: siteSide ?? view.side });
   return [view.side, (side) => setView({ siteId, side })];
@@ -28,7 +28,7 @@ function useSideFollowing(siteId) {
 export function BodyMap({ zones, selectedId, suggestedId, onSelect }) {
   const styles = useStyles();
   const [side, setSide] = useSideFollowing(selectedId ?? suggestedId);
-  const shownSites = sites.filter((site) => site.side === side);
+  const shownSites = SITES.filter((site) => site.side === side);
   const markById = { [suggestedId]: 'suggested', [selectedId]: 'selected' };
 
   return (

@@ -1,7 +1,7 @@
 import { G } from 'react-native-svg';
+import { DrawingText } from '@/components/DrawingText';
 import { usePalette } from '@/context/palette';
 import { FIGURE_WIDTH } from './anatomy';
-import { DrawingText } from './DrawingText';
 import { ZoneBadge } from './ZoneBadge';
 
 // The letters are the person's own sides, so they swap when the figure turns round.

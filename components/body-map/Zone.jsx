@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
+import { DrawingText } from '@/components/DrawingText';
 import { usePalette } from '@/context/palette';
-import { DrawingText } from './DrawingText';
 import { placeZone } from './placeZone';
 import { RECENCIES } from './recency';
 import { ZoneBadge } from './ZoneBadge';

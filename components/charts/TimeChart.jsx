@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { DrawingText } from '@/components/body-map/DrawingText';
+import { DrawingText } from '@/components/DrawingText';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/context/palette';

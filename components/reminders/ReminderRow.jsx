@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CardRow } from '@/components/ui/CardRow';
 import { Pill } from '@/components/ui/Pill';
-import { isLoggable, nameOf } from '@/src/lib/schedule/agenda';
 import { dueTimeOf } from '@/src/lib/schedule/days';
+import { isLoggable } from '@/src/lib/schedule/matching';
+import { nameOf } from '@/src/lib/schedule/protocols';
 import { factLine } from '@/src/lib/words';
 import { STATUSES } from './statuses';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 
-function Badge({ code, name, goal, icon, earnedAt, progress, target }) {
+function Badge({ code, name, goal, icon, earnedAt, progress, target, share }) {
   const styles = useStyles();
   const tone = earnedAt ? 'good' : 'muted';
   return (
@@ -23,7 +23,7 @@ function Badge({ code, name, goal, icon, earnedAt, progress, target }) {
           {goal}
         </Text>
       </Column>
-      {earnedAt ? null : <Meter label={name} share={progress / target} />}
+      {earnedAt ? null : <Meter label={name} share={share} />}
       <Text variant="captionStrong" tone={tone} centred>
         {earnedAt ? 'Earned' : `${progress} of ${target}`}
       </Text>

@@ -4,13 +4,13 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { BLANK_DRAW, numberedFields } from '@/src/lib/calculators/forms/draw';
 import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
+import { holdsLiquid, liquidIn } from '@/src/lib/calculators/saved-vials';
 import { replaceAt } from '@/src/lib/lists';
-import { holdsLiquid, liquidIn } from '../useSavedVials';
 import { BandSwatch } from './BandSwatch';
 import { DoseFields, IuPerMgField } from './DoseFields';
 import { LinkedVial } from './LinkedVial';
-import { ConcentrationField } from './SourceFields';
 import { VialChooser } from './VialChooser';
+import { ConcentrationField } from './VialFields';
 
 /** Memoised, so that a key typed into one draw leaves the fields of the others alone. */
 export const CombinedDrawFields = memo(function CombinedDrawFields(props) {

@@ -6,7 +6,7 @@ import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { summarise } from '@/src/lib/calculators/facts';
+import { summarise } from '@/src/lib/calculators/describe';
 import { writeDraw } from '@/src/lib/calculators/syringes';
 import { writeGivenDose } from '@/src/lib/calculators/wording';
 import { writeDerived } from '@/src/lib/numbers/write';

@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { withoutVial } from '@/src/lib/calculators/forms/from-vial';
-import { asVialOption } from '../useSavedVials';
+import { asVialOption } from '@/src/lib/calculators/saved-vials';
 
 const GONE = 'This vial is now empty or removed.';
 

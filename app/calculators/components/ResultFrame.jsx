@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
-import { describeWait } from '@/src/lib/calculators/facts';
+import { describeWait } from '@/src/lib/calculators/describe';
 import { useSyringe } from '../syringe-context';
 
 /** The card that an answer appears in, headed by the choice of syringe. */

@@ -10,7 +10,7 @@ import { UseByField } from '@/components/vials/UseByField';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { describeMix } from '@/src/lib/calculators/facts';
+import { describeMix } from '@/src/lib/calculators/describe';
 import {
   blendsLike,
   questionsFor,
@@ -18,10 +18,10 @@ import {
   saveValues,
   totalField,
 } from '@/src/lib/calculators/forms/save';
+import { asVialOption } from '@/src/lib/calculators/saved-vials';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { dayOf } from '@/src/lib/time/days';
 import { useSyringe } from '../syringe-context';
-import { asVialOption } from '../useSavedVials';
 import { useSaveMix } from '../useSaveMix';
 import { UnitsChange } from './UnitsChange';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/Select';
-import { asVialOption } from '../useSavedVials';
+import { asVialOption } from '@/src/lib/calculators/saved-vials';
 
 /** Offers to fill a calculator from one of these saved vials; absent while there are none. */
 export function VialChooser({ vials, label, onChoose }) {

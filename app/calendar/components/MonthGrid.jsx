@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { WEEKDAYS } from '@/src/lib/schedule/days';
+import { dayOfMonth } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 
 const Dot = ({ status }) => (
@@ -26,7 +27,7 @@ export function MonthGrid({ weeks, selected, today, onSelect }) {
       onPress={() => onSelect(day)}
     >
       <Text variant={day === today ? 'strong' : 'body'} tone={day === today ? 'accent' : 'ink'}>
-        {Number(day.slice(8))}
+        {dayOfMonth(day)}
       </Text>
       <View style={styles.dots}>
         {statuses.map((status, place) => (

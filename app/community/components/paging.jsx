@@ -1,5 +1,5 @@
+import { RemoteStatus } from '@/components/RemoteStatus';
 import { Button } from '@/components/ui/Button';
-import { RemoteStatus } from './RemoteStatus';
 
 export function FirstPageStatus({ query }) {
   const error = query.isFetchNextPageError ? null : query.error;

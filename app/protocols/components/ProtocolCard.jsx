@@ -6,8 +6,8 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { writeBlendBreakdown } from '@/src/lib/doses/describe';
-import { doseOf, nameOf } from '@/src/lib/schedule/agenda';
 import { writeNext, writeProtocolDose, writeScheduleAndDates } from '@/src/lib/schedule/describe';
+import { doseOf, nameOf } from '@/src/lib/schedule/protocols';
 import { capitalise, factLine } from '@/src/lib/words';
 import { useProtocolActions } from '../useProtocolActions';
 

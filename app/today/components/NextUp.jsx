@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { CardRow } from '@/components/ui/CardRow';
-import { activeProtocols, nameOf, nextDose } from '@/src/lib/schedule/agenda';
+import { nextDose } from '@/src/lib/schedule/agenda';
 import { writeDue } from '@/src/lib/schedule/describe';
+import { activeProtocols, nameOf } from '@/src/lib/schedule/protocols';
 
 function outlookOf(state, now) {
   const next = nextDose(state, activeProtocols(state));

@@ -1,6 +1,7 @@
 import { writeDose } from '../doses/describe';
-import { doseOf, dosesAhead } from '../schedule/agenda';
+import { dosesAhead } from '../schedule/agenda';
 import { dueTimeOf } from '../schedule/days';
+import { doseOf } from '../schedule/protocols';
 import { openVials } from '../vials/stock';
 import { scheduledExpiryAlerts } from './vials';
 

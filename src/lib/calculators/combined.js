@@ -2,6 +2,7 @@ import { clamp, sum, ZERO } from '../numbers/exact';
 import { planDraw } from './draw';
 import { syringeThatHits } from './marks';
 
+export const MIN_DRAWS = 2;
 export const MAX_DRAWS = 4;
 
 const isAboutTotal = ({ code }) => code === 'over-1-ml' || code === 'over-syringe';

@@ -1,5 +1,6 @@
+import { describeMix } from './describe';
 import { describeDiluents } from './diluent-advice';
-import { blendLines, describeMix, factsOf } from './facts';
+import { blendLines, factsOf } from './facts';
 import { BLANK_FINDER, solveDiluent } from './forms/diluent';
 import { BLANK_RECONSTITUTION } from './forms/reconstitution';
 import { BLANK_TOP_UP, solveTopUp } from './forms/top-up';

@@ -1,5 +1,7 @@
-import { doseOf, nameOf } from '../schedule/agenda';
+import { isFreeFor, reminderFor, remindersNear } from '../schedule/matching';
+import { doseOf, nameOf } from '../schedule/protocols';
 import { DAY } from '../time/days';
+import { writeMoment } from '../time/write';
 import { describeVial, vialStatus, writeVialDates, writeVialSettings } from '../vials/describe';
 import { vialsInUse } from '../vials/stock';
 import { factLine } from '../words';
@@ -61,3 +63,17 @@ export const partChoices = (parts) => [
   { value: null, label: 'The whole blend' },
   ...parts.map(({ name }, index) => ({ value: index, label: name })),
 ];
+
+/** The reminders a dose can complete: the one it has, and the open ones near its time. */
+export function reminderChoices(state, draft, now) {
+  const near = new Set([reminderFor(state, draft), ...remindersNear(state, draft)]);
+  const open = [...near].filter((reminder) => reminder && isFreeFor(reminder, draft.id));
+  return [
+    ...open.map(({ id, dueAt, protocolId }) => ({
+      value: id,
+      label: `The reminder ${writeMoment(dueAt, now)}`,
+      detail: state.protocols.get(protocolId)?.name,
+    })),
+    { value: null, label: 'No reminder: an extra dose' },
+  ];
+}

@@ -1,5 +1,5 @@
 import { entryOf } from '../numbers/read';
-import { doseOf } from '../schedule/agenda';
+import { doseOf } from '../schedule/protocols';
 import { doseEntry, vialChoiceFor } from './form';
 import { usualDose } from './history';
 

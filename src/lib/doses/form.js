@@ -11,7 +11,9 @@ import {
 import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
-import { activeProtocols, doseOf, GRACE, isFreeFor, reminderFor } from '../schedule/agenda';
+import { GRACE } from '../schedule/agenda';
+import { isFreeFor, reminderFor } from '../schedule/matching';
+import { activeProtocols, doseOf } from '../schedule/protocols';
 import { suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';

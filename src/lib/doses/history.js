@@ -1,5 +1,5 @@
 import { pendingReminders } from '../progress/outcomes';
-import { activeProtocols, doseOf } from '../schedule/agenda';
+import { activeProtocols, doseOf } from '../schedule/protocols';
 
 export const lastDose = (state, peptideId) => state.doseLogs.latest('peptideId', peptideId);
 

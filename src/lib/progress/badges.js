@@ -13,6 +13,7 @@ const MEASURES = {
 export const badgeProgress = (state, now) =>
   badges.map((badge) => {
     const earnedAt = state.badges.latest('code', badge.code)?.earnedAt ?? null;
-    const progress = earnedAt ? badge.target : MEASURES[badge.measure](state, now);
-    return { ...badge, earnedAt, progress: Math.min(progress, badge.target) };
+    const measured = earnedAt ? badge.target : MEASURES[badge.measure](state, now);
+    const progress = Math.min(measured, badge.target);
+    return { ...badge, earnedAt, progress, share: progress / badge.target };
   });

@@ -1,3 +1,5 @@
+import { dayOfMonth } from '../time/days';
+
 export const OUTCOME = { none: '-', kept: 'k', pending: 'p', missed: 'm' };
 
 const HAS_PENDING = '+';
@@ -9,7 +11,7 @@ const WORST_LAST = [OUTCOME.none, OUTCOME.kept, OUTCOME.pending, OUTCOME.missed]
 export function dayOutcomes(reminders) {
   const ranks = Array(31).fill(0);
   for (const { date, status } of reminders) {
-    const index = Number(date.slice(8)) - 1;
+    const index = dayOfMonth(date) - 1;
     ranks[index] = Math.max(ranks[index], WORST_LAST.indexOf(OUTCOME[status] ?? OUTCOME.kept));
   }
   return (

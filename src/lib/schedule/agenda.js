@@ -1,21 +1,15 @@
 import { pendingReminders } from '../progress/outcomes';
 import { addDays, dayOf, HOUR } from '../time/days';
 import { firstDayFrom, slotsOn } from './days';
+import { activeProtocols } from './protocols';
 
+/** How far a dose may lie from its reminder, and so how long a reminder takes to be missed. */
 export const GRACE = 12 * HOUR;
 export const DAYS_AHEAD = 14;
 
 const MISSED_SHOWN_DAYS = 7;
 
 const byDueTime = (a, b) => a.dueAt - b.dueAt;
-
-export const activeProtocols = ({ protocols }) =>
-  protocols.all().filter(({ status }) => status === 'active');
-
-export const doseOf = ({ dose, unit, part }) => ({ amount: dose, unit, part });
-
-/** A backup may leave a protocol unnamed. */
-export const nameOf = ({ peptides }, { name, peptideId }) => name || peptides.get(peptideId).name;
 
 /** What these protocols will give on a day that is beyond their stored reminders. */
 export const unstoredOn = (protocols, day) =>
@@ -28,6 +22,12 @@ export const agendaOn = (state, day) =>
   [...state.reminders.between(day, day), ...unstoredOn(activeProtocols(state), day)].sort(
     byDueTime,
   );
+
+/** The stored reminder for one of a protocol's times on a day, if there is one. */
+export const reminderAt = ({ reminders }, { protocolId, date, time }) =>
+  reminders
+    .between(date, date)
+    .find((each) => each.protocolId === protocolId && each.time === time);
 
 /** Every dose still to take, soonest first, for as many days as asked. */
 export function* dosesAhead(state, now, days) {
@@ -80,43 +80,3 @@ export function looseEnds(state, now) {
     return since.some((log) => log.peptideId === peptideId) ? [] : last;
   });
 }
-
-export const nearestTo = (instant, items, timeOf) =>
-  [...items].sort((a, b) => Math.abs(timeOf(a) - instant) - Math.abs(timeOf(b) - instant))[0];
-
-/** The reminders within 12 hours of a dose, of its protocol or else its peptide. */
-export function remindersNear(state, { takenAt, protocolId, peptideId }) {
-  const day = dayOf(takenAt);
-  return state.reminders
-    .between(addDays(day, -1), addDays(day, 1))
-    .filter(
-      (reminder) =>
-        Math.abs(reminder.dueAt - takenAt) <= GRACE &&
-        (protocolId
-          ? reminder.protocolId === protocolId
-          : state.protocols.get(reminder.protocolId)?.peptideId === peptideId),
-    );
-}
-
-export const isFreeFor = (reminder, logId) =>
-  reminder.status !== 'completed' || reminder.doseLogId === logId;
-
-/** Two protocols can share a time, and then a dose goes to the one that is still open. */
-function nearestReminder(state, draft) {
-  const near = remindersNear(state, draft);
-  const nearest = nearestTo(draft.takenAt, near, ({ dueAt }) => dueAt);
-  return near.find((each) => each.dueAt === nearest.dueAt && isFreeFor(each, draft.id));
-}
-
-/** The reminder that a dose completes. Its `reminderId` is an id, null for none, or left out. */
-export function reminderFor(state, draft) {
-  const reminder =
-    draft.reminderId === undefined
-      ? nearestReminder(state, draft)
-      : state.reminders.get(draft.reminderId);
-  return reminder && isFreeFor(reminder, draft.id) ? reminder : null;
-}
-
-/** Whether a dose can be logged for it: it is stored, still open, and not far ahead. */
-export const isLoggable = ({ id, protocolId, status, dueAt }, now) =>
-  Boolean(id && protocolId) && status !== 'completed' && dueAt - now <= GRACE;

@@ -1,8 +1,9 @@
 import { writeNamedDose } from '../doses/describe';
 import { writeFullDay, writeNearDay } from '../time/write';
 import { factLine } from '../words';
-import { doseOf, nextDose } from './agenda';
+import { nextDose } from './agenda';
 import { dueTimeOf, writeSchedule } from './days';
+import { doseOf } from './protocols';
 
 /** "yesterday at 08:00". */
 export const writeDue = (reminder, now) =>

@@ -6,8 +6,9 @@ import { toSaved } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';
 import { entryOf } from '../numbers/read';
 import { dayOf, isDay } from '../time/days';
+import { tidyTime } from '../time/typed';
 import { writeFullDay } from '../time/write';
-import { doseOf } from './agenda';
+import { doseOf } from './protocols';
 
 export const MAX_TIMES = 12;
 
@@ -17,21 +18,6 @@ export const SCHEDULE_FIELDS = {
   cycleOffDays: days('Days off'),
   everyNDays: days('Days between doses'),
 };
-
-/** "9:30", "930" and "9" as "09:30", "09:30" and "09:00". Anything else is left for the error. */
-export function tidyTime(text) {
-  const [, hours, minutes = '00'] = text.trim().match(/^(\d{1,2})(?:[:.,]?(\d\d))?$/) ?? [];
-  return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
-}
-
-const DIGIT = /\d/;
-
-/** The "HH:mm" mask. The hour has one digit where a colon follows it, or until there are four. */
-export function timeMask(text = '') {
-  const digits = text.replace(/\D/g, '').length;
-  const shortHour = digits < 4 && (/^\d[:.,]/.test(text) || /^\d{3}$/.test(text));
-  return [...(shortHour ? [DIGIT] : [DIGIT, DIGIT]), ':', DIGIT, DIGIT];
-}
 
 const baseSchema = object({
   name: textInput('The name', MAX_NAME_LENGTH),

@@ -1,5 +1,6 @@
 import { addDays, daysBetween, instantOf, monthOf, weekdayOf } from '../time/days';
-import { activeProtocols, unstoredOn } from './agenda';
+import { unstoredOn } from './agenda';
+import { activeProtocols } from './protocols';
 
 /** A month is "YYYY-MM". */
 export const firstOf = (month) => `${month}-01`;

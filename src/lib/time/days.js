@@ -25,6 +25,7 @@ export const addDays = (day, count) =>
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 export const weekdayOf = (day) => new Date(day).getUTCDay();
 export const monthOf = (day) => day.slice(0, 7);
+export const dayOfMonth = (day) => Number(day.slice(8));
 
 export const isDay = (text) =>
   /^[12]\d{3}-\d\d-\d\d$/.test(text) && Date.parse(text) >= 0 && addDays(text, 0) === text;

@@ -16,7 +16,7 @@ const STATE_NAMES = {
 
 export const writeLeft = (vial) => writeDerived(amountLeft(vial), vial.unit);
 
-export const writeStrength = (vial) =>
+export const writeVialStrength = (vial) =>
   vial.concentration && writeConcentration(vial.concentration, vial.unit);
 
 /** One line that tells a vial from its siblings. */
@@ -25,7 +25,7 @@ export const describeVial = (vial) =>
     ? `${writeTyped(vial.total, vial.unit)}, sealed`
     : factLine(
         `${writeLeft(vial)} left of ${writeTyped(vial.total, vial.unit)}`,
-        writeStrength(vial),
+        writeVialStrength(vial),
       );
 
 export const writeMixed = (vial, now) =>
@@ -46,7 +46,7 @@ export const writeVialSettings = ({ iuPerMg, deadSpaceMl }) =>
   factLine(iuPerMg && `${writeTyped(iuPerMg)} IU per mg`, writeDeadSpace(deadSpaceMl));
 
 export const writeVialFacts = (vial, now) =>
-  factLine(writeStrength(vial), writeVialDates(vial, now), writeVialSettings(vial));
+  factLine(writeVialStrength(vial), writeVialDates(vial, now), writeVialSettings(vial));
 
 /** A vial's state in words, with the status tone that goes with it. */
 export function vialStatus(vial, now) {

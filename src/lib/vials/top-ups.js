@@ -20,7 +20,7 @@ export function replayTopUps(vial, logs, first = vial.topUps[0].from) {
  * A top-up dilutes what was left at the time, so a change to an earlier dose or to the label moves
  * the concentration. Each argument is {vial, logs}. One that the user stated since then stands.
  */
-export function followTopUps(before, after) {
+export function reworkTopUps(before, after) {
   const isWorkedOut =
     before.vial.topUps.length > 0 &&
     replayTopUps(before.vial, before.logs).concentration === before.vial.concentration;

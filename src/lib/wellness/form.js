@@ -1,15 +1,19 @@
 import { object } from 'yup';
 import { dayInput, numberInput } from '../forms/inputs';
 import { entryOf } from '../numbers/read';
-import { dayOf } from '../time/days';
 import { entryOn } from './entries';
 import { SLEEP, WEIGHT } from './fields';
 import { fromKg } from './weight';
 
 export const FUTURE_DATE = 'A check-in cannot be in the future.';
 
+// Its context is {today}.
 export const checkInSchema = object({
-  date: dayInput('Date').test('past', FUTURE_DATE, (date) => date <= dayOf(Date.now())),
+  date: dayInput('Date').test(
+    'past',
+    FUTURE_DATE,
+    (date, { options }) => date <= options.context.today,
+  ),
   weight: numberInput(WEIGHT, { optional: true }),
   sleep: numberInput(SLEEP, { optional: true }),
 });

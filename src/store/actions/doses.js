@@ -4,14 +4,14 @@ import { FUTURE_TIME } from '../../lib/doses/form';
 import { reviewDose } from '../../lib/doses/review';
 import { exact, toSaved } from '../../lib/numbers/exact';
 import { existing, refuseIf } from '../../lib/refusal';
-import { reminderFor } from '../../lib/schedule/agenda';
+import { reminderFor } from '../../lib/schedule/matching';
 import { siteById } from '../../lib/sites/rotation';
 import { amountLeft, withBalance, withDose, withoutDose } from '../../lib/vials/ledger';
 import { isLow } from '../../lib/vials/stock';
-import { followTopUps } from '../../lib/vials/top-ups';
+import { reworkTopUps } from '../../lib/vials/top-ups';
 import { newId } from '../ids';
 import { checkDoseAmount, checkReminderFree } from './checks';
-import { upkeep } from './upkeep';
+import { upToDate } from './upkeep';
 
 /** A vial once the log `before` has become `after`, and `doseLogs` are the logs that result. */
 function vialAfterSwap(state, vial, { before, after, doseLogs }) {
@@ -20,7 +20,7 @@ function vialAfterSwap(state, vial, { before, after, doseLogs }) {
   // A restored vial can have more to give back than it holds.
   if (exact(next.balance).gt(0)) next = withBalance(next, amountLeft(next));
   if (!vial.topUps.length) return next;
-  return followTopUps(
+  return reworkTopUps(
     { vial, logs: state.doseLogs.where('vialId', vial.id) },
     { vial: next, logs: doseLogs.where('vialId', vial.id) },
   );
@@ -138,7 +138,7 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   const alert = turnedLow ? lowStockAlert(next, vial) : null;
   const remixed = remixedVial(state, next, [log, review.edited]);
   const result = { log, peptide: review.peptide, vial, remixed, alert, undo };
-  return { ...upkeep(next, null, now), result };
+  return { ...upToDate(next, now), result };
 }
 
 export function deleteDose(state, { id }, now) {
@@ -147,7 +147,7 @@ export function deleteDose(state, { id }, now) {
   const next = swapLog(state, log, null);
   const remixed = remixedVial(state, next, [log]);
   const result = { log, vial: next.vials.get(log.vialId), remixed, undo };
-  return { ...upkeep(next, null, now), result };
+  return { ...upToDate(next, now), result };
 }
 
 /** The log without its ties to a vial or protocol that has since been deleted. */
@@ -164,5 +164,5 @@ export function undoDose(state, { remove, restore, reminders, label }, now) {
   const next = swapLog(state, current, restore && stillTied(state, restore));
   for (const earlier of reminders.filter(Boolean)) next.reminders = setReminder(next, earlier);
   next.vials = next.vials.update(next.vials.get(label?.id) ?? [], label);
-  return upkeep(next, null, now);
+  return upToDate(next, now);
 }

@@ -1,11 +1,12 @@
 import { pendingReminders } from '../../lib/progress/outcomes';
 import { existing, refuseIf } from '../../lib/refusal';
-import { GRACE, reminderFor } from '../../lib/schedule/agenda';
+import { GRACE } from '../../lib/schedule/agenda';
 import { firstDayFrom, slotsOn } from '../../lib/schedule/days';
+import { reminderFor } from '../../lib/schedule/matching';
 import { dayOf } from '../../lib/time/days';
 import { newId } from '../ids';
 import { checkDoseAmount } from './checks';
-import { plan, upkeep } from './upkeep';
+import { planReminders, upToDate } from './upkeep';
 
 function dropPending(state, id, isDropped = () => true) {
   const remove = pendingReminders(state).filter((r) => r.protocolId === id && isDropped(r));
@@ -30,13 +31,19 @@ function claimLoggedDoses(state, { id: protocolId, peptideId }, known, now) {
 /** Plans a protocol afresh from today. A reminder at one of today's times is left as it is. */
 function replan(state, id, now) {
   const protocol = state.protocols.get(id);
-  if (protocol.status !== 'active') return upkeep(state, null, now);
+  if (protocol.status !== 'active') return upToDate(state, now);
   const today = dayOf(now);
   const times = slotsOn(protocol, today).map(({ time }) => time);
   const isOutdated = ({ date, time }) => date > today || (date === today && !times.includes(time));
-  const planned = plan(dropPending(state, id, isOutdated), protocol, today, now, now - GRACE);
+  const planned = planReminders(
+    dropPending(state, id, isOutdated),
+    protocol,
+    today,
+    now,
+    now - GRACE,
+  );
   const known = state.reminders.between(today, today);
-  return upkeep(claimLoggedDoses(planned, protocol, known, now), null, now);
+  return upToDate(claimLoggedDoses(planned, protocol, known, now), now);
 }
 
 /** A protocol that ran to its end date carries on when that date is moved on or cleared. */
@@ -49,7 +56,7 @@ function standingAfterEdit({ status, endDate, pausedAt, resumedAt }, edit, now) 
 
 /** Adds a protocol, or with an `id` edits one. Only what is pending changes. */
 export function saveProtocol(initial, { id, ...fields }, now) {
-  const state = upkeep(initial, null, now);
+  const state = upToDate(initial, now);
   const peptide = existing(state.peptides.get(fields.peptideId), 'peptide');
   const old = id ? existing(state.protocols.get(id), 'protocol') : null;
   const protocol = {
@@ -83,7 +90,7 @@ function withFields(state, id, fields) {
 const onlyWhile =
   (status, change) =>
   (initial, { id }, now) => {
-    const state = upkeep(initial, null, now);
+    const state = upToDate(initial, now);
     const protocol = existing(state.protocols.get(id), 'protocol');
     refuseIf(protocol.status === 'ended', 'This protocol has ended.');
     return protocol.status === status ? change(state, id, now) : state;
@@ -98,7 +105,7 @@ export const resumeProtocol = onlyWhile('paused', (state, id, now) =>
 );
 
 export const endProtocol = (state, { id }, now) =>
-  withFields(upkeep(state, null, now), id, { status: 'ended' });
+  withFields(upToDate(state, now), id, { status: 'ended' });
 
 /** Its doses and past reminders stay, with no protocol. */
 export function deleteProtocol(initial, { id }, now) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { tidyTime } from '@/src/lib/time/typed';
 import { openTracker } from '@/test/tracker';
 import { plannedAlerts } from '../../lib/alerts/plan';
 import { streaks } from '../../lib/progress/streaks';
 import { looseEnds, nextDose, todaysReminders } from '../../lib/schedule/agenda';
-import { tidyTime } from '../../lib/schedule/form';
 import { monthGrid } from '../../lib/schedule/month';
 import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '../../lib/time/days';
 import { writeOutlook } from '../../lib/vials/outlook';

@@ -1,11 +1,11 @@
 import { existing } from '../../lib/refusal';
 import { checkReminderFree } from './checks';
-import { upkeep } from './upkeep';
+import { upToDate } from './upkeep';
 
 function mark(state, id, status, now) {
   const reminder = existing(state.reminders.get(id), 'reminder');
   checkReminderFree(reminder);
-  return upkeep({ ...state, reminders: state.reminders.update(reminder, { status }) }, null, now);
+  return upToDate({ ...state, reminders: state.reminders.update(reminder, { status }) }, now);
 }
 
 export const skipReminder = (state, { id }, now) => mark(state, id, 'skipped', now);

@@ -1,7 +1,9 @@
 import { badgeProgress } from '../../lib/progress/badges';
 import { pendingReminders } from '../../lib/progress/outcomes';
-import { activeProtocols, DAYS_AHEAD, GRACE, nearestTo } from '../../lib/schedule/agenda';
+import { DAYS_AHEAD, GRACE } from '../../lib/schedule/agenda';
 import { slotsOn } from '../../lib/schedule/days';
+import { nearestTo } from '../../lib/schedule/matching';
+import { activeProtocols } from '../../lib/schedule/protocols';
 import { addDays, dayOf, instantOf } from '../../lib/time/days';
 import { newId } from '../ids';
 
@@ -22,7 +24,7 @@ function openSlots(state, protocol, day) {
 }
 
 /** Stores a protocol's reminders from a day to 14 days ahead, leaving out any due before `since`. */
-export function plan(state, protocol, from, now, since = 0) {
+export function planReminders(state, protocol, from, now, since = 0) {
   const through = addDays(dayOf(now), DAYS_AHEAD);
   if (from > through) return state;
   const add = [];
@@ -39,10 +41,10 @@ export function plan(state, protocol, from, now, since = 0) {
 
 function planAhead(state, protocol, now) {
   if (protocol.plannedThrough)
-    return plan(state, protocol, addDays(protocol.plannedThrough, 1), now);
+    return planReminders(state, protocol, addDays(protocol.plannedThrough, 1), now);
   // A restored protocol carries on from its last reminder.
   const last = state.reminders.latest('protocolId', protocol.id);
-  return plan(state, protocol, last?.date ?? dayOf(now), now, last?.dueAt ?? now - GRACE);
+  return planReminders(state, protocol, last?.date ?? dayOf(now), now, last?.dueAt ?? now - GRACE);
 }
 
 /** A dose cannot be missed before it is due. One is marked so if the clock was once set ahead. */
@@ -83,8 +85,8 @@ function awardBadges(state, now) {
   });
 }
 
-/** Brings reminders, protocols and badges up to date. A second run changes nothing. */
-export function upkeep(initial, input, now) {
+/** The state with its reminders, protocols and badges up to date. A second run changes nothing. */
+export function upToDate(initial, now) {
   const planned = activeProtocols(initial).reduce(
     (next, protocol) => planAhead(next, protocol, now),
     reopenEarlyMisses(initial, now),
@@ -99,3 +101,5 @@ export function upkeep(initial, input, now) {
     badges: awardBadges(state, now),
   };
 }
+
+export const upkeep = (state, input, now) => upToDate(state, now);

@@ -6,7 +6,7 @@ import { dayOf } from '../../lib/time/days';
 import { amountLeft, withBalance, withCorrection } from '../../lib/vials/ledger';
 import { defaultThreshold, earlierDay } from '../../lib/vials/stock';
 import { strengthQuestion } from '../../lib/vials/strength-change';
-import { followTopUps, replayTopUps } from '../../lib/vials/top-ups';
+import { reworkTopUps, replayTopUps } from '../../lib/vials/top-ups';
 import { newId } from '../ids';
 
 const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];
@@ -108,7 +108,7 @@ function toppedUpAgain(before, edited, mix, logs) {
     return replayTopUps(edited, logs, edited.concentration);
   }
   const vial = { ...edited, concentration: before.concentration };
-  return followTopUps({ vial: before, logs }, { vial, logs });
+  return reworkTopUps({ vial: before, logs }, { vial, logs });
 }
 
 /**

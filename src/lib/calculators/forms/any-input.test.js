@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { describeWait, summarise } from '../describe';
 import { describeDiluents } from '../diluent-advice';
-import { describeWait, factsOf, summarise } from '../facts';
+import { factsOf } from '../facts';
 import { handOverToLog } from '../handover';
 import { SYRINGES } from '../syringes';
 import { BLANK_FINDER, solveDiluent } from './diluent';

@@ -4,7 +4,7 @@ import { fonts } from '@/constants/tokens';
 // Moving the baseline by this share of the font size centres text alike on every platform.
 const BASELINE_DROP = 0.35;
 
-/** Text inside the drawing, centred vertically on `y`. */
+/** Text inside an SVG drawing, centred vertically on `y`. */
 export function DrawingText({ x, y, size = 11, color, anchor = 'middle', children }) {
   return (
     <Text

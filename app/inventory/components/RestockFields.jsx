@@ -3,7 +3,7 @@ import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
 import { FIELDS } from '@/src/lib/numbers/fields';
 
-export function SupplyFields({ form, withCount = true }) {
+export function RestockFields({ form, withCount = true }) {
   return (
     <>
       {withCount ? (

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { RemoteStatus } from '@/components/RemoteStatus';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/hooks/useAttempt';
 import { fetchBlocks, unblockMember } from '@/src/services/community/api';
-import { RemoteStatus } from '../community/components/RemoteStatus';
 
 export function BlockedMembers({ onClose }) {
   const attempt = useAttempt();
