@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { MINUTE, startOfMinute } from '../lib/time/days';
+import { MINUTE, startOfMinute } from '@/src/lib/time/days';
 
 export const currentMinute = () => startOfMinute(Date.now());
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { MINUTE } from '../lib/time/days';
+import { MINUTE } from '@/src/lib/time/days';
 
 const NAME_PREFIX = 'peptide-tracker-';
 // On Android the chosen app may still be reading the file after the share sheet has closed.

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { exact, toSaved, ZERO } from '@/src/lib/numbers/exact';
+import { HOUR } from '@/src/lib/time/days';
+import { vialHistory } from '@/src/lib/vials/ledger';
+import { dosesLeft } from '@/src/lib/vials/outlook';
 import { openTracker } from '@/test/tracker';
-import { exact, toSaved, ZERO } from '../lib/numbers/exact';
-import { HOUR } from '../lib/time/days';
-import { vialHistory } from '../lib/vials/ledger';
-import { dosesLeft } from '../lib/vials/outlook';
 import { deleteDose, undoDose } from './actions/doses';
 import { correctVial, topUpVial } from './actions/vials';
 

@@ -1,5 +1,5 @@
-import { dayOutcomes } from '../lib/progress/outcomes';
-import { monthOf } from '../lib/time/days';
+import { dayOutcomes } from '@/src/lib/progress/outcomes';
+import { monthOf } from '@/src/lib/time/days';
 
 export const FORMAT_VERSION = 1;
 

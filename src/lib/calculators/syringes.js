@@ -1,4 +1,4 @@
-import catalogue from '../../data/syringes.json';
+import catalogue from '@/src/data/syringes.json';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
 

@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup';
-import limits from '../../../server/src/limits.json';
+import limits from '@/server/src/limits.json';
 
 // The backend counts characters as people do, so an emoji is one.
 const lengthOf = (text = '') => [...text].length;

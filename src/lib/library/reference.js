@@ -1,4 +1,4 @@
-import glossary from '../../data/glossary.json';
+import glossary from '@/src/data/glossary.json';
 import { writeTyped } from '../numbers/write';
 import { LIBRARY } from '../peptides/catalogue';
 import { search } from '../search';

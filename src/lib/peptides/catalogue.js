@@ -1,4 +1,4 @@
-import library from '../../data/library.json';
+import library from '@/src/data/library.json';
 import { writeTyped } from '../numbers/write';
 import { search } from '../search';
 import { listOf } from '../words';

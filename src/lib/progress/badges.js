@@ -1,4 +1,4 @@
-import badges from '../../data/badges.json';
+import badges from '@/src/data/badges.json';
 import { DAY } from '../time/days';
 import { streaks } from './streaks';
 

@@ -1,4 +1,4 @@
-import sites from '../../data/sites.json';
+import sites from '@/src/data/sites.json';
 import { DAY } from '../time/days';
 
 export const SITES = sites;

@@ -1,5 +1,5 @@
-import { plannedAlerts } from '../../lib/alerts/plan';
-import { GRACE } from '../../lib/schedule/agenda';
+import { plannedAlerts } from '@/src/lib/alerts/plan';
+import { GRACE } from '@/src/lib/schedule/agenda';
 import { cancel, permission, requestPermission, schedule, scheduledIds } from './local';
 
 let queue = Promise.resolve();

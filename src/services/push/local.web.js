@@ -1,4 +1,4 @@
-import { GRACE } from '../../lib/schedule/agenda';
+import { GRACE } from '@/src/lib/schedule/agenda';
 import { onTimePassing } from '../clock';
 
 const WORKER = '/alerts-worker.js';

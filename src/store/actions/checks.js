@@ -1,6 +1,6 @@
-import { exact } from '../../lib/numbers/exact';
-import { refuseIf } from '../../lib/refusal';
-import { isFreeFor } from '../../lib/schedule/matching';
+import { exact } from '@/src/lib/numbers/exact';
+import { refuseIf } from '@/src/lib/refusal';
+import { isFreeFor } from '@/src/lib/schedule/matching';
 
 export const checkDoseAmount = (amount) =>
   refuseIf(exact(amount).lte(0), 'The dose must be more than 0.');

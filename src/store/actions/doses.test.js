@@ -1,9 +1,9 @@
+import { vialChoices } from '@/src/lib/doses/choices';
+import { draftOf, newValues, UNDECIDED } from '@/src/lib/doses/form';
+import { afterProtocolChange } from '@/src/lib/doses/form-changes';
+import { siteZones, suggestedSite } from '@/src/lib/sites/rotation';
+import { DAY, HOUR, MINUTE } from '@/src/lib/time/days';
 import { openTracker, START } from '@/test/tracker';
-import { vialChoices } from '../../lib/doses/choices';
-import { draftOf, newValues, UNDECIDED } from '../../lib/doses/form';
-import { afterProtocolChange } from '../../lib/doses/form-changes';
-import { siteZones, suggestedSite } from '../../lib/sites/rotation';
-import { DAY, HOUR, MINUTE } from '../../lib/time/days';
 import { deleteAllData } from './all-data';
 import { deleteDose, undoDose } from './doses';
 import { saveProtocol } from './protocols';

@@ -1,7 +1,7 @@
-import { BLEND_PARTS, MAX_NAME_LENGTH } from '../../lib/limits';
-import { toSaved } from '../../lib/numbers/exact';
-import { isInUse, libraryEntry, sameName } from '../../lib/peptides/catalogue';
-import { existing, refuseIf } from '../../lib/refusal';
+import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
+import { toSaved } from '@/src/lib/numbers/exact';
+import { isInUse, libraryEntry, sameName } from '@/src/lib/peptides/catalogue';
+import { existing, refuseIf } from '@/src/lib/refusal';
 import { newId } from '../ids';
 
 function added(state, fields) {

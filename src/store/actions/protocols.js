@@ -1,9 +1,9 @@
-import { pendingReminders } from '../../lib/progress/outcomes';
-import { existing, refuseIf } from '../../lib/refusal';
-import { GRACE } from '../../lib/schedule/agenda';
-import { firstDayFrom, slotsOn } from '../../lib/schedule/days';
-import { reminderFor } from '../../lib/schedule/matching';
-import { dayOf } from '../../lib/time/days';
+import { pendingReminders } from '@/src/lib/progress/outcomes';
+import { existing, refuseIf } from '@/src/lib/refusal';
+import { GRACE } from '@/src/lib/schedule/agenda';
+import { firstDayFrom, slotsOn } from '@/src/lib/schedule/days';
+import { reminderFor } from '@/src/lib/schedule/matching';
+import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { checkDoseAmount } from './checks';
 import { planReminders, upToDate } from './upkeep';

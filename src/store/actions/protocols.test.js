@@ -1,12 +1,12 @@
 import fc from 'fast-check';
+import { plannedAlerts } from '@/src/lib/alerts/plan';
+import { streaks } from '@/src/lib/progress/streaks';
+import { looseEnds, nextDose, todaysReminders } from '@/src/lib/schedule/agenda';
+import { monthGrid } from '@/src/lib/schedule/month';
+import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '@/src/lib/time/days';
 import { tidyTime } from '@/src/lib/time/typed';
+import { writeOutlook } from '@/src/lib/vials/outlook';
 import { openTracker } from '@/test/tracker';
-import { plannedAlerts } from '../../lib/alerts/plan';
-import { streaks } from '../../lib/progress/streaks';
-import { looseEnds, nextDose, todaysReminders } from '../../lib/schedule/agenda';
-import { monthGrid } from '../../lib/schedule/month';
-import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '../../lib/time/days';
-import { writeOutlook } from '../../lib/vials/outlook';
 import { deleteDose, undoDose } from './doses';
 import {
   deleteProtocol,

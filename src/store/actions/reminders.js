@@ -1,4 +1,4 @@
-import { existing } from '../../lib/refusal';
+import { existing } from '@/src/lib/refusal';
 import { checkReminderFree } from './checks';
 import { upToDate } from './upkeep';
 

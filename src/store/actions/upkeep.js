@@ -1,10 +1,10 @@
-import { badgeProgress } from '../../lib/progress/badges';
-import { pendingReminders } from '../../lib/progress/outcomes';
-import { DAYS_AHEAD, GRACE } from '../../lib/schedule/agenda';
-import { slotsOn } from '../../lib/schedule/days';
-import { nearestTo } from '../../lib/schedule/matching';
-import { activeProtocols } from '../../lib/schedule/protocols';
-import { addDays, dayOf, instantOf } from '../../lib/time/days';
+import { badgeProgress } from '@/src/lib/progress/badges';
+import { pendingReminders } from '@/src/lib/progress/outcomes';
+import { DAYS_AHEAD, GRACE } from '@/src/lib/schedule/agenda';
+import { slotsOn } from '@/src/lib/schedule/days';
+import { nearestTo } from '@/src/lib/schedule/matching';
+import { activeProtocols } from '@/src/lib/schedule/protocols';
+import { addDays, dayOf, instantOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 
 const LAST_DAY = '9999-12-31';

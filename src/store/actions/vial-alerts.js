@@ -3,8 +3,8 @@ import {
   expiryBatches,
   lowStockAlert,
   passedExpiryCondition,
-} from '../../lib/alerts/vials';
-import { isLow, openVials } from '../../lib/vials/stock';
+} from '@/src/lib/alerts/vials';
+import { isLow, openVials } from '@/src/lib/vials/stock';
 
 /**
  * The alerts that no dose and no schedule will raise for what changed since the state `before`: a

@@ -1,6 +1,6 @@
+import { plannedAlerts } from '@/src/lib/alerts/plan';
+import { instantOf } from '@/src/lib/time/days';
 import { openTracker } from '@/test/tracker';
-import { plannedAlerts } from '../../lib/alerts/plan';
-import { instantOf } from '../../lib/time/days';
 import { raiseVialAlerts } from './vial-alerts';
 import { correctVial, saveMix } from './vials';
 

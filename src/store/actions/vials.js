@@ -1,12 +1,12 @@
-import { concentrationAfterTopUp } from '../../lib/calculators/top-up';
-import { exact, exactOrNull, toSaved } from '../../lib/numbers/exact';
-import { writeTyped } from '../../lib/numbers/write';
-import { existing, refuseIf } from '../../lib/refusal';
-import { dayOf } from '../../lib/time/days';
-import { amountLeft, withBalance, withCorrection } from '../../lib/vials/ledger';
-import { defaultThreshold, earlierDay } from '../../lib/vials/stock';
-import { strengthQuestion } from '../../lib/vials/strength-change';
-import { reworkTopUps, replayTopUps } from '../../lib/vials/top-ups';
+import { concentrationAfterTopUp } from '@/src/lib/calculators/top-up';
+import { exact, exactOrNull, toSaved } from '@/src/lib/numbers/exact';
+import { writeTyped } from '@/src/lib/numbers/write';
+import { existing, refuseIf } from '@/src/lib/refusal';
+import { dayOf } from '@/src/lib/time/days';
+import { amountLeft, withBalance, withCorrection } from '@/src/lib/vials/ledger';
+import { defaultThreshold, earlierDay } from '@/src/lib/vials/stock';
+import { strengthQuestion } from '@/src/lib/vials/strength-change';
+import { reworkTopUps, replayTopUps } from '@/src/lib/vials/top-ups';
 import { newId } from '../ids';
 
 const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];

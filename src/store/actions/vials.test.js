@@ -1,10 +1,10 @@
+import { toSaved } from '@/src/lib/numbers/exact';
+import { DAY, HOUR } from '@/src/lib/time/days';
+import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
+import { stockNotices } from '@/src/lib/vials/notices';
+import { writeOutlook } from '@/src/lib/vials/outlook';
+import { stockTotals } from '@/src/lib/vials/stock';
 import { openTracker, START } from '@/test/tracker';
-import { toSaved } from '../../lib/numbers/exact';
-import { DAY, HOUR } from '../../lib/time/days';
-import { vialInput, vialSchema, vialValues } from '../../lib/vials/form';
-import { stockNotices } from '../../lib/vials/notices';
-import { writeOutlook } from '../../lib/vials/outlook';
-import { stockTotals } from '../../lib/vials/stock';
 import { saveProtocol } from './protocols';
 import {
   correctVial,

@@ -1,7 +1,7 @@
-import { exact, toSaved } from '../../lib/numbers/exact';
-import { refuseIf } from '../../lib/refusal';
-import { dayOf, isDay } from '../../lib/time/days';
-import { entryOn } from '../../lib/wellness/entries';
+import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { refuseIf } from '@/src/lib/refusal';
+import { dayOf, isDay } from '@/src/lib/time/days';
+import { entryOn } from '@/src/lib/wellness/entries';
 import {
   MEASURES,
   RATINGS,
@@ -9,9 +9,9 @@ import {
   SEVERITIES,
   SLEEP,
   WEIGHT_RANGE,
-} from '../../lib/wellness/fields';
-import { FUTURE_DATE } from '../../lib/wellness/form';
-import { fromKg, toKg } from '../../lib/wellness/weight';
+} from '@/src/lib/wellness/fields';
+import { FUTURE_DATE } from '@/src/lib/wellness/form';
+import { fromKg, toKg } from '@/src/lib/wellness/weight';
 import { newId } from '../ids';
 import { updateSettings } from './settings';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { Refusal } from '@/src/lib/refusal';
+import { HOUR } from '@/src/lib/time/days';
 import { EVERY_ACTION, furnish } from '@/test/every-action';
 import { contentsOf, openTracker, START } from '@/test/tracker';
-import { Refusal } from '../../lib/refusal';
-import { HOUR } from '../../lib/time/days';
 import { deleteAllData, restoreBackup } from '../actions/all-data';
 import { deleteDose } from '../actions/doses';
 import { updateSettings } from '../actions/settings';

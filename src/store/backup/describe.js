@@ -1,7 +1,7 @@
-import { writeTyped } from '../../lib/numbers/write';
-import { dayOf } from '../../lib/time/days';
-import { writeFullDay } from '../../lib/time/write';
-import { listOf } from '../../lib/words';
+import { writeTyped } from '@/src/lib/numbers/write';
+import { dayOf } from '@/src/lib/time/days';
+import { writeFullDay } from '@/src/lib/time/write';
+import { listOf } from '@/src/lib/words';
 
 const NOUNS = {
   doseLogs: 'doses',

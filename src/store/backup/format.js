@@ -1,6 +1,6 @@
-import { BLEND_PARTS } from '../../lib/limits';
-import { SITES } from '../../lib/sites/rotation';
-import { SLEEP, WEIGHT_RANGE } from '../../lib/wellness/fields';
+import { BLEND_PARTS } from '@/src/lib/limits';
+import { SITES } from '@/src/lib/sites/rotation';
+import { SLEEP, WEIGHT_RANGE } from '@/src/lib/wellness/fields';
 import {
   amount,
   between,

@@ -1,6 +1,6 @@
-import { convert, wholeAmount } from '../../lib/doses/amounts';
-import { toSaved } from '../../lib/numbers/exact';
-import { dayOf, timeOf } from '../../lib/time/days';
+import { convert, wholeAmount } from '@/src/lib/doses/amounts';
+import { toSaved } from '@/src/lib/numbers/exact';
+import { dayOf, timeOf } from '@/src/lib/time/days';
 import { indexBy } from './index-by';
 
 function withDeductions({ doseLogs, ...backup }) {

@@ -1,5 +1,5 @@
-import { toNumber, toSaved } from '../../lib/numbers/exact';
-import { isDay, isTime } from '../../lib/time/days';
+import { toNumber, toSaved } from '@/src/lib/numbers/exact';
+import { isDay, isTime } from '@/src/lib/time/days';
 
 /*
  * A kind says how one value is `read` from a backup file and how to `write` it there. These are

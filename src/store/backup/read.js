@@ -1,4 +1,4 @@
-import { Refusal, refuseIf } from '../../lib/refusal';
+import { Refusal, refuseIf } from '@/src/lib/refusal';
 import { TABLES } from '../schema';
 import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
 import { withImplied } from './implied';

@@ -1,6 +1,6 @@
-import { exact, toSaved } from '../../lib/numbers/exact';
-import { amountLeft } from '../../lib/vials/ledger';
-import { defaultThreshold } from '../../lib/vials/stock';
+import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { amountLeft } from '@/src/lib/vials/ledger';
+import { defaultThreshold } from '@/src/lib/vials/stock';
 import {
   amount,
   day,
