@@ -7,13 +7,14 @@ import {
   logDose,
   momentInput,
   onboard,
+  openAt,
   openTab,
   pickPeptide,
   radio,
+  saveProtocol,
   shown,
   test,
   textbox,
-  toast,
   words,
 } from './support';
 
@@ -25,17 +26,10 @@ test.beforeEach(async ({ page }) => {
 async function createProtocol(page, fillSchedule) {
   await page.goto('/protocols');
   await button(page, 'Create protocol').click();
-  await pickPeptide(page, 'BPC-157');
-  await textbox(page, 'Dose').fill('250');
-  await fillSchedule?.();
-  await button(page, 'Save protocol').click();
-  await expect(toast(page)).toHaveText('Protocol saved');
+  await saveProtocol(page, 'BPC-157', '250', fillSchedule);
 }
 
-async function reopenAt(page, time, path) {
-  await page.clock.setSystemTime(`2027-01-${time}:00Z`);
-  await page.goto(path);
-}
+const reopenAt = (page, time, path) => openAt(page, `2027-01-${time}:00Z`, path);
 
 const expectDay = (page, day, status) =>
   expect(page.getByTestId(`day-2027-01-${String(day).padStart(2, '0')}`)).toHaveAccessibleName(

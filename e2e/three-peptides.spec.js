@@ -4,9 +4,10 @@ import {
   button,
   expect,
   onboard,
+  openAt,
   openTab,
-  pickPeptide,
   radio,
+  saveProtocol,
   shown,
   test,
   textbox,
@@ -22,17 +23,10 @@ const vialCard = (page, name, state) =>
 
 async function createProtocol(page, name, dose, part) {
   await page.goto('/edit-protocol');
-  await pickPeptide(page, name);
-  await textbox(page, 'Dose').fill(dose);
-  if (part) await radio(page, part).click();
-  await button(page, 'Save protocol').click();
-  await expect(toast(page)).toHaveText('Protocol saved');
+  await saveProtocol(page, name, dose, () => part && radio(page, part).click());
 }
 
-async function openOn(page, day) {
-  await page.clock.setSystemTime(`2027-01-${String(day).padStart(2, '0')}T08:05:00Z`);
-  await page.goto('/today');
-}
+const openOn = (page, day) => openAt(page, `2027-01-${String(day).padStart(2, '0')}T08:05:00Z`);
 
 /** Taps Done on each named card, given as [units drawn, what is then left]. */
 async function take(page, doses) {

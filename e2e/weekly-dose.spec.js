@@ -4,6 +4,7 @@ import {
   expectAccessible,
   momentInput,
   onboard,
+  openAt,
   openTab,
   pickPeptide,
   radio,
@@ -19,10 +20,7 @@ test.use({ timezoneId: 'Europe/Berlin' });
 
 test('two months of a weekly dose from a pre-mixed vial, once a day late', async ({ page }) => {
   test.slow();
-  async function openOn(day) {
-    await page.clock.setSystemTime(`2027-${day}T08:30:00Z`);
-    await page.goto('/today');
-  }
+  const openOn = (day) => openAt(page, `2027-${day}T08:30:00Z`);
   async function takeDose() {
     await expect(shown(page, 'due-card')).toContainText('20 units');
     await page.getByRole('button', { name: /^Done/ }).click();

@@ -4,10 +4,19 @@ import { act } from 'react';
 import { Linking, Platform } from 'react-native';
 import { timeOf } from '@/src/lib/time/days';
 import { system } from './notifications-double';
-import { answerAlert, launch, launchAsNewUser, pickPeptide, press, relaunch, type } from './phone';
+import {
+  answerAlert,
+  launch,
+  launchAsNewUser,
+  pickPeptide,
+  press,
+  relaunch,
+  type,
+  wait,
+} from './phone';
 
 async function scheduled() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await wait(1000);
   expect(system.refused).toEqual([]);
   return [...system.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date);
 }

@@ -6,7 +6,7 @@ import { act } from 'react';
 import { Platform } from 'react-native';
 import { phone, resetPhone } from './community-phone';
 import { system } from './notifications-double';
-import { answerAlert, launch, launchAsNewUser, press, relaunch, type } from './phone';
+import { answerAlert, launch, launchAsNewUser, press, relaunch, type, wait } from './phone';
 
 jest.mock('axios', () => require('./community-phone').axiosToDouble(jest.requireActual('axios')));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -29,7 +29,6 @@ beforeEach(() => {
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'device' });
 });
 
-const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 const hasButton = (name) => Boolean(screen.queryByRole('button', { name }));
 const routesCalled = () => phone.backend.calls.map(({ route }) => route);
 const pushFor = (postId) => ({ identifier: `push-${postId}`, content: { data: { postId } } });

@@ -14,6 +14,8 @@ export const type = async (label, text) => {
   await act(async () => fireEvent.changeText(input, text));
 };
 
+export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
 /** Presses a button on the system alert that was shown last. */
 export const answerAlert = (text) =>
   act(async () => Alert.alert.mock.lastCall[2].find((choice) => choice.text === text).onPress());

@@ -3,17 +3,15 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
-import { act } from 'react';
 import { Alert } from 'react-native';
 import { HOUR, MINUTE } from '@/src/lib/time/days';
 import backupFile from '@/src/store/released/backup-v1.json';
-import { answerAlert, launchAsNewUser, press } from '@/test/phone';
+import { answerAlert, launchAsNewUser, press, wait } from '@/test/phone';
 
 // expo-file-system is the real package, on the file system in memory that it ships for Jest.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const lastAlert = () => Alert.alert.mock.lastCall.slice(0, 2).join(' ');
 
 /** Picks a file as both phones do, by copying it into the cache. Answers the copy. */
@@ -53,12 +51,12 @@ test('a restored file is exported whole, and neither copy stays in the cache', a
 
   const file = await exported();
   expect(file.name).toBe('peptide-tracker-2027-01-06.json');
-  await pass(MINUTE);
+  await wait(MINUTE);
   expect(JSON.parse(await file.text())).toMatchObject({
     ...backupFile,
     exportedAt: expect.any(String),
   });
-  await pass(HOUR / 4);
+  await wait(HOUR / 4);
   expect(file.exists).toBe(false);
 });
 
@@ -83,13 +81,13 @@ test('a share sheet that fails says why', async () => {
 
 test('deleting everything cancels the reminders and removes an export from the cache', async () => {
   await restore();
-  await pass(MINUTE);
+  await wait(MINUTE);
   expect(await getAllScheduledNotificationsAsync()).not.toEqual([]);
   const file = await exported();
   await press('Delete all local data');
   await answerAlert('Delete everything');
   await screen.findByText('Accept and continue');
-  await pass(MINUTE);
+  await wait(MINUTE);
   expect(await getAllScheduledNotificationsAsync()).toEqual([]);
   expect(file.exists).toBe(false);
 });

@@ -85,3 +85,18 @@ export async function expectLeft(page, left) {
   await page.goto('/inventory');
   await expect(shown(page, 'vial-left')).toHaveText(left);
 }
+
+/** Fills the open protocol editor and saves it. `fillRest` sets anything beyond the dose. */
+export async function saveProtocol(page, peptide, dose, fillRest) {
+  await pickPeptide(page, peptide);
+  await textbox(page, 'Dose').fill(dose);
+  await fillRest?.();
+  await button(page, 'Save protocol').click();
+  await expect(toast(page)).toHaveText('Protocol saved');
+}
+
+/** Opens the app afresh at another instant. The page's clock must be installed. */
+export async function openAt(page, instant, path = '/today') {
+  await page.clock.setSystemTime(instant);
+  await page.goto(path);
+}
