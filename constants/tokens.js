@@ -5,6 +5,9 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 560;
 export const TAB_BAR_HEIGHT = 64;
 
+// How far large text may grow a word that shares its line, and would otherwise break in two.
+export const TIGHT_TEXT_SCALE = 1.3;
+
 export const fonts = { heading: 'Montserrat_600SemiBold', figure: 'Montserrat_700Bold' };
 
 export const textStyles = {

@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT } from '@/constants/tokens';
+import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { Button } from './Button';
 import { Column, Row } from './layout';
@@ -43,7 +43,11 @@ export function Screen({ title, overline, action, footer, list, scrollRef, child
               {overline}
             </Text>
           ) : null}
-          <Text variant={isStacked ? 'heading' : 'title'} level={1}>
+          <Text
+            variant={isStacked ? 'heading' : 'title'}
+            level={1}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {title}
           </Text>
         </View>

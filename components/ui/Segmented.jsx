@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space } from '@/constants/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { tick } from '@/src/services/haptics';
 import { asOption } from './options';
@@ -24,7 +24,12 @@ export function Segmented({ label, options, value, onChange, style }) {
               onChange(option.value);
             }}
           >
-            <Text variant="captionStrong" tone={chosen ? 'accent' : 'muted'} centred>
+            <Text
+              variant="captionStrong"
+              tone={chosen ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              centred
+            >
               {option.label}
             </Text>
           </Tappable>
