@@ -1,6 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { getSession, loadSession, onSessionChange } from '@/src/services/community/session';
+import {
+  getSession,
+  loadSession,
+  onSessionChange,
+  reloadSession,
+} from '@/src/services/community/session';
+import { onOtherTabWrite } from '@/src/services/other-tabs';
 
 // A failed call shows Retry at once, and a list moves only when the member asks it to.
 const QUERIES = { retry: false, networkMode: 'always', refetchOnWindowFocus: false };
@@ -13,12 +19,10 @@ export function CommunityProvider({ children }) {
   const [cache] = useState(() => new QueryClient({ defaultOptions: { queries: QUERIES } }));
 
   useEffect(() => {
-    const stop = onSessionChange(() => cache.clear());
+    const forget = () => cache.clear();
+    const stops = [onSessionChange(forget), onOtherTabWrite(reloadSession), forget];
     loadSession();
-    return () => {
-      stop();
-      cache.clear();
-    };
+    return () => stops.forEach((stop) => stop());
   }, [cache]);
 
   return <QueryClientProvider client={cache}>{children}</QueryClientProvider>;

@@ -1,5 +1,11 @@
 import { button, expect, onboard, radio, test, textbox, words } from './support';
-import { allowFailedRequests, joinAsNewUser, PASSWORD, routeToDouble } from './support/community';
+import {
+  allowFailedRequests,
+  join,
+  joinAsNewUser,
+  PASSWORD,
+  routeToDouble,
+} from './support/community';
 
 test.afterEach(allowFailedRequests);
 
@@ -45,6 +51,15 @@ test('signing out asks about an unsent post, and a deleted account is gone', asy
   await expect(button(page, 'Sign out')).toBeHidden();
   await signIn();
   await expect(alerts(page)).toHaveText('The email or password is wrong.');
+});
+
+test('another tab follows a sign-out and the next member', async ({ page, context }) => {
+  await joinAsNewUser(page, 'First');
+  const otherTab = await context.newPage();
+  await otherTab.goto('/settings');
+  await button(otherTab, 'Sign out').click();
+  await join(page, 'Second');
+  await expect(words(otherTab, 'Signed in as Second')).toBeVisible();
 });
 
 test.describe('Google, played by a page that sends its pop-up straight back', () => {

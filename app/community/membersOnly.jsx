@@ -6,5 +6,9 @@ export const membersOnly = (Content) =>
   function MembersOnly(props) {
     const session = useSession();
     if (session === undefined) return null;
-    return session ? <Content user={session.user} {...props} /> : <SignInScreen />;
+    return session ? (
+      <Content key={session.user.id} user={session.user} {...props} />
+    ) : (
+      <SignInScreen />
+    );
   };

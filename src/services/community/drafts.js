@@ -32,7 +32,8 @@ export async function sendDraft({ id, authorId, text, photo, photoChanged }) {
   const post = await createPost({ id, text: text.trim(), photoPath });
   const samePhoto = !photoChanged || (post.photoPath ?? null) === (photoPath ?? null);
   if (post.text === text.trim() && samePhoto) {
-    await discardDraft();
+    // Another browser tab may have stored a draft of its own since.
+    if ((await readDraft())?.id === id) await discardDraft();
     return newDraft(authorId);
   }
   const edit = { ...newDraft(authorId), text, photo };

@@ -18,15 +18,26 @@ export function onSessionChange(listener) {
   return () => listeners.delete(listener);
 }
 
+async function readSession() {
+  const user = JSON.parse(await storage.getItem(KEY));
+  const token = user && (await readToken());
+  return token ? { token, user } : null;
+}
+
 export async function loadSession() {
   try {
-    const user = JSON.parse(await storage.getItem(KEY));
+    publish(await readSession());
     // The secure store outlives an iOS reinstall, so a token without its member is erased.
-    const token = user ? await readToken() : await eraseToken();
-    publish(user && token ? { token, user } : null);
+    if (!current) await eraseToken();
   } catch {
     publish(null);
   }
+}
+
+/** Follows a sign-in or sign-out in another browser tab. */
+export async function reloadSession() {
+  const stored = await readSession().catch(() => null);
+  if (JSON.stringify(stored) !== JSON.stringify(current)) publish(stored);
 }
 
 export async function startSession({ token, user }) {
