@@ -93,3 +93,11 @@ test('an address that leads nowhere opens Today', async ({ page }) => {
   await onboard(page, '/no/such/screen');
   await expect(page).toHaveURL(/\/today$/);
 });
+
+test('the keyboard does not reach a tab that is covered', async ({ page }) => {
+  await onboard(page, '/inventory');
+  const addButton = await button(page, 'Add vial').elementHandle();
+  await control(page, 'Today').click();
+  await addButton.focus();
+  await expect(control(page, 'Today')).toBeFocused();
+});

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import appConfig from '@/app.json';
 import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
@@ -12,6 +14,9 @@ import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
 import { useAlertTaps } from './useAlertTaps';
 import { useSystemZone } from './useSystemZone';
+
+// Without this, the keyboard reaches the tabs that are covered.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
