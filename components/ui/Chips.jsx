@@ -7,7 +7,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /**
- * Choices that wrap. `options` are strings or {value, label, spoken?}. With `multiple`, `value`
+ * Choices that wrap. `options` are strings or {value, label}. With `multiple`, `value`
  * is a list; with `fill`, the chips share the row's width.
  */
 export function Chips({ label, options, value, onChange, multiple, fill }) {
@@ -30,7 +30,7 @@ export function Chips({ label, options, value, onChange, multiple, fill }) {
             key={String(option.value)}
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={chosen}
-            aria-label={option.spoken}
+
             style={[styles.chip, fill && styles.fill, chosen && styles.chosen]}
             onPress={() => choose(option.value)}
           >

@@ -8,8 +8,8 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A card that opens on request. `forceOpen` holds it open, as when an error is inside. */
-export function Disclosure({ title, summary, initiallyOpen = false, forceOpen, children }) {
-  const [opened, setOpened] = useState(initiallyOpen);
+export function Disclosure({ title, summary, forceOpen, children }) {
+  const [opened, setOpened] = useState(false);
   if (forceOpen && !opened) setOpened(true);
   return (
     <Card style={styles.card}>

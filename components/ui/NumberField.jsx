@@ -38,7 +38,7 @@ function useSettled(text) {
  */
 export function NumberField(props) {
   const { field, value, onChange, optional, inline, hint, accessory, error, ref } = props;
-  const { label = field.label, autoFocus, placeholder, onBlur } = props;
+  const { label = field.label } = props;
   const { width, fontScale } = useWindowDimensions();
   const [lastTyped, setLastTyped] = useState(null);
   const settled = useSettled(value.text);
@@ -66,13 +66,12 @@ export function NumberField(props) {
           label={label}
           value={value.text}
           onChangeText={type}
-          onBlur={onBlur}
+
           invalid={Boolean(message)}
           inputMode={field.whole ? 'numeric' : 'decimal'}
           autoComplete="off"
           autoCorrect={false}
-          autoFocus={autoFocus}
-          placeholder={placeholder}
+
           style={[styles.box, !labelBeside && styles.roomyBox]}
         />
         {units.length > 1 ? (

@@ -51,7 +51,7 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
   );
 }
 
-export function Select({ label, options, value, onChange, placeholder = 'Choose', hint, error }) {
+export function Select({ label, options, value, onChange, hint, error }) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -59,7 +59,7 @@ export function Select({ label, options, value, onChange, placeholder = 'Choose'
       <PickerBox
         label={label}
         text={chosen?.label}
-        placeholder={placeholder}
+        placeholder="Choose"
         invalid={Boolean(error)}
         onPress={() => setOpen(true)}
       />
