@@ -227,3 +227,13 @@ test('a blend is added as a custom peptide, and a dose of one part takes its sha
   await button(page, 'Save dose').click();
   await expect(toast(page)).toContainText('Saved 500 mcg of Second · 66.5 mg left');
 });
+
+test('a blend keeps its parts while the form holds a dose of one of them', async ({ page }) => {
+  await onboard(page, '/log');
+  await addBlend(page, 'My mix', { First: '60', Second: '10' });
+  await radio(page, 'Second').click();
+  await button(page, 'Peptide: My mix').click();
+  await button(page, 'Edit My mix').click();
+  await expect(words(page, 'Its parts cannot change')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'It is a blend' })).toHaveCount(0);
+});

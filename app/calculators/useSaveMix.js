@@ -11,7 +11,7 @@ import { addVials, saveMix } from '@/src/store/actions/vials';
 import { useSyringe } from './syringe-context';
 
 /** Gives a function that saves the answer's mix, and resolves to the vial's id if it did. */
-export function useSaveMix({ answer, target, asks, today }) {
+export function useSaveMix({ answer, saved, target, asks, today }) {
   const act = useAct();
   const toast = useToast();
   const { confirm } = useDialogs();
@@ -20,7 +20,8 @@ export function useSaveMix({ answer, target, asks, today }) {
 
   function commit(values) {
     const expiresAt = (asks.useBy && readUseBy(values.useBy, today).day) || undefined;
-    const mix = { ...handOverToVial(answer, syringe, target), expiresAt };
+    const filledFromIt = saved?.vial.id === target?.vial.id;
+    const mix = { ...handOverToVial(answer, syringe, target, filledFromIt), expiresAt };
     if (target) return act(saveMix, { vialId: target.vial.id, unit, total, mix });
     const vial = { unit, total: total ?? valueIn(values.total, unit), mix };
     return asks.blendName

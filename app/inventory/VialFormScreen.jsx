@@ -87,7 +87,9 @@ function VialForm({ vial }) {
               detail="One vial starts in use. Any others stay sealed."
             />
           )}
-          {inUse ? <MixFields form={form} amount={amount} printedExpiry={printedExpiry} /> : null}
+          {inUse ? (
+            <MixFields form={form} vial={vial} amount={amount} printedExpiry={printedExpiry} />
+          ) : null}
         </Card>
       ) : null}
       <Extras form={form} inUse={inUse} />

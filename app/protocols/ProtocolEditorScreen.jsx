@@ -61,6 +61,7 @@ function ProtocolEditor({ protocol }) {
           withAbout
           form={form}
           name="peptideId"
+          dosePart={form.watch('part')}
           onChange={(next, previous) => previous && form.setValues(doseEntry(null))}
         />
         <DoseFields form={form} peptide={state.peptides.get(form.watch('peptideId'))} />

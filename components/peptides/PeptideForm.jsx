@@ -48,9 +48,9 @@ function BlendParts({ form }) {
 }
 
 /** Adds a custom peptide, or edits `peptide` if it has an id. Its `ref` gives `mayLeave()`. */
-export function PeptideForm({ peptide, onSaved, ref }) {
+export function PeptideForm({ peptide, hasUnsavedDose, onSaved, ref }) {
   const act = useAct();
-  const partsAreFixed = useData((state) => isInUse(state, peptide.id));
+  const partsAreFixed = useData((state) => isInUse(state, peptide.id)) || hasUnsavedDose;
   const form = useSchemaForm({ schema: peptideSchema, defaultValues: peptideValues(peptide) });
   const mayLeave = useConfirmLeaving(form);
   useImperativeHandle(ref, () => ({ mayLeave }));

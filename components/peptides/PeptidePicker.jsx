@@ -7,8 +7,11 @@ import { AboutPeptide } from './AboutPeptide';
 import { PeptideForm } from './PeptideForm';
 import { PeptideSearch } from './PeptideSearch';
 
-/** Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id. */
-export function PeptidePicker({ value, onChange, error, withAbout }) {
+/**
+ * Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id, and
+ * `dosePart` the part of it that the form's dose is of, if any.
+ */
+export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
   const peptide = useData((state) => state.peptides.get(value));
   const [open, setOpen] = useState(false);
   const [editing, setEditing] = useState(null);
@@ -38,7 +41,12 @@ export function PeptidePicker({ value, onChange, error, withAbout }) {
       {open ? (
         <Sheet title={editing ? 'Custom peptide' : 'Choose a peptide'} onClose={close}>
           {editing ? (
-            <PeptideForm ref={editor} peptide={editing} onSaved={pick} />
+            <PeptideForm
+              ref={editor}
+              peptide={editing}
+              hasUnsavedDose={editing.id === value && dosePart != null}
+              onSaved={pick}
+            />
           ) : (
             <PeptideSearch onPick={pick} onEdit={setEditing} />
           )}

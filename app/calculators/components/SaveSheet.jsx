@@ -43,7 +43,7 @@ export function SaveSheet({ answer, saved, vials, onSaved, onClose }) {
   const [vialId, peptideId] = form.watch(['vialId', 'peptideId']);
   const target = vials.find(vialId);
   const asks = questionsFor({ mix, target, peptideId });
-  const save = useSaveMix({ answer, target, asks, today });
+  const save = useSaveMix({ answer, saved, target, asks, today });
 
   const fitting = vials.all.filter((each) => canHold(each.mix, mix));
   const blends = asks.blend ? blendsLike(mix, peptides.all()) : [];

@@ -47,6 +47,7 @@ export function SourceFields({ form, state, draft, given, now }) {
         withAbout
         form={form}
         name="peptideId"
+        dosePart={form.watch('part')}
         onChange={follow(afterPeptideChange)}
       />
       {vials.length > 1 ? (

@@ -32,14 +32,17 @@ export function handOverToLog({ dose, mix, syringe }, saved) {
   };
 }
 
-/** The mix to save on a new vial, or on a `saved` one, which keeps whatever is left undefined. */
-export function handOverToVial({ mix, diluentMl, price }, syringe, saved) {
+/**
+ * The mix to save on a new vial, or on a `saved` one, which keeps whatever is left undefined. A
+ * blank dead space clears the vial's only from a form that was `filledFromIt`, and so showed it.
+ */
+export function handOverToVial({ mix, diluentMl, price }, syringe, saved, filledFromIt) {
   const isSameLiquid = saved && isInVial(saved.mix, mix);
   return {
     diluentMl: diluentMl ?? (isSameLiquid ? undefined : null),
     concentration: mix.concentration,
     syringeId: syringe.id,
-    deadSpaceMl: mix.deadSpaceMl,
+    deadSpaceMl: mix.deadSpaceMl ?? (filledFromIt ? null : undefined),
     iuPerMg: mix.iuPerMg ?? undefined,
     price: price ?? undefined,
   };

@@ -53,14 +53,20 @@ export const doseSchema = object({
 
 export const whenOf = (instant) => ({ day: dayOf(instant), time: timeOf(instant) });
 
+/** What a calculator gave, unless it worked that out for another peptide. */
+const givenFor = (peptideId, given) => ((given.peptideId ?? peptideId) === peptideId ? given : {});
+
 /** The vial to start with. One whose mix is not the calculator's is never assumed. */
 export function vialChoiceFor(state, peptideId, given, now) {
   const { vial, mustChoose } = defaultVial(state, peptideId, now);
-  return mustChoose || differsFromCalculated(vial, given) ? UNDECIDED : (vial?.id ?? null);
+  return mustChoose || differsFromCalculated(vial, givenFor(peptideId, given))
+    ? UNDECIDED
+    : (vial?.id ?? null);
 }
 
+/** A dose from the user's records. Typing in its field, or changing its unit, drops `isFilledIn`. */
 export const doseEntry = (dose) => ({
-  dose: entryOf(dose?.amount, dose?.unit ?? 'mcg'),
+  dose: { ...entryOf(dose?.amount, dose?.unit ?? 'mcg'), isFilledIn: true },
   part: dose?.part ?? null,
 });
 
@@ -130,6 +136,7 @@ export function draftOf(values, { given, edited }) {
   const takenAt = takenAtOf(values, edited);
   // An edit keeps its reminder only while its time stands. Otherwise the nearest is found.
   const pinned = values.reminder && (values.reminder.whileAt ?? takenAt) === takenAt;
+  const { concentration, mixUnit } = givenFor(values.peptideId, given);
   const sameVial = edited?.vialId === vialId;
   return {
     id: edited?.id,
@@ -146,8 +153,8 @@ export function draftOf(values, { given, edited }) {
     siteId: values.siteId,
     takenAt,
     note: values.note.trim(),
-    concentration: given.concentration,
-    mixUnit: given.mixUnit,
+    concentration,
+    mixUnit,
     syringeId: sameVial && edited.volumeMl ? syringeById(edited.syringeId).id : given.syringeId,
   };
 }

@@ -35,3 +35,6 @@ export const isInUse = (state, peptideId) =>
   [state.vials, state.doseLogs, state.protocols].some((table) =>
     table.latest('peptideId', peptideId),
   );
+
+/** Whether a dose or a protocol is of a part that its peptide does not have. */
+export const lacksPart = ({ parts }, { part }) => part != null && !parts?.[part];

@@ -7,6 +7,7 @@ import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
+import { writeVialStrength } from './describe';
 import { defaultThreshold } from './stock';
 import { entryOfUseBy, inputOfUseBy, readUseBy } from './use-by';
 
@@ -162,3 +163,10 @@ export function previewStrength({ amount, diluent, labelConcentration }) {
 /** A blend's vial counts the whole, so its amount is that of its parts together. */
 export const blendAmount = ({ parts }) =>
   parts.length ? entryOf(sum(parts.map((part) => part.amount)), 'mg') : null;
+
+/** What the form's figures leave out for a vial that has been topped up; null for any other. */
+export function writeTopUpNote(vial) {
+  if (!vial?.topUps.length || !vial.concentration) return null;
+  const added = writeTyped(sum(vial.topUps.map(({ addedMl }) => addedMl)), 'mL');
+  return `This vial was topped up with ${added}, and is now ${writeVialStrength(vial)}. Give only its first mix here: the top-up is added to that.`;
+}

@@ -10,7 +10,7 @@ import { amountLeft, withBalance, withDose, withoutDose } from '@/src/lib/vials/
 import { isLow } from '@/src/lib/vials/stock';
 import { reworkTopUps } from '@/src/lib/vials/top-ups';
 import { newId } from '../ids';
-import { checkDoseAmount, checkReminderFree } from './checks';
+import { checkDoseAmount, checkDosePart, checkReminderFree } from './checks';
 import { upToDate } from './upkeep';
 
 /** A vial once the log `before` has become `after`, and `doseLogs` are the logs that result. */
@@ -72,7 +72,7 @@ function iuPerMgAfter({ vial, edited }, log) {
 }
 
 function check(state, draft, now) {
-  existing(state.peptides.get(draft.peptideId), 'peptide');
+  checkDosePart(existing(state.peptides.get(draft.peptideId), 'peptide'), draft);
   if (draft.isEdit) existing(state.doseLogs.get(draft.id), 'dose');
   if (draft.protocolId) existing(state.protocols.get(draft.protocolId), 'protocol');
   checkDoseAmount(draft.amount);

@@ -5,7 +5,7 @@ import { firstDayFrom, slotsOn } from '@/src/lib/schedule/days';
 import { reminderFor } from '@/src/lib/schedule/matching';
 import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
-import { checkDoseAmount } from './checks';
+import { checkDoseAmount, checkDosePart } from './checks';
 import { planReminders, upToDate } from './upkeep';
 
 function dropPending(state, id, isDropped = () => true) {
@@ -68,6 +68,7 @@ export function saveProtocol(initial, { id, ...fields }, now) {
     ...(old ? standingAfterEdit(old, fields, now) : { status: 'active' }),
   };
   checkDoseAmount(protocol.dose);
+  checkDosePart(peptide, protocol);
   if (!firstDayFrom(protocol, protocol.startDate)) {
     return { result: { problem: 'This schedule has no day between its start and its end.' } };
   }

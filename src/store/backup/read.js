@@ -1,3 +1,4 @@
+import { lacksPart } from '@/src/lib/peptides/catalogue';
 import { Refusal, refuseIf } from '@/src/lib/refusal';
 import { TABLES } from '../schema';
 import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
@@ -58,9 +59,9 @@ function checkLinks(backup) {
 
 function checkPeptides(backup) {
   const [peptides, vials] = [indexBy(backup.peptides), indexBy(backup.vials)];
-  const lacksPart = ({ part, peptideId }) => part != null && !peptides.get(peptideId).parts?.[part];
+  const partIsMissing = (dose) => lacksPart(peptides.get(dose.peptideId), dose);
   for (const table of ['doseLogs', 'protocols']) {
-    checkEach(backup, table, lacksPart, 'names a part that its peptide does not have');
+    checkEach(backup, table, partIsMissing, 'names a part that its peptide does not have');
   }
   const mismatched = (log) => log.vialId && vials.get(log.vialId).peptideId !== log.peptideId;
   checkEach(backup, 'doseLogs', mismatched, 'is drawn from a vial of another peptide');
