@@ -41,7 +41,8 @@ export function InventoryScreen({ navigation }) {
       action={vials.length ? <Button kind="primary" {...add} /> : null}
       list={{
         data: vials,
-        initialNumToRender: 4,
+        initialNumToRender: 3,
+        maxToRenderPerBatch: 2,
         renderItem: ({ item }) => (
           <VialCard
             vial={item}

@@ -36,12 +36,13 @@ function decode(text, columns) {
  * its records are asked for, which is why years of history cost next to nothing at start.
  */
 export class Page {
-  constructor(schema, { records, text, count, summary }) {
+  constructor(schema, { records, text, count, summary, tally }) {
     this.schema = schema;
     this.decoded = records;
     this.encoded = text;
     this.count = count ?? records.length;
     this.summary = records ? schema.summarise?.(records) : summary;
+    this.tallied = tally;
     this.mentions = null;
   }
 
@@ -51,6 +52,11 @@ export class Page {
 
   get text() {
     return (this.encoded ??= encode(this.decoded, this.schema.columns));
+  }
+
+  /** A page that version 1.0.0 wrote has none saved. */
+  get tally() {
+    return (this.tallied ??= this.schema.tally?.(this.records));
   }
 
   /** False only when no record can hold this value. It never decodes the page. */

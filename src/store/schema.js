@@ -1,4 +1,4 @@
-import { dayOutcomes } from '@/src/lib/progress/outcomes';
+import { countOutcomes, dayOutcomes } from '@/src/lib/progress/outcomes';
 import { monthOf } from '@/src/lib/time/days';
 
 export const FORMAT_VERSION = 1;
@@ -22,6 +22,7 @@ const onePage = () => 'all';
  * A record is saved as a row of its `columns` in this order, less any defaults at its end, so a new
  * column goes last. Amounts are exact text, instants are milliseconds, and days are "YYYY-MM-DD".
  * Records sort by `orderBy`, and `pageOf(that value, record)` names the page they are saved on.
+ * The root keeps each page's `summarise` and `tally`, so that those can be read without the page.
  */
 export const TABLES = {
   peptides: {
@@ -93,6 +94,7 @@ export const TABLES = {
     orderBy: 'date',
     pageOf: monthOf,
     summarise: dayOutcomes,
+    tally: countOutcomes,
     columns: {
       id: null,
       date: null,

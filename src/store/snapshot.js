@@ -63,11 +63,11 @@ export async function readSnapshot(storage, rootText) {
   for (const table in root.tables) {
     const pages = new Map();
     for (const name in root.tables[table]) {
-      const [, pieces, length, count, summary] = root.tables[table][name];
+      const [, pieces, length, count, summary, tally] = root.tables[table][name];
       let text = '';
       for (let piece = 0; piece < pieces; piece++) text += values[next++][1];
       if (text.length !== length) throw new UnreadableData();
-      pages.set(name, new Page(TABLES[table], { text, count, summary }));
+      pages.set(name, new Page(TABLES[table], { text, count, summary, tally }));
     }
     tables[table] = pages;
   }
@@ -91,7 +91,7 @@ export function planCommit(before, state) {
       if (entries[name]) continue;
       const pieces = piecesOf(page.text);
       entries[name] = [revision, pieces.length, page.text.length, page.count];
-      if (page.summary) entries[name].push(page.summary);
+      if (page.summary) entries[name].push(page.summary, page.tally);
       keysOf(table, name, entries[name]).forEach((key, i) => writes.push([key, pieces[i]]));
     }
   }

@@ -32,14 +32,30 @@ export class Table {
     return found.slice(0, count);
   }
 
-  /** The records whose sort value lies between the two, both included. */
-  between(from, to) {
+  /** Maps each page from one sort value to another: `whole(page)`, or at an edge `part(records)`. */
+  span(from, to, { whole, part }) {
     const { orderBy, pageOf } = this.schema;
     const [first, last] = [pageOf(from), pageOf(to)];
+    const isInside = (record) => record[orderBy] >= from && record[orderBy] <= to;
     return this.names
       .filter((name) => name >= first && name <= last)
-      .flatMap((name) => this.page(name))
-      .filter((record) => record[orderBy] >= from && record[orderBy] <= to);
+      .map((name) =>
+        name === first || name === last
+          ? part(this.page(name).filter(isInside))
+          : whole(this.pages.get(name)),
+      );
+  }
+
+  /** The records whose sort value lies between the two, both included. */
+  between(from, to) {
+    return [].concat(
+      ...this.span(from, to, { whole: (page) => page.records, part: (records) => records }),
+    );
+  }
+
+  /** The schema's tally of those same records, page by page. */
+  talliesBetween(from, to) {
+    return this.span(from, to, { whole: (page) => page.tally, part: this.schema.tally });
   }
 
   /** The records with this value in this column, newest first. */

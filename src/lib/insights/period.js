@@ -52,7 +52,7 @@ export function periodOf(state, range, today) {
     doseDays: middaysOf(doses),
     readings: readingsOf(entries),
     checkIns: entries.length,
-    reminders: state.reminders.between(first, today),
+    outcomes: state.reminders.talliesBetween(first, today),
   };
 }
 

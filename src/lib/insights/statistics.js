@@ -12,18 +12,17 @@ function weightChange(weights, unit) {
   return `${change > 0 ? '+' : ''}${writeReading(change, unit)}`;
 }
 
-function scheduledTaken(reminders) {
-  const settled = reminders.filter(({ status }) => status !== 'pending');
-  const taken = settled.filter(({ status }) => status === 'completed');
-  return settled.length ? `${writeTyped(taken.length)} of ${writeTyped(settled.length)}` : null;
+function scheduledTaken(outcomes) {
+  const [settled, taken] = outcomes.reduce(([a, b], [c, d]) => [a + c, b + d], [0, 0]);
+  return settled ? `${writeTyped(taken)} of ${writeTyped(settled)}` : null;
 }
 
 /** A period's figures as [label, text], less those that it has no data for. */
-export const statisticsOf = ({ doses, doseDays, checkIns, readings, reminders }, weightUnit) =>
+export const statisticsOf = ({ doses, doseDays, checkIns, readings, outcomes }, weightUnit) =>
   [
     ['Doses logged', writeTyped(doses.length)],
     ['Days with a dose', writeTyped(doseDays.length)],
-    ['Scheduled doses taken', scheduledTaken(reminders)],
+    ['Scheduled doses taken', scheduledTaken(outcomes)],
     ['Check-ins', writeTyped(checkIns)],
     ['Weight change', weightChange(readings.weightKg, weightUnit)],
     ['Average sleep', average(readings.sleepHours, 'hours')],

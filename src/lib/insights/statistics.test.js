@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { saveCheckIn } from '@/src/store/actions/wellness';
+import { ROOT_KEY } from '@/src/store/snapshot';
 import { openTracker } from '@/test/tracker';
-import { instantOf } from '../time/days';
-import { periodOf, rangeById } from './period';
+import { addDays, instantOf } from '../time/days';
+import { periodOf, rangeById, RANGES } from './period';
 import { statisticsOf } from './statistics';
 
 test.each(['UTC', 'Europe/Berlin', 'Pacific/Auckland'])(
@@ -35,3 +37,38 @@ test.each(['UTC', 'Europe/Berlin', 'Pacific/Auckland'])(
     });
   },
 );
+
+test('scheduled doses are counted exactly over any range, with or without saved tallies', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.nat(150), fc.constantFrom('pending', 'completed', 'skipped', 'missed'))),
+      fc.constantFrom(...RANGES),
+      fc.boolean(),
+      async (history, range, asFirstReleased) => {
+        const today = '2027-01-06';
+        const tracker = await openTracker();
+        const add = history.map(([ago, status], index) => {
+          const date = addDays(today, -ago);
+          return { id: `reminder-${index}`, date, dueAt: instantOf(date), status };
+        });
+        await tracker.run(({ reminders, settings }) => ({
+          reminders: reminders.change({ add }),
+          settings: { ...settings },
+        }));
+        const root = JSON.parse(tracker.storage.values.get(ROOT_KEY));
+        if (asFirstReleased)
+          Object.values(root.tables.reminders ?? {}).forEach((entry) => entry.pop());
+        tracker.storage.values.set(ROOT_KEY, JSON.stringify(root));
+
+        const settled = history.filter(
+          ([ago, status]) => ago < (range.days ?? Infinity) && status !== 'pending',
+        );
+        const taken = settled.filter(([, status]) => status === 'completed');
+        const { state } = await tracker.reopen();
+        const figures = Object.fromEntries(statisticsOf(periodOf(state, range, today), 'kg'));
+        expect(figures['Scheduled doses taken']).toBe(
+          settled.length ? `${taken.length} of ${settled.length}` : undefined,
+        );
+      },
+    ),
+  ));

@@ -19,6 +19,12 @@ export function dayOutcomes(reminders) {
   );
 }
 
+/** [how many are settled, how many of those were taken] */
+export const countOutcomes = (reminders) => [
+  reminders.filter((reminder) => !isPending(reminder)).length,
+  reminders.filter(({ status }) => status === 'completed').length,
+];
+
 export const pendingReminders = ({ reminders }) =>
   reminders.newest(Infinity, {
     inPage: ({ summary }) => summary.endsWith(HAS_PENDING),
