@@ -1,9 +1,21 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { textStyles } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 
-/** `variant` names a text style, `tone` a palette colour, and `level` makes it a heading. */
-export function Text({ variant = 'body', tone = 'ink', level, centred, grow, style, ...props }) {
+/**
+ * `variant` names a text style, `tone` a palette colour, and `level` makes it a heading.
+ * Memoised, since most of a screen's words stay the same from one key to the next.
+ */
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  centred,
+  grow,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const heading = level ? { role: 'heading', 'aria-level': level } : null;
   return (
@@ -13,7 +25,7 @@ export function Text({ variant = 'body', tone = 'ink', level, centred, grow, sty
       {...props}
     />
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   ...textStyles,
