@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useData, useStore } from '@/context/data';
 import { discardExports } from '@/src/services/files';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
-import { migrate } from '@/src/store/actions/migrate';
 import { Navigator } from './navigation/Navigator';
 import { NoticeScreen } from './onboarding/NoticeScreen';
 import { PermissionScreen } from './onboarding/PermissionScreen';
@@ -19,12 +18,7 @@ export function Startup({ fontsSettled }) {
   const ready = opened && fontsSettled;
 
   useEffect(() => {
-    // The data still opens where storage is too full to write.
-    const upgrade = () => store.run(migrate).catch(() => {});
-    store
-      .open()
-      .then(upgrade)
-      .then(() => setOpened(true), setFailure);
+    store.open().then(() => setOpened(true), setFailure);
     return onOtherTabWrite(() => store.refresh().catch(setFailure));
   }, [store]);
 

@@ -54,7 +54,7 @@ export class Page {
     return (this.encoded ??= encode(this.decoded, this.schema.columns));
   }
 
-  /** A page that version 1.0.0 wrote has none saved. */
+  /** Worked out from the records where the root has none saved. */
   get tally() {
     return (this.tallied ??= this.schema.tally?.(this.records));
   }

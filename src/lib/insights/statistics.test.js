@@ -44,7 +44,7 @@ test('scheduled doses are counted exactly over any range, with or without saved 
       fc.array(fc.tuple(fc.nat(150), fc.constantFrom('pending', 'completed', 'skipped', 'missed'))),
       fc.constantFrom(...RANGES),
       fc.boolean(),
-      async (history, range, asFirstReleased) => {
+      async (history, range, withoutTallies) => {
         const today = '2027-01-06';
         const tracker = await openTracker();
         const add = history.map(([ago, status], index) => {
@@ -56,7 +56,7 @@ test('scheduled doses are counted exactly over any range, with or without saved 
           settings: { ...settings },
         }));
         const root = JSON.parse(tracker.storage.values.get(ROOT_KEY));
-        if (asFirstReleased)
+        if (withoutTallies)
           Object.values(root.tables.reminders ?? {}).forEach((entry) => entry.pop());
         tracker.storage.values.set(ROOT_KEY, JSON.stringify(root));
 

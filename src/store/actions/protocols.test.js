@@ -140,6 +140,16 @@ test('a long absence is missed, a backdated dose repairs a day, and deleting it 
   expect(plan.on('2027-02-09')).toEqual(['08:00 missed']);
 });
 
+test('a dose of a part that the blend does not have is refused', async () => {
+  const tracker = await openTracker();
+  const parts = ['First', 'Second'].map((name) => ({ name, amount: '10' }));
+  const dose = { peptideId: await tracker.peptide('Blend', parts), part: 2 };
+  const schedule = { scheduleType: 'daily', times: ['20:00'], startDate: '2027-01-06' };
+  const protocol = { ...dose, ...schedule, dose: '250', unit: 'mcg' };
+  await expect(tracker.run(saveProtocol, protocol)).rejects.toThrow('no longer in this blend');
+  await expect(tracker.log('250 mcg', dose)).rejects.toThrow('no longer in this blend');
+});
+
 test('deleting a protocol keeps its doses, and editing one does not tie it back', async () => {
   const plan = await scheduled('2027-01-06 08:00');
   await plan.log();

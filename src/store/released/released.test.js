@@ -7,7 +7,7 @@ import { writeBackup } from '../backup/write';
 import backupFile from './backup-v1.json';
 import storedValues from './store-v1.json';
 
-// Version 1.0.0 wrote both files from one state, with every column in use. They never change.
+// Both files hold one state in format version 1, with every column in use. They never change.
 const now = Date.parse(backupFile.exportedAt);
 
 const openStored = () =>
