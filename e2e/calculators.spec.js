@@ -258,3 +258,22 @@ test.describe('mixing and draw', () => {
     }
   });
 });
+
+test('a concentration typed in the wrong unit can be mended in one tap', async ({ page }) => {
+  await onboard(page, '/calculators/draw');
+  await type(page, { Dose: '0,25 mg', Concentration: '2,5' });
+  await press(page, 'Did you mean 2.5 mg/mL?');
+  await expectFigures(page, { concentration: '2,500 mcg/mL', 'draw-units': '10 units' });
+});
+
+test('no digit is hidden in its box, at any width', async ({ page }) => {
+  await onboard(page, '/calculators/reconstitution');
+  const box = textbox(page, 'Vial amount');
+  for (const width of [320, 360, 375, 390]) {
+    await page.setViewportSize({ width, height: 844 });
+    for (const text of ['10000', '250 mcg', '1,000,000.125']) {
+      await box.fill(text);
+      await expect.poll(() => box.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+    }
+  }
+});

@@ -6,9 +6,10 @@ import { useSchemaForm } from './useSchemaForm';
 
 /**
  * A form that is a whole screen. `submit` checks it and calls `save(values)`; if that answers true
- * the screen closes. `leave` closes it as it is. Any other way out asks first when it has changes.
+ * the screen closes, by `exit` if given. `leave` closes it as it is. Any other way out asks first
+ * when it has changes.
  */
-export function useScreenForm({ save, ...options }) {
+export function useScreenForm({ save, exit, ...options }) {
   const form = useSchemaForm(options);
   const navigation = useNavigation();
   const mayLeave = useConfirmLeaving(form);
@@ -21,7 +22,7 @@ export function useScreenForm({ save, ...options }) {
 
   function leave() {
     finished.current = true;
-    navigation.goBack();
+    (exit ?? navigation.goBack)();
   }
 
   const submit = form.handleSubmit(

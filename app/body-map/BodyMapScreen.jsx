@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DoseRow } from '@/components/doses/DoseRow';
+import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { SiteChooser } from '@/components/doses/SiteChooser';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -43,6 +44,7 @@ export function BodyMapScreen() {
           />
         </Card>
       ) : null}
+      <LoggedIuNote logs={logs.data} />
     </Screen>
   );
 }

@@ -78,11 +78,10 @@ export function CalculatorsScreen({ navigation, route }) {
     [kind, scrollToTop],
   );
 
-  function drawFrom(saved, { dose, filledDose, dosePart, iuPerMg }) {
+  function drawFrom(saved, { dose, dosePart, iuPerMg }) {
     forms.draw.replace((current) => ({
       ...drawFromVial(saved, current),
       dose,
-      filledDose,
       dosePart,
       iuPerMg,
     }));

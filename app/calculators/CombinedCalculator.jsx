@@ -8,19 +8,24 @@ import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
 import { Divider } from './components/Divider';
-import { changeDoseUnit } from './components/DoseFields';
+import { takeFix } from './components/DoseFields';
 import { DrawModes } from './components/DrawModes';
+import { LogButton } from './components/LogButton';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
+import { useOpenLog } from './useOpenLog';
 
 export function CombinedCalculator({ forms, vials, mode, onMode }) {
   const { form: draws, replace } = forms.combined;
   const { syringe } = useSyringe();
+  const openLog = useOpenLog();
   const sources = draws.map((draw) => vials.find(draw.vialId));
   const answer = solveCombined(draws, syringe, sources.map(liquidIn));
 
   const changeAt = (index) => (changes) =>
     replace(replaceAt(draws, index, { ...draws[index], ...changes }));
+  const logAll = () =>
+    openLog(...answer.combined.pulls.map((plan, index) => ({ plan, saved: sources[index] })));
 
   return (
     <>
@@ -51,9 +56,10 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
       <CombinedResult
         answer={answer}
         sources={sources}
-        onUnit={(index) => changeDoseUnit(draws[index], changeAt(index))}
+        onFix={(index) => takeFix(draws[index], changeAt(index))}
       />
       <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
+      <LogButton title="Log these doses" kind="primary" plan={answer.combined} onPress={logAll} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '@/src/lib/calculators/forms/draw';
 import { liquidIn } from '@/src/lib/calculators/saved-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
+import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
 import { DrawField } from './components/DrawField';
 import { DrawModes } from './components/DrawModes';
 import { DrawResult } from './components/DrawResult';
@@ -32,15 +32,16 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
         {isBackwards ? (
           <DrawField field={FIELDS.draw} value={form.draw} onChange={(draw) => change({ draw })} />
         ) : (
-          <DoseFields form={form} change={change} parts={savedMix?.parts} />
+          <DoseFields form={form} change={change} saved={saved} parts={savedMix?.parts ?? null} />
         )}
         {savedMix ? null : <ConcentrationField form={form} change={change} />}
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
       </Card>
       <DrawResult
         answer={answer}
+        saved={saved}
         title={isBackwards ? 'This draw holds' : 'Draw to'}
-        onUnit={changeDoseUnit(form, change)}
+        onFix={takeFix(form, change)}
       >
         <UnitsChange peptide={saved?.peptide} mix={answer.mix} />
       </DrawResult>

@@ -18,7 +18,7 @@ import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
 import { BlendFields } from './components/BlendFields';
 import { DiluentFinder } from './components/DiluentFinder';
-import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
+import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { MixingOptions } from './components/MixingOptions';
@@ -77,7 +77,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
             />
           }
         />
-        <DoseFields form={form} change={change} parts={powder.parts} inline />
+        <DoseFields form={form} change={change} saved={saved} parts={powder.parts} inline />
         <IuPerMgField
           form={form}
           change={change}
@@ -93,7 +93,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
           onTake={takeDiluent}
         />
       ) : (
-        <DrawResult answer={answer} onUnit={changeDoseUnit(form, change)}>
+        <DrawResult answer={answer} saved={saved} onFix={takeFix(form, change)}>
           {mix?.isStated ? <Notice tone="accent" text={describeLabel(answer)} /> : null}
           {otherMix ? <Notice testID="other-mix" text={otherMix} /> : null}
           <UnitsChange peptide={saved?.peptide} mix={mix} />

@@ -1,3 +1,4 @@
+import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
@@ -8,9 +9,8 @@ import { summarise } from '@/src/lib/calculators/describe';
 import { BLANK_TOP_UP, LEFT_TO_DILUTE, solveTopUp } from '@/src/lib/calculators/forms/top-up';
 import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { AmountField } from './components/AmountField';
 import { Divider } from './components/Divider';
-import { changeDoseUnit, DoseFields, IuPerMgField } from './components/DoseFields';
+import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { Waiting } from './components/ResultFrame';
@@ -79,12 +79,17 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
         <TopUpResult answer={answer} peptide={saved?.peptide} />
       </Card>
       <Card>
-        <DoseFields form={form} change={change} parts={saved?.mix.parts} optional inline />
+        <DoseFields form={form} change={change} saved={saved} optional inline />
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
         {answer.mix ? <Waiting answer={answer} /> : null}
       </Card>
       {answer.plan ? (
-        <DrawResult answer={answer} title="Then draw to" onUnit={changeDoseUnit(form, change)} />
+        <DrawResult
+          answer={answer}
+          saved={saved}
+          title="Then draw to"
+          onFix={takeFix(form, change)}
+        />
       ) : null}
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
       <TopUpActions answer={answer} saved={saved} onSaved={() => onDraw(saved, form)} />

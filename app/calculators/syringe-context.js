@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useAct, useData } from '@/context/data';
 import { syringeById } from '@/src/lib/calculators/syringes';
-import { updateSettings } from '@/src/store/actions/settings';
+import { rememberSyringe } from '@/src/store/actions/settings';
 
 export const SyringeContext = createContext(null);
 
@@ -16,9 +16,9 @@ export function useSyringeChoice() {
     () => ({
       syringe: syringeById(shownId ?? rememberedId),
       showSyringe,
-      chooseSyringe(syringeId) {
+      chooseSyringe(syringeId, vialId) {
         showSyringe(syringeId);
-        act(updateSettings, { syringeId });
+        act(rememberSyringe, { syringeId, vialId });
       },
     }),
     [act, rememberedId, shownId],

@@ -6,22 +6,23 @@ import {
   followReconstitution,
   followTopUp,
 } from '@/src/lib/calculators/forms/follow-vial';
-import { BLANK_RECONSTITUTION } from '@/src/lib/calculators/forms/reconstitution';
+import { BLANK_RECONSTITUTION, changedMix } from '@/src/lib/calculators/forms/reconstitution';
 import { BLANK_TOP_UP } from '@/src/lib/calculators/forms/top-up';
 
+const merged = (form, changes) => ({ ...form, ...changes });
+
 /** `change` takes the fields to change, or a function from the form to them. */
-function useForm(initial) {
+function useForm(initial, apply = merged) {
   const [form, replace] = useState(initial);
   const edits = useMemo(
     () => ({
       replace,
       change: (changes) =>
-        replace((current) => ({
-          ...current,
-          ...(typeof changes === 'function' ? changes(current) : changes),
-        })),
+        replace((current) =>
+          apply(current, typeof changes === 'function' ? changes(current) : changes),
+        ),
     }),
-    [],
+    [apply],
   );
   return { form, ...edits };
 }
@@ -32,7 +33,7 @@ function useForm(initial) {
  */
 export function useCalculatorForms(vials) {
   const forms = {
-    reconstitution: useForm(BLANK_RECONSTITUTION),
+    reconstitution: useForm(BLANK_RECONSTITUTION, changedMix),
     finder: useForm(BLANK_FINDER),
     topUp: useForm(BLANK_TOP_UP),
     draw: useForm(BLANK_DRAW),

@@ -1,7 +1,8 @@
-import { useAct } from '@/context/data';
+import { useAct, useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { handOverToVial } from '@/src/lib/calculators/handover';
+import { savedVials } from '@/src/lib/calculators/saved-vials';
 import { valueIn } from '@/src/lib/doses/amounts';
 import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { readUseBy } from '@/src/lib/vials/use-by';
@@ -10,9 +11,10 @@ import { addBlendVial } from '@/src/store/actions/blends';
 import { addVials, saveMix } from '@/src/store/actions/vials';
 import { useSyringe } from './syringe-context';
 
-/** Gives a function that saves the answer's mix, and resolves to the vial's id if it did. */
+/** Gives a function that saves the answer's mix, and resolves to the saved vial if it did. */
 export function useSaveMix({ answer, saved, target, asks, today }) {
   const act = useAct();
+  const store = useStore();
   const toast = useToast();
   const { confirm } = useDialogs();
   const { syringe } = useSyringe();
@@ -36,6 +38,6 @@ export function useSaveMix({ answer, saved, target, asks, today }) {
     if (!ok) return null;
     thud();
     toast({ text: target ? 'Saved to the vial' : 'Saved as a new vial' });
-    return result.vialId;
+    return savedVials(store.getState(), Date.now()).withUsualDose(result.vialId);
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DoseRow } from '@/components/doses/DoseRow';
+import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -32,6 +33,7 @@ export function CalendarScreen() {
           now={now}
         />
       ))}
+      <LoggedIuNote logs={logs} />
       {logs.map((log) => (
         <DoseRow key={log.id} log={log} now={now} />
       ))}

@@ -1,4 +1,5 @@
 import { DoseRow } from '@/components/doses/DoseRow';
+import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
@@ -24,6 +25,8 @@ export function HistoryScreen({ navigation }) {
           />
         ),
       }}
-    />
+    >
+      <LoggedIuNote logs={logs.data} />
+    </Screen>
   );
 }

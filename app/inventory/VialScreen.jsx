@@ -1,4 +1,5 @@
 import { DoseRow } from '@/components/doses/DoseRow';
+import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { CardRow } from '@/components/ui/CardRow';
 import { Screen } from '@/components/ui/Screen';
@@ -37,6 +38,7 @@ function VialDetail({ vial, navigation }) {
       <Text variant="heading" level={2}>
         History
       </Text>
+      <LoggedIuNote logs={logs} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { SiteCard } from './components/SiteCard';
 import { SourceFields } from './components/SourceFields';
 import { WhenField } from './components/WhenField';
 
-function LogForm({ dose: edited, route }) {
+function LogForm({ dose: edited, navigation, route }) {
   const given = route.params ?? {};
   const state = useData();
   const now = useNow();
@@ -26,12 +26,20 @@ function LogForm({ dose: edited, route }) {
   const [defaultValues] = useState(() =>
     edited ? editValues(state, edited) : newValues(state, given, now),
   );
+  const [nextDraw, ...laterDraws] = given.laterDraws ?? [];
+
+  // Draws that share a syringe share its site and time.
+  function openNextDraw() {
+    const { siteId, when } = form.getValues();
+    navigation.replace('Log', { ...nextDraw, siteId, when, laterDraws });
+  }
 
   const { form, submit, leave } = useScreenForm({
     schema: doseSchema,
     defaultValues,
     context: { now },
     save: () => doses.save(draftOf(form.getValues(), { given, edited })),
+    exit: nextDraw && openNextDraw,
   });
 
   const draft = draftOf(form.watch(), { given, edited });
@@ -46,6 +54,7 @@ function LogForm({ dose: edited, route }) {
   return (
     <Screen
       title={edited ? 'Edit dose' : 'Log Dose'}
+      overline={nextDraw && `Then ${laterDraws.length + 1} more from this syringe`}
       action={edited && <Button title="Delete dose" kind="danger" onPress={remove} />}
       footer={<Button title="Save dose" kind="primary" onPress={submit} />}
     >

@@ -1,7 +1,7 @@
+import { AmountField } from '@/components/AmountField';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
-import { NumberField } from '@/components/ui/NumberField';
 import { partChoices } from '@/src/lib/doses/choices';
 import { writeBlendBreakdown } from '@/src/lib/doses/describe';
 import { FIELDS } from '@/src/lib/numbers/fields';
@@ -13,7 +13,7 @@ export function DoseFields({ form, peptide }) {
   const { value: amount, unit } = readNumber(dose, FIELDS.dose);
   return (
     <>
-      <FormField as={NumberField} form={form} name="dose" field={FIELDS.dose} />
+      <FormField as={AmountField} form={form} name="dose" field={FIELDS.dose} />
       {peptide?.parts.length ? (
         <Field
           label="This amount is of"

@@ -3,9 +3,9 @@ import { Notice } from '@/components/ui/Notice';
 
 const ALARMING = ['unit-slip', 'over-vial'];
 
-/** `onFix(unit)` is called when the user takes an offered change of the dose's unit. */
+/** `onFix({field, unit})` is called when the user takes an offered change of unit. */
 export function DrawWarnings({ warnings, onFix }) {
-  return warnings.map(({ code, message, fix }) => (
+  return warnings.map(({ code, message, fixes }) => (
     <Notice
       key={code}
       testID={`warning-${code}`}
@@ -13,7 +13,11 @@ export function DrawWarnings({ warnings, onFix }) {
       tone={ALARMING.includes(code) ? 'alarm' : 'caution'}
       text={message}
     >
-      {fix && onFix ? <Button title={fix.label} onPress={() => onFix(fix.unit)} /> : null}
+      {onFix
+        ? fixes?.map((fix) => (
+            <Button key={fix.field} title={fix.label} onPress={() => onFix(fix)} />
+          ))
+        : null}
     </Notice>
   ));
 }

@@ -1,5 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH, space } from '@/constants/tokens';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { readNumber, withUnit } from '@/src/lib/numbers/read';
 import { Button } from './Button';
@@ -9,7 +10,11 @@ import { Segmented } from './Segmented';
 import { Text } from './Text';
 import { TextBox } from './TextField';
 
-const INLINE_MIN_WIDTH = 360;
+const DIGIT_WIDTH = 10.5;
+const LEAST_DIGITS = 5;
+const BOX_EDGES = 2 * (space.sm + 1);
+// The margins, the label and the units, which share a screen's width with an inline box.
+const BESIDE_INLINE_BOX = 304;
 const TYPING_PAUSE_MS = 700;
 // "0." is on its way to "0.5", so its error waits for a pause in the typing.
 const UNFINISHED = /^\s*0?[.,]?0*$/;
@@ -47,7 +52,10 @@ export function NumberField(props) {
   // A field that the app cleared counts as untouched.
   const quiet = reading.status === 'empty' ? optional || lastTyped !== value.text : !settled;
   const message = (!quiet && reading.message) || error;
-  const labelBeside = inline && width / fontScale >= INLINE_MIN_WIDTH;
+  // A hidden digit would read as another number, so the label and the units make way for it.
+  const boxWidth = BOX_EDGES + Math.max(value.text.length, LEAST_DIGITS) * DIGIT_WIDTH * fontScale;
+  const labelBeside =
+    inline && boxWidth + BESIDE_INLINE_BOX * fontScale <= Math.min(width, COLUMN_WIDTH);
   const { units = [] } = field;
 
   const chooseUnit = useStableCallback((unit) => onChange(withUnit(value, unit, field)));
@@ -66,13 +74,11 @@ export function NumberField(props) {
           label={label}
           value={value.text}
           onChangeText={type}
-
           invalid={Boolean(message)}
           inputMode={field.whole ? 'numeric' : 'decimal'}
           autoComplete="off"
           autoCorrect={false}
-
-          style={[styles.box, !labelBeside && styles.roomyBox]}
+          style={[styles.box, { width: boxWidth }]}
         />
         {units.length > 1 ? (
           <UnitChoice
@@ -103,7 +109,6 @@ export function NumberField(props) {
 
 const styles = StyleSheet.create({
   label: { width: 88 },
-  box: { flexGrow: 1, flexShrink: 1, width: 64, minWidth: 64 },
-  roomyBox: { width: 96 },
+  box: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingHorizontal: space.sm },
   unit: { minWidth: 134 },
 });

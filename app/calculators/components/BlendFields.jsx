@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { BLANK_PART, partField, withoutLastPart } from '@/src/lib/calculators/forms/reconstitution';
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
 import { replaceAt } from '@/src/lib/lists';
-import { AmountField } from './AmountField';
 import { Divider } from './Divider';
 
 export const BlendFields = memo(function BlendFields({ parts, change }) {

@@ -43,13 +43,7 @@ export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
         ) : null}
       </Row>
       <LinkedVial saved={saved} form={form} blankForm={BLANK_DRAW} replace={replace} />
-      <DoseFields
-        field={fields.dose}
-        usualUnit="mcg"
-        form={form}
-        change={change}
-        parts={savedMix?.parts}
-      />
+      <DoseFields field={fields.dose} usualUnit="mcg" form={form} change={change} saved={saved} />
       {savedMix ? null : (
         <ConcentrationField field={fields.concentration} form={form} change={change} />
       )}

@@ -15,10 +15,9 @@ import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
 import { BlendDelivery } from './Facts';
-import { LogButton } from './LogButton';
 import { ResultFrame, Waiting } from './ResultFrame';
 
-function Pull({ pull, index, saved, onUnit }) {
+function Pull({ pull, index, saved, onFix }) {
   const { syringe, dose, volumeMl, endMl } = pull;
   return (
     <Column gap="sm">
@@ -36,21 +35,20 @@ function Pull({ pull, index, saved, onUnit }) {
             )}
           </Text>
         </Column>
-        <LogButton title="Log" label={`Log draw ${index + 1}`} plan={pull} saved={saved} />
       </Row>
-      <DrawWarnings warnings={pull.warnings} onFix={onUnit} />
+      <DrawWarnings warnings={pull.warnings} onFix={onFix} />
       <NearestMarks plan={pull} />
       <BlendDelivery plan={pull} />
     </Column>
   );
 }
 
-export function CombinedResult({ answer, sources, onUnit }) {
+export function CombinedResult({ answer, sources, onFix }) {
   const { syringe, chooseSyringe } = useSyringe();
   const { combined } = answer;
   useEcho(summarise(answer, syringe));
   return (
-    <ResultFrame title="In all">
+    <ResultFrame title="In all" onSyringe={chooseSyringe}>
       {combined ? (
         <DrawFigures volumeMl={combined.totalMl} syringe={syringe} />
       ) : (
@@ -66,7 +64,7 @@ export function CombinedResult({ answer, sources, onUnit }) {
               pull={pull}
               index={index}
               saved={sources[index]}
-              onUnit={onUnit(index)}
+              onFix={onFix(index)}
             />
           ))}
           <ExactSyringe syringe={combined.exactOn} onSyringe={chooseSyringe} />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
@@ -8,7 +9,6 @@ import { MAX_DOSES, otherDoseField } from '@/src/lib/calculators/forms/diluent';
 import { blank } from '@/src/lib/calculators/forms/reader';
 import { replaceAt } from '@/src/lib/lists';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { AmountField } from './AmountField';
 import { DiluentOptions } from './DiluentOptions';
 import { Divider } from './Divider';
 import { DrawField } from './DrawField';

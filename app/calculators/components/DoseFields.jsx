@@ -1,13 +1,14 @@
+import { AmountField } from '@/components/AmountField';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { NumberField } from '@/components/ui/NumberField';
 import { partChoices } from '@/src/lib/doses/choices';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
-import { AmountField } from './AmountField';
 
-/** The dose, and for a blend's `parts`, which of them it measures. */
-export function DoseFields({ form, change, parts, field = FIELDS.dose, ...props }) {
+/** The dose, from the `saved` vial if there is one, and for a blend which part it measures. */
+export function DoseFields(allProps) {
+  const { form, change, saved, parts = saved?.mix.parts, field = FIELDS.dose, ...props } = allProps;
   const question = `${field.label} is of`;
   return (
     <>
@@ -24,7 +25,7 @@ export function DoseFields({ form, change, parts, field = FIELDS.dose, ...props 
       <AmountField
         field={field}
         value={form.dose}
-        onChange={(dose) => change({ dose })}
+        onChange={(dose) => change({ dose, dosePeptideId: saved?.vial.peptideId })}
         {...props}
       />
     </>
@@ -45,6 +46,8 @@ export function IuPerMgField({ form, change, isNeeded, field = FIELDS.iuPerMg })
   );
 }
 
-/** Takes a warning's offer of another unit. */
-export const changeDoseUnit = (form, change) => (unit) =>
-  change({ dose: withUnit(form.dose, unit, FIELDS.dose) });
+/** Takes a warning's offer of another unit for one of the form's fields. */
+export const takeFix =
+  (form, change) =>
+  ({ field, unit }) =>
+    change({ [field]: withUnit(form[field], unit, FIELDS[field]) });

@@ -3,6 +3,7 @@ import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { IuNote } from '@/components/draw/IuNote';
 import { NearestMarks } from '@/components/draw/NearestMarks';
 import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { summarise } from '@/src/lib/calculators/describe';
 import { factsOf } from '@/src/lib/calculators/facts';
 import { writeGivenDose } from '@/src/lib/calculators/wording';
@@ -14,8 +15,8 @@ import { BlendDelivery, Facts } from './Facts';
 import { Headline } from './Headline';
 import { ResultFrame, Waiting } from './ResultFrame';
 
-function PlannedDraw({ plan, onUnit }) {
-  const { syringe, chooseSyringe } = useSyringe();
+function PlannedDraw({ plan, onFix, onSyringe }) {
+  const { syringe } = plan;
   const isReadBack = plan.dose.derived;
   return (
     <>
@@ -28,26 +29,27 @@ function PlannedDraw({ plan, onUnit }) {
         {...(isReadBack && { variant: 'figure', write: writeTyped })}
       />
       <SyringeDrawing syringe={syringe} levelsMl={[plan.volumeMl]} />
-      <DrawWarnings warnings={plan.warnings} onFix={onUnit} />
+      <DrawWarnings warnings={plan.warnings} onFix={onFix} />
       {/* Typed units would be another volume on another syringe, so no switch is offered. */}
-      <NearestMarks plan={plan} onSyringe={isReadBack ? null : chooseSyringe} />
+      <NearestMarks plan={plan} onSyringe={isReadBack ? null : onSyringe} />
       <BlendDelivery plan={plan} />
     </>
   );
 }
 
 /** As much of an answer as there is: nothing yet, a concentration, or a whole draw. */
-export function DrawResult({ answer, title = 'Draw to', onUnit, children }) {
-  const { syringe } = useSyringe();
+export function DrawResult({ answer, saved, title = 'Draw to', onFix, children }) {
+  const { syringe, chooseSyringe } = useSyringe();
+  const onSyringe = useStableCallback((syringeId) => chooseSyringe(syringeId, saved?.vial.id));
   const { mix, plan } = answer;
   const facts = mix ? factsOf(answer, syringe) : [];
   const isConcentrationOnly = mix && !plan;
   useEcho(summarise(answer, syringe));
   return (
-    <ResultFrame title={isConcentrationOnly ? 'Concentration' : title}>
+    <ResultFrame title={isConcentrationOnly ? 'Concentration' : title} onSyringe={onSyringe}>
       {isConcentrationOnly ? <Headline {...facts[0]} /> : null}
       {plan ? (
-        <PlannedDraw plan={plan} onUnit={onUnit} />
+        <PlannedDraw plan={plan} onFix={onFix} onSyringe={onSyringe} />
       ) : (
         <>
           <Waiting answer={answer} />

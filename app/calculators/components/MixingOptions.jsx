@@ -1,11 +1,11 @@
 import { memo } from 'react';
+import { AmountField } from '@/components/AmountField';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { toggleBlend } from '@/src/lib/calculators/forms/reconstitution';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { AmountField } from './AmountField';
 import { Divider } from './Divider';
 import { SupplyFields } from './SupplyFields';
 

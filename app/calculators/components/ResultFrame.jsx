@@ -8,15 +8,15 @@ import { describeWait } from '@/src/lib/calculators/describe';
 import { useSyringe } from '../syringe-context';
 
 /** The card that an answer appears in, headed by the choice of syringe. */
-export function ResultFrame({ title, children }) {
-  const { syringe, chooseSyringe } = useSyringe();
+export function ResultFrame({ title, onSyringe, children }) {
+  const { syringe } = useSyringe();
   return (
     <Card style={styles.card}>
       <Row spread style={styles.header}>
         <Text tone="muted" level={2}>
           {title}
         </Text>
-        <SyringePicker value={syringe.id} onChange={chooseSyringe} />
+        <SyringePicker value={syringe.id} onChange={onSyringe} />
       </Row>
       {children}
     </Card>

@@ -30,7 +30,7 @@ const NEW_BLEND = { value: null, label: 'A new blend' };
 
 const asBlendOption = ({ id, name }) => ({ value: id, label: name });
 
-export function SaveSheet({ answer, saved, vials, onSaved, onClose }) {
+export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
   const { mix } = answer;
   const { syringe } = useSyringe();
   const peptides = useData((state) => state.peptides);
@@ -49,14 +49,14 @@ export function SaveSheet({ answer, saved, vials, onSaved, onClose }) {
   const blends = asks.blend ? blendsLike(mix, peptides.all()) : [];
 
   const submit = form.handleSubmit(async (values) => {
-    const savedId = await save(values);
-    if (!savedId) return;
+    const savedTo = await save(values);
+    if (!savedTo) return;
     onClose();
-    onSaved(savedId);
+    onSaved(savedTo);
   });
 
   return (
-    <Sheet title="Save to vial" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Text tone="muted">{describeMix(answer, syringe)}</Text>
       {fitting.length ? (
         <FormField

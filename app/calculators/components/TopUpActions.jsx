@@ -5,6 +5,7 @@ import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { strengthQuestion } from '@/src/lib/vials/strength-change';
 import { topUpVial } from '@/src/store/actions/vials';
+import { useOpenLog } from '../useOpenLog';
 import { LogButton } from './LogButton';
 
 /** A saved vial takes the top-up first, so that a dose is never logged at a strength it lacks. */
@@ -12,6 +13,7 @@ export function TopUpActions({ answer, saved, onSaved }) {
   const act = useAct();
   const toast = useToast();
   const { confirm } = useDialogs();
+  const openLog = useOpenLog();
   const { mix, addedMl, plan } = answer;
 
   async function save() {
@@ -33,7 +35,7 @@ export function TopUpActions({ answer, saved, onSaved }) {
     />
   ) : (
     <>
-      <LogButton plan={plan} saved={null} />
+      <LogButton plan={plan} onPress={() => openLog({ plan })} />
       <Text variant="caption" tone="muted" centred>
         To save a top-up, start from a vial in your inventory.
       </Text>

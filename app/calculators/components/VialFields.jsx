@@ -1,5 +1,5 @@
+import { AmountField } from '@/components/AmountField';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { AmountField } from './AmountField';
 
 export function VialAmountField({ form, change, ...props }) {
   return (

@@ -1,27 +1,26 @@
-import { wholeAmount } from '../doses/amounts';
 import { toDecimal, toSaved } from '../numbers/exact';
 import { entryOf } from '../numbers/read';
 import { roundToSignificant, writeTyped } from '../numbers/write';
 import { canHold, isInVial } from './vial-match';
+
+/** Log Dose knows a blend's parts only from its peptide, so a typed blend has to be saved first. */
+export const isUnsavedBlend = (mix, saved) => Boolean(mix?.parts?.length) && !saved;
 
 /**
  * The `params` that open Log Dose on this same draw. `saved` is the vial that the figures came
  * from, if any. A dose that no typed text could hold is rounded, and the `note` says so.
  */
 export function handOverToLog({ dose, mix, syringe }, saved) {
-  const peptideId = saved && canHold(saved.mix, mix) ? saved.vial.peptideId : null;
+  const peptideId = saved && canHold(saved.mix, mix) ? saved.vial.peptideId : dose.peptideId;
   const vialId = saved && isInVial(saved.mix, mix) ? saved.vial.id : null;
-  // Without its peptide, Log Dose knows nothing of a blend's parts, so it gets the whole.
-  const part = peptideId ? dose.part : null;
-  const amount = part === dose.part ? dose.amount : wholeAmount(dose, mix.parts);
-  const exactText = entryOf(amount).text;
-  const text = exactText || toDecimal(roundToSignificant(amount));
+  const exactText = entryOf(dose.amount).text;
+  const text = exactText || toDecimal(roundToSignificant(dose.amount));
   const params = {
     peptideId,
     vialId,
     amount: text,
     unit: dose.unit,
-    part,
+    part: dose.part,
     iuPerMg: toSaved(mix.iuPerMg),
     syringeId: syringe.id,
     ...(!vialId && { concentration: toSaved(mix.concentration), mixUnit: mix.unit }),

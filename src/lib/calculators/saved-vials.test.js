@@ -1,7 +1,12 @@
-import { BLANK_DRAW, solveCombined } from './forms/draw';
-import { drawFromVial, reconstitutionFromVial } from './forms/from-vial';
-import { BLANK_RECONSTITUTION, solveReconstitution, toggleBlend } from './forms/reconstitution';
-import { handOverToLog, handOverToVial } from './handover';
+import { BLANK_DRAW, solveCombined, solveDoseToDraw } from './forms/draw';
+import { drawFromVial, onceSavedTo, reconstitutionFromVial, withoutVial } from './forms/from-vial';
+import {
+  BLANK_RECONSTITUTION,
+  changedMix,
+  solveReconstitution,
+  toggleBlend,
+} from './forms/reconstitution';
+import { handOverToLog, handOverToVial, isUnsavedBlend } from './handover';
 import { describeOtherMix } from './mix-change';
 import { syringeById } from './syringes';
 import { savedVial } from './testing/saved';
@@ -63,6 +68,30 @@ describe('a calculator filled from a vial', () => {
     expect(drawFromVial(other, typedInto(BLANK_DRAW, { dose: '300' })).dose.text).toBe('300');
     expect(drawFromVial(other, drawFromVial(savedVial(), BLANK_DRAW)).dose.text).toBe('');
   });
+
+  test('keeps a dose that was typed for one peptide from every other', () => {
+    const other = { ...savedVial({ id: 'w', peptideId: 'q' }), usual: null };
+    const form = { ...drawFromVial(savedVial(), BLANK_DRAW), dose: { text: '2.5', unit: 'mg' } };
+    expect(drawFromVial(savedVial({ id: 'w' }), form).dose.text).toBe('2.5');
+    expect(drawFromVial(other, form).dose.text).toBe('');
+    expect(onceSavedTo(other, form).dose.text).toBe('');
+
+    const loose = typedInto(withoutVial(BLANK_DRAW, form), { concentration: '5000' });
+    expect(drawFromVial(other, loose).dose.text).toBe('');
+    expect(handOverToLog(solveDoseToDraw(loose, syringe).plan).params.peptideId).toBe('p');
+  });
+
+  test('lets go of the vial’s label once another mix is typed, but keeps a typed label', () => {
+    const anotherMix = {
+      vialAmount: { text: '10', unit: 'mg' },
+      diluent: { text: '1', unit: 'mL' },
+    };
+    const strengthAfter = (form) =>
+      solveReconstitution(changedMix(form, anotherMix), syringe).mix.concentration.toString();
+    const form = reconstitutionFromVial(savedVial({ diluentMl: null }), BLANK_RECONSTITUTION);
+    expect(strengthAfter(form)).toBe('10');
+    expect(strengthAfter(changedMix(form, { label: { text: '8', unit: 'mg/mL' } }))).toBe('8');
+  });
 });
 
 test('a mix goes only on a vial of its amount, and a blend only on its proportions', () => {
@@ -107,14 +136,17 @@ describe('handing over', () => {
     });
   });
 
-  test('an unsaved blend goes to the log as the whole', () => {
+  test('a typed blend has to be saved before it is logged', () => {
     const { plan } = reconstitute({
       parts: blendOf('4', '1'),
       dosePart: 1,
       diluent: '2',
       dose: '100',
     });
-    expect(handOverToLog(plan, null).params).toMatchObject({ amount: '500' });
+    expect(isUnsavedBlend(plan.mix, null)).toBe(true);
+    const saved = savedVial({}, PARTS);
+    expect(isUnsavedBlend(plan.mix, saved)).toBe(false);
+    expect(handOverToLog(plan, saved).params).toMatchObject({ amount: '100', part: 1 });
   });
 
   test('a dose that has to be rounded says so', () => {

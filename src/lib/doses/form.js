@@ -10,11 +10,11 @@ import {
 } from '../forms/inputs';
 import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
-import { entryOf, readNumber } from '../numbers/read';
+import { entryOf, filledEntry, readNumber } from '../numbers/read';
 import { GRACE } from '../schedule/agenda';
 import { isFreeFor, reminderFor } from '../schedule/matching';
 import { activeProtocols, doseOf } from '../schedule/protocols';
-import { suggestedSite } from '../sites/rotation';
+import { siteById, suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
 import { usualDose } from './history';
@@ -64,9 +64,8 @@ export function vialChoiceFor(state, peptideId, given, now) {
     : (vial?.id ?? null);
 }
 
-/** A dose from the user's records. Typing in its field, or changing its unit, drops `isFilledIn`. */
 export const doseEntry = (dose) => ({
-  dose: { ...entryOf(dose?.amount, dose?.unit ?? 'mcg'), isFilledIn: true },
+  dose: filledEntry(dose?.amount, dose?.unit ?? 'mcg'),
   part: dose?.part ?? null,
 });
 
@@ -77,6 +76,7 @@ export const editValues = (state, log) => ({
   peptideId: log.peptideId,
   vialId: log.vialId,
   iuPerMg: entryOf(log.iuPerMg),
+  syringeId: null,
   siteId: log.siteId,
   when: whenOf(log.takenAt),
   note: log.note,
@@ -121,10 +121,11 @@ export function newValues(state, given, now) {
     peptideId,
     vialId: vial?.id ?? vialChoiceFor(state, peptideId, given, now),
     iuPerMg: entryOf(given.iuPerMg),
-    siteId: suggestedSite(state).id,
+    syringeId: null,
+    siteId: (siteById(given.siteId) ?? suggestedSite(state)).id,
     protocolId: protocol?.id ?? null,
     reminder: reminder && { id: reminder.id },
-    when: isCatchingUp ? whenOf(reminder.dueAt) : null,
+    when: isCatchingUp ? whenOf(reminder.dueAt) : (given.when ?? null),
     note: '',
   };
 }
@@ -137,7 +138,7 @@ export function draftOf(values, { given, edited }) {
   // An edit keeps its reminder only while its time stands. Otherwise the nearest is found.
   const pinned = values.reminder && (values.reminder.whileAt ?? takenAt) === takenAt;
   const { concentration, mixUnit } = givenFor(values.peptideId, given);
-  const sameVial = edited?.vialId === vialId;
+  const wasDrawn = edited?.vialId === vialId && edited.volumeMl;
   return {
     id: edited?.id,
     isEdit: Boolean(edited),
@@ -155,6 +156,6 @@ export function draftOf(values, { given, edited }) {
     note: values.note.trim(),
     concentration,
     mixUnit,
-    syringeId: sameVial && edited.volumeMl ? syringeById(edited.syringeId).id : given.syringeId,
+    syringeId: values.syringeId ?? (wasDrawn ? syringeById(edited.syringeId).id : given.syringeId),
   };
 }

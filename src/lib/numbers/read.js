@@ -102,3 +102,6 @@ export function entryOf(value, unit) {
   const text = (value != null && toDecimal(value)) || '';
   return { text: text.length > MAX_CHARACTERS ? '' : text, unit };
 }
+
+/** An entry taken from the user's records. Typing in its field, or changing its unit, unmarks it. */
+export const filledEntry = (value, unit) => ({ ...entryOf(value, unit), isFilledIn: true });

@@ -7,3 +7,12 @@ export function setSiteSuggested(state, { siteId, suggested }) {
   const others = state.settings.excludedSiteIds.filter((id) => id !== siteId);
   return updateSettings(state, { excludedSiteIds: suggested ? others : [...others, siteId] });
 }
+
+/** A vial's own syringe overrules the setting, so a choice made for that vial replaces both. */
+export function rememberSyringe(state, { syringeId, vialId }) {
+  const vial = state.vials.get(vialId);
+  return {
+    ...updateSettings(state, { syringeId }),
+    vials: state.vials.update(vial?.syringeId ? vial : [], { syringeId }),
+  };
+}

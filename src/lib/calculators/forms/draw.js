@@ -57,8 +57,7 @@ function readSource(reader, form, savedMix, fields) {
   const total = valueIn(vialAmount, unit);
   return {
     price,
-    stated,
-    mix: { unit, concentration, total, left: null, parts: null, isStated: true, ...extras },
+    mix: { unit, concentration, total, left: null, parts: null, isStated: true, stated, ...extras },
     units: unitsOf(vialAmount, stated),
   };
 }
@@ -74,9 +73,9 @@ function answerWith(reader, form, source, syringe, doseOf) {
   const needsIuPerMg = askForIuPerMg(reader, form, source.units);
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg };
   if (!reader.isComplete()) return answer;
-  const { mix, price, stated } = source;
+  const { mix, price } = source;
   const plan = planDraw({ dose: doseOf(mix), mix, syringe });
-  const steps = [statedConcentrationStep('Concentration', stated, mix)];
+  const steps = [statedConcentrationStep('Concentration', mix.stated, mix)];
   return { ...answer, mix, price, ...drawAnswer(plan, price, steps) };
 }
 

@@ -1,6 +1,6 @@
 import { partAmounts } from '../../doses/amounts';
 import { exactOrNull } from '../../numbers/exact';
-import { entryOf } from '../../numbers/read';
+import { entryOf, filledEntry } from '../../numbers/read';
 import { concentrationOf } from '../concentration';
 import { BLANK_DRAW } from './draw';
 import { BLANK_RECONSTITUTION, withParts } from './reconstitution';
@@ -8,16 +8,24 @@ import { BLANK_TOP_UP } from './top-up';
 
 /*
  * Each fills a calculator from `saved`: a vial, its mix, and the user's `usual` dose of its
- * peptide, if any. A dose that the user typed into the `current` form is kept instead.
+ * peptide, if any. A dose that the user typed into the `current` form is kept instead, unless its
+ * `dosePeptideId` says that it was meant for another peptide.
  */
 
-function doseFor({ usual }, current) {
-  const isTyped = current.dose.text && current.dose !== current.filledDose;
-  // A dose of one part of a blend would mean something else with another vial.
-  if (isTyped && current.dosePart === null) return { dose: current.dose };
-  if (!usual) return {};
-  const dose = entryOf(usual.amount, usual.unit);
-  return { dose, filledDose: dose, dosePart: usual.part ?? null };
+const isDoseOf = (form, peptideId) => (form.dosePeptideId ?? peptideId) === peptideId;
+
+// A dose of one part of a blend would mean something else with another vial.
+const hasOwnDose = ({ dose, dosePart }) => dose.text && !dose.isFilledIn && dosePart === null;
+
+const usualDoseFields = ({ usual }) => ({
+  dose: filledEntry(usual?.amount, usual?.unit ?? 'mcg'),
+  dosePart: usual?.part ?? null,
+});
+
+function doseFor(saved, current) {
+  const dosePeptideId = saved.vial.peptideId;
+  const isKept = hasOwnDose(current) && isDoseOf(current, dosePeptideId);
+  return { dosePeptideId, ...(isKept ? { dose: current.dose } : usualDoseFields(saved)) };
 }
 
 const sharedFields = (saved, current) => ({
@@ -39,7 +47,7 @@ function liquidFields({ vial, mix }) {
   if (!mix.concentration || byFormula?.equals(mix.concentration)) return { diluent };
   // After a top-up the first diluent no longer explains the vial, and would give a wrong draw.
   if (vial.topUps.length) return {};
-  const label = entryOf(mix.concentration, `${mix.unit}/mL`);
+  const label = filledEntry(mix.concentration, `${mix.unit}/mL`);
   return label.text ? { diluent, label } : {};
 }
 
@@ -76,5 +84,13 @@ export const topUpFromVial = (saved, current) => ({
 /** Lets go of the vial, keeping only a dose that the user typed. */
 export const withoutVial = (blankForm, current) => ({
   ...blankForm,
-  ...doseFor({}, current),
+  ...(hasOwnDose(current) && { dose: current.dose, dosePeptideId: current.dosePeptideId }),
+});
+
+/** What changes in a form once its mix has been saved to a vial. */
+export const onceSavedTo = (saved, current) => ({
+  vialId: saved.vial.id,
+  goneVial: null,
+  dosePeptideId: saved.vial.peptideId,
+  ...(!isDoseOf(current, saved.vial.peptideId) && usualDoseFields(saved)),
 });

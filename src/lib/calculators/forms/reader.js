@@ -42,6 +42,7 @@ export const givenDose = ({ value, unit }, form, { parts }) => ({
   amount: value,
   unit,
   part: parts?.length ? form.dosePart : null,
+  peptideId: form.dosePeptideId,
 });
 
 export const NO_EXTRAS = { iuPerMg: blank(), deadSpace: blank('mL'), price: blank() };

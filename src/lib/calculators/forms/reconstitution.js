@@ -104,3 +104,11 @@ export const toggleBlend = (form) =>
   form.parts
     ? { ...withParts(form, null), shelvedParts: form.parts }
     : { parts: form.shelvedParts ?? Array(BLEND_PARTS.least).fill(BLANK_PART) };
+
+const MIX_FIELDS = ['vialAmount', 'parts', 'diluent'];
+
+/** The form with these changes. A saved vial's label must not overrule a mix that is typed anew. */
+export function changedMix(form, changes) {
+  const dropsLabel = form.label.isFilledIn && MIX_FIELDS.some((name) => name in changes);
+  return { ...form, ...(dropsLabel && { label: blank(form.label.unit) }), ...changes };
+}
