@@ -216,7 +216,7 @@ test('a blend is added as a custom peptide, and a dose of one part takes its sha
   await expect(toast(page)).toHaveText('Vial saved');
 
   await page.goto('/log');
-  await button(page, 'Start a sealed vial').click();
+  await button(page, 'Start a sealed 70 mg vial').click();
   await textbox(page, 'Diluent').fill('3');
   await button(page, 'Start this vial').click();
   await textbox(page, 'Dose').fill('500');

@@ -260,3 +260,17 @@ test('a skip keeps the streak, also for a missed dose, and Undo takes it back', 
   await button(page, 'Undo').click();
   await expect(shown(page, 'reminder-row')).toContainText('Missed');
 });
+
+test('doses due together each have a site, which holds when the other is done', async ({
+  page,
+}) => {
+  await createProtocol(page);
+  await button(page, 'Create protocol').click();
+  await saveProtocol(page, 'KPV', '500');
+  await openTab(page, 'Today');
+  const cards = shown(page, 'due-card');
+  await expect(cards).toContainText([/Left upper abdomen/i, /Right upper abdomen/i]);
+  await cards.first().getByRole('button', { name: /^Done/ }).click();
+  await expect(cards).toContainText([/Right upper abdomen/i]);
+  await expect(cards).toHaveCount(1);
+});

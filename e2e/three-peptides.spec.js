@@ -82,7 +82,7 @@ test('three daily peptides, one a blend and one in IU, go through two vials each
   await openOn(page, 9);
   await expect(dueCard(page, PLAIN)).toContainText('No sealed vial has been started');
   await dueCard(page, PLAIN).getByRole('button', { name: /^Log/ }).click();
-  await button(page, 'Start a sealed vial').click();
+  await page.getByRole('button', { name: /^Start a sealed/ }).click();
   await start(page, '0.3');
   await expect(words(page, '250 mcg is now 10 units. It was 20.')).toBeVisible();
   await button(page, 'Save dose').click();

@@ -27,7 +27,8 @@ export async function furnish(tracker) {
   const { protocolId } = await tracker.run(protocols.saveProtocol, schedule);
   const { log, undo } = await tracker.log('1 mg', { vialId });
   const { vialId: sealedId } = await tracker.run(vials.restockVial, { vialId, count: 1 });
-  return { vialId, otherId, sealedId, log, undo, peptideId, protocolId, schedule };
+  const topUp = await tracker.run(vials.topUpVial, { vialId: otherId, addedMl: '1' });
+  return { vialId, otherId, sealedId, topUp, log, undo, peptideId, protocolId, schedule };
 }
 
 const onVial =
@@ -58,6 +59,7 @@ export const EVERY_ACTION = {
     tracker.run(vials.startVial, { vialId: sealedId, mix: { concentration: '5' } }),
   'save a mix': onVial(vials.saveMix, { mix: { concentration: '5' } }),
   'top up a vial': onVial(vials.topUpVial, { addedMl: '1' }),
+  'remove a top-up': (tracker, { topUp }) => tracker.run(vials.removeTopUp, topUp),
   'correct a vial': onVial(vials.correctVial, { left: '0' }),
   'edit a vial': onVial(vials.editVial, { total: '6' }),
   'discard a vial': onVial(vials.discardVial),

@@ -4,8 +4,8 @@ import { useToast } from '@/context/toast';
 import { handOverToVial } from '@/src/lib/calculators/handover';
 import { savedVials } from '@/src/lib/calculators/saved-vials';
 import { valueIn } from '@/src/lib/doses/amounts';
-import { strengthQuestion } from '@/src/lib/vials/strength-change';
-import { readUseBy } from '@/src/lib/vials/use-by';
+import { strengthQuestion } from '@/src/lib/vials/questions';
+import { savedUseBy } from '@/src/lib/vials/use-by';
 import { thud } from '@/src/services/haptics';
 import { addBlendVial } from '@/src/store/actions/blends';
 import { addVials, saveMix } from '@/src/store/actions/vials';
@@ -21,9 +21,11 @@ export function useSaveMix({ answer, saved, target, asks, today }) {
   const { unit, total, parts } = answer.mix;
 
   function commit(values) {
-    const expiresAt = (asks.useBy && readUseBy(values.useBy, today).day) || undefined;
     const filledFromIt = saved?.vial.id === target?.vial.id;
-    const mix = { ...handOverToVial(answer, syringe, target, filledFromIt), expiresAt };
+    const mix = {
+      ...handOverToVial(answer, syringe, target, filledFromIt),
+      ...(asks.useBy && savedUseBy(values.useBy, today)),
+    };
     if (target) return act(saveMix, { vialId: target.vial.id, unit, total, mix });
     const vial = { unit, total: total ?? valueIn(values.total, unit), mix };
     return asks.blendName

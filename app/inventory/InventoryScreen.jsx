@@ -7,10 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { useData } from '@/context/data';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { useNow } from '@/hooks/useNow';
 import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
 import { countFinishedVials, finishedVials, openVials, stockTotals } from '@/src/lib/vials/stock';
 import { VialCard } from './components/VialCard';
+
+const CARDS_ON_SCREEN = 3;
 
 function Totals({ totals }) {
   return totals.length ? (
@@ -32,16 +35,17 @@ export function InventoryScreen({ navigation }) {
   const now = useNow();
   const [shelf, setShelf] = useState('open');
   const finished = countFinishedVials(state);
-  const vials = shelf === 'finished' && finished ? finishedVials(state) : openVials(state);
+  const finishedList = useGrowingList((count) => finishedVials(state, count), CARDS_ON_SCREEN);
+  const shown = shelf === 'finished' && finished ? finishedList : { data: openVials(state) };
   const add = { title: 'Add vial', icon: 'add', onPress: () => navigation.navigate('VialForm') };
 
   return (
     <Screen
       title="Inventory"
-      action={vials.length ? <Button kind="primary" {...add} /> : null}
+      action={shown.data.length ? <Button kind="primary" {...add} /> : null}
       list={{
-        data: vials,
-        initialNumToRender: 3,
+        ...shown,
+        initialNumToRender: CARDS_ON_SCREEN,
         maxToRenderPerBatch: 2,
         renderItem: ({ item }) => (
           <VialCard

@@ -62,6 +62,8 @@ export const TABLES = {
       corrections: [],
       topUps: [],
       alerted: [],
+      useBy: null,
+      useWithinDays: null,
     },
   },
   protocols: {
@@ -88,6 +90,7 @@ export const TABLES = {
       everyNDays: null,
       pausedAt: null,
       resumedAt: null,
+      doseChangedAt: null,
     },
   },
   reminders: {

@@ -3,8 +3,8 @@ import { Text } from '@/components/ui/Text';
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { strengthQuestion } from '@/src/lib/vials/strength-change';
-import { topUpVial } from '@/src/store/actions/vials';
+import { strengthQuestion } from '@/src/lib/vials/questions';
+import { removeTopUp, topUpVial } from '@/src/store/actions/vials';
 import { useOpenLog } from '../useOpenLog';
 import { LogButton } from './LogButton';
 
@@ -19,9 +19,10 @@ export function TopUpActions({ answer, saved, onSaved }) {
   async function save() {
     const { message } = strengthQuestion(saved.vial, mix.concentration);
     if (!(await confirm({ title: 'Top up this vial?', message, action: 'Top up' }))) return;
-    const { ok } = await act(topUpVial, { vialId: saved.vial.id, addedMl });
+    const { ok, result } = await act(topUpVial, { vialId: saved.vial.id, addedMl });
     if (!ok) return;
-    toast({ text: `${saved.peptide.name} topped up` });
+    const undo = { title: 'Undo', onPress: () => act(removeTopUp, result) };
+    toast({ text: `${saved.peptide.name} topped up`, action: undo });
     onSaved();
   }
 

@@ -7,7 +7,8 @@ import { useStore } from '@/context/data';
 import { fill } from '@/hooks/useSchemaForm';
 import { protocolChoices, vialChoices } from '@/src/lib/doses/choices';
 import { afterPeptideChange, afterProtocolChange } from '@/src/lib/doses/form-changes';
-import { sealedVialToStart } from '@/src/lib/vials/stock';
+import { writeTyped } from '@/src/lib/numbers/write';
+import { sealedVialsToStart } from '@/src/lib/vials/stock';
 
 /** Which protocol and peptide a dose belongs to, and which vial it comes from. */
 export function SourceFields({ form, state, draft, given, now }) {
@@ -15,19 +16,19 @@ export function SourceFields({ form, state, draft, given, now }) {
   const store = useStore();
   const protocols = protocolChoices(state, draft);
   const vials = vialChoices(state, draft, now);
-  const sealed = !draft.isEdit && sealedVialToStart(state, draft.peptideId, now);
+  const sealed = draft.isEdit ? [] : sealedVialsToStart(state, draft.peptideId, now);
 
   // The picker may have just added the peptide, so these read the store afresh.
   const follow = (after) => () =>
     fill(form, after(store.getState(), form.getValues(), { draft, given, now }));
 
-  function startSealed() {
+  function startSealed(vialId) {
     const stop = navigation.addListener('focus', () => {
       stop();
-      const isStarted = store.getState().vials.get(sealed.id)?.state === 'in_use';
-      if (isStarted) fill(form, { vialId: sealed.id });
+      const isStarted = store.getState().vials.get(vialId)?.state === 'in_use';
+      if (isStarted) fill(form, { vialId });
     });
-    navigation.navigate('StartVial', { vialId: sealed.id });
+    navigation.navigate('StartVial', { vialId });
   }
 
   return (
@@ -53,9 +54,14 @@ export function SourceFields({ form, state, draft, given, now }) {
       {vials.length > 1 ? (
         <FormField as={Select} form={form} name="vialId" label="Vial" options={vials} />
       ) : null}
-      {sealed ? (
-        <Button title="Start a sealed vial" icon="flask-outline" onPress={startSealed} />
-      ) : null}
+      {sealed.map(({ id, total, unit }) => (
+        <Button
+          key={id}
+          title={`Start a sealed ${writeTyped(total, unit)} vial`}
+          icon="flask-outline"
+          onPress={() => startSealed(id)}
+        />
+      ))}
     </>
   );
 }

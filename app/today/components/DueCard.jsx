@@ -14,19 +14,22 @@ import { draftOf, newValues } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { writeDerived } from '@/src/lib/numbers/write';
 import { dueTimeOf } from '@/src/lib/schedule/days';
-import { siteById } from '@/src/lib/sites/rotation';
+import { siteById, suggestedSite } from '@/src/lib/sites/rotation';
 import { dayOf } from '@/src/lib/time/days';
 import { writeNearDay } from '@/src/lib/time/write';
 import { writeLeft, writeMixed } from '@/src/lib/vials/describe';
 import { capitalise, factLine } from '@/src/lib/words';
 import { useSkip } from '../useSkip';
 
-/** A due dose, showing exactly what Done will record. */
-export function DueCard({ reminder, state, now, held, onAnswer }) {
+/**
+ * A due dose, showing exactly what Done will record. Its `place` among the cards gives it a site of
+ * its own, which stays as shown when the others are done.
+ */
+export function DueCard({ reminder, state, now, place, held, onAnswer }) {
   const navigation = useNavigation();
   const doses = useDoseActions();
   const skip = useSkip();
-  const given = { reminderId: reminder.id, takenNow: true };
+  const given = { reminderId: reminder.id, takenNow: true, siteId: suggestedSite(state, place).id };
   const draft = { ...draftOf(newValues(state, given, now), { given }), takenAt: null };
   const { peptide, vial, plan, syringe, warnings } = reviewDose(
     state,

@@ -15,6 +15,10 @@ export function DueList({ state, now }) {
   const todays = todaysReminders(state, now);
   const reminders = [...looseEnds(state, now), ...todays];
 
+  const waiting = Object.keys(CARDS).flatMap((status) =>
+    reminders.filter((reminder) => reminder.status === status),
+  );
+
   useEffect(() => {
     const timer = held && setTimeout(setHeld, HOLD_MS, false);
     return () => clearTimeout(timer);
@@ -26,7 +30,13 @@ export function DueList({ state, now }) {
         const Answerable = CARDS[reminder.status];
         const shown = { reminder, state, now };
         return Answerable ? (
-          <Answerable key={reminder.id} {...shown} held={held} onAnswer={() => setHeld(true)} />
+          <Answerable
+            key={reminder.id}
+            {...shown}
+            place={waiting.indexOf(reminder)}
+            held={held}
+            onAnswer={() => setHeld(true)}
+          />
         ) : (
           <ReminderRow key={reminder.id} {...shown} />
         );

@@ -20,15 +20,15 @@ export function describeUnitsChange({ dose, before, mix, syringe }) {
   return `${writeGivenDose(dose)} is now ${write(volumeMl, syringe)}. It was ${was}.`;
 }
 
-/** The same, for the `log` of the user's last dose. It has the IU per mg that a new mix may lack. */
-export function describeChangeSince(log, { mix, parts, syringe }) {
-  if (!log) return null;
-  return describeUnitsChange({
-    dose: log,
-    before: { volumeMl: log.volumeMl, syringe: syringeById(log.syringeId) },
-    mix: { ...mix, parts, iuPerMg: mix.iuPerMg ?? log.iuPerMg },
-    syringe,
-  });
+/** The same, for a `dose` in the mix of an earlier `log`, whose IU per mg a new mix may lack. */
+export function describeChangeSince(log, { mix: newMix, parts, syringe, dose = log }) {
+  if (!log?.volumeMl) return null;
+  const mix = { ...newMix, parts, iuPerMg: newMix.iuPerMg ?? log.iuPerMg };
+  const [then, now] = [log, dose].map((each) => withdrawal(each, mix)?.amount);
+  if (!then || !now) return null;
+  const volumeMl = exact(log.volumeMl).mul(now).div(then);
+  const before = { volumeMl, syringe: syringeById(log.syringeId) };
+  return describeUnitsChange({ dose, before, mix, syringe });
 }
 
 /** Says so where the figures in a calculator are not the mix that its saved vial holds. */

@@ -1,3 +1,4 @@
+import { byDueTime } from '../schedule/agenda';
 import { isFreeFor, reminderFor, remindersNear } from '../schedule/matching';
 import { doseOf, nameOf } from '../schedule/protocols';
 import { DAY } from '../time/days';
@@ -8,7 +9,7 @@ import { factLine } from '../words';
 import { writeDose } from './describe';
 import { lastDose } from './history';
 
-// Long enough to reach the vial of the dose before or after, on a weekly schedule too.
+// Long enough to reach the dose or reminder before or after, on a weekly schedule too.
 const NEARBY = 14 * DAY;
 
 /** The vials a dose can come from: those in use, the one chosen, and those used around its time. */
@@ -64,10 +65,16 @@ export const partChoices = (parts) => [
   ...parts.map(({ name }, index) => ({ value: index, label: name })),
 ];
 
-/** The reminders a dose can complete: the one it has, and the open ones near its time. */
+/** The reminders a dose can complete: its own, those near it, and one it is late or early for. */
 export function reminderChoices(state, draft, now) {
-  const near = new Set([reminderFor(state, draft), ...remindersNear(state, draft)]);
-  const open = [...near].filter((reminder) => reminder && isFreeFor(reminder, draft.id));
+  const around = remindersNear(state, draft, NEARBY).sort(byDueTime);
+  const near = new Set([
+    reminderFor(state, draft),
+    ...remindersNear(state, draft),
+    around.findLast(({ dueAt }) => dueAt <= draft.takenAt),
+    around.find(({ dueAt }) => dueAt > draft.takenAt),
+  ]);
+  const open = [...near].filter((each) => each && isFreeFor(each, draft.id)).sort(byDueTime);
   return [
     ...open.map(({ id, dueAt, protocolId }) => ({
       value: id,

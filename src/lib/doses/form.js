@@ -12,8 +12,8 @@ import { MAX_NOTE_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, filledEntry, readNumber } from '../numbers/read';
 import { GRACE } from '../schedule/agenda';
-import { isFreeFor, reminderFor } from '../schedule/matching';
-import { activeProtocols, doseOf } from '../schedule/protocols';
+import { completedBy, isFreeFor, reminderFor } from '../schedule/matching';
+import { activeProtocols, doseOf, hadOtherDose } from '../schedule/protocols';
 import { siteById, suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
@@ -69,9 +69,18 @@ export const doseEntry = (dose) => ({
   part: dose?.part ?? null,
 });
 
+/** A log's reminder, which holds `within` some time of the log's: longer if the user chose it. */
+function savedLink(state, log) {
+  const id = completedBy(state, log)?.id ?? null;
+  const wasChosen = id !== (reminderFor(state, log)?.id ?? null);
+  return { id, at: log.takenAt, within: wasChosen ? GRACE : 0 };
+}
+
+const holdsAt = ({ at, within }, takenAt) => at === undefined || Math.abs(takenAt - at) <= within;
+
 export const editValues = (state, log) => ({
   protocolId: log.protocolId,
-  reminder: { id: state.reminders.latest('doseLogId', log.id)?.id ?? null, whileAt: log.takenAt },
+  reminder: savedLink(state, log),
   ...doseEntry(log),
   peptideId: log.peptideId,
   vialId: log.vialId,
@@ -112,20 +121,22 @@ export function newValues(state, given, now) {
   const named = state.peptides.get(linked.peptideId ?? given.peptideId);
   // A calculator's dose must not be put down to a peptide that the user never named.
   const peptideId = named?.id ?? (given.amount ? null : likelyPeptideId(state));
+  const isCatchingUp = reminder && !given.takenNow && now - reminder.dueAt >= GRACE;
+  const at = isCatchingUp ? reminder.dueAt : now;
+  const due = protocol ? doseOf(protocol) : dueDose(state, peptideId, now);
   const dose = given.amount
     ? { dose: { text: given.amount, unit: given.unit }, part: given.part ?? null }
-    : doseEntry(protocol ? doseOf(protocol) : dueDose(state, peptideId, now));
-  const isCatchingUp = reminder && !given.takenNow && now - reminder.dueAt >= GRACE;
+    : doseEntry(isCatchingUp && hadOtherDose(protocol, at) ? { ...due, amount: null } : due);
   return {
     ...dose,
     peptideId,
-    vialId: vial?.id ?? vialChoiceFor(state, peptideId, given, now),
+    vialId: vial?.id ?? vialChoiceFor(state, peptideId, given, at),
     iuPerMg: entryOf(given.iuPerMg),
     syringeId: null,
     siteId: (siteById(given.siteId) ?? suggestedSite(state)).id,
     protocolId: protocol?.id ?? null,
     reminder: reminder && { id: reminder.id },
-    when: isCatchingUp ? whenOf(reminder.dueAt) : (given.when ?? null),
+    when: isCatchingUp ? whenOf(at) : (given.when ?? null),
     note: '',
   };
 }
@@ -135,8 +146,7 @@ export function draftOf(values, { given, edited }) {
   const dose = readNumber(values.dose, FIELDS.dose);
   const vialId = values.vialId || null;
   const takenAt = takenAtOf(values, edited);
-  // An edit keeps its reminder only while its time stands. Otherwise the nearest is found.
-  const pinned = values.reminder && (values.reminder.whileAt ?? takenAt) === takenAt;
+  const pinned = values.reminder && holdsAt(values.reminder, takenAt);
   const { concentration, mixUnit } = givenFor(values.peptideId, given);
   const wasDrawn = edited?.vialId === vialId && edited.volumeMl;
   return {

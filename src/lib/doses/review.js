@@ -4,18 +4,19 @@ import { describeChangeSince } from '../calculators/mix-change';
 import { syringeById } from '../calculators/syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
+import { completedBy, reminderFor } from '../schedule/matching';
+import { hadOtherDose } from '../schedule/protocols';
 import { recentUseOf, siteById } from '../sites/rotation';
-import { dayOf, HOUR } from '../time/days';
+import { DAY, dayOf, HOUR } from '../time/days';
 import { writeMoment } from '../time/write';
 import { writeExpiry, writeMixed } from '../vials/describe';
 import { countsAgainst } from '../vials/ledger';
-import { isExpired, openVials } from '../vials/stock';
+import { isExpired, openVials, vialsInUse } from '../vials/stock';
 import { writeDose } from './describe';
-import { lastDose } from './history';
+import { lastDose, lastDraw } from './history';
 import { differsFromCalculated, sourceOf } from './source';
 
-const sameDose = (a, b) =>
-  exact(a.amount).equals(exact(b.amount)) && a.unit === b.unit && a.part === b.part;
+const EARLY_REACH = 3 * DAY;
 
 function whyNoVial(open, takenAt) {
   const inUse = open.filter(({ state }) => state === 'in_use');
@@ -58,9 +59,27 @@ const WARNINGS = {
     'You corrected this vial’s amount after this time, so what is left stays as you set it.',
 
   'units-changed': ({ state, draft, edited, mix, syringe, plan }) => {
-    const last = !edited && plan && lastDose(state, draft.peptideId);
-    if (!last || !sameDose(last, draft)) return null;
-    return describeChangeSince(last, { mix, parts: mix.parts, syringe });
+    const last = !edited && plan && lastDraw(state, draft.peptideId);
+    return describeChangeSince(last, { dose: draft, mix, parts: mix.parts, syringe });
+  },
+
+  'dose-changed': ({ state, draft }) => {
+    const protocol = !draft.amount && state.protocols.get(draft.protocolId);
+    return (
+      protocol &&
+      hadOtherDose(protocol, draft.takenAt) &&
+      'This protocol’s dose was changed after this time. Enter the dose that you took.'
+    );
+  },
+
+  // A weekly dose taken a day early leaves its reminder open, which invites a second.
+  'recent-extra': ({ state, draft, edited, peptide, now }) => {
+    const protocol = !edited && state.protocols.get(reminderFor(state, draft)?.protocolId);
+    const last = protocol && lastDose(state, draft.peptideId);
+    if (!last || last.takenAt < protocol.createdAt) return null;
+    const gap = draft.takenAt - last.takenAt;
+    if (gap < HOUR || gap > EARLY_REACH || completedBy(state, last)) return null;
+    return `You logged ${writeDose(last, peptide)} ${writeMoment(last.takenAt, now)}, as an extra dose. If it was this one, open it in History and choose the reminder it completes.`;
   },
 
   'same-site': ({ state, draft, now }) => {
@@ -73,14 +92,18 @@ const WARNINGS = {
 };
 
 const QUESTIONS = {
-  'over-vial': ({ draft, vial, edited, mix, plan }) => {
+  'over-vial': ({ state, draft, vial, edited, mix, plan }) => {
     if (!vial || !plan || plan.cost.lte(mix.left) || !countsAgainst(vial, draft)) return null;
     const settled = edited?.vialId === vial.id && plan.cost.equals(exact(edited.deducted ?? 0));
     const [cost, left] = [plan.cost, mix.left].map((amount) => writeDerived(amount, vial.unit));
+    const hasOther = vialsInUse(state, vial.peptideId).some(({ id }) => id !== vial.id);
+    const hint = hasOther
+      ? ' If you drew it from your other vial, cancel and choose that one.'
+      : '';
     return (
       !settled && {
         title: 'More than is left',
-        message: `This dose takes ${cost} and the vial has ${left} left. Logging it leaves the vial empty.`,
+        message: `This dose takes ${cost} and the vial has ${left} left. Logging it leaves the vial empty.${hint}`,
       }
     );
   },

@@ -9,7 +9,7 @@ export const DAYS_AHEAD = 14;
 
 const MISSED_SHOWN_DAYS = 7;
 
-const byDueTime = (a, b) => a.dueAt - b.dueAt;
+export const byDueTime = (a, b) => a.dueAt - b.dueAt;
 
 /** What these protocols will give on a day that is beyond their stored reminders. */
 export const unstoredOn = (protocols, day) =>

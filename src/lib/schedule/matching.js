@@ -1,4 +1,4 @@
-import { addDays, dayOf } from '../time/days';
+import { addDays, DAY, dayOf } from '../time/days';
 import { GRACE } from './agenda';
 
 /* Which reminder a dose belongs to. */
@@ -6,19 +6,22 @@ import { GRACE } from './agenda';
 export const nearestTo = (instant, items, timeOf) =>
   [...items].sort((a, b) => Math.abs(timeOf(a) - instant) - Math.abs(timeOf(b) - instant))[0];
 
-/** The reminders within 12 hours of a dose, of its protocol or else its peptide. */
-export function remindersNear(state, { takenAt, protocolId, peptideId }) {
-  const day = dayOf(takenAt);
+/** The reminders within `reach` of a dose, of its protocol or else its peptide. */
+export function remindersNear(state, { takenAt, protocolId, peptideId }, reach = GRACE) {
+  const [day, days] = [dayOf(takenAt), Math.ceil(reach / DAY)];
   return state.reminders
-    .between(addDays(day, -1), addDays(day, 1))
+    .between(addDays(day, -days), addDays(day, days))
     .filter(
       (reminder) =>
-        Math.abs(reminder.dueAt - takenAt) <= GRACE &&
+        Math.abs(reminder.dueAt - takenAt) <= reach &&
         (protocolId
           ? reminder.protocolId === protocolId
           : state.protocols.get(reminder.protocolId)?.peptideId === peptideId),
     );
 }
+
+/** The reminder that a saved log completed, or null. */
+export const completedBy = ({ reminders }, log) => reminders.latest('doseLogId', log?.id);
 
 export const isFreeFor = (reminder, logId) =>
   reminder.status !== 'completed' || reminder.doseLogId === logId;

@@ -3,5 +3,8 @@ export const activeProtocols = ({ protocols }) =>
 
 export const doseOf = ({ dose, unit, part }) => ({ amount: dose, unit, part });
 
+/** Whether a protocol's dose or peptide has been edited since an instant. */
+export const hadOtherDose = ({ doseChangedAt }, instant) => instant < doseChangedAt;
+
 /** A backup may leave a protocol unnamed. */
 export const nameOf = ({ peptides }, { name, peptideId }) => name || peptides.get(peptideId).name;

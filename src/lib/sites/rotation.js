@@ -21,7 +21,11 @@ function sitesByRest(state) {
     .map(({ site }) => site);
 }
 
-export const suggestedSite = (state) => sitesByRest(state)[0];
+/** The site for the next injection, or for the one after `ahead` others that are waiting. */
+export function suggestedSite(state, ahead = 0) {
+  const rested = sitesByRest(state);
+  return rested[ahead % rested.length];
+}
 
 /** Another injection at this dose's site within 72 hours of it, before or after. */
 export const recentUseOf = (state, { id, siteId, takenAt }) =>

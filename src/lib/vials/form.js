@@ -9,7 +9,7 @@ import { writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeVialStrength } from './describe';
 import { defaultThreshold } from './stock';
-import { entryOfUseBy, inputOfUseBy, readUseBy } from './use-by';
+import { entryOfUseBy, inputOfUseBy, savedUseBy } from './use-by';
 
 // The schemas' context is {today, vial?}.
 const optional = { optional: true };
@@ -82,14 +82,14 @@ export const restockInput = ({ count, printedExpiry }) => ({
 });
 
 export function mixValues(vial, now) {
-  const { unit = 'mg', total, diluentMl, concentration, expiresAt, printedExpiry } = vial ?? {};
+  const { unit = 'mg', total, diluentMl, concentration } = vial ?? {};
   const original = vial?.topUps[0]?.from ?? concentration;
   const fromDiluent = original && concentrationOf({ total, diluentMl })?.equals(exact(original));
   return {
     diluent: entryOf(diluentMl, 'mL'),
     labelConcentration: entryOf(fromDiluent ? null : original, `${unit}/mL`),
     mixedOn: vial?.reconstitutedAt ?? dayOf(now),
-    useBy: entryOfUseBy(expiresAt === printedExpiry ? null : expiresAt),
+    useBy: entryOfUseBy(vial),
   };
 }
 
@@ -121,7 +121,7 @@ const strengthOf = (total, diluent, labelConcentration) => ({
 export const mixInput = ({ diluent, labelConcentration, mixedOn, useBy }, total) => ({
   ...strengthOf(total, diluent, labelConcentration),
   reconstitutedAt: mixedOn,
-  expiresAt: readUseBy(useBy, mixedOn).day,
+  ...savedUseBy(useBy, mixedOn),
 });
 
 /** The input for adding or editing a vial. */

@@ -67,7 +67,7 @@ export function vialHistory({ corrections, topUps }, logs) {
   const eraAt = (instant) => corrections.findLastIndex(({ at }) => at <= instant);
   return [
     ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, era: eraOf(log), log })),
-    ...topUps.map((topUp) => ({ kind: 'top-up', era: eraAt(topUp.at), ...topUp })),
+    ...topUps.map((topUp) => ({ kind: 'top-up', at: topUp.at, era: eraAt(topUp.at), topUp })),
     ...corrections.map((entry, index) => ({ kind: 'correction', era: index - 0.5, ...entry })),
   ].sort((a, b) => b.era - a.era || b.at - a.at);
 }

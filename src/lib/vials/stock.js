@@ -32,11 +32,8 @@ export const openVials = ({ vials }) =>
       .sort(firstToExpire),
   );
 
-export const finishedVials = ({ vials }) =>
-  vials
-    .all()
-    .filter((vial) => !isOpen(vial))
-    .reverse();
+export const finishedVials = ({ vials }, count) =>
+  vials.newest(count, { matches: (vial) => !isOpen(vial) });
 
 export const countFinishedVials = ({ vials }) => vials.size - vials.page('open').length;
 
@@ -51,13 +48,16 @@ export function defaultVial(state, peptideId, instant) {
   return { vial: vial ?? null, mustChoose };
 }
 
-/** The sealed vial to offer once every vial in use is low or expired. */
-export function sealedVialToStart(state, peptideId, instant) {
+/** The sealed vials to offer, one of each size, once every vial in use is low or expired. */
+export function sealedVialsToStart(state, peptideId, instant) {
   const usable = openVials(state).filter(
     (vial) => vial.peptideId === peptideId && !isExpired(vial, instant),
   );
-  const isStocked = usable.some((vial) => vial.state === 'in_use' && !isLow(vial));
-  return (!isStocked && usable.find((vial) => vial.state === 'on_hand')) || null;
+  if (usable.some((vial) => vial.state === 'in_use' && !isLow(vial))) return [];
+  const sealed = usable.filter((vial) => vial.state === 'on_hand');
+  return sealed.filter(
+    (vial) => vial === sealed.find(({ total, unit }) => total === vial.total && unit === vial.unit),
+  );
 }
 
 /** What is on hand of each peptide, as {peptide, unit, amount, count}. IU is never added to mg. */

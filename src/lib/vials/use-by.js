@@ -4,23 +4,37 @@ import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { addDays, isDay } from '../time/days';
 
-/** A use-by field's value: a date, or a number of days from mixing. The app proposes neither. */
-export const entryOfUseBy = (day) => ({
-  given: day ? 'date' : 'days',
-  day: day ?? '',
-  days: entryOf(null, 'days'),
-});
+const BLANK = { day: null, withinDays: null };
 
-/** Reads a use-by field as {day}, null if blank, or as {error}. */
+/** The label's use-by, uncut by a printed expiry. A vial that has none saved may imply one. */
+export const labelUseBy = ({ useBy, expiresAt, printedExpiry }) =>
+  useBy ?? (expiresAt === printedExpiry ? null : expiresAt);
+
+/** A use-by field's value: a date, or a number of days from mixing. The app proposes neither. */
+export function entryOfUseBy(vial) {
+  const days = vial?.useWithinDays ?? null;
+  const day = vial && days === null ? labelUseBy(vial) : null;
+  return { given: day ? 'date' : 'days', day: day ?? '', days: entryOf(days, 'days') };
+}
+
+/** Reads a use-by field as {day, withinDays}, each null if not given, or as {error}. */
 export function readUseBy({ given, day, days }, mixedOn) {
   if (given === 'days') {
     const { status, value, message } = readNumber(days, FIELDS.useWithin);
-    if (status === 'empty' || !isDay(mixedOn)) return { day: null };
-    return value ? { day: addDays(mixedOn, value.valueOf()) } : { error: message };
+    if (status === 'empty' || !isDay(mixedOn)) return BLANK;
+    if (!value) return { error: message };
+    return { day: addDays(mixedOn, value.valueOf()), withinDays: value.valueOf() };
   }
-  if (!day) return { day: null };
+  if (!day) return BLANK;
   if (!isDay(day)) return { error: 'The use-by date needs a full date.' };
-  return day < mixedOn ? { error: 'The use-by date is before the day it was mixed.' } : { day };
+  if (day < mixedOn) return { error: 'The use-by date is before the day it was mixed.' };
+  return { ...BLANK, day };
+}
+
+/** A use-by field as a mix saves it. */
+export function savedUseBy(entry, mixedOn) {
+  const { day, withinDays } = readUseBy(entry, mixedOn);
+  return { useBy: day, useWithinDays: withinDays };
 }
 
 /** A use-by field in a form's schema. `mixedOnIn(values)` gives the day that it counts from. */

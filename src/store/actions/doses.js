@@ -4,7 +4,7 @@ import { FUTURE_TIME } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
 import { exact, toSaved } from '@/src/lib/numbers/exact';
 import { existing, refuseIf } from '@/src/lib/refusal';
-import { reminderFor } from '@/src/lib/schedule/matching';
+import { completedBy, reminderFor } from '@/src/lib/schedule/matching';
 import { siteById } from '@/src/lib/sites/rotation';
 import { amountLeft, withBalance, withDose, withoutDose } from '@/src/lib/vials/ledger';
 import { isLow } from '@/src/lib/vials/stock';
@@ -25,8 +25,6 @@ function vialAfterSwap(state, vial, { before, after, doseLogs }) {
     { vial: next, logs: doseLogs.where('vialId', vial.id) },
   );
 }
-
-const linkedTo = (state, log) => state.reminders.latest('doseLogId', log?.id);
 
 /** Sets a reminder's status and dose, unless it is gone or another dose has completed it. */
 function setReminder({ reminders }, { id, status, doseLogId }) {
@@ -52,7 +50,7 @@ function swapLog(state, before, after) {
       remove: touched,
       add: touched.map((vial) => vialAfterSwap(state, vial, { before, after, doseLogs })),
     }),
-    reminders: state.reminders.update(linkedTo(state, before) ?? [], {
+    reminders: state.reminders.update(completedBy(state, before) ?? [], {
       status: 'pending',
       doseLogId: null,
     }),
@@ -120,7 +118,7 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   const undo = {
     remove: log.id,
     restore: review.edited,
-    reminders: [reminder, linkedTo(state, review.edited)],
+    reminders: [reminder, completedBy(state, review.edited)],
   };
   if (reminder)
     next.reminders = setReminder(next, { id: reminder.id, status: 'completed', doseLogId: log.id });
@@ -143,7 +141,7 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
 
 export function deleteDose(state, { id }, now) {
   const log = existing(state.doseLogs.get(id), 'dose');
-  const undo = { restore: log, reminders: [linkedTo(state, log)] };
+  const undo = { restore: log, reminders: [completedBy(state, log)] };
   const next = swapLog(state, log, null);
   const remixed = remixedVial(state, next, [log]);
   const result = { log, vial: next.vials.get(log.vialId), remixed, undo };

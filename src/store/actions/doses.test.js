@@ -275,8 +275,8 @@ describe('the form opens filled in', () => {
   const opened = (given = {}) => newValues(tracker.state, given, tracker.clock.now);
 
   test('with the last dose, and the vial in use that expires first', async () => {
-    const late = await tracker.vial('5 mg', { mix: { expiresAt: '2027-02-01' } });
-    const soon = await tracker.vial('5 mg', { mix: { expiresAt: '2027-01-06' } });
+    const late = await tracker.vial('5 mg', { mix: { useBy: '2027-02-01' } });
+    const soon = await tracker.vial('5 mg', { mix: { useBy: '2027-01-06' } });
     await tracker.log('0.25 mg', { vialId: late, siteId: 'abd-L-upper' });
     expect(opened()).toMatchObject({
       vialId: soon,
@@ -357,6 +357,17 @@ describe('the form opens filled in', () => {
     await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
     const { warnings } = tracker.review('250 mcg', { vialId: await tracker.vial('10 mg') });
     expect(warnings.map(({ message }) => message)).toContain('250 mcg is now 5 units. It was 10.');
+  });
+
+  test.each([
+    ['0.25 mg', '0.25 mg is now 5 units. It was 10.'],
+    ['500 mcg', '500 mcg is now 10 units. It was 20.'],
+  ])('also for %s, and past a dose that had no vial', async (dose, message) => {
+    const { log } = await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
+    await tracker.log('250 mcg', { peptideId: log.peptideId });
+    const messagesFor = (vialId) => tracker.review(dose, { vialId }).warnings.map((w) => w.message);
+    expect(messagesFor(await tracker.vial('10 mg'))).toContain(message);
+    expect(messagesFor(log.vialId).join()).not.toContain('is now');
   });
 });
 

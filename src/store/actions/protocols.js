@@ -2,7 +2,7 @@ import { pendingReminders } from '@/src/lib/progress/outcomes';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { GRACE } from '@/src/lib/schedule/agenda';
 import { firstDayFrom, slotsOn } from '@/src/lib/schedule/days';
-import { reminderFor } from '@/src/lib/schedule/matching';
+import { completedBy, reminderFor } from '@/src/lib/schedule/matching';
 import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { checkDoseAmount, checkDosePart } from './checks';
@@ -17,7 +17,7 @@ function dropPending(state, id, isDropped = () => true) {
 function claimLoggedDoses(state, { id: protocolId, peptideId }, known, now) {
   let { reminders, doseLogs } = state;
   for (const log of doseLogs.between(now - 2 * GRACE, now)) {
-    if (log.peptideId !== peptideId || reminders.latest('doseLogId', log.id)) continue;
+    if (log.peptideId !== peptideId || completedBy({ reminders }, log)) continue;
     const reminder = reminderFor({ ...state, reminders }, { ...log, protocolId });
     if (reminder?.status !== 'pending' || reminder.date !== dayOf(now)) continue;
     if (known.includes(reminder)) continue;
@@ -54,6 +54,11 @@ function standingAfterEdit({ status, endDate, pausedAt, resumedAt }, edit, now) 
   return pausedAt ? { status: 'paused', pausedAt } : { status: 'active', resumedAt: now };
 }
 
+const DOSE_FIELDS = ['peptideId', 'dose', 'unit', 'part'];
+
+const changesDose = (old, edit) =>
+  DOSE_FIELDS.some((name) => edit[name] !== undefined && edit[name] !== old[name]);
+
 /** Adds a protocol, or with an `id` edits one. Only what is pending changes. */
 export function saveProtocol(initial, { id, ...fields }, now) {
   const state = upToDate(initial, now);
@@ -65,6 +70,7 @@ export function saveProtocol(initial, { id, ...fields }, now) {
     id: id ?? newId(),
     name: fields.name || peptide.name,
     createdAt: old?.createdAt ?? now,
+    doseChangedAt: old && changesDose(old, fields) ? now : old?.doseChangedAt,
     ...(old ? standingAfterEdit(old, fields, now) : { status: 'active' }),
   };
   checkDoseAmount(protocol.dose);

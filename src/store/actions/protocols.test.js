@@ -3,9 +3,10 @@ import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { streaks } from '@/src/lib/progress/streaks';
 import { looseEnds, nextDose, todaysReminders } from '@/src/lib/schedule/agenda';
 import { monthGrid } from '@/src/lib/schedule/month';
-import { DAY, dayOf, HOUR, instantOf, isTime, timeOf } from '@/src/lib/time/days';
+import { DAY, dayOf, HOUR, isTime, timeOf } from '@/src/lib/time/days';
 import { tidyTime } from '@/src/lib/time/typed';
 import { writeOutlook } from '@/src/lib/vials/outlook';
+import { at, scheduled } from '@/test/scheduled';
 import { openTracker } from '@/test/tracker';
 import { deleteDose, undoDose } from './doses';
 import {
@@ -18,39 +19,6 @@ import {
 import { skipReminder } from './reminders';
 import { upkeep } from './upkeep';
 import { discardVial } from './vials';
-
-const at = (moment) => instantOf(...moment.split(' '));
-
-async function scheduled(moment, fields, zone = 'UTC') {
-  setTimeZone(zone);
-  const tracker = await openTracker({ now: at(moment) });
-  const peptideId = await tracker.peptide();
-  const input = {
-    peptideId,
-    dose: '250',
-    scheduleType: 'daily',
-    times: ['08:00'],
-    startDate: moment.slice(0, 10),
-    ...fields,
-  };
-  const { protocolId: id } = await tracker.run(saveProtocol, input);
-  const reminders = (day) => tracker.state.reminders.between(day, day);
-  return {
-    tracker,
-    id,
-    reminders,
-    on: (day) =>
-      reminders(day)
-        .map(({ dueAt, status }) => `${timeOf(dueAt)} ${status}`)
-        .sort(),
-    edit: (changes) => tracker.run(saveProtocol, { ...input, id, ...changes }),
-    log: (more) => tracker.log('250 mcg', { peptideId, ...more }),
-    goTo(next) {
-      tracker.clock.now = at(next);
-      return tracker.run(upkeep);
-    },
-  };
-}
 
 test.each([
   ['Europe/Berlin', '2027-03-20', { times: ['02:30'] }, '2027-03-28', ['03:30 pending']],
@@ -258,7 +226,7 @@ test('a changed time has one alert, and expiry alerts go with a discarded vial',
     times: ['16:00'],
     endDate: '2027-01-06',
   });
-  const vialId = await tracker.vial('5 mg', { mix: { expiresAt: '2027-02-03' } });
+  const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-02-03' } });
   await edit({ times: ['17:50'] });
   const planned = () =>
     plannedAlerts(tracker.state, tracker.clock.now).map(
@@ -274,7 +242,7 @@ test.each([
   ['2027-01-15', '20 doses left at 250 mcg · 2.5 mg left when it expires'],
 ])('a vial that expires on %s shows “%s”', async (expiresAt, outlook) => {
   const { tracker } = await scheduled('2027-01-06 07:00');
-  const vialId = await tracker.vial('5 mg', { mix: { expiresAt } });
+  const vialId = await tracker.vial('5 mg', { mix: { useBy: expiresAt } });
   expect(writeOutlook(tracker.state, tracker.state.vials.get(vialId), tracker.clock.now)).toBe(
     outlook,
   );

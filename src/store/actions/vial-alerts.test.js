@@ -21,19 +21,19 @@ test.each([
   ['15:00', '2027-01-02', ['A vial expired.'], []],
 ])('at %s on 6 January, a use-by of %s raises %j', async (time, expiresAt, now, later) => {
   const tracker = await openTracker({ now: instantOf('2027-01-06', time) });
-  const add = () => tracker.vial('5 mg', { mix: { expiresAt } });
+  const add = () => tracker.vial('5 mg', { mix: { useBy: expiresAt } });
   expect(await alertsFrom(tracker, add)).toEqual(now);
   expect(scheduled(tracker)).toEqual(later);
 });
 
 test('a date that is mended, or whose alert was scheduled, raises no second one', async () => {
   const tracker = await openTracker();
-  const vialId = await tracker.vial('5 mg', { mix: { expiresAt: '2027-01-20' } });
+  const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-01-20' } });
   tracker.clock.now = instantOf('2027-01-15');
   expect(await alertsFrom(tracker, () => tracker.log('1 mg', { vialId }))).toEqual([]);
 
   const redate = (expiresAt) => () =>
-    tracker.run(saveMix, { vialId, unit: 'mg', mix: { expiresAt } });
+    tracker.run(saveMix, { vialId, unit: 'mg', mix: { useBy: expiresAt } });
   expect(await alertsFrom(tracker, redate('2027-01-17'))).toHaveLength(1);
   expect(await alertsFrom(tracker, redate('2027-01-18'))).toEqual([]);
 });

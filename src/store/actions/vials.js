@@ -1,12 +1,13 @@
 import { concentrationAfterTopUp } from '@/src/lib/calculators/top-up';
-import { exact, exactOrNull, toSaved } from '@/src/lib/numbers/exact';
+import { exact, toSaved } from '@/src/lib/numbers/exact';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { dayOf } from '@/src/lib/time/days';
 import { amountLeft, withBalance, withCorrection } from '@/src/lib/vials/ledger';
 import { defaultThreshold, earlierDay } from '@/src/lib/vials/stock';
-import { strengthQuestion } from '@/src/lib/vials/strength-change';
-import { reworkTopUps, replayTopUps } from '@/src/lib/vials/top-ups';
+import { editQuestion } from '@/src/lib/vials/questions';
+import { reworkTopUps, replayTopUps, withoutTopUp } from '@/src/lib/vials/top-ups';
+import { labelUseBy } from '@/src/lib/vials/use-by';
 import { newId } from '../ids';
 
 const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];
@@ -21,13 +22,15 @@ const saved = (state, vial, fields) => ({
 /** The vial in use with this mix. Whatever the mix leaves undefined stays as it was. */
 function mixed(vial, mix, now) {
   const given = MIX_AMOUNTS.filter((name) => mix[name] !== undefined);
-  const useBy = mix.expiresAt === undefined ? vial.expiresAt : mix.expiresAt;
+  const { syringeId = vial.syringeId, useBy = labelUseBy(vial) } = mix;
   return {
     ...vial,
     ...Object.fromEntries(given.map((name) => [name, toSaved(mix[name])])),
-    syringeId: mix.syringeId === undefined ? vial.syringeId : mix.syringeId,
+    syringeId,
     state: vial.state === 'on_hand' ? 'in_use' : vial.state,
     reconstitutedAt: mix.reconstitutedAt ?? vial.reconstitutedAt ?? dayOf(now),
+    useBy,
+    useWithinDays: (mix.useBy === undefined ? vial : mix).useWithinDays,
     expiresAt: earlierDay(useBy, vial.printedExpiry),
   };
 }
@@ -82,10 +85,21 @@ export function topUpVial(state, { vialId, addedMl }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'in_use' || !vial.concentration, 'Only a mixed vial can be topped up.');
   const before = { left: amountLeft(vial), concentration: exact(vial.concentration) };
-  return saved(state, vial, {
+  const { vials } = saved(state, vial, {
     concentration: toSaved(concentrationAfterTopUp(before, exact(addedMl))),
     topUps: [...vial.topUps, { at: now, addedMl: toSaved(addedMl), from: vial.concentration }],
   });
+  return { vials, result: { vialId, at: now } };
+}
+
+/** Takes back the top-up saved `at` an instant. Doses logged since keep their volume. */
+export function removeTopUp(state, { vialId, at }) {
+  const vial = vialWithId(state, vialId);
+  const topUp = existing(
+    vial.topUps.findLast((each) => each.at === at),
+    'top-up',
+  );
+  return saved(state, vial, withoutTopUp(vial, state.doseLogs.where('vialId', vialId), topUp));
 }
 
 export function correctVial(state, { vialId, left }, now) {
@@ -140,7 +154,7 @@ export function editVial(state, { vialId, peptideId, unit, total, printedExpiry,
   };
   const remixed = input.mix ? mixed(relabelled, input.mix, now) : relabelled;
   const edited = toppedUpAgain(vial, remixed, input.mix, logs);
-  const question = strengthQuestion(vial, exactOrNull(edited.concentration), unit);
+  const question = editQuestion(vial, edited, logs);
   return question && !input.confirmed ? { result: { question } } : saved(state, vial, edited);
 }
 

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '@/src/lib/time/days';
 import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
 import { stockNotices } from '@/src/lib/vials/notices';
 import { writeOutlook } from '@/src/lib/vials/outlook';
-import { stockTotals } from '@/src/lib/vials/stock';
+import { sealedVialsToStart, stockTotals } from '@/src/lib/vials/stock';
 import { openTracker, START } from '@/test/tracker';
 import { saveProtocol } from './protocols';
 import {
@@ -12,6 +12,7 @@ import {
   discardVial,
   editVial,
   keepVial,
+  removeTopUp,
   restockVial,
   saveMix,
   startVial,
@@ -36,7 +37,11 @@ async function editThroughForm(vialId, typed) {
 test('starting a vial proposes no use-by date, and never passes the printed expiry', async () => {
   const start = async (printedExpiry, expiresAt) => {
     const vialId = await tracker.vial('5 mg', { diluentMl: null, printedExpiry });
-    await tracker.run(saveMix, { vialId, unit: 'mg', mix: { concentration: '2.5', expiresAt } });
+    await tracker.run(saveMix, {
+      vialId,
+      unit: 'mg',
+      mix: { concentration: '2.5', useBy: expiresAt },
+    });
     return vialOf(vialId);
   };
   expect(await start(null, null)).toMatchObject({ state: 'in_use', expiresAt: null });
@@ -90,7 +95,7 @@ test('a corrected label moves what is left, the concentration and the default th
 });
 
 test('an edit that leaves the mix alone changes nothing else, even after a top-up', async () => {
-  const vialId = await tracker.vial('10 mg', { diluentMl: '3', mix: { expiresAt: '2027-02-01' } });
+  const vialId = await tracker.vial('10 mg', { diluentMl: '3', mix: { useBy: '2027-02-01' } });
   await tracker.run(topUpVial, { vialId, addedMl: '0.7' });
   const before = vialOf(vialId);
   await editThroughForm(vialId, { lowStock: { text: '500', unit: 'mcg' } });
@@ -112,6 +117,73 @@ test('a mended diluent or label keeps the top-up, and asks with the true concent
   // 7.5 mg at 10/3 mg/mL is 2.25 mL, and 3.25 mL after the top-up.
   await editThroughForm(vialId, { amount: { text: '10', unit: 'mg' } });
   expect(vialOf(vialId).concentration).toBe('30/13');
+});
+
+describe('the use-by on the label', () => {
+  const within28Days = { useBy: { given: 'days', days: { text: '28', unit: 'days' } } };
+
+  test('returns when the printed expiry that cut it short is mended', async () => {
+    const vialId = await tracker.vial('5 mg', { printedExpiry: '2027-01-20' });
+    await editThroughForm(vialId, within28Days);
+    expect(vialOf(vialId).expiresAt).toBe('2027-01-20');
+    await editThroughForm(vialId, { printedExpiry: '2028-01-20' });
+    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
+  });
+
+  test('follows a mended day of mixing if it is a number of days, and not if a date', async () => {
+    const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-02-03' } });
+    await editThroughForm(vialId, { mixedOn: '2027-01-05' });
+    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
+    await editThroughForm(vialId, within28Days);
+    await editThroughForm(vialId, { mixedOn: '2027-01-01' });
+    expect(vialOf(vialId).expiresAt).toBe('2027-01-29');
+  });
+
+  test('survives an edit of a vial that was stored with only its expiry', async () => {
+    const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-02-03' } });
+    await tracker.run(({ vials }) => ({ vials: vials.update(vialOf(vialId), { useBy: null }) }));
+    await editThroughForm(vialId, { printedExpiry: '2028-01-20' });
+    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
+  });
+});
+
+describe('removing a top-up', () => {
+  function topUp(vialId, addedMl) {
+    tracker.clock.now += HOUR;
+    return tracker.run(topUpVial, { vialId, addedMl });
+  }
+
+  test('leaves the others, and at last the vial as it was', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const before = vialOf(vialId);
+    const [first, second] = [await topUp(vialId, '10'), await topUp(vialId, '0.5')];
+    await tracker.run(removeTopUp, first);
+    expect(vialOf(vialId).concentration).toBe('2');
+    await tracker.run(removeTopUp, second);
+    expect(vialOf(vialId)).toEqual(before);
+    await expect(tracker.run(removeTopUp, second)).rejects.toThrow('no longer exists');
+  });
+
+  test('keeps a concentration that was stated since', async () => {
+    const vialId = await tracker.vial('5 mg');
+    const first = await topUp(vialId, '1');
+    await tracker.run(saveMix, { vialId, unit: 'mg', mix: { concentration: '5' } });
+    const second = await topUp(vialId, '1');
+    await tracker.run(removeTopUp, first);
+    expect(vialOf(vialId).concentration).toBe('2.5');
+    await tracker.run(removeTopUp, second);
+    expect(vialOf(vialId).concentration).toBe('5');
+  });
+});
+
+test('an edit asks before it changes IU per mg, or a dead space that doses were charged', async () => {
+  const vialId = await tracker.vial('5 mg', { iuPerMg: '3', mix: { deadSpaceMl: '0.84' } });
+  const ask = async (changes) =>
+    (await tracker.run(editVial, { ...vialOf(vialId), vialId, ...changes })).question?.message;
+  expect(await ask({ iuPerMg: '30' })).toContain('It is 3 and would become 30.');
+  await tracker.log('1 mg', { vialId });
+  expect(await ask({ mix: { deadSpaceMl: '0.084' } })).toContain('use Correct amount');
+  expect(await ask({})).toBeUndefined();
 });
 
 test('a restocked vial has the same dead space and syringe, and starts only once', async () => {
@@ -138,7 +210,7 @@ describe('the outlook on 1 mg a day', () => {
     return vialIds.map((id) => writeOutlook(tracker.state, vialOf(id), START).split(' · ')[1]);
   }
   const expiring = (label, expiresAt, diluentMl) =>
-    tracker.vial(label, { diluentMl, mix: { expiresAt } });
+    tracker.vial(label, { diluentMl, mix: { useBy: expiresAt } });
 
   test('uses the vials in turn, whatever their concentration', async () => {
     const vialIds = [
@@ -171,13 +243,22 @@ test.each([
   await expect(editThroughForm(await tracker.vial('5 mg'), typed)).rejects.toThrow(cause);
 });
 
+test('one sealed vial of each size is offered, and none while one in use is not low', async () => {
+  for (const label of ['5 mg', '10 mg', '5 mg']) await tracker.vial(label, { diluentMl: null });
+  const [{ id }] = tracker.state.peptides.all();
+  const offered = () => sealedVialsToStart(tracker.state, id, START).map(({ total }) => total);
+  expect(offered()).toEqual(['5', '10']);
+  await tracker.vial('5 mg');
+  expect(offered()).toEqual([]);
+});
+
 test('a correction cannot pass the label', async () => {
   const vialId = await tracker.vial('5 mg');
   await expect(tracker.run(correctVial, { vialId, left: '5.1' })).rejects.toThrow('0 to 5 mg');
 });
 
 test('the banner tells of low stock, running out and expiry', async () => {
-  const vialId = await tracker.vial('5 mg', { mix: { expiresAt: '2027-01-14' } });
+  const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-01-14' } });
   expect(notices()).toEqual([]);
   tracker.clock.now += DAY;
   expect(notices()).toEqual(['A vial of Sample A expires 14 Jan']);

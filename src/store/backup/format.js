@@ -5,6 +5,7 @@ import {
   amount,
   between,
   day,
+  dayCount,
   demand,
   flag,
   instant,
@@ -26,7 +27,6 @@ export const BACKUP_VERSION = 1;
 const doseUnit = oneOf('mcg', 'mg', 'IU');
 const siteId = oneOf(...SITES.map(({ id }) => id));
 const blendPart = optional(whole(0, BLEND_PARTS.most - 1));
-const dayCount = (least) => optional(whole(least, 100_000));
 const rating = optional(whole(1, 5));
 
 const peptide = record({
@@ -53,10 +53,10 @@ const protocol = record(
     part: blendPart,
     scheduleType: oneOf('daily', 'weekly', 'cycling', 'custom'),
     weekdays: optional(list(whole(0, 6))),
-    cycleOnDays: dayCount(0),
-    cycleOffDays: dayCount(0),
+    cycleOnDays: optional(dayCount(0)),
+    cycleOffDays: optional(dayCount(0)),
     customDates: optional(list(day)),
-    everyNDays: dayCount(1),
+    everyNDays: optional(dayCount(1)),
     times: list(time),
     startDate: day,
     endDate: optional(day),
@@ -64,6 +64,7 @@ const protocol = record(
     createdAt: instant,
     pausedAt: optional(instant),
     resumedAt: optional(instant),
+    doseChangedAt: optional(instant),
     plannedThrough: optional(day),
   },
   { fromFile: withSchedule },

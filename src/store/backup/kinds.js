@@ -139,3 +139,5 @@ export function record(fields, { fromFile = same, toFile = same } = {}) {
   const isObject = (value) => Boolean(value) && typeof value === 'object' && !Array.isArray(value);
   return kind('a record', isObject, read, write);
 }
+
+export const dayCount = (least) => whole(least, 100_000);

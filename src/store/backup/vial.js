@@ -4,6 +4,7 @@ import { defaultThreshold } from '@/src/lib/vials/stock';
 import {
   amount,
   day,
+  dayCount,
   demand,
   instant,
   list,
@@ -87,6 +88,8 @@ export const vial = record(
     reconstitutedAt: optional(day),
     expiresAt: optional(day),
     printedExpiry: optional(day),
+    useBy: optional(day),
+    useWithinDays: optional(dayCount(0)),
     syringeId: optional(text),
     deadSpaceMl: optional(amount),
     iuPerMg: optional(positive),
