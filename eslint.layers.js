@@ -25,8 +25,8 @@ const into = (folders) =>
   `^(@/|(\\.\\./)+)(src/|app/)?(${folders.map((folder) => folder.replace('src/', '')).join('|')})(/|$)`;
 
 const OUTSIDE_THE_APP = {
-  regex: `${into(['test', 'e2e', 'bench', 'scripts', 'server'])}(?!src/limits\\.json$)`,
-  message: 'The app ships without this folder. It shares only limits.json with the server.',
+  regex: `${into(['test', 'e2e', 'bench', 'scripts', 'server'])}(?!src/input/)`,
+  message: 'The app ships without this folder. It shares only server/src/input with the server.',
 };
 
 const STORAGE = {

@@ -20,7 +20,7 @@ test('Sign in names each mistake beside its field', async ({ page }) => {
   await expect(alerts(page)).toHaveText([
     'Enter a name.',
     'Enter a valid email.',
-    'Use at least 8 characters.',
+    'Use a password of at least 8 characters.',
     'Accept the community rules to join.',
   ]);
   await radio(page, 'Sign in').click();

@@ -112,7 +112,7 @@ test('text past the limit and a file that is no photo are refused, and nothing i
 }) => {
   await joinAsNewUser(page, 'Author');
   await post(page, 'x'.repeat(2001));
-  await expect(page.getByRole('alert')).toHaveText('Use at most 2,000 characters.');
+  await expect(page.getByRole('alert')).toHaveText('A post can have at most 2,000 characters.');
   await attachPhoto(page, { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('hi') });
   await expect(words(page, 'That file could not be read as a photo')).toBeVisible();
   await button(page, 'OK').click();

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { postText } from '@/src/lib/community/forms';
+import { postSchema } from '@/src/lib/community/forms';
 import { loadDraft, saveDraft, sendDraft } from '@/src/services/community/drafts';
 import { dropPhoto } from '@/src/services/community/photo-file';
 import { useCommunityCache } from './queries';
@@ -30,7 +30,7 @@ export function useDraft(authorId) {
     setError(null);
     setSending(true);
     try {
-      postText.validateSync(draft.text);
+      postSchema.validateSync({ text: draft.text });
       // Until an answer comes it counts as failed, also if the app is closed meanwhile.
       await change({ failed: true });
       const next = await sendDraft(draft);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { community, refused, succeeds } from '../harness/community.js';
 import { insertMany } from '../harness/database.js';
-import { LIMITS } from '../src/limits.js';
+import { LIMITS } from '../src/input/limits.js';
 
 const textsOf = ({ comments }) => comments.map(({ text }) => text);
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { clientFor } from '../harness/client.js';
 import { refused, sandbox, succeeds } from '../harness/community.js';
 import { allRows, rowsOf } from '../harness/database.js';
-import { LIMITS } from '../src/limits.js';
+import { LIMITS } from '../src/input/limits.js';
 
 const LOGIN = { email: 'author@example.com', password: 'long enough' };
 

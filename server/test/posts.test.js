@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { community, refused, succeeds } from '../harness/community.js';
 import { insertMany, rowsOf } from '../harness/database.js';
-import { LIMITS } from '../src/limits.js';
+import { LIMITS } from '../src/input/limits.js';
 
 const idsOf = (items) => items.map(({ id }) => id);
 

@@ -2,8 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { DAY_MS, digest, findBy, insertIfNew, timestamp } from '../db/rows.js';
 import { ApiError } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { tidyLine } from '../text.js';
+import { LIMITS } from '../input/limits.js';
+import { tidyLine } from '../input/text.js';
 
 const SESSION_MS = 90 * DAY_MS;
 // Checked for unknown emails, so that they take as long as a wrong password.

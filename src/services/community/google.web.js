@@ -1,4 +1,4 @@
-import { AuthRequest } from 'expo-auth-session/build/AuthRequest';
+import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 

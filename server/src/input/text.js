@@ -4,8 +4,11 @@ const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 export const isVisible = (text) => VISIBLE.test(text ?? '');
 
+// The app runs this too, and cannot count on toWellFormed on a phone.
+const wellFormed = (character) => character.replace(/^[\ud800-\udfff]$/, '\ufffd');
+
 /** Changes no more than this, since the app compares a post's answer with what it sent. */
-export const tidyText = (text) => text.toWellFormed().trim();
+export const tidyText = (text) => Array.from(text, wellFormed).join('').trim();
 
 export function tidyLine(text) {
   const line = tidyText(text.replace(UNFIT_FOR_A_LINE, '')).replace(/\s+/g, ' ');
@@ -14,5 +17,5 @@ export function tidyLine(text) {
 
 export const tidyEmail = (email) => tidyLine(email).normalize().toLowerCase();
 
-/** Counts code points, as the app's forms do. */
+/** Counts code points, so that an emoji is one character. */
 export const lengthOf = (text) => [...text].length;
