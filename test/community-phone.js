@@ -38,7 +38,7 @@ export const secureStore = {
 
 class File {
   constructor(...parts) {
-    this.uri = parts.join('/');
+    this.uri = parts.map((part) => part.uri ?? part).join('');
   }
   get exists() {
     return phone.files.has(this.uri);
@@ -51,7 +51,10 @@ class File {
   }
 }
 
-export const fileSystem = { File, Paths: { document: 'documents', cache: 'cache' } };
+export const fileSystem = {
+  File,
+  Paths: { document: { uri: 'documents/' }, cache: { uri: 'cache/' } },
+};
 
 const permissionOf = (source) => async () => ({ status: phone.permissions[source] });
 
@@ -64,6 +67,7 @@ const promptFor = (source) => async () => {
 
 const pickerOf = (source) => async () => {
   if (phone.permissions[source] !== 'granted') throw new Error('Missing permission.');
+  phone.files.set('cache/photo.heic', { format: 'heic' });
   return { assets: [{ uri: 'cache/photo.heic', width: 4032, height: 3024 }] };
 };
 

@@ -127,8 +127,9 @@ describe('photos', () => {
       await type('New post', 'Week one');
       phone.backend.mode = 'down';
       await press('Post');
-      phone.files.forEach((_, uri) => uri.startsWith('cache/') && phone.files.delete(uri));
-      expect([...phone.files.values()]).toEqual([{ format: 'jpeg', width: 1280 }]);
+      expect([...phone.files]).toEqual([
+        [expect.stringMatching(/^documents/), { format: 'jpeg', width: 1280 }],
+      ]);
 
       phone.backend.mode = 'up';
       await relaunch();

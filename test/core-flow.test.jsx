@@ -1,8 +1,17 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { act } from 'react';
-import { Alert, Platform } from 'react-native';
-import { answerAlert, launchAsNewUser, mixVial, press, relaunch, type } from './phone';
+import { Alert, Platform, StyleSheet } from 'react-native';
+import {
+  answerAlert,
+  keyboard,
+  KEYBOARD_HEIGHT,
+  launchAsNewUser,
+  mixVial,
+  press,
+  relaunch,
+  type,
+} from './phone';
 
 beforeEach(async () => {
   await launchAsNewUser();
@@ -29,6 +38,14 @@ test('a dose of more than is left asks through the system alert', async () => {
   expect(Alert.alert.mock.lastCall[0]).toBe('More than is left');
   await answerAlert('Log anyway');
   expect(await screen.findByText('Saved 6 mg · 0 mg left')).toBeOnTheScreen();
+});
+
+test('a save that is refused says so above the keyboard', async () => {
+  await keyboard('keyboardDidShow');
+  await press('Save dose');
+  const dock = screen.UNSAFE_getByProps({ role: 'status' });
+  expect(within(dock).getByText('Check the fields marked in red.')).toBeOnTheScreen();
+  expect(StyleSheet.flatten(dock.props.style).bottom).toBeGreaterThan(KEYBOARD_HEIGHT);
 });
 
 test('a dose is backdated with the system’s date picker', async () => {

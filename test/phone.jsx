@@ -1,12 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Alert } from 'react-native';
+import { Alert, DeviceEventEmitter } from 'react-native';
 import { act } from 'react';
 import { App } from '@/app/App';
+import { greedyRows } from './phone-layout';
 
+/** Presses a control, and checks that what follows would lay out as it does in a browser. */
 export const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name });
+  const [control] = await screen.findAllByRole(role, { name });
   // A press can wait on a dialog, so it is not awaited itself.
   await act(async () => void fireEvent.press(control));
+  expect(greedyRows(screen.toJSON())).toEqual([]);
 };
 
 export const type = async (label, text) => {
@@ -15,6 +18,13 @@ export const type = async (label, text) => {
 };
 
 export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const KEYBOARD_HEIGHT = 300;
+
+export const keyboard = (event) =>
+  act(async () =>
+    DeviceEventEmitter.emit(event, { endCoordinates: { height: KEYBOARD_HEIGHT, screenY: 500 } }),
+  );
 
 /** Presses a button on the system alert that was shown last. */
 export const answerAlert = (text) =>

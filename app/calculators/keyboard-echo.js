@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 /*
  * A keyboard can cover the result: on a small phone, or under a long form. While one is up, the
@@ -19,14 +20,8 @@ export function useEcho(text) {
 
 /** The screen's side: the `echo` to show, and `report` for the context, null with no keyboard. */
 export function useEchoListener() {
-  const [isTyping, setTyping] = useState(false);
+  const isTyping = useKeyboardHeight() > 0;
   const [echo, setEcho] = useState(null);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setTyping(true)),
-      Keyboard.addListener('keyboardDidHide', () => setTyping(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
+  useAnnouncement(echo);
   return { echo, report: isTyping ? setEcho : null };
 }

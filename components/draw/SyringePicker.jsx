@@ -22,7 +22,7 @@ export const SyringePicker = memo(function SyringePicker({ value, onChange }) {
     <>
       <Tappable aria-label={`Syringe: ${name}`} style={styles.target} onPress={() => setOpen(true)}>
         <Row nowrap style={styles.pill}>
-          <Text variant="captionStrong" tone="accent" grow>
+          <Text variant="captionStrong" tone="accent" style={styles.name}>
             {name}
           </Text>
           <Icon name="chevron-down" tone="accent" size={14} />
@@ -43,6 +43,7 @@ export const SyringePicker = memo(function SyringePicker({ value, onChange }) {
 
 const useStyles = themedStyles((palette) => ({
   target: { alignSelf: 'flex-start', maxWidth: '100%' },
+  name: { flexShrink: 1 },
   pill: {
     gap: space.xs,
     paddingHorizontal: space.md,

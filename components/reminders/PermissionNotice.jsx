@@ -21,18 +21,19 @@ export function PermissionNotice() {
     setStatus(await permission());
   }
 
-  if (!status) return null;
-  if (status === 'granted') return PLATFORM_NOTE && <Notice tone="accent" text={PLATFORM_NOTE} />;
-  const denied = status === 'denied';
+  const [granted, denied] = [status === 'granted', status === 'denied'];
+  if (!status || (granted && !PLATFORM_NOTE)) return null;
   const text = [
-    'Notifications are off, so reminders will not alert you. They still show in the app.',
+    !granted &&
+      'Notifications are off, so reminders will not alert you. They still show in the app.',
     denied && !openSystemSettings && 'You can allow them in your browser’s settings.',
     PLATFORM_NOTE,
   ];
+  const mayAsk = !granted && !denied;
   return (
-    <Notice text={text.filter(Boolean).join(' ')}>
-      {denied ? null : <Button title="Allow reminders" onPress={allow} />}
-      {denied && openSystemSettings ? (
+    <Notice tone={granted ? 'accent' : 'caution'} text={text.filter(Boolean).join(' ')}>
+      {mayAsk ? <Button title="Allow reminders" onPress={allow} /> : null}
+      {!mayAsk && openSystemSettings ? (
         <Button title="Open phone settings" onPress={openSystemSettings} />
       ) : null}
     </Notice>

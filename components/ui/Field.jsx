@@ -1,9 +1,12 @@
+import { Platform } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Column } from './layout';
 import { Text } from './Text';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" variant="captionStrong" tone="alarm">
       {message}
@@ -31,6 +34,9 @@ export function Field({ label, hint, error, style, children }) {
   );
 }
 
+// On Android, an outline that is added to a text box resets its padding.
+const inBrowser = (style) => Platform.select({ web: style });
+
 export const useInputStyles = themedStyles((palette) => ({
   box: {
     minHeight: TOUCH_TARGET,
@@ -45,9 +51,7 @@ export const useInputStyles = themedStyles((palette) => ({
   multiline: { minHeight: TOUCH_TARGET * 2, textAlignVertical: 'top' },
   focused: {
     borderColor: palette.accent,
-    outlineColor: palette.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
+    ...inBrowser({ outlineColor: palette.accent, outlineStyle: 'solid', outlineWidth: 1 }),
   },
-  invalid: { borderColor: palette.alarm, outlineColor: palette.alarm },
+  invalid: { borderColor: palette.alarm, ...inBrowser({ outlineColor: palette.alarm }) },
 }));

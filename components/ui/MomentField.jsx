@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Field } from './Field';
 import { Column, Row } from './layout';
 import { MomentInput } from './MomentInput';
 
 /** A calendar day ("2027-01-06"), or with mode "time" a time of day ("08:00"). Blank is ''. */
-export function MomentField({ label, mode = 'date', value, onChange, optional, hint, error }) {
+export function MomentField({ label, mode = 'date', value, onChange, optional, error, ...field }) {
   return (
-    <Field label={label} hint={hint} error={error} style={styles.field}>
+    <Field label={label} error={error} {...field}>
       <Row nowrap>
         <Column grow>
           <MomentInput
@@ -29,5 +28,3 @@ export function MomentField({ label, mode = 'date', value, onChange, optional, h
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, minWidth: 130 } });

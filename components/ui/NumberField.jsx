@@ -76,6 +76,7 @@ export function NumberField(props) {
           onChangeText={type}
           invalid={Boolean(message)}
           inputMode={field.whole ? 'numeric' : 'decimal'}
+          enterKeyHint="done"
           autoComplete="off"
           autoCorrect={false}
           style={[styles.box, { width: boxWidth }]}
@@ -86,6 +87,7 @@ export function NumberField(props) {
             options={units}
             value={reading.unit}
             onChange={chooseUnit}
+            snug
           />
         ) : null}
         {units.length === 1 || (!units.length && (inline || accessory)) ? (

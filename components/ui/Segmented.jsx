@@ -6,8 +6,11 @@ import { asOption } from './options';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** One choice among a few. `options` are strings or {value, label}. */
-export function Segmented({ label, options, value, onChange, style }) {
+/**
+ * One choice among a few. `options` are strings or {value, label}. Beside another control it has to
+ * be `snug`, or a phone gives it the whole row.
+ */
+export function Segmented({ label, options, value, onChange, snug, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -18,7 +21,7 @@ export function Segmented({ label, options, value, onChange, style }) {
             key={option.label}
             role="radio"
             aria-checked={chosen}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, snug && styles.snug, chosen && styles.chosen]}
             onPress={() => {
               tick();
               onChange(option.value);
@@ -49,5 +52,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.sunken,
   },
+  snug: { flexGrow: 0 },
   chosen: { backgroundColor: palette.card },
 }));

@@ -2,13 +2,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Floats clear of the tab bar and of a form's Save button. Taps pass through all but its action. */
+/** Floats clear of the tab bar, the keyboard and Save. Taps pass through all but its action. */
 export function Toast({ toast, onClose }) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.xl;
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + TAB_BAR_HEIGHT + space.xl;
   return (
     <View role="status" style={[styles.dock, { bottom }]}>
       {toast ? (

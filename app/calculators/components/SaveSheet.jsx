@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { UseByField } from '@/components/vials/UseByField';
 import { useData } from '@/context/data';
+import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { useNow } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { describeMix } from '@/src/lib/calculators/describe';
@@ -40,6 +41,7 @@ export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
     defaultValues: saveValues(mix, saved),
     context: { mix, vials, today },
   });
+  const mayLeave = useConfirmLeaving(form);
   const [vialId, peptideId] = form.watch(['vialId', 'peptideId']);
   const target = vials.find(vialId);
   const asks = questionsFor({ mix, target, peptideId });
@@ -56,7 +58,7 @@ export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
   });
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={async () => (await mayLeave()) && onClose()}>
       <Text tone="muted">{describeMix(answer, syringe)}</Text>
       {fitting.length ? (
         <FormField

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FieldError } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/layout';
 import { MomentField } from '@/components/ui/MomentField';
@@ -14,11 +15,13 @@ export function WhenField({ form, now }) {
       <Row>
         <MomentField
           label="Date"
+          style={styles.half}
           value={when.day}
           onChange={(day) => field.onChange({ ...when, day })}
         />
         <MomentField
           label="Time"
+          style={styles.half}
           mode="time"
           value={when.time}
           onChange={(time) => field.onChange({ ...when, time })}
@@ -28,3 +31,5 @@ export function WhenField({ form, now }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 } });

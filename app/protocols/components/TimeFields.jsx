@@ -16,6 +16,7 @@ function TimeField({ value, onChange, ...props }) {
       as={MaskInput}
       mask={timeMask}
       inputMode="numeric"
+      enterKeyHint="done"
       placeholder="HH:mm"
       maxLength={5}
       value={value}

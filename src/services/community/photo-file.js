@@ -3,10 +3,17 @@ import { File, Paths } from 'expo-file-system';
 // Found by name each time, because an iOS update moves the documents folder.
 const fileOf = (photo) => new File(Paths.document, photo);
 
+/** Deletes a working copy that the picker or the converter made, and never anything else. */
+export function dropCopy(uri) {
+  const copy = uri.startsWith(Paths.cache.uri) && new File(uri);
+  if (copy?.exists) copy.delete();
+}
+
 /** Moves a picked photo out of the cache, which the system may clear. */
 export async function keepPhoto(uri) {
   const photo = `draft-${Date.now()}.jpg`;
   await new File(uri).copy(fileOf(photo));
+  dropCopy(uri);
   return photo;
 }
 

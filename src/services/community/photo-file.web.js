@@ -1,5 +1,7 @@
 const blobOf = async (uri) => (await fetch(uri)).blob();
 
+export const dropCopy = (uri) => URL.revokeObjectURL(uri);
+
 /** A blob address dies with the page, so the draft holds the photo itself. */
 export async function keepPhoto(uri) {
   const blob = await blobOf(uri);

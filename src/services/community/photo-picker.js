@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { keepPhoto } from './photo-file';
+import { dropCopy, keepPhoto } from './photo-file';
 
 const LONGEST_SIDE = 1280;
 
@@ -42,8 +42,10 @@ export async function pickPhoto(source) {
   if (!(await ask()).granted) return null;
   const { assets } = await launch({ mediaTypes: ['images'] });
   if (!assets) return null;
-  const jpeg = await asSmallJpeg(assets[0]).catch(() => {
-    throw new Error('That file could not be read as a photo. Choose another.');
-  });
+  const jpeg = await asSmallJpeg(assets[0])
+    .catch(() => {
+      throw new Error('That file could not be read as a photo. Choose another.');
+    })
+    .finally(() => dropCopy(assets[0].uri));
   return keepPhoto(jpeg);
 }

@@ -1,11 +1,22 @@
+import { AppState } from 'react-native';
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { GRACE } from '@/src/lib/schedule/agenda';
-import { cancel, permission, requestPermission, schedule, scheduledIds } from './local';
+import {
+  cancel,
+  MAY_BE_LATE,
+  permission,
+  requestPermission,
+  schedule,
+  scheduledIds,
+} from './local';
 
 let queue = Promise.resolve();
 
 // A force stop on Android clears the alarms but not the list of them, so each run sets its own.
 const setInThisRun = new Set();
+
+// An alarm set before exact ones were allowed stays inexact, and that is done outside the app.
+if (MAY_BE_LATE) AppState.addEventListener('change', () => setInThisRun.clear());
 
 // Tracking never waits on an alert or fails with one, and the next sync tries again.
 const inTurn = (task) => (queue = queue.then(task).catch(() => {}));

@@ -3,7 +3,12 @@ import { Linking, Platform } from 'react-native';
 
 const channelId = 'reminders';
 
-export const PLATFORM_NOTE = null;
+// From Android 14 exact alarms start off, and the library cannot tell whether they are allowed.
+export const MAY_BE_LATE = Platform.OS === 'android' && Platform.Version >= 34;
+
+export const PLATFORM_NOTE = MAY_BE_LATE
+  ? 'Reminders can come late unless “Alarms & reminders” is allowed for this app.'
+  : null;
 
 export const openSystemSettings = () => Linking.openSettings();
 

@@ -6,6 +6,8 @@ const WORKER = '/alerts-worker.js';
 const waiting = new Map();
 const handlers = new Set();
 
+export const MAY_BE_LATE = false;
+
 export const PLATFORM_NOTE = 'In a browser, reminders can alert you only while this page is open.';
 
 export const openSystemSettings = null;
