@@ -95,3 +95,23 @@ test('changing the date keeps what was typed and that date’s other fields', as
   await expect(words(page, 'Latest 7 hours on 5 Jan 2027')).toBeVisible();
   await expect(words(page, 'Latest 4 of 5 on 6 Jan 2027')).toBeVisible();
 });
+
+test('changing the date moves only the symptoms that were just entered', async ({ page }) => {
+  await onboard(page);
+  const ticked = page.getByRole('checkbox', { checked: true });
+  for (const [symptom, date] of [
+    ['Headache', '2027-01-05'],
+    ['Nausea', '2027-01-06'],
+  ]) {
+    await page.goto('/check-in');
+    await momentInput(page, 'Date').fill(date);
+    await page.getByRole('checkbox', { name: symptom }).click();
+    await button(page, 'Save check-in').click();
+    await expect(toast(page)).toHaveText('Check-in saved');
+  }
+  await page.goto('/check-in');
+  await page.getByRole('checkbox', { name: 'Fatigue' }).click();
+  await expect(ticked).toHaveText(['Nausea', 'Fatigue']);
+  await momentInput(page, 'Date').fill('2027-01-05');
+  await expect(ticked).toHaveText(['Headache', 'Fatigue']);
+});

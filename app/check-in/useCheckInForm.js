@@ -3,6 +3,7 @@ import { useAct, useStore } from '@/context/data';
 import { useToast } from '@/context/toast';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { dayOf, isDay } from '@/src/lib/time/days';
+import { withSymptoms } from '@/src/lib/wellness/entries';
 import { checkInInput, checkInSchema, checkInValues } from '@/src/lib/wellness/form';
 import { saveCheckIn } from '@/src/store/actions/wellness';
 
@@ -33,14 +34,25 @@ export function useCheckInForm(now) {
     if (!isDay(date)) return;
     form.reset(checkInValues(store.getState(), date, weight.unit));
     for (const [name, value] of Object.entries(entered.current)) {
-      form.setValue(name, value, { shouldDirty: true });
+      const shown = name === 'symptoms' ? withSymptoms(form.getValues(name), value) : value;
+      form.setValue(name, shown, { shouldDirty: true });
     }
+  }
+
+  // Only the symptoms that the user touched move to another date.
+  function noteSymptoms(symptoms, previous) {
+    entered.current.symptoms = symptoms.filter(
+      ({ tag, severity }) =>
+        entered.current.symptoms?.some((own) => own.tag === tag) ||
+        !previous.some((old) => old.tag === tag && old.severity === severity),
+    );
   }
 
   function noteChange(name, value, previous) {
     // A saved weight is restated in the other unit, whereas a typed figure keeps its digits.
     const restates = name === 'weight' && !entered.current.weight && value.text === previous.text;
     if (name === 'date' || restates) showEntry();
+    else if (name === 'symptoms') noteSymptoms(value, previous);
     else entered.current[name] = value;
   }
 

@@ -21,6 +21,8 @@ import { PatternFields } from './components/PatternFields';
 import { TimeFields } from './components/TimeFields';
 import { useProtocolActions } from './useProtocolActions';
 
+const STAYS_ENDED = 'Protocol saved. It has ended, so create a new one to be reminded.';
+
 function ProtocolMenu({ protocol, name, beforeDelete }) {
   const { toggle, end, remove } = useProtocolActions(protocol, { beforeDelete });
   return <MenuButton kind="quiet" title={name} actions={[toggle, end, remove]} />;
@@ -39,7 +41,7 @@ function ProtocolEditor({ protocol }) {
       if (result.problem) {
         form.setError(values.endDate ? 'endDate' : 'customDates', { message: result.problem });
       }
-      toast({ text: result.problem ?? 'Protocol saved' });
+      toast({ text: result.problem ?? (result.staysEnded ? STAYS_ENDED : 'Protocol saved') });
       return !result.problem;
     },
   });

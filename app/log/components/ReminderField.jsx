@@ -4,11 +4,12 @@ import { reminderFor } from '@/src/lib/schedule/matching';
 
 /** Which reminder a dose completes. */
 export function ReminderField({ form, review: { state, draft, now } }) {
-  if (!state.protocols.latest('peptideId', draft.peptideId)) return null;
+  const reminder = reminderFor(state, draft);
+  if (!reminder && !state.protocols.latest('peptideId', draft.peptideId)) return null;
   return (
     <Select
       label="Completes"
-      value={reminderFor(state, draft)?.id ?? null}
+      value={reminder?.id ?? null}
       options={reminderChoices(state, draft, now)}
       onChange={(id) => form.setValue('reminder', { id }, { shouldDirty: true })}
     />

@@ -1,4 +1,4 @@
-import { addDays, instantOf } from '../time/days';
+import { addDays, dayOf, instantOf } from '../time/days';
 import { writeLeft } from '../vials/describe';
 import { daysToExpiry, EXPIRY_NOTICE_DAYS } from '../vials/stock';
 
@@ -34,11 +34,15 @@ export function expiryAlert(state, batch, instant) {
   };
 }
 
+/** When a vial's expiry alerts are due, less those on a day that it has noted as `alerted`. */
+export const expiryInstants = (vial) =>
+  [EXPIRY_NOTICE_DAYS, 0]
+    .map((daysBefore) => expiryInstant(vial, daysBefore))
+    .filter((at) => !vial.alerted.includes(dayOf(at)));
+
 export const scheduledExpiryAlerts = (state, vials) =>
   expiryBatches(vials).flatMap((batch) =>
-    [EXPIRY_NOTICE_DAYS, 0]
-      .map((daysBefore) => expiryInstant(batch[0], daysBefore))
-      .map((at) => ({ at, ...expiryAlert(state, batch, at) })),
+    expiryInstants(batch[0]).map((at) => ({ at, ...expiryAlert(state, batch, at) })),
   );
 
 /** The expiry condition that a vial is in, if the time to schedule its alert has passed. */

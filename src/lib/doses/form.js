@@ -105,7 +105,7 @@ function linkedRecords(state, { vialId, reminderId }) {
     protocol,
     peptideId: (protocol ?? vial)?.peptideId,
     vial: fits ? vial : null,
-    reminder: protocol && isFreeFor(reminder) ? reminder : null,
+    reminder: reminder && isFreeFor(reminder) ? reminder : null,
   };
 }
 
@@ -119,8 +119,8 @@ function dueDose(state, peptideId, now) {
 export function newValues(state, given, now) {
   const { vial, reminder, protocol, ...linked } = linkedRecords(state, given);
   const named = state.peptides.get(linked.peptideId ?? given.peptideId);
-  // A calculator's dose must not be put down to a peptide that the user never named.
-  const peptideId = named?.id ?? (given.amount ? null : likelyPeptideId(state));
+  // A calculator's dose, or a deleted protocol's, is never put down to a peptide by guessing.
+  const peptideId = named?.id ?? (given.amount || reminder ? null : likelyPeptideId(state));
   const isCatchingUp = reminder && !given.takenNow && now - reminder.dueAt >= GRACE;
   const at = isCatchingUp ? reminder.dueAt : now;
   const due = protocol ? doseOf(protocol) : dueDose(state, peptideId, now);

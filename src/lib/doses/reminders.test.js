@@ -1,5 +1,7 @@
+import { saveDose } from '@/src/store/actions/doses';
+import { deleteProtocol } from '@/src/store/actions/protocols';
 import { at, scheduled } from '@/test/scheduled';
-import { reminderFor } from '../schedule/matching';
+import { isLoggable, reminderFor } from '../schedule/matching';
 import { reminderChoices } from './choices';
 import { draftOf, editValues, newValues, whenOf } from './form';
 
@@ -71,4 +73,18 @@ describe('a missed dose that was taken at its time', () => {
     const given = { reminderId: reminders('2027-01-06')[0].id };
     expect(newValues(tracker.state, given, tracker.clock.now).vialId).toBe(vialId);
   });
+});
+
+test('a deleted protocol’s missed reminder is completed once the user names the dose', async () => {
+  const { tracker, id, goTo, log, reminders, on } = await wednesdays();
+  await goTo('2027-01-08 09:00');
+  await log();
+  await tracker.run(deleteProtocol, { id });
+  const [missed] = reminders('2027-01-06');
+  expect(isLoggable(missed, tracker.clock.now)).toBe(true);
+  const opened = newValues(tracker.state, { reminderId: missed.id }, tracker.clock.now);
+  expect(opened).toMatchObject({ peptideId: null, dose: { text: '' } });
+  const named = { ...opened, peptideId: peptideIdOf(tracker), dose: { text: '1', unit: 'mg' } };
+  await tracker.run(saveDose, draftOf(named, { given: {} }));
+  expect(on('2027-01-06')).toEqual(['08:00 completed']);
 });

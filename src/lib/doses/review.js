@@ -63,14 +63,10 @@ const WARNINGS = {
     return describeChangeSince(last, { dose: draft, mix, parts: mix.parts, syringe });
   },
 
-  'dose-changed': ({ state, draft }) => {
-    const protocol = !draft.amount && state.protocols.get(draft.protocolId);
-    return (
-      protocol &&
-      hadOtherDose(protocol, draft.takenAt) &&
-      'This protocol’s dose was changed after this time. Enter the dose that you took.'
-    );
-  },
+  'dose-changed': ({ state, draft }) =>
+    !draft.amount &&
+    hadOtherDose(state.protocols.get(draft.protocolId), draft.takenAt) &&
+    'This protocol’s dose was changed after this time. Enter the dose that you took.',
 
   // A weekly dose taken a day early leaves its reminder open, which invites a second.
   'recent-extra': ({ state, draft, edited, peptide, now }) => {

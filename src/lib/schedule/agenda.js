@@ -23,11 +23,12 @@ export const agendaOn = (state, day) =>
     byDueTime,
   );
 
+export const remindersOn = ({ reminders }, protocolId, day) =>
+  reminders.between(day, day).filter((each) => each.protocolId === protocolId);
+
 /** The stored reminder for one of a protocol's times on a day, if there is one. */
-export const reminderAt = ({ reminders }, { protocolId, date, time }) =>
-  reminders
-    .between(date, date)
-    .find((each) => each.protocolId === protocolId && each.time === time);
+export const reminderAt = (state, { protocolId, date, time }) =>
+  remindersOn(state, protocolId, date).find((each) => each.time === time);
 
 /** Every dose still to take, soonest first, for as many days as asked. */
 export function* dosesAhead(state, now, days) {
@@ -61,7 +62,8 @@ export function todaysReminders(state, now) {
   return state.reminders
     .between(addDays(today, -1), today)
     .filter(
-      ({ date, status, protocolId }) => protocolId && (date === today || status === 'pending'),
+      ({ date, status, protocolId, doseLogId }) =>
+        (protocolId || doseLogId) && (date === today || status === 'pending'),
     )
     .sort(byDueTime);
 }

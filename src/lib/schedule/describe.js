@@ -3,7 +3,7 @@ import { writeFullDay, writeNearDay } from '../time/write';
 import { factLine } from '../words';
 import { nextDose } from './agenda';
 import { dueTimeOf, writeSchedule } from './days';
-import { doseOf } from './protocols';
+import { doseOf, nameOf } from './protocols';
 
 /** "yesterday at 08:00". */
 export const writeDue = (reminder, now) =>
@@ -11,6 +11,14 @@ export const writeDue = (reminder, now) =>
 
 export const writeProtocolDose = ({ peptides }, protocol) =>
   writeNamedDose(doseOf(protocol), peptides.get(protocol.peptideId));
+
+/** A reminder goes by its protocol's name, unless its dose was of a peptide that this no longer has. */
+export function nameReminder(state, { protocolId, doseLogId }) {
+  const protocol = state.protocols.get(protocolId);
+  const log = state.doseLogs.get(doseLogId);
+  if (log && log.peptideId !== protocol?.peptideId) return state.peptides.get(log.peptideId).name;
+  return protocol ? nameOf(state, protocol) : 'Deleted protocol';
+}
 
 export const writeScheduleAndDates = (protocol) =>
   factLine(

@@ -43,5 +43,5 @@ export function reminderFor(state, draft) {
 }
 
 /** Whether a dose can be logged for it: it is stored, still open, and not far ahead. */
-export const isLoggable = ({ id, protocolId, status, dueAt }, now) =>
-  Boolean(id && protocolId) && status !== 'completed' && dueAt - now <= GRACE;
+export const isLoggable = ({ id, status, dueAt }, now) =>
+  Boolean(id) && status !== 'completed' && dueAt - now <= GRACE;

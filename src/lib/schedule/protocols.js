@@ -4,7 +4,7 @@ export const activeProtocols = ({ protocols }) =>
 export const doseOf = ({ dose, unit, part }) => ({ amount: dose, unit, part });
 
 /** Whether a protocol's dose or peptide has been edited since an instant. */
-export const hadOtherDose = ({ doseChangedAt }, instant) => instant < doseChangedAt;
+export const hadOtherDose = (protocol, instant) => instant < protocol?.doseChangedAt;
 
 /** A backup may leave a protocol unnamed. */
 export const nameOf = ({ peptides }, { name, peptideId }) => name || peptides.get(peptideId).name;

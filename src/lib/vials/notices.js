@@ -1,4 +1,3 @@
-import { lastDose } from '../doses/history';
 import { writeTyped } from '../numbers/write';
 import { DAY } from '../time/days';
 import { writeExpiry, writeLeft } from './describe';
@@ -17,7 +16,8 @@ function runOutNotices(state, open, now) {
   const recent = state.doseLogs.between(now - RUN_OUT_NOTICE, now + DAY);
   return [...new Set(recent.map((log) => log.peptideId))]
     .filter((peptideId) => !open.some((vial) => vial.peptideId === peptideId))
-    .map((peptideId) => state.vials.get(lastDose(state, peptideId).vialId))
+    .map((peptideId) => recent.findLast((log) => log.peptideId === peptideId && log.vialId))
+    .map((log) => state.vials.get(log?.vialId))
     .filter((vial) => vial?.state === 'empty')
     .map((vial) => ({
       vialId: vial.id,

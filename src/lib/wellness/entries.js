@@ -16,3 +16,8 @@ export const withTags = (symptoms, tags) =>
 
 export const withSeverity = (symptoms, tag, severity) =>
   symptoms.map((symptom) => (symptom.tag === tag ? { tag, severity } : symptom));
+
+/** The symptoms with `others` laid over them, one for each tag. */
+export const withSymptoms = (symptoms, others) => [
+  ...new Map([...symptoms, ...others].map((symptom) => [symptom.tag, symptom])).values(),
+];

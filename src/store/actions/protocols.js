@@ -1,50 +1,10 @@
-import { pendingReminders } from '@/src/lib/progress/outcomes';
 import { existing, refuseIf } from '@/src/lib/refusal';
-import { GRACE } from '@/src/lib/schedule/agenda';
-import { firstDayFrom, slotsOn } from '@/src/lib/schedule/days';
-import { completedBy, reminderFor } from '@/src/lib/schedule/matching';
+import { firstDayFrom } from '@/src/lib/schedule/days';
 import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { checkDoseAmount, checkDosePart } from './checks';
-import { planReminders, upToDate } from './upkeep';
-
-function dropPending(state, id, isDropped = () => true) {
-  const remove = pendingReminders(state).filter((r) => r.protocolId === id && isDropped(r));
-  return { ...state, reminders: state.reminders.change({ remove }) };
-}
-
-/** A dose logged before its reminder existed still completes it. `known` reminders did exist. */
-function claimLoggedDoses(state, { id: protocolId, peptideId }, known, now) {
-  let { reminders, doseLogs } = state;
-  for (const log of doseLogs.between(now - 2 * GRACE, now)) {
-    if (log.peptideId !== peptideId || completedBy({ reminders }, log)) continue;
-    const reminder = reminderFor({ ...state, reminders }, { ...log, protocolId });
-    if (reminder?.status !== 'pending' || reminder.date !== dayOf(now)) continue;
-    if (known.includes(reminder)) continue;
-    if (reminder.dueAt > now && dayOf(log.takenAt) !== reminder.date) continue;
-    reminders = reminders.update(reminder, { status: 'completed', doseLogId: log.id });
-    doseLogs = doseLogs.update(log, { protocolId });
-  }
-  return { ...state, reminders, doseLogs };
-}
-
-/** Plans a protocol afresh from today. A reminder at one of today's times is left as it is. */
-function replan(state, id, now) {
-  const protocol = state.protocols.get(id);
-  if (protocol.status !== 'active') return upToDate(state, now);
-  const today = dayOf(now);
-  const times = slotsOn(protocol, today).map(({ time }) => time);
-  const isOutdated = ({ date, time }) => date > today || (date === today && !times.includes(time));
-  const planned = planReminders(
-    dropPending(state, id, isOutdated),
-    protocol,
-    today,
-    now,
-    now - GRACE,
-  );
-  const known = state.reminders.between(today, today);
-  return upToDate(claimLoggedDoses(planned, protocol, known, now), now);
-}
+import { dropPending, replan } from './replan';
+import { upToDate } from './upkeep';
 
 /** A protocol that ran to its end date carries on when that date is moved on or cleared. */
 function standingAfterEdit({ status, endDate, pausedAt, resumedAt }, edit, now) {
@@ -83,8 +43,8 @@ export function saveProtocol(initial, { id, ...fields }, now) {
   }
   const protocols = state.protocols.change({ remove: old ? [old] : [], add: [protocol] });
   return {
-    ...replan({ ...state, protocols }, protocol.id, now),
-    result: { protocolId: protocol.id },
+    ...replan({ ...state, protocols }, protocol.id, now, old),
+    result: { protocolId: protocol.id, staysEnded: protocol.status === 'ended' },
   };
 }
 

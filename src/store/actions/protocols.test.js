@@ -269,9 +269,13 @@ test('an edit leaves a pending time that it does not touch, and an extra dose an
 test('a protocol can be edited after its last dose, and ended by a date in the past', async () => {
   const plan = await scheduled('2027-01-06 08:00', { ...WEDNESDAYS, endDate: '2027-01-10' });
   await plan.goTo('2027-01-08 08:00');
-  expect(await plan.edit({ name: 'Renamed' })).toEqual({ protocolId: plan.id });
+  expect(await plan.edit({ name: 'Renamed' })).toEqual({ protocolId: plan.id, staysEnded: false });
   await plan.edit({ endDate: '2027-01-07' });
   expect(plan.tracker.state.protocols.get(plan.id).status).toBe('ended');
+  expect(await plan.edit({ name: 'Over', endDate: '2027-01-07' })).toHaveProperty(
+    'staysEnded',
+    true,
+  );
   expect(await plan.edit({ startDate: '2027-01-07' })).toHaveProperty('problem');
 });
 

@@ -1,18 +1,19 @@
 import { badgeProgress } from '@/src/lib/progress/badges';
 import { pendingReminders } from '@/src/lib/progress/outcomes';
-import { DAYS_AHEAD, GRACE } from '@/src/lib/schedule/agenda';
+import { DAYS_AHEAD, GRACE, remindersOn } from '@/src/lib/schedule/agenda';
 import { slotsOn } from '@/src/lib/schedule/days';
 import { nearestTo } from '@/src/lib/schedule/matching';
 import { activeProtocols } from '@/src/lib/schedule/protocols';
 import { addDays, dayOf, instantOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
+import { noteExpiryAlerts } from './vial-alerts';
 
 const LAST_DAY = '9999-12-31';
 
 /** A day's slots, less one for each dose already taken or skipped, even at a time since changed. */
 function openSlots(state, protocol, day) {
   const all = slotsOn(protocol, day);
-  const stored = state.reminders.between(day, day).filter((r) => r.protocolId === protocol.id);
+  const stored = remindersOn(state, protocol.id, day);
   let slots = all.filter((slot) => stored.every(({ time }) => time !== slot.time));
   for (const { status, time, dueAt } of stored) {
     const settled = status === 'completed' || status === 'skipped';
@@ -102,4 +103,7 @@ export function upToDate(initial, now) {
   };
 }
 
-export const upkeep = (state, input, now) => upToDate(state, now);
+export const upkeep = (state, input, now) => ({
+  ...upToDate(state, now),
+  ...noteExpiryAlerts(state, now),
+});

@@ -1,9 +1,11 @@
 import {
   expiryAlert,
   expiryBatches,
+  expiryInstants,
   lowStockAlert,
   passedExpiryCondition,
 } from '@/src/lib/alerts/vials';
+import { dayOf } from '@/src/lib/time/days';
 import { isLow, openVials } from '@/src/lib/vials/stock';
 
 /**
@@ -39,4 +41,14 @@ export function raiseVialAlerts(state, { before }, now) {
       ...expiryBatches(expiring).map((batch) => expiryAlert(state, batch, now)),
     ],
   };
+}
+
+/** Notes today on vials whose expiry alert has come, as its hour comes again on a flight west. */
+export function noteExpiryAlerts(state, now) {
+  const today = dayOf(now);
+  const remove = expiryBatches(openVials(state))
+    .filter(([vial]) => expiryInstants(vial).some((at) => at <= now && dayOf(at) === today))
+    .flat();
+  const add = remove.map((vial) => ({ ...vial, alerted: [...vial.alerted, today] }));
+  return { vials: state.vials.change({ remove, add }) };
 }

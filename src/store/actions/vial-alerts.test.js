@@ -1,6 +1,7 @@
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { instantOf } from '@/src/lib/time/days';
 import { openTracker } from '@/test/tracker';
+import { upkeep } from './upkeep';
 import { raiseVialAlerts } from './vial-alerts';
 import { correctVial, saveMix } from './vials';
 
@@ -50,4 +51,14 @@ test('a correction that leaves a vial low alerts, and the next dose does not', a
   const correct = () => tracker.run(correctVial, { vialId, left: '1' });
   expect(await alertsFrom(tracker, correct)).toEqual(['A vial is running low.']);
   expect((await tracker.log('250 mcg', { vialId })).alert).toBeNull();
+});
+
+test('an expiry alert does not come again after a flight west', async () => {
+  setTimeZone('Europe/Berlin');
+  const tracker = await openTracker();
+  await tracker.vial('5 mg', { mix: { useBy: '2027-01-20' } });
+  tracker.clock.now = instantOf('2027-01-13', '09:01');
+  await tracker.run(upkeep);
+  setTimeZone('America/New_York');
+  expect(scheduled(tracker)).toEqual(['A vial expires today.']);
 });

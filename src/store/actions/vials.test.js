@@ -266,4 +266,6 @@ test('the banner tells of low stock, running out and expiry', async () => {
   expect(notices()).toContain('Sample A is low: 1 dose left');
   await tracker.log('1 mg', { vialId });
   expect(notices()).toEqual(['Sample A has run out']);
+  await tracker.log('1 mg', { peptideId: vialOf(vialId).peptideId });
+  expect(notices()).toEqual(['Sample A has run out']);
 });
