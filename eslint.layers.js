@@ -9,6 +9,19 @@ const LAYERS = [
   ['src/lib', 'src/data', 'constants'],
 ];
 
+// Within src/lib, a folder may import only from those in earlier rows.
+const RULE_FOLDERS = [
+  ['numbers', 'time'],
+  ['forms', 'sites', 'progress', 'community'],
+  ['draw', 'wellness'],
+  ['peptides', 'history'],
+  ['schedule', 'library'],
+  ['vials'],
+  ['doses'],
+  ['protocols', 'calculators', 'alerts', 'insights'],
+  ['today', 'transfer'],
+];
+
 const AREAS = fs
   .readdirSync(path.join(__dirname, 'app'), { withFileTypes: true })
   .filter((entry) => entry.isDirectory() && entry.name !== 'navigation')
@@ -86,10 +99,31 @@ const areaRules = AREAS.map((area) => {
   return within(`app/${area}`, restrictImports([sideways, OUTSIDE_THE_APP, STORAGE]));
 });
 
+const ruleFolderRules = RULE_FOLDERS.flatMap((folders, depth) =>
+  folders.map((folder) => {
+    const notBelow = RULE_FOLDERS.slice(depth)
+      .flat()
+      .filter((other) => other !== folder);
+    const circular = {
+      regex: `^(@/src/lib/|(\\.\\./)+)(${notBelow.join('|')})/`,
+      message: 'That folder is not below this one: see RULE_FOLDERS.',
+    };
+    const upward = {
+      regex: into(LAYERS.slice(0, -1).flat()),
+      message: 'That is in a higher layer.',
+    };
+    return within(
+      `src/lib/${folder}`,
+      restrictImports([circular, upward, OUTSIDE_THE_APP, IMPURE_PACKAGES]),
+    );
+  }),
+);
+
 const importRules = [
   { rules: restrictImports([]) },
   ...layerRules,
   ...areaRules,
+  ...ruleFolderRules,
   // The one place that hands storage to the store.
   { files: ['app/App.jsx'], rules: restrictImports([OUTSIDE_THE_APP]) },
   within('src/{lib,store/actions}', { 'no-restricted-syntax': ['error', LATE_IMPORT, CLOCK] }),

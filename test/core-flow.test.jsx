@@ -1,9 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { act } from 'react';
-import { Alert, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   answerAlert,
+  dialogText,
   keyboard,
   KEYBOARD_HEIGHT,
   launchAsNewUser,
@@ -32,10 +33,10 @@ test('a new user mixes a vial, logs a dose and sees what is left, also after a r
   expect(screen.getByTestId('vial-left')).toHaveTextContent('4.75 mg');
 });
 
-test('a dose of more than is left asks through the system alert', async () => {
+test('a dose of more than is left asks first', async () => {
   await type('Dose', '6 mg');
   await press('Save dose');
-  expect(Alert.alert.mock.lastCall[0]).toBe('More than is left');
+  expect(dialogText()).toContain('More than is left');
   await answerAlert('Log anyway');
   expect(await screen.findByText('Saved 6 mg · 0 mg left')).toBeOnTheScreen();
 });

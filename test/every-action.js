@@ -1,6 +1,6 @@
 import { DAY } from '@/src/lib/time/days';
 import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
-import { deleteDose, undoDose } from '@/src/store/actions/doses';
+import { deleteDose } from '@/src/store/actions/doses';
 import { adoptPeptide } from '@/src/store/actions/peptides';
 import * as protocols from '@/src/store/actions/protocols';
 import { skipReminder } from '@/src/store/actions/reminders';
@@ -25,7 +25,8 @@ export async function furnish(tracker) {
     startDate: '2027-01-06',
   };
   const { protocolId } = await tracker.run(protocols.saveProtocol, schedule);
-  const { log, undo } = await tracker.log('1 mg', { vialId });
+  const { log } = await tracker.log('1 mg', { vialId });
+  const undo = tracker.lastUndo;
   const { vialId: sealedId } = await tracker.run(vials.restockVial, { vialId, count: 1 });
   const topUp = await tracker.run(vials.topUpVial, { vialId: otherId, addedMl: '1' });
   return { vialId, otherId, sealedId, topUp, log, undo, peptideId, protocolId, schedule };
@@ -57,18 +58,23 @@ export const EVERY_ACTION = {
   'restock a vial': onVial(vials.restockVial, { count: 3 }),
   'start a vial': (tracker, { sealedId }) =>
     tracker.run(vials.startVial, { vialId: sealedId, mix: { concentration: '5' } }),
-  'save a mix': onVial(vials.saveMix, { mix: { concentration: '5' } }),
+  'save a mix': onVial(vials.saveMix, {
+    answers: { concentration: true },
+    mix: { concentration: '5' },
+  }),
   'top up a vial': onVial(vials.topUpVial, { addedMl: '1' }),
-  'remove a top-up': (tracker, { topUp }) => tracker.run(vials.removeTopUp, topUp),
+  'remove a top-up': (tracker, { topUp }) =>
+    tracker.run(vials.removeTopUp, { ...topUp, answers: { 'remove-top-up': true } }),
   'correct a vial': onVial(vials.correctVial, { left: '0' }),
-  'edit a vial': onVial(vials.editVial, { total: '6' }),
+  'edit a vial': onVial(vials.editVial, { total: '6', answers: { concentration: true } }),
   'discard a vial': onVial(vials.discardVial),
   'delete a vial': onVial(vials.deleteVial),
-  'log the last dose in a vial': (tracker, { vialId }) => tracker.log('3 mg', { vialId }),
+  'log the last dose in a vial': (tracker, { vialId }) =>
+    tracker.log('3 mg', { vialId, answers: { repeat: true, 'over-vial': true } }),
   'move a dose to another vial and month': (tracker, { log, otherId }) =>
     tracker.edit(log, { vialId: otherId, protocolId: null, takenAt: START - 40 * DAY }),
   'delete a dose': (tracker, { log }) => tracker.run(deleteDose, log),
-  'undo a dose': (tracker, { undo }) => tracker.run(undoDose, undo),
+  'undo a dose': (tracker, { undo }) => tracker.undo(undo),
   'restore a backup': (tracker) =>
     tracker.run(restoreBackup, readBackup(JSON.stringify(backupFile))),
   'delete everything': (tracker) => tracker.run(deleteAllData),

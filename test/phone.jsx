@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Alert, DeviceEventEmitter } from 'react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Alert, DeviceEventEmitter, Platform } from 'react-native';
 import { act } from 'react';
 import { App } from '@/app/App';
 import { greedyRows } from './phone-layout';
@@ -26,12 +26,35 @@ export const keyboard = (event) =>
     DeviceEventEmitter.emit(event, { endCoordinates: { height: KEYBOARD_HEIGHT, screenY: 500 } }),
   );
 
-/** Presses a button on the system alert that was shown last. */
-export const answerAlert = (text) =>
-  act(async () => Alert.alert.mock.lastCall[2].find((choice) => choice.text === text).onPress());
+const isSystemAlert = Platform.OS === 'ios';
+
+/** The title, message and buttons of the dialog that is open, as one text. Null if there is none. */
+export function dialogText() {
+  if (isSystemAlert) {
+    const [title, message, buttons] = Alert.alert.mock.lastCall ?? [];
+    return title ? [title, message, ...buttons.map(({ text }) => text)].join(' ') : null;
+  }
+  const dialog = screen.queryByTestId('dialog');
+  const texts = dialog && within(dialog).getAllByText(/./);
+  return texts?.map(({ props }) => props.children).join(' ') ?? null;
+}
+
+/** Presses a button on the dialog that is open. */
+export async function answerAlert(name) {
+  if (isSystemAlert) {
+    const { onPress } = Alert.alert.mock.lastCall[2].find(({ text }) => text === name);
+    Alert.alert.mockClear();
+    return act(async () => onPress());
+  }
+  const button = within(await screen.findByTestId('dialog')).getByRole('button', { name });
+  return act(async () => void fireEvent.press(button));
+}
 
 export async function launch() {
-  jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation(() => {})
+    .mockClear();
   render(<App />);
   await act(async () => {});
 }

@@ -1,9 +1,11 @@
 import { reviewDose } from '@/src/lib/doses/review';
-import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { exact, toExactText } from '@/src/lib/numbers/exact';
+import { Question } from '@/src/lib/questions';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { claimRevision } from '@/src/services/other-tabs';
 import { saveDose } from '@/src/store/actions/doses';
 import { savePeptide } from '@/src/store/actions/peptides';
+import { undoChange } from '@/src/store/actions/undo';
 import { addVials } from '@/src/store/actions/vials';
 import { TABLES } from '@/src/store/schema';
 import { createStore } from '@/src/store/store';
@@ -17,6 +19,13 @@ export const contentsOf = (state) => ({
   settings: state.settings,
 });
 
+/** The question that stopped a save, or undefined if it went through. */
+export const questionIn = (save) =>
+  save.then(
+    () => undefined,
+    (error) => (error instanceof Question ? error : Promise.reject(error)),
+  );
+
 /** A real store on storage in memory, with a clock that the test moves and a user's shorthand. */
 export async function openTracker({ storage = memoryStorage(), now = START, ...options } = {}) {
   const clock = { now };
@@ -29,11 +38,18 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
     return { amount, unit, peptideId, vialId: null, part: null, siteId: 'thigh-L', ...fields };
   };
 
+  async function run(action, input) {
+    const { result, undo } = await store.commit(action, input);
+    tracker.lastUndo = undo;
+    return result;
+  }
   const tracker = {
     store,
     storage,
     clock,
-    run: store.run,
+    run,
+    /** Takes back the last action, or the one whose `lastUndo` was kept. */
+    undo: (undo = tracker.lastUndo) => store.run(undoChange, undo),
     get state() {
       return store.getState();
     },
@@ -51,20 +67,25 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
         mix: diluentMl && { diluentMl, concentration: exact(total).div(diluentMl), ...mix },
         ...fields,
       };
-      return (await store.run(addVials, input)).vialId;
+      return (await run(addVials, input)).vialId;
     },
 
-    /** Logs a dose such as "250 mcg". It agrees to a repeat unless `confirmed` says otherwise. */
-    log: (text, fields) => store.run(saveDose, { confirmed: ['repeat'], ...doseOf(text, fields) }),
+    /** Logs a dose such as "250 mcg". It agrees to a repeat unless `answers` say otherwise. */
+    log: (text, fields) => run(saveDose, { answers: { repeat: true }, ...doseOf(text, fields) }),
     edit: (log, fields) =>
-      store.run(saveDose, { ...log, isEdit: true, confirmed: ['repeat', 'over-vial'], ...fields }),
+      run(saveDose, {
+        ...log,
+        isEdit: true,
+        answers: { repeat: true, 'over-vial': true },
+        ...fields,
+      }),
     review: (text, fields) =>
       reviewDose(tracker.state, { takenAt: clock.now, ...doseOf(text, fields) }, clock.now),
 
     /** Such as "4.75 mg in_use". */
     stock(vialId) {
       const vial = tracker.state.vials.get(vialId);
-      return `${toSaved(amountLeft(vial))} ${vial.unit} ${vial.state}`;
+      return `${toExactText(amountLeft(vial))} ${vial.unit} ${vial.state}`;
     },
   };
   return tracker;

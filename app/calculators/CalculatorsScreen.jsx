@@ -8,7 +8,7 @@ import {
   topUpFromVial,
 } from '@/src/lib/calculators/forms/from-vial';
 import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
-import { DISCLAIMER } from '@/src/lib/calculators/wording';
+import { DISCLAIMER } from '@/src/lib/draw/wording';
 import { CombinedCalculator } from './CombinedCalculator';
 import { VialChooser } from './components/VialChooser';
 import { DrawCalculator } from './DrawCalculator';

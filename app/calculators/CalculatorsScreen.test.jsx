@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Alert } from 'react-native';
-import { keyboard, launchAsNewUser, pickPeptide, press, type, wait } from '@/test/phone';
+import { AccessibilityInfo } from 'react-native';
+import {
+  dialogText,
+  keyboard,
+  launchAsNewUser,
+  pickPeptide,
+  press,
+  type,
+  wait,
+} from '@/test/phone';
 
 beforeEach(async () => {
   await launchAsNewUser();
@@ -41,5 +49,5 @@ test('closing Save to vial asks once something is entered', async () => {
   await press('Save to vial');
   await pickPeptide('BPC-157');
   await press('Close');
-  expect(Alert.alert.mock.lastCall[0]).toBe('Leave without saving?');
+  expect(dialogText()).toContain('Leave without saving?');
 });

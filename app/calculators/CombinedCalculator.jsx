@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/calculators/combined';
+import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/draw/combined';
 import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
 import { liquidIn } from '@/src/lib/calculators/saved-vials';
 import { replaceAt } from '@/src/lib/lists';

@@ -11,7 +11,7 @@ import {
   BLANK_RECONSTITUTION,
   solveReconstitution,
 } from '@/src/lib/calculators/forms/reconstitution';
-import { describeOtherMix } from '@/src/lib/calculators/mix-change';
+import { describeOtherMix } from '@/src/lib/draw/units-change';
 import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { FIELDS } from '@/src/lib/numbers/fields';

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useAct, useData } from '@/context/data';
-import { syringeById } from '@/src/lib/calculators/syringes';
+import { syringeById } from '@/src/lib/draw/syringes';
 import { rememberSyringe } from '@/src/store/actions/settings';
 
 export const SyringeContext = createContext(null);

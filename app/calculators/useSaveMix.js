@@ -1,10 +1,8 @@
 import { useAct, useStore } from '@/context/data';
-import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { handOverToVial } from '@/src/lib/calculators/handover';
 import { savedVials } from '@/src/lib/calculators/saved-vials';
-import { valueIn } from '@/src/lib/doses/amounts';
-import { strengthQuestion } from '@/src/lib/vials/questions';
+import { valueIn } from '@/src/lib/draw/amounts';
 import { savedUseBy } from '@/src/lib/vials/use-by';
 import { thud } from '@/src/services/haptics';
 import { addBlendVial } from '@/src/store/actions/blends';
@@ -16,7 +14,6 @@ export function useSaveMix({ answer, saved, target, asks, today }) {
   const act = useAct();
   const store = useStore();
   const toast = useToast();
-  const { confirm } = useDialogs();
   const { syringe } = useSyringe();
   const { unit, total, parts } = answer.mix;
 
@@ -34,8 +31,6 @@ export function useSaveMix({ answer, saved, target, asks, today }) {
   }
 
   return async function save(values) {
-    const question = target && strengthQuestion(target.vial, answer.mix.concentration);
-    if (question && !(await confirm(question))) return null;
     const { ok, result } = await commit(values);
     if (!ok) return null;
     thud();

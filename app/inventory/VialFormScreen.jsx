@@ -8,7 +8,6 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useStore } from '@/context/data';
-import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
 import { fill } from '@/hooks/useSchemaForm';
@@ -40,15 +39,13 @@ function Extras({ form, inUse }) {
 
 function VialForm({ vial }) {
   const act = useAct();
-  const { confirm } = useDialogs();
   const toast = useToast();
   const now = useNow();
   const store = useStore();
 
-  async function save(values, confirmed = false) {
-    const input = { ...vialInput(values), vialId: vial?.id, confirmed };
-    const { ok, result } = await act(vial ? editVial : addVials, input);
-    if (result?.question) return (await confirm(result.question)) && save(values, true);
+  async function save(values) {
+    const input = { ...vialInput(values), vialId: vial?.id };
+    const { ok } = await act(vial ? editVial : addVials, input);
     if (ok) toast({ text: 'Vial saved' });
     return ok;
   }

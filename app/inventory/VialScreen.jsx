@@ -17,7 +17,7 @@ function VialDetail({ vial, navigation }) {
       list={{
         data: vialHistory(vial, logs),
         keyExtractor: (entry, index) => entry.log?.id ?? String(index),
-        renderItem: ({ item }) => <HistoryEntry entry={item} vial={vial} logs={logs} now={now} />,
+        renderItem: ({ item }) => <HistoryEntry entry={item} vial={vial} now={now} />,
         ListEmptyComponent: <Text tone="muted">Doses taken from this vial will appear here.</Text>,
       }}
     >

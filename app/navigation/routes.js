@@ -1,25 +1,21 @@
-import { AchievementsScreen } from '../achievements/AchievementsScreen';
-import { BodyMapScreen } from '../body-map/BodyMapScreen';
-import { CalculatorsScreen } from '../calculators/CalculatorsScreen';
-import { CalendarScreen } from '../calendar/CalendarScreen';
-import { CheckInScreen } from '../check-in/CheckInScreen';
-import { FeedScreen } from '../community/FeedScreen';
-import { PostScreen } from '../community/PostScreen';
-import { HistoryScreen } from '../history/HistoryScreen';
+import { routes as achievements } from '../achievements/routes';
+import { routes as bodyMap } from '../body-map/routes';
+import { routes as calculators } from '../calculators/routes';
+import { routes as calendar } from '../calendar/routes';
+import { routes as checkIn } from '../check-in/routes';
+import { routes as community } from '../community/routes';
+import { routes as firstRun } from '../first-run/routes';
+import { routes as history } from '../history/routes';
 import { InsightsScreen } from '../insights/InsightsScreen';
-import { CorrectAmountScreen } from '../inventory/CorrectAmountScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
-import { RestockScreen } from '../inventory/RestockScreen';
-import { StartVialScreen } from '../inventory/StartVialScreen';
-import { VialFormScreen } from '../inventory/VialFormScreen';
-import { VialScreen } from '../inventory/VialScreen';
-import { LibraryEntryScreen } from '../library/LibraryEntryScreen';
-import { LibraryScreen } from '../library/LibraryScreen';
-import { LogScreen } from '../log/LogScreen';
-import { ProtocolEditorScreen } from '../protocols/ProtocolEditorScreen';
+import { routes as inventory } from '../inventory/routes';
+import { routes as library } from '../library/routes';
+import { routes as log } from '../log/routes';
 import { ProtocolsScreen } from '../protocols/ProtocolsScreen';
-import { SettingsScreen } from '../settings/SettingsScreen';
+import { routes as protocols } from '../protocols/routes';
+import { routes as settings } from '../settings/routes';
 import { TodayScreen } from '../today/TodayScreen';
+import { routes as transfer } from '../transfer/routes';
 
 export const TABS = {
   Today: { screen: TodayScreen, path: 'today', icon: 'today' },
@@ -29,22 +25,18 @@ export const TABS = {
 };
 
 export const STACKED = {
-  Calculators: { screen: CalculatorsScreen, path: 'calculators/:kind?' },
-  ProtocolEditor: { screen: ProtocolEditorScreen, path: 'edit-protocol/:protocolId?' },
-  Calendar: { screen: CalendarScreen, path: 'calendar' },
-  Achievements: { screen: AchievementsScreen, path: 'achievements' },
-  Log: { screen: LogScreen, path: 'log' },
-  History: { screen: HistoryScreen, path: 'history' },
-  BodyMap: { screen: BodyMapScreen, path: 'body-map' },
-  CheckIn: { screen: CheckInScreen, path: 'check-in' },
-  Vial: { screen: VialScreen, path: 'vials/:vialId' },
-  VialForm: { screen: VialFormScreen, path: 'edit-vial/:vialId?' },
-  StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },
-  Restock: { screen: RestockScreen, path: 'vials/:vialId/restock' },
-  CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
-  Library: { screen: LibraryScreen, path: 'library' },
-  LibraryEntry: { screen: LibraryEntryScreen, path: 'library/:entryId' },
-  Community: { screen: FeedScreen, path: 'community' },
-  Post: { screen: PostScreen, path: 'community/posts/:postId' },
-  Settings: { screen: SettingsScreen, path: 'settings' },
+  ...achievements,
+  ...bodyMap,
+  ...calculators,
+  ...calendar,
+  ...checkIn,
+  ...community,
+  ...firstRun,
+  ...history,
+  ...inventory,
+  ...library,
+  ...log,
+  ...protocols,
+  ...settings,
+  ...transfer,
 };

@@ -13,7 +13,7 @@ import { useToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { doseEntry } from '@/src/lib/doses/form';
-import { protocolInput, protocolSchema, protocolValues } from '@/src/lib/schedule/form';
+import { protocolInput, protocolSchema, protocolValues } from '@/src/lib/protocols/form';
 import { nameOf } from '@/src/lib/schedule/protocols';
 import { capitalise } from '@/src/lib/words';
 import { saveProtocol } from '@/src/store/actions/protocols';
@@ -36,13 +36,10 @@ function ProtocolEditor({ protocol }) {
     schema: protocolSchema,
     defaultValues: protocolValues(state, protocol, useNow()),
     async save(values) {
-      const { result } = await act(saveProtocol, { id: protocol?.id, ...protocolInput(values) });
-      if (!result) return false;
-      if (result.problem) {
-        form.setError(values.endDate ? 'endDate' : 'customDates', { message: result.problem });
-      }
-      toast({ text: result.problem ?? (result.staysEnded ? STAYS_ENDED : 'Protocol saved') });
-      return !result.problem;
+      const input = { id: protocol?.id, ...protocolInput(values) };
+      const { ok, result } = await act(saveProtocol, input, { form });
+      if (ok) toast({ text: result.staysEnded ? STAYS_ENDED : 'Protocol saved' });
+      return ok;
     },
   });
 

@@ -3,16 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
-import { Alert } from 'react-native';
 import { HOUR, MINUTE } from '@/src/lib/time/days';
 import backupFile from '@/src/store/released/backup-v1.json';
-import { answerAlert, launchAsNewUser, press, wait } from '@/test/phone';
+import { answerAlert, dialogText, launchAsNewUser, press, wait } from '@/test/phone';
 
 // expo-file-system is the real package, on the file system in memory that it ships for Jest.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-const lastAlert = () => Alert.alert.mock.lastCall.slice(0, 2).join(' ');
 
 /** Picks a file as both phones do, by copying it into the cache. Answers the copy. */
 async function choose(text) {
@@ -27,6 +24,7 @@ async function choose(text) {
 
 async function restore() {
   const copy = await choose(JSON.stringify(backupFile));
+  expect(dialogText()).toContain('7 doses, 5 vials, 5 protocols and 2 check-ins');
   await answerAlert('Replace my data');
   await screen.findByText('Restored');
   return copy;
@@ -46,7 +44,6 @@ beforeEach(async () => {
 
 test('a restored file is exported whole, and neither copy stays in the cache', async () => {
   const copy = await restore();
-  expect(lastAlert()).toContain('7 doses, 5 vials, 5 protocols and 2 check-ins');
   expect(copy.exists).toBe(false);
 
   const file = await exported();
@@ -62,7 +59,7 @@ test('a restored file is exported whole, and neither copy stays in the cache', a
 
 test('a damaged file is refused with the cause, and its copy is removed', async () => {
   const copy = await choose(JSON.stringify(backupFile).slice(0, -9));
-  expect(lastAlert()).toContain('cut short');
+  expect(dialogText()).toContain('cut short');
   expect(copy.exists).toBe(false);
 });
 
@@ -70,13 +67,13 @@ test('closing the picker says nothing', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   await press('Restore from JSON');
   expect(getDocumentAsync).toHaveBeenCalled();
-  expect(Alert.alert).not.toHaveBeenCalled();
+  expect(dialogText()).toBeNull();
 });
 
 test('a share sheet that fails says why', async () => {
   shareAsync.mockRejectedValueOnce(new Error('No app can open this file.'));
   await exported();
-  expect(lastAlert()).toBe('Not exported No app can open this file.');
+  expect(dialogText()).toBe('Not exported No app can open this file. OK');
 });
 
 test('deleting everything cancels the reminders and removes an export from the cache', async () => {

@@ -3,7 +3,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { partChoices } from '@/src/lib/doses/choices';
-import { writeBlendBreakdown } from '@/src/lib/doses/describe';
+import { writeBlendBreakdown } from '@/src/lib/draw/describe-dose';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { readNumber } from '@/src/lib/numbers/read';
 

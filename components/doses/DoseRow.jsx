@@ -7,7 +7,7 @@ import {
   writeDeduction,
   writeLoggedDraw,
   writeNamedDose,
-} from '@/src/lib/doses/describe';
+} from '@/src/lib/draw/describe-dose';
 import { siteById } from '@/src/lib/sites/rotation';
 import { writeMoment } from '@/src/lib/time/write';
 import { capitalise, factLine } from '@/src/lib/words';

@@ -1,5 +1,5 @@
 import { IuNote } from '@/components/draw/IuNote';
-import { syringeById } from '@/src/lib/calculators/syringes';
+import { syringeById } from '@/src/lib/draw/syringes';
 
 const showsUnits = (log) => log.volumeMl && syringeById(log.syringeId).scale;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
-import { fits, nameScale, writeDraw } from '@/src/lib/calculators/syringes';
+import { fits, nameScale, writeDraw } from '@/src/lib/draw/syringes';
 import { writeDerived } from '@/src/lib/numbers/write';
 
 /** A volume as it reads on the syringe, large, with its mL and the scale's name beside it. */

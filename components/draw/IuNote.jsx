@@ -1,5 +1,5 @@
 import { Text } from '@/components/ui/Text';
-import { IU_IS_NOT_UNITS } from '@/src/lib/calculators/wording';
+import { IU_IS_NOT_UNITS } from '@/src/lib/draw/wording';
 
 /** Shown wherever one of these `units` of amount is IU and the syringe is marked in units. */
 export function IuNote({ units, syringe }) {

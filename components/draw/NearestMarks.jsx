@@ -3,8 +3,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
-import { writeDraw } from '@/src/lib/calculators/syringes';
-import { writeError } from '@/src/lib/calculators/wording';
+import { writeDraw } from '@/src/lib/draw/syringes';
+import { writeError } from '@/src/lib/draw/wording';
 import { writeDerived } from '@/src/lib/numbers/write';
 
 /** Names a syringe on which the draw is exact. With `onSyringe(id)`, it offers to switch. */

@@ -6,7 +6,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
-import { describeSyringe, syringeById, SYRINGES } from '@/src/lib/calculators/syringes';
+import { describeSyringe, syringeById, SYRINGES } from '@/src/lib/draw/syringes';
 
 const OPTIONS = SYRINGES.map((syringe) => ({
   value: syringe.id,

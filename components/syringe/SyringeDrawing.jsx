@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/context/palette';
-import { describeFill, fits } from '@/src/lib/calculators/syringes';
+import { describeFill, fits } from '@/src/lib/draw/syringes';
 import { BAND_COLOURS } from './colours';
 import { AXIS_Y, BARREL, CANVAS, xOfLevel } from './geometry';
 import { SyringeBody } from './SyringeBody';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, radio, shown, textbox } from './tracking';
+import { button, radio, shown, textbox } from './controls';
 
 export const press = (page, name) => button(page, name).click();
 export const choose = (page, name) => radio(page, name).click();

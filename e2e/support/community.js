@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { communityDouble } from '../../test/community-double';
 import { onboard } from './onboard';
-import { button, radio, textbox } from './tracking';
+import { button, radio, textbox } from './controls';
 
 export const PASSWORD = 'a long password';
 

@@ -1,4 +1,8 @@
 export { expectAccessible } from './accessibility';
 export { onboard } from './onboard';
 export { expect, test } from './test';
-export * from './tracking';
+export * from './controls';
+export * from './doses';
+export * from './peptides';
+export * from './protocols';
+export * from './vials';

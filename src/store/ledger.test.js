@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { exact, toSaved, ZERO } from '@/src/lib/numbers/exact';
+import { exact, toExactText, ZERO } from '@/src/lib/numbers/exact';
 import { HOUR } from '@/src/lib/time/days';
 import { vialHistory } from '@/src/lib/vials/ledger';
 import { dosesLeft } from '@/src/lib/vials/outlook';
-import { openTracker } from '@/test/tracker';
-import { deleteDose, undoDose } from './actions/doses';
+import { questionIn, openTracker } from '@/test/tracker';
+import { deleteDose } from './actions/doses';
 import { correctVial, topUpVial } from './actions/vials';
 
 const DOSES = { '250 mcg': '1/4', '0.1 mg': '1/10', '2 IU': '2/3', '3.3 mg': '33/10' };
@@ -29,7 +29,7 @@ function replay(state, vialId, deadSpace) {
     },
     exact(state.vials.get(vialId).total),
   );
-  return `${toSaved(left)} mg ${left.equals(0) ? 'empty' : 'in_use'}`;
+  return `${toExactText(left)} mg ${left.equals(0) ? 'empty' : 'in_use'}`;
 }
 
 test('after any run of changes, each vial holds exactly what its history says', async () => {
@@ -45,12 +45,13 @@ test('after any run of changes, each vial holds exactly what its history says', 
       const log = logs[pick % logs.length];
       const [amount, unit] = dose.split(' ');
       const fields = { vialId: vialIds[vial], takenAt: tracker.clock.now - hoursAgo * HOUR };
-      const confirmed = ['repeat', 'over-vial'];
+      const answers = { repeat: true, 'over-vial': true };
 
-      if (kind === 'log') ({ undo } = await tracker.log(dose, { ...fields, confirmed }));
-      if (kind === 'edit' && log) ({ undo } = await tracker.edit(log, { ...fields, amount, unit }));
-      if (kind === 'delete' && log) ({ undo } = await tracker.run(deleteDose, log));
-      if (kind === 'undo' && undo) await tracker.run(undoDose, undo);
+      if (kind === 'log') await tracker.log(dose, { ...fields, answers });
+      if (kind === 'edit' && log) await tracker.edit(log, { ...fields, amount, unit });
+      if (kind === 'delete' && log) await tracker.run(deleteDose, log);
+      if (kind === 'log' || (log && ['edit', 'delete'].includes(kind))) undo = tracker.lastUndo;
+      if (kind === 'undo' && undo) await tracker.undo(undo);
       if (kind === 'correct') await tracker.run(correctVial, { ...fields, left: `${pick}/10` });
       if (kind === 'wait') tracker.clock.now += pick * 7000;
       if (kind === 'reopen') tracker = await tracker.reopen();
@@ -117,7 +118,7 @@ test('a vial that promises N doses gives exactly N', async () => {
       await tracker.log(dose, { peptideId: vial.peptideId });
       const promised = dosesLeft(tracker.state, vial).count.valueOf();
       let given = 0;
-      while (!(await tracker.log(dose, { vialId })).question) given++;
+      while (!(await questionIn(tracker.log(dose, { vialId })))) given++;
       expect(given).toBe(promised);
     }),
   );

@@ -55,7 +55,7 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
   }
 
   /** Answers false, having written nothing, if another tab has saved since `before` was read. */
-  async function commit(before, { after, writes }) {
+  async function write(before, { after, writes }) {
     if ((await readRoot()) !== before.rootText) return false;
     // The outcome stands whether or not this works: the next commit or start sweeps again.
     const tidy = () => sweep(after.root.revision).catch(ignore);
@@ -72,15 +72,17 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     return true;
   }
 
-  async function run(action, input) {
+  async function commit(action, input) {
     await refresh();
     const before = current;
     const { result, ...changes } = action(before.state, input, clock());
-    if (Object.keys(changes).every((name) => changes[name] === before.state[name])) return result;
+    const isSame = Object.keys(changes).every((name) => changes[name] === before.state[name]);
+    if (isSame) return { result, undo: null };
 
     const plan = planCommit(before, { ...before.state, ...changes });
-    const committed = await claimRevision(plan.after.root.revision, () => commit(before, plan));
-    return committed ? result : run(action, input);
+    const committed = await claimRevision(plan.after.root.revision, () => write(before, plan));
+    if (!committed) return commit(action, input);
+    return { result, undo: { before: before.state, after: plan.after.state } };
   }
 
   async function open() {
@@ -95,8 +97,13 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     open: () => inTurn(open),
     /** Picks up what another tab saved. */
     refresh: () => inTurn(refresh),
-    /** Commits the changes from `action(state, input, now)` as a whole, and answers its `result`. */
-    run: (action, input) => inTurn(() => run(action, input)),
+    /**
+     * Saves the changes from `action(state, input, now)` as a whole. It answers the action's
+     * `result`, and the `undo` that `undoChange` takes, which is null if nothing changed.
+     */
+    commit: (action, input) => inTurn(() => commit(action, input)),
+    /** The same, where only the result matters. */
+    run: async (action, input) => (await inTurn(() => commit(action, input))).result,
     getState: () => current.state,
     subscribe(listener) {
       listeners.add(listener);

@@ -6,7 +6,7 @@ import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { summarise } from '@/src/lib/calculators/describe';
 import { factsOf } from '@/src/lib/calculators/facts';
-import { writeGivenDose } from '@/src/lib/calculators/wording';
+import { writeGivenDose } from '@/src/lib/draw/wording';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';

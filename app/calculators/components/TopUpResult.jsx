@@ -1,6 +1,6 @@
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { writeStrength } from '@/src/lib/calculators/concentration';
+import { writeStrength } from '@/src/lib/draw/concentration';
 import { concentrationFact } from '@/src/lib/calculators/facts';
 import { Divider } from './Divider';
 import { Headline } from './Headline';

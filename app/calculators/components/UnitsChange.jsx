@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useData } from '@/context/data';
-import { describeChangeSince } from '@/src/lib/calculators/mix-change';
-import { lastDraw } from '@/src/lib/doses/history';
+import { describeChangeSince } from '@/src/lib/draw/units-change';
+import { lastDraw } from '@/src/lib/history/last-dose';
 import { useSyringe } from '../syringe-context';
 
 /** Says so if this mix moves the mark for the user's last dose of the peptide. */

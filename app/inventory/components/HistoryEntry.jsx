@@ -1,32 +1,26 @@
 import { DoseRow } from '@/components/doses/DoseRow';
 import { CardRow } from '@/components/ui/CardRow';
 import { useAct } from '@/context/data';
-import { useDialogs } from '@/context/dialogs';
 import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
 import { writeMoment } from '@/src/lib/time/write';
-import { removeTopUpQuestion } from '@/src/lib/vials/questions';
 import { capitalise } from '@/src/lib/words';
 import { removeTopUp } from '@/src/store/actions/vials';
 
-function TopUpRow({ topUp, vial, logs, detail }) {
+function TopUpRow({ topUp, vial, detail }) {
   const act = useAct();
-  const { confirm } = useDialogs();
 
-  async function remove() {
-    if (!(await confirm(removeTopUpQuestion(vial, logs, topUp)))) return;
-    await act(removeTopUp, { vialId: vial.id, at: topUp.at });
-  }
+  const remove = () => act(removeTopUp, { vialId: vial.id, at: topUp.at });
 
   const title = `Topped up with ${writeDerived(topUp.addedMl, 'mL')}`;
   return <CardRow icon="water-outline" title={title} detail={detail} onPress={remove} />;
 }
 
-/** A dose, top-up or correction in the history of a vial with these `logs`. */
-export function HistoryEntry({ entry, vial, logs, now }) {
+/** A dose, top-up or correction in the history of a vial. */
+export function HistoryEntry({ entry, vial, now }) {
   if (entry.kind === 'dose') return <DoseRow log={entry.log} vial={vial} now={now} />;
   const detail = capitalise(writeMoment(entry.at, now));
   if (entry.kind === 'top-up') {
-    return <TopUpRow topUp={entry.topUp} vial={vial} logs={logs} detail={detail} />;
+    return <TopUpRow topUp={entry.topUp} vial={vial} detail={detail} />;
   }
   const title = `Corrected to ${writeTyped(entry.left, vial.unit)}`;
   return <CardRow icon="options-outline" title={title} detail={detail} />;

@@ -7,7 +7,7 @@ import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { WEEKDAYS } from '@/src/lib/schedule/days';
-import { allDates, SCHEDULE_FIELDS } from '@/src/lib/schedule/form';
+import { allDates, SCHEDULE_FIELDS } from '@/src/lib/protocols/form';
 import { isDay } from '@/src/lib/time/days';
 import { writeFullDay } from '@/src/lib/time/write';
 import { capitalise } from '@/src/lib/words';

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { writeBlendBreakdown } from '@/src/lib/doses/describe';
+import { writeBlendBreakdown } from '@/src/lib/draw/describe-dose';
 import { writeNext, writeProtocolDose, writeScheduleAndDates } from '@/src/lib/schedule/describe';
 import { doseOf, nameOf } from '@/src/lib/schedule/protocols';
 import { capitalise, factLine } from '@/src/lib/words';

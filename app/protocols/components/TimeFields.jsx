@@ -6,7 +6,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
-import { MAX_TIMES } from '@/src/lib/schedule/form';
+import { MAX_TIMES } from '@/src/lib/protocols/form';
 import { tidyTime, timeMask } from '@/src/lib/time/typed';
 
 function TimeField({ value, onChange, ...props }) {

@@ -1,4 +1,4 @@
-import { writeDose } from '../doses/describe';
+import { writeDose } from '../draw/describe-dose';
 import { dosesAhead } from '../schedule/agenda';
 import { dueTimeOf } from '../schedule/days';
 import { doseOf } from '../schedule/protocols';

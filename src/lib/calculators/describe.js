@@ -1,9 +1,9 @@
-import { convert } from '../doses/amounts';
+import { convert } from '../draw/amounts';
 import { writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
-import { writeConcentration, writeStrength } from './concentration';
-import { writeDrawInFull } from './syringes';
-import { countWarnings, OTHER_MASS_UNIT, writeDeadSpace, writeGivenDose } from './wording';
+import { writeConcentration, writeStrength } from '../draw/concentration';
+import { writeDrawInFull } from '../draw/syringes';
+import { countWarnings, OTHER_MASS_UNIT, writeDeadSpace, writeGivenDose } from '../draw/wording';
 
 /** "250 mcg = 0.25 mg", for a good reading of a mass or of a mass per mL. */
 export function inBothUnits({ value, unit }) {

@@ -1,8 +1,8 @@
 import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
 import { LEAST_DRAW_ML } from './diluent';
-import { fits, nameScale, writeDraw } from './syringes';
-import { countWarnings, writeGivenDose, writePercent } from './wording';
+import { fits, nameScale, writeDraw } from '../draw/syringes';
+import { countWarnings, writeGivenDose, writePercent } from '../draw/wording';
 
 const writeMl = (volumeMl) => writeTyped(volumeMl, 'mL');
 

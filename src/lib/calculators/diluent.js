@@ -1,5 +1,5 @@
 import { exact, toDecimal, ZERO } from '../numbers/exact';
-import { marksAround, nearestOf } from './marks';
+import { marksAround, nearestOf } from '../draw/marks';
 
 export const USUAL_VIAL_CAPACITY_ML = exact(3);
 export const LEAST_DRAW_ML = exact('0.05');

@@ -1,9 +1,9 @@
-import { convert, partAmounts, stockUnit, wholeAmount } from '../doses/amounts';
+import { convert, partAmounts, stockUnit, wholeAmount } from '../draw/amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writerFor, writeStrength } from './concentration';
-import { writeDraw } from './syringes';
-import { writeHandy } from './wording';
+import { writerFor, writeStrength } from '../draw/concentration';
+import { writeDraw } from '../draw/syringes';
+import { writeHandy } from '../draw/wording';
 
 /* A fact is a figure for the result card: {id, figure, caption}. */
 

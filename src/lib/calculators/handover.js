@@ -1,4 +1,4 @@
-import { toDecimal, toSaved } from '../numbers/exact';
+import { toDecimal, toExactText } from '../numbers/exact';
 import { entryOf } from '../numbers/read';
 import { roundToSignificant, writeTyped } from '../numbers/write';
 import { canHold, isInVial } from './vial-match';
@@ -21,9 +21,9 @@ export function handOverToLog({ dose, mix, syringe }, saved) {
     amount: text,
     unit: dose.unit,
     part: dose.part,
-    iuPerMg: toSaved(mix.iuPerMg),
+    iuPerMg: toExactText(mix.iuPerMg),
     syringeId: syringe.id,
-    ...(!vialId && { concentration: toSaved(mix.concentration), mixUnit: mix.unit }),
+    ...(!vialId && { concentration: toExactText(mix.concentration), mixUnit: mix.unit }),
   };
   return {
     params: Object.fromEntries(Object.entries(params).filter(([, value]) => value != null)),

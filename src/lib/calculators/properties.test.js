@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { convert, partAmounts } from '../doses/amounts';
+import { convert, partAmounts } from '../draw/amounts';
 import { exact, sum, toDecimal } from '../numbers/exact';
 import { diluentForDraw, suggestDiluents } from './diluent';
-import { doseInDraw, planDraw } from './draw';
-import { SYRINGES } from './syringes';
+import { doseInDraw, planDraw } from '../draw/plan';
+import { SYRINGES } from '../draw/syringes';
 import { blendOf, codesOf, reconstitute } from './testing/typed';
-import { concentrationAfterTopUp, diluentToReach } from './top-up';
+import { concentrationAfterTopUp, diluentToReach } from '../draw/top-up';
 
 const decimals = (max, places) =>
   fc.integer({ min: 1, max }).map((whole) => exact(whole).div(10 ** places));

@@ -1,6 +1,6 @@
-import { convert } from '../doses/amounts';
+import { convert } from '../draw/amounts';
 import { exact } from '../numbers/exact';
-import { onScale, syringeById, volumeOf } from './syringes';
+import { onScale, syringeById, volumeOf } from '../draw/syringes';
 import { examples } from './testing/published-examples.json';
 import { doseToDraw, reconstitute } from './testing/typed';
 

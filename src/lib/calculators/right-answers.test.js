@@ -1,13 +1,13 @@
-import { partAmounts } from '../doses/amounts';
+import { partAmounts } from '../draw/amounts';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writeConcentration } from './concentration';
+import { writeConcentration } from '../draw/concentration';
 import { BLANK_FINDER, solveDiluent } from './forms/diluent';
 import { BLANK_DRAW, solveCombined } from './forms/draw';
 import { BLANK_RECONSTITUTION } from './forms/reconstitution';
 import { BLANK_TOP_UP, solveTopUp } from './forms/top-up';
-import { syringeById, writeDraw } from './syringes';
+import { syringeById, writeDraw } from '../draw/syringes';
 import { blendOf, codesOf, doseToDraw, drawToDose, reconstitute, typedInto } from './testing/typed';
-import { writeError, writeGivenDose, writeHandy } from './wording';
+import { writeError, writeGivenDose, writeHandy } from '../draw/wording';
 
 const syringe = syringeById(null);
 

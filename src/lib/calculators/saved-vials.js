@@ -1,4 +1,4 @@
-import { usualDose } from '../doses/history';
+import { usualDose } from '../schedule/usual-dose';
 import { describeVial } from '../vials/describe';
 import { mixOf } from '../vials/mix';
 import { isExpired, openVials } from '../vials/stock';

@@ -7,8 +7,8 @@ import {
   toggleBlend,
 } from './forms/reconstitution';
 import { handOverToLog, handOverToVial, isUnsavedBlend } from './handover';
-import { describeOtherMix } from './mix-change';
-import { syringeById } from './syringes';
+import { describeOtherMix } from '../draw/units-change';
+import { syringeById } from '../draw/syringes';
 import { savedVial } from './testing/saved';
 import { blendOf, codesOf, drawToDose, reconstitute, typedInto } from './testing/typed';
 import { canHold } from './vial-match';

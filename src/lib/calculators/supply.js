@@ -1,4 +1,4 @@
-import { isPartUsed, wholeDoses } from '../doses/amounts';
+import { isPartUsed, wholeDoses } from '../draw/amounts';
 
 /** What a vial yields at this dose: when `full`, from what is `left`, and the price of a dose. */
 export function supplyOf({ mix, cost }, price = null) {

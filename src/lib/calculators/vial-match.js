@@ -1,4 +1,4 @@
-import { shareOfBlend } from '../doses/amounts';
+import { shareOfBlend } from '../draw/amounts';
 
 /** Whether a peptide's parts are in the same proportions, and order, as a calculated blend's. */
 export const isSameBlend = (parts, peptideParts) =>

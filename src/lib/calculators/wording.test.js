@@ -4,7 +4,7 @@ import { blendLines, factsOf } from './facts';
 import { BLANK_FINDER, solveDiluent } from './forms/diluent';
 import { BLANK_RECONSTITUTION } from './forms/reconstitution';
 import { BLANK_TOP_UP, solveTopUp } from './forms/top-up';
-import { syringeById } from './syringes';
+import { syringeById } from '../draw/syringes';
 import { blendOf, doseToDraw, drawToDose, reconstitute, typedInto } from './testing/typed';
 import { workingAsText } from './working';
 

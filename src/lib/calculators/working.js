@@ -1,9 +1,9 @@
-import { convert, crossesIu, wholeAmount } from '../doses/amounts';
+import { convert, crossesIu, wholeAmount } from '../draw/amounts';
 import { sum } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { concentrationUnit, writerFor, writeStrength } from './concentration';
-import { fits, nameScale, writeDraw, writeDrawInFull } from './syringes';
-import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from './wording';
+import { concentrationUnit, writerFor, writeStrength } from '../draw/concentration';
+import { fits, nameScale, writeDraw, writeDrawInFull } from '../draw/syringes';
+import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from '../draw/wording';
 
 /* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
 

@@ -6,8 +6,8 @@ import { writeMoment } from '../time/write';
 import { describeVial, vialStatus, writeVialDates, writeVialSettings } from '../vials/describe';
 import { vialsInUse } from '../vials/stock';
 import { factLine } from '../words';
-import { writeDose } from './describe';
-import { lastDose } from './history';
+import { writeDose } from '../draw/describe-dose';
+import { lastDose } from '../history/last-dose';
 
 // Long enough to reach the dose or reminder before or after, on a weekly schedule too.
 const NEARBY = 14 * DAY;

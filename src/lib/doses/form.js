@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { syringeById } from '../calculators/syringes';
+import { syringeById } from '../draw/syringes';
 import {
   choiceInput,
   dayInput,
@@ -17,7 +17,7 @@ import { activeProtocols, doseOf, hadOtherDose } from '../schedule/protocols';
 import { siteById, suggestedSite } from '../sites/rotation';
 import { dayOf, instantOf, isDay, isTime, timeOf } from '../time/days';
 import { defaultVial, openVials } from '../vials/stock';
-import { usualDose } from './history';
+import { usualDose } from '../schedule/usual-dose';
 import { differsFromCalculated } from './source';
 
 // A form's vial is an id, null for no vial, or this while the user has yet to say which.

@@ -1,9 +1,10 @@
-import { writeConcentration } from '../calculators/concentration';
-import { planDraw } from '../calculators/draw';
-import { describeChangeSince } from '../calculators/mix-change';
-import { syringeById } from '../calculators/syringes';
+import { writeConcentration } from '../draw/concentration';
+import { planDraw } from '../draw/plan';
+import { describeChangeSince } from '../draw/units-change';
+import { syringeById } from '../draw/syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
+import { goAhead } from '../questions';
 import { completedBy, reminderFor } from '../schedule/matching';
 import { hadOtherDose } from '../schedule/protocols';
 import { recentUseOf, siteById } from '../sites/rotation';
@@ -12,8 +13,8 @@ import { writeMoment } from '../time/write';
 import { writeExpiry, writeMixed } from '../vials/describe';
 import { countsAgainst } from '../vials/ledger';
 import { isExpired, openVials, vialsInUse } from '../vials/stock';
-import { writeDose } from './describe';
-import { lastDose, lastDraw } from './history';
+import { writeDose } from '../draw/describe-dose';
+import { lastDose, lastDraw } from '../history/last-dose';
 import { differsFromCalculated, sourceOf } from './source';
 
 const EARLY_REACH = 3 * DAY;
@@ -142,6 +143,9 @@ export function reviewDose(state, draft, now) {
   return {
     ...context,
     warnings: [...(plan?.warnings ?? []), ...findings(WARNINGS, context)],
-    questions: findings(QUESTIONS, context),
+    questions: findings(QUESTIONS, context).map((question) => ({
+      ...question,
+      choices: goAhead('Log anyway'),
+    })),
   };
 }

@@ -1,7 +1,7 @@
 import { exact, exactOrNull } from '../numbers/exact';
 import { countsAgainst, withoutDose } from '../vials/ledger';
 import { concentrationAt, mixOf, sameStrength } from '../vials/mix';
-import { stockUnit, withdrawal } from './amounts';
+import { stockUnit, withdrawal } from '../draw/amounts';
 
 function vialMix(vial, peptide, draft, edited) {
   const mix = mixOf(edited ? withoutDose(vial, edited) : vial, peptide);

@@ -1,4 +1,4 @@
-import { convert, wholeAmount } from '../doses/amounts';
+import { convert, wholeAmount } from '../draw/amounts';
 import { writeHalfLife } from '../library/reference';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';

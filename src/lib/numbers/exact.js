@@ -21,7 +21,7 @@ export function toDecimal(value) {
 }
 
 /** The text that records hold for an amount. It loses nothing, and null stays null. */
-export const toSaved = (value) =>
+export const toExactText = (value) =>
   value == null ? null : (toDecimal(value) ?? exact(value).toFraction());
 
 /** Saved text as a float, for charts and files. Only a ratio needs the slow, exact reading. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { exact, toSaved } from './exact';
+import { exact, toExactText } from './exact';
 import { writeDerived, writeTyped } from './write';
 
 const fractions = fc
@@ -39,10 +39,10 @@ test('a derived value has ≈ exactly when it is rounded, and is within 0.05%', 
 });
 
 test('saving an amount loses nothing', () => {
-  fc.assert(fc.property(fractions, (value) => exact(toSaved(value)).equals(value)));
+  fc.assert(fc.property(fractions, (value) => exact(toExactText(value)).equals(value)));
 });
 
 test('a JSON number is read as it prints, not as its float', () => {
-  expect(toSaved(exact(0.1).add(exact(0.2)))).toBe('0.3');
-  expect(toSaved(1e-7)).toBe('0.0000001');
+  expect(toExactText(exact(0.1).add(exact(0.2)))).toBe('0.3');
+  expect(toExactText(1e-7)).toBe('0.0000001');
 });

@@ -1,5 +1,5 @@
 import { array, boolean, object } from 'yup';
-import { inStockUnit } from '../doses/amounts';
+import { inStockUnit } from '../draw/amounts';
 import { numberInput, textInput } from '../forms/inputs';
 import { MAX_NAME_LENGTH } from '../limits';
 import { FIELDS } from '../numbers/fields';

@@ -1,4 +1,4 @@
-import { writeNamedDose } from '../doses/describe';
+import { writeNamedDose } from '../draw/describe-dose';
 import { writeFullDay, writeNearDay } from '../time/write';
 import { factLine } from '../words';
 import { nextDose } from './agenda';

@@ -1,5 +1,5 @@
-import { writeConcentration } from '../calculators/concentration';
-import { writeDeadSpace } from '../calculators/wording';
+import { writeConcentration } from '../draw/concentration';
+import { writeDeadSpace } from '../draw/wording';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeDay } from '../time/write';

@@ -1,6 +1,6 @@
 import { boolean, lazy, object } from 'yup';
-import { concentrationOf, writeConcentration } from '../calculators/concentration';
-import { convert, inStockUnit, stockUnit } from '../doses/amounts';
+import { concentrationOf, writeConcentration } from '../draw/concentration';
+import { convert, inStockUnit, stockUnit } from '../draw/amounts';
 import { dayInput, fail, numberInput, peptideIdInput } from '../forms/inputs';
 import { exact, sum } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';

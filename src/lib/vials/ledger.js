@@ -1,4 +1,4 @@
-import { clamp, exact, sum, toSaved, ZERO } from '../numbers/exact';
+import { clamp, exact, sum, toExactText, ZERO } from '../numbers/exact';
 import { MINUTE, startOfMinute } from '../time/days';
 
 /*
@@ -27,7 +27,7 @@ function stateAt(vial, balance) {
 
 export const withBalance = (vial, balance) => ({
   ...vial,
-  balance: toSaved(balance),
+  balance: toExactText(balance),
   state: stateAt(vial, balance),
 });
 
@@ -57,7 +57,7 @@ export function amountLeftAt(vial, logs, instant) {
 export function withCorrection(vial, left, logs, now) {
   const at = Math.max(now, vial.corrections.at(-1)?.at ?? now);
   const covers = logs.filter((log) => log.takenAt >= startOfMinute(at)).map((log) => log.id);
-  const corrections = [...vial.corrections, { at, left: toSaved(left), covers }];
+  const corrections = [...vial.corrections, { at, left: toExactText(left), covers }];
   return withBalance({ ...vial, corrections }, exact(left));
 }
 

@@ -1,6 +1,6 @@
-import { wholeDoses, withdrawal } from '../doses/amounts';
-import { writeDose } from '../doses/describe';
-import { usualDose } from '../doses/history';
+import { wholeDoses, withdrawal } from '../draw/amounts';
+import { writeDose } from '../draw/describe-dose';
+import { usualDose } from '../schedule/usual-dose';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { dosesAhead } from '../schedule/agenda';
 import { activeProtocols, doseOf } from '../schedule/protocols';

@@ -1,6 +1,7 @@
-import { writeConcentration } from '../calculators/concentration';
+import { writeConcentration } from '../draw/concentration';
 import { exact, exactOrNull } from '../numbers/exact';
 import { writeTyped } from '../numbers/write';
+import { goAhead } from '../questions';
 import { withoutTopUp } from './top-ups';
 
 /** What to ask before a mixed vial gets another concentration; null if it stays the same. */
@@ -9,9 +10,10 @@ export function strengthQuestion(vial, concentration, unit = vial.unit) {
   if (unit === vial.unit && concentration?.equals(exact(vial.concentration))) return null;
   const next = concentration ? writeConcentration(concentration, unit) : 'unknown';
   return {
+    code: 'concentration',
     title: 'Change this vial’s concentration?',
     message: `The vial is ${writeConcentration(vial.concentration, vial.unit)} and would become ${next}. That changes what you draw for each dose.`,
-    action: 'Change it',
+    choices: goAhead('Change it'),
   };
 }
 
@@ -21,32 +23,35 @@ const writeChange = (from, to, unit) =>
 const iuPerMgQuestion = ({ iuPerMg: from }, { iuPerMg: to }) =>
   from &&
   from !== to && {
+    code: 'iu-per-mg',
     title: 'Change this vial’s IU per mg?',
     message: `${writeChange(from, to)} That changes what you draw. Doses already logged keep what they took.`,
-    action: 'Change it',
+    choices: goAhead('Change it'),
   };
 
 const deadSpaceQuestion = ({ deadSpaceMl: from }, { deadSpaceMl: to }) =>
   from &&
   from !== to && {
+    code: 'dead-space',
     title: 'Change this vial’s dead space?',
     message: `${writeChange(from, to, 'mL')} Doses already logged keep what they took. If that was wrong, use Correct amount.`,
-    action: 'Change it',
+    choices: goAhead('Change it'),
   };
 
-/** What to ask before a vial with these `logs` becomes `edited`, if anything. */
-export const editQuestion = (vial, edited, logs) =>
-  strengthQuestion(vial, exactOrNull(edited.concentration), edited.unit) ||
-  iuPerMgQuestion(vial, edited) ||
-  (logs.length > 0 && deadSpaceQuestion(vial, edited));
+/** What to ask before a vial with these `logs` becomes `edited`. */
+export const editQuestions = (vial, edited, logs) => [
+  strengthQuestion(vial, exactOrNull(edited.concentration), edited.unit),
+  iuPerMgQuestion(vial, edited),
+  logs.length > 0 && deadSpaceQuestion(vial, edited),
+];
 
 export function removeTopUpQuestion(vial, logs, topUp) {
   const { concentration } = withoutTopUp(vial, logs, topUp);
   const change = strengthQuestion(vial, exactOrNull(concentration));
   return {
+    code: 'remove-top-up',
     title: 'Remove this top-up?',
     message: `Do this only if you did not add that diluent. ${change?.message ?? 'The concentration stays as you last stated it.'}`,
-    action: 'Remove top-up',
-    destructive: true,
+    choices: goAhead('Remove top-up', { destructive: true }),
   };
 }

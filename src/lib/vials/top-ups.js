@@ -1,19 +1,19 @@
-import { concentrationAfterTopUp } from '../calculators/top-up';
-import { exact, toSaved } from '../numbers/exact';
+import { concentrationAfterTopUp } from '../draw/top-up';
+import { exact, toExactText } from '../numbers/exact';
 import { amountLeftAt } from './ledger';
 
 /** The vial with each top-up worked out again, from its `logs` and the concentration at `first`. */
 export function replayTopUps(vial, logs, first = vial.topUps[0].from) {
   let concentration = exact(first);
   const topUps = vial.topUps.map((topUp) => {
-    const from = toSaved(concentration);
+    const from = toExactText(concentration);
     const left = amountLeftAt(vial, logs, topUp.at);
     if (left.gt(0)) {
       concentration = concentrationAfterTopUp({ left, concentration }, exact(topUp.addedMl));
     }
     return { ...topUp, from };
   });
-  return { ...vial, topUps, concentration: toSaved(concentration) };
+  return { ...vial, topUps, concentration: toExactText(concentration) };
 }
 
 const isWorkedOut = (vial, logs) =>

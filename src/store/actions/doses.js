@@ -1,8 +1,9 @@
 import { lowStockAlert } from '@/src/lib/alerts/vials';
-import { syringeById } from '@/src/lib/calculators/syringes';
+import { syringeById } from '@/src/lib/draw/syringes';
 import { FUTURE_TIME } from '@/src/lib/doses/form';
 import { reviewDose } from '@/src/lib/doses/review';
-import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { exact, toExactText } from '@/src/lib/numbers/exact';
+import { ask } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { completedBy, reminderFor } from '@/src/lib/schedule/matching';
 import { siteById } from '@/src/lib/sites/rotation';
@@ -88,38 +89,29 @@ function logOf({ draft, vial, mix, plan, syringe }) {
   const usualSyringe = !plan?.volumeMl || syringe === syringeById(null);
   return {
     ...draft,
-    amount: toSaved(draft.amount),
-    deducted: toSaved(vial && plan?.cost),
-    volumeMl: toSaved(plan?.volumeMl),
+    amount: toExactText(draft.amount),
+    deducted: toExactText(vial && plan?.cost),
+    volumeMl: toExactText(plan?.volumeMl),
     syringeId: usualSyringe ? null : syringe.id,
-    iuPerMg: involvesIu ? toSaved(mix.iuPerMg) : null,
+    iuPerMg: involvesIu ? toExactText(mix.iuPerMg) : null,
   };
 }
 
-/**
- * Logs a dose, or with `isEdit` replaces one. While a question's code is missing from `confirmed`,
- * nothing is saved and the result is that `question`.
- */
-export function saveDose(state, { confirmed = [], ...input }, now) {
+/** Logs a dose, or with `isEdit` replaces one. */
+export function saveDose(state, { answers, ...input }, now) {
   const draft = { vialId: null, part: null, ...input };
   draft.id ??= newId();
   draft.takenAt ??= now;
   check(state, draft, now);
 
   const review = reviewDose(state, draft, now);
-  const question = review.questions.find(({ code }) => !confirmed.includes(code));
-  if (question) return { result: { question } };
+  for (const question of review.questions) ask(answers, question);
 
   const reminder = reminderFor(state, draft);
   // A reminder outlives its protocol.
   const protocolId = state.protocols.get(reminder?.protocolId)?.id ?? draft.protocolId;
   const log = { ...logOf(review), protocolId };
   const next = swapLog(state, review.edited, log);
-  const undo = {
-    remove: log.id,
-    restore: review.edited,
-    reminders: [reminder, completedBy(state, review.edited)],
-  };
   if (reminder)
     next.reminders = setReminder(next, { id: reminder.id, status: 'completed', doseLogId: log.id });
 
@@ -127,7 +119,6 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   const turnedLow = Boolean(log.deducted) && isLow(vial) && !vial.alerted.includes('low');
   if (vial) {
     const iuPerMg = iuPerMgAfter(review, log);
-    if (iuPerMg !== vial.iuPerMg) undo.label = { id: vial.id, iuPerMg: vial.iuPerMg };
     next.vials = next.vials.update(vial, {
       iuPerMg,
       alerted: turnedLow ? [...vial.alerted, 'low'] : vial.alerted,
@@ -135,32 +126,14 @@ export function saveDose(state, { confirmed = [], ...input }, now) {
   }
   const alert = turnedLow ? lowStockAlert(next, vial) : null;
   const remixed = remixedVial(state, next, [log, review.edited]);
-  const result = { log, peptide: review.peptide, vial, remixed, alert, undo };
+  const result = { log, peptide: review.peptide, vial, remixed, alert };
   return { ...upToDate(next, now), result };
 }
 
 export function deleteDose(state, { id }, now) {
   const log = existing(state.doseLogs.get(id), 'dose');
-  const undo = { restore: log, reminders: [completedBy(state, log)] };
   const next = swapLog(state, log, null);
   const remixed = remixedVial(state, next, [log]);
-  const result = { log, vial: next.vials.get(log.vialId), remixed, undo };
+  const result = { log, vial: next.vials.get(log.vialId), remixed };
   return { ...upToDate(next, now), result };
-}
-
-/** The log without its ties to a vial or protocol that has since been deleted. */
-const stillTied = (state, log) => ({
-  ...log,
-  ...(!state.vials.get(log.vialId) && { vialId: null, deducted: null }),
-  protocolId: state.protocols.get(log.protocolId)?.id ?? null,
-});
-
-/** Takes back a save or a delete, given the `undo` from its result. */
-export function undoDose(state, { remove, restore, reminders, label }, now) {
-  if (restore) existing(state.peptides.get(restore.peptideId), 'peptide');
-  const current = state.doseLogs.get(remove ?? restore.id);
-  const next = swapLog(state, current, restore && stillTied(state, restore));
-  for (const earlier of reminders.filter(Boolean)) next.reminders = setReminder(next, earlier);
-  next.vials = next.vials.update(next.vials.get(label?.id) ?? [], label);
-  return upToDate(next, now);
 }

@@ -3,9 +3,9 @@ import { draftOf, newValues, UNDECIDED } from '@/src/lib/doses/form';
 import { afterProtocolChange } from '@/src/lib/doses/form-changes';
 import { siteZones, suggestedSite } from '@/src/lib/sites/rotation';
 import { DAY, HOUR, MINUTE } from '@/src/lib/time/days';
-import { openTracker, START } from '@/test/tracker';
+import { questionIn, openTracker, START } from '@/test/tracker';
 import { deleteAllData } from './all-data';
-import { deleteDose, undoDose } from './doses';
+import { deleteDose } from './doses';
 import { saveProtocol } from './protocols';
 import { setSiteSuggested } from './settings';
 import { correctVial, saveMix, topUpVial } from './vials';
@@ -38,7 +38,7 @@ describe('what is left', () => {
   ])('a %s vial %j gives doses of %s exactly %i times', async (label, options, dose, count) => {
     const vialId = await tracker.vial(label, options);
     for (let taken = 0; taken < count; taken++) {
-      expect((await tracker.log(dose, { vialId })).question).toBeUndefined();
+      expect(await questionIn(tracker.log(dose, { vialId }))).toBeUndefined();
     }
     expect(tracker.stock(vialId)).toMatch(/^0 \w+ empty$/);
   });
@@ -54,7 +54,7 @@ describe('what is left', () => {
     const vialId = await vialWith('0.9', { mix: { deadSpaceMl: '0.084' } });
     await tracker.log('250 mcg', { vialId });
     expect(tracker.stock(vialId)).toBe('0.44 mg in_use');
-    expect((await tracker.log('250 mcg', { vialId })).question.code).toBe('over-vial');
+    expect((await questionIn(tracker.log('250 mcg', { vialId }))).code).toBe('over-vial');
   });
 
   test('two doses saved at the same moment both count', async () => {
@@ -65,9 +65,9 @@ describe('what is left', () => {
 
   test('an overdraw asks, empties the vial, and gives back only what was there', async () => {
     const vialId = await vialWith('0.1');
-    expect((await tracker.log('0.25 mg', { vialId })).question.code).toBe('over-vial');
+    expect((await questionIn(tracker.log('0.25 mg', { vialId }))).code).toBe('over-vial');
     expect(tracker.state.doseLogs.size).toBe(0);
-    const { log } = await tracker.log('0.25 mg', { vialId, confirmed: ['over-vial'] });
+    const { log } = await tracker.log('0.25 mg', { vialId, answers: { 'over-vial': true } });
     expect(tracker.stock(vialId)).toBe('0 mg empty');
     await tracker.run(deleteDose, log);
     expect(tracker.stock(vialId)).toBe('0.1 mg in_use');
@@ -75,8 +75,8 @@ describe('what is left', () => {
 
   test('a dose from an empty vial asks, then is logged', async () => {
     const vialId = await vialWith('0');
-    expect((await tracker.log('1 mg', { vialId })).question.code).toBe('over-vial');
-    await tracker.log('1 mg', { vialId, confirmed: ['over-vial'] });
+    expect((await questionIn(tracker.log('1 mg', { vialId }))).code).toBe('over-vial');
+    await tracker.log('1 mg', { vialId, answers: { 'over-vial': true } });
     expect(tracker.state.doseLogs.size).toBe(1);
   });
 
@@ -124,9 +124,10 @@ describe('around a correction', () => {
     const { log } = await tracker.log('1 mg', { vialId });
     await tracker.run(correctVial, { vialId, left: '3' });
     tracker.clock.now += HOUR;
-    const { undo } = await tracker.edit(log, { takenAt: tracker.clock.now });
+    await tracker.edit(log, { takenAt: tracker.clock.now });
+    const undo = tracker.lastUndo;
     expect(tracker.stock(vialId)).toBe('2 mg in_use');
-    await tracker.run(undoDose, undo);
+    await tracker.undo(undo);
     expect(tracker.stock(vialId)).toBe('3 mg in_use');
   });
 
@@ -134,10 +135,11 @@ describe('around a correction', () => {
     const vialId = await tracker.vial('5 mg');
     tracker.clock.now += 10_000;
     const { log } = await tracker.log('1 mg', { vialId });
-    const { undo } = await tracker.run(deleteDose, log);
+    await tracker.run(deleteDose, log);
+    const undo = tracker.lastUndo;
     tracker.clock.now += 5000;
     await tracker.run(correctVial, { vialId, left: '4' });
-    await tracker.run(undoDose, undo);
+    await tracker.undo(undo);
     expect(tracker.stock(vialId)).toBe('4 mg in_use');
   });
 });
@@ -164,12 +166,12 @@ describe('around a top-up', () => {
   test('a dose that would have emptied the vial first can be undone', async () => {
     const vialId = await tracker.vial('5 mg');
     await topUp(vialId, '1');
-    const { undo } = await tracker.log('250 mg', {
+    await tracker.log('250 mg', {
       vialId,
       takenAt: START,
-      confirmed: ['over-vial'],
+      answers: { 'over-vial': true },
     });
-    await tracker.run(undoDose, undo);
+    await tracker.undo();
     expect([strength(vialId), tracker.stock(vialId)]).toEqual(['5/3', '5 mg in_use']);
   });
 
@@ -177,7 +179,12 @@ describe('around a top-up', () => {
     const [corrected, stated] = [await vialWith('2.5'), await tracker.vial('5 mg')];
     await topUp(corrected, '1');
     await topUp(stated, '1');
-    await tracker.run(saveMix, { vialId: stated, unit: 'mg', mix: { concentration: '2' } });
+    await tracker.run(saveMix, {
+      answers: { concentration: true },
+      vialId: stated,
+      unit: 'mg',
+      mix: { concentration: '2' },
+    });
     for (const vialId of [corrected, stated]) {
       await tracker.log('1 mg', { vialId, takenAt: START - HOUR });
     }
@@ -192,14 +199,15 @@ describe('changing a log', () => {
     const moved = await tracker.edit(log, { vialId: second });
     expect(moved.log.volumeMl).toBe('0.2');
     expect([first, second].map(tracker.stock)).toEqual(['5 mg in_use', '9 mg in_use']);
-    await tracker.run(undoDose, moved.undo);
+    await tracker.undo();
     expect([first, second].map(tracker.stock)).toEqual(['4 mg in_use', '10 mg in_use']);
   });
 
   test('a mistyped IU per mg leaves the vial when its dose is mended or undone', async () => {
     const vialId = await tracker.vial('10 mg');
     const iuPerMg = () => tracker.state.vials.get(vialId).iuPerMg;
-    await tracker.run(undoDose, (await tracker.log('3 IU', { vialId, iuPerMg: '30' })).undo);
+    await tracker.log('3 IU', { vialId, iuPerMg: '30' });
+    await tracker.undo();
     expect(iuPerMg()).toBeNull();
     const { log } = await tracker.log('3 IU', { vialId, iuPerMg: '30' });
     const mended = await tracker.edit(log, { iuPerMg: '3' });
@@ -225,15 +233,17 @@ describe('changing a log', () => {
 
   test('a deleted dose cannot be brought back into data that has been replaced', async () => {
     const { log } = await tracker.log('1 mg', { vialId: await tracker.vial('5 mg') });
-    const { undo } = await tracker.run(deleteDose, log);
+    await tracker.run(deleteDose, log);
+    const undo = tracker.lastUndo;
     await tracker.run(deleteAllData);
-    await expect(tracker.run(undoDose, undo)).rejects.toThrow('no longer exists');
+    await expect(tracker.undo(undo)).rejects.toThrow('cannot be undone');
   });
 
   test('a log keeps the mix it was drawn at', async () => {
     const vialId = await tracker.vial('5 mg');
     const { log } = await tracker.log('250 mcg', { vialId });
     await tracker.run(saveMix, {
+      answers: { concentration: true },
       vialId,
       unit: 'mg',
       mix: { concentration: 5, deadSpaceMl: '0.1' },

@@ -1,5 +1,5 @@
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
-import { toSaved } from '@/src/lib/numbers/exact';
+import { toExactText } from '@/src/lib/numbers/exact';
 import { isInUse, libraryEntry, sameName } from '@/src/lib/peptides/catalogue';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { newId } from '../ids';
@@ -16,7 +16,7 @@ export function adoptPeptide(state, { libraryEntryId }) {
   const { name, halfLifeHours } = libraryEntry(libraryEntryId);
   return added(state, {
     name,
-    halfLifeHours: toSaved(halfLifeHours),
+    halfLifeHours: toExactText(halfLifeHours),
     isCustom: false,
     libraryEntryId,
   });
@@ -42,8 +42,8 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
 
   const fields = {
     name,
-    halfLifeHours: toSaved(halfLifeHours),
-    parts: parts.map((part) => ({ name: part.name.trim(), amount: toSaved(part.amount) })),
+    halfLifeHours: toExactText(halfLifeHours),
+    parts: parts.map((part) => ({ name: part.name.trim(), amount: toExactText(part.amount) })),
   };
   if (!id) return added(state, fields);
 

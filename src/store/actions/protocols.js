@@ -35,12 +35,17 @@ export function saveProtocol(initial, { id, ...fields }, now) {
   };
   checkDoseAmount(protocol.dose);
   checkDosePart(peptide, protocol);
-  if (!firstDayFrom(protocol, protocol.startDate)) {
-    return { result: { problem: 'This schedule has no day between its start and its end.' } };
-  }
-  if (!old && !firstDayFrom(protocol, dayOf(now))) {
-    return { result: { problem: 'Every day of this schedule is in the past.' } };
-  }
+  const beside = { field: protocol.endDate ? 'endDate' : 'customDates' };
+  refuseIf(
+    !firstDayFrom(protocol, protocol.startDate),
+    'This schedule has no day between its start and its end.',
+    beside,
+  );
+  refuseIf(
+    !old && !firstDayFrom(protocol, dayOf(now)),
+    'Every day of this schedule is in the past.',
+    beside,
+  );
   const protocols = state.protocols.change({ remove: old ? [old] : [], add: [protocol] });
   return {
     ...replan({ ...state, protocols }, protocol.id, now, old),

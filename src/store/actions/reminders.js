@@ -2,11 +2,9 @@ import { existing } from '@/src/lib/refusal';
 import { checkReminderFree } from './checks';
 import { upToDate } from './upkeep';
 
-function mark(state, id, status, now) {
+export function skipReminder(state, { id }, now) {
   const reminder = existing(state.reminders.get(id), 'reminder');
   checkReminderFree(reminder);
-  return upToDate({ ...state, reminders: state.reminders.update(reminder, { status }) }, now);
+  const reminders = state.reminders.update(reminder, { status: 'skipped' });
+  return upToDate({ ...state, reminders }, now);
 }
-
-export const skipReminder = (state, { id }, now) => mark(state, id, 'skipped', now);
-export const reopenReminder = (state, { id }, now) => mark(state, id, 'pending', now);

@@ -1,11 +1,12 @@
-import { concentrationAfterTopUp } from '@/src/lib/calculators/top-up';
-import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { concentrationAfterTopUp } from '@/src/lib/draw/top-up';
+import { exact, exactOrNull, toExactText } from '@/src/lib/numbers/exact';
 import { writeTyped } from '@/src/lib/numbers/write';
+import { ask } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { dayOf } from '@/src/lib/time/days';
 import { amountLeft, withBalance, withCorrection } from '@/src/lib/vials/ledger';
 import { defaultThreshold, earlierDay } from '@/src/lib/vials/stock';
-import { editQuestion } from '@/src/lib/vials/questions';
+import { editQuestions, removeTopUpQuestion, strengthQuestion } from '@/src/lib/vials/questions';
 import { reworkTopUps, replayTopUps, withoutTopUp } from '@/src/lib/vials/top-ups';
 import { labelUseBy } from '@/src/lib/vials/use-by';
 import { newId } from '../ids';
@@ -14,7 +15,7 @@ const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'pr
 
 const vialWithId = (state, vialId) => existing(state.vials.get(vialId), 'vial');
 
-const saved = (state, vial, fields) => ({
+const withVial = (state, vial, fields) => ({
   vials: state.vials.update(vial, fields),
   result: { vialId: vial.id },
 });
@@ -25,7 +26,7 @@ function mixed(vial, mix, now) {
   const { syringeId = vial.syringeId, useBy = labelUseBy(vial) } = mix;
   return {
     ...vial,
-    ...Object.fromEntries(given.map((name) => [name, toSaved(mix[name])])),
+    ...Object.fromEntries(given.map((name) => [name, toExactText(mix[name])])),
     syringeId,
     state: vial.state === 'on_hand' ? 'in_use' : vial.state,
     reconstitutedAt: mix.reconstitutedAt ?? vial.reconstitutedAt ?? dayOf(now),
@@ -46,11 +47,11 @@ export function addVials(state, input, now) {
     state: 'on_hand',
     createdAt: now,
     unit,
-    total: toSaved(total),
-    balance: toSaved(total),
-    lowStockThreshold: toSaved(input.lowStockThreshold ?? defaultThreshold(total)),
-    iuPerMg: toSaved(input.iuPerMg),
-    deadSpaceMl: toSaved(input.deadSpaceMl ?? mix?.deadSpaceMl),
+    total: toExactText(total),
+    balance: toExactText(total),
+    lowStockThreshold: toExactText(input.lowStockThreshold ?? defaultThreshold(total)),
+    iuPerMg: toExactText(input.iuPerMg),
+    deadSpaceMl: toExactText(input.deadSpaceMl ?? mix?.deadSpaceMl),
     syringeId: input.syringeId ?? mix?.syringeId,
     printedExpiry,
     expiresAt: printedExpiry,
@@ -63,7 +64,7 @@ export const restockVial = (state, { vialId, count, printedExpiry }, now) =>
   addVials(state, { ...vialWithId(state, vialId), count, printedExpiry }, now);
 
 /** Puts a mix on a vial, which starts a sealed one. What is left never changes. */
-export function saveMix(state, { vialId, unit, total, mix }, now) {
+export function saveMix(state, { vialId, unit, total, mix, answers }, now) {
   const vial = vialWithId(state, vialId);
   const label = writeTyped(vial.total, vial.unit);
   refuseIf(vial.state === 'discarded', 'This vial was discarded.');
@@ -72,34 +73,38 @@ export function saveMix(state, { vialId, unit, total, mix }, now) {
     total != null && !exact(total).equals(exact(vial.total)),
     `This mix is for ${writeTyped(total ?? 0, unit)}, and the vial is labelled ${label}.`,
   );
-  return saved(state, vial, mixed(vial, mix, now));
+  const next = mixed(vial, mix, now);
+  ask(answers, strengthQuestion(vial, exactOrNull(next.concentration)));
+  return withVial(state, vial, next);
 }
 
 export function startVial(state, { vialId, mix }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'on_hand', 'This vial is no longer sealed.');
-  return saved(state, vial, mixed(vial, mix, now));
+  return withVial(state, vial, mixed(vial, mix, now));
 }
 
 export function topUpVial(state, { vialId, addedMl }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'in_use' || !vial.concentration, 'Only a mixed vial can be topped up.');
   const before = { left: amountLeft(vial), concentration: exact(vial.concentration) };
-  const { vials } = saved(state, vial, {
-    concentration: toSaved(concentrationAfterTopUp(before, exact(addedMl))),
-    topUps: [...vial.topUps, { at: now, addedMl: toSaved(addedMl), from: vial.concentration }],
+  const { vials } = withVial(state, vial, {
+    concentration: toExactText(concentrationAfterTopUp(before, exact(addedMl))),
+    topUps: [...vial.topUps, { at: now, addedMl: toExactText(addedMl), from: vial.concentration }],
   });
   return { vials, result: { vialId, at: now } };
 }
 
 /** Takes back the top-up saved `at` an instant. Doses logged since keep their volume. */
-export function removeTopUp(state, { vialId, at }) {
+export function removeTopUp(state, { vialId, at, answers }) {
   const vial = vialWithId(state, vialId);
   const topUp = existing(
     vial.topUps.findLast((each) => each.at === at),
     'top-up',
   );
-  return saved(state, vial, withoutTopUp(vial, state.doseLogs.where('vialId', vialId), topUp));
+  const logs = state.doseLogs.where('vialId', vialId);
+  ask(answers, removeTopUpQuestion(vial, logs, topUp));
+  return withVial(state, vial, withoutTopUp(vial, logs, topUp));
 }
 
 export function correctVial(state, { vialId, left }, now) {
@@ -108,7 +113,7 @@ export function correctVial(state, { vialId, left }, now) {
     exact(left).lt(0) || exact(left).gt(exact(vial.total)),
     `What is left must be from 0 to ${writeTyped(vial.total, vial.unit)}.`,
   );
-  return saved(
+  return withVial(
     state,
     vial,
     withCorrection(vial, left, state.doseLogs.where('vialId', vialId), now),
@@ -125,10 +130,7 @@ function toppedUpAgain(before, edited, mix, logs) {
   return reworkTopUps({ vial: before, logs }, { vial, logs });
 }
 
-/**
- * Mends what the label says. The doses already taken still count against the new amount. A new
- * concentration is saved only once `confirmed`; until then the result is the `question`.
- */
+/** Mends what the label says. The doses already taken still count against the new amount. */
 export function editVial(state, { vialId, peptideId, unit, total, printedExpiry, ...input }, now) {
   const vial = vialWithId(state, vialId);
   const logs = state.doseLogs.where('vialId', vialId);
@@ -146,21 +148,21 @@ export function editVial(state, { vialId, peptideId, unit, total, printedExpiry,
     ...withBalance(vial, exact(vial.balance).add(growth)),
     peptideId,
     unit,
-    total: toSaved(total),
-    lowStockThreshold: toSaved(input.lowStockThreshold ?? defaultThreshold(total)),
-    iuPerMg: toSaved(input.iuPerMg),
+    total: toExactText(total),
+    lowStockThreshold: toExactText(input.lowStockThreshold ?? defaultThreshold(total)),
+    iuPerMg: toExactText(input.iuPerMg),
     printedExpiry,
     expiresAt: printedExpiry,
   };
   const remixed = input.mix ? mixed(relabelled, input.mix, now) : relabelled;
   const edited = toppedUpAgain(vial, remixed, input.mix, logs);
-  const question = editQuestion(vial, edited, logs);
-  return question && !input.confirmed ? { result: { question } } : saved(state, vial, edited);
+  for (const question of editQuestions(vial, edited, logs)) ask(input.answers, question);
+  return withVial(state, vial, edited);
 }
 
 export function discardVial(state, { vialId }) {
   const vial = vialWithId(state, vialId);
-  return saved(state, vial, { state: 'discarded' });
+  return withVial(state, vial, { state: 'discarded' });
 }
 
 export function keepVial(state, { vialId }) {
@@ -168,7 +170,7 @@ export function keepVial(state, { vialId }) {
   const wasOpened =
     vial.reconstitutedAt || vial.concentration || amountLeft(vial).lt(exact(vial.total));
   const kept = { ...vial, state: wasOpened ? 'in_use' : 'on_hand' };
-  return saved(state, vial, withBalance(kept, exact(vial.balance)));
+  return withVial(state, vial, withBalance(kept, exact(vial.balance)));
 }
 
 export function deleteVial(state, { vialId }) {

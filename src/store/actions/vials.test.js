@@ -1,10 +1,10 @@
-import { toSaved } from '@/src/lib/numbers/exact';
+import { toExactText } from '@/src/lib/numbers/exact';
 import { DAY, HOUR } from '@/src/lib/time/days';
 import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
 import { stockNotices } from '@/src/lib/vials/notices';
 import { writeOutlook } from '@/src/lib/vials/outlook';
 import { sealedVialsToStart, stockTotals } from '@/src/lib/vials/stock';
-import { openTracker, START } from '@/test/tracker';
+import { questionIn, openTracker, START } from '@/test/tracker';
 import { saveProtocol } from './protocols';
 import {
   correctVial,
@@ -31,13 +31,18 @@ async function editThroughForm(vialId, typed) {
   const vial = vialOf(vialId);
   const context = { vial, today: '2027-01-06' };
   const values = await vialSchema.validate({ ...vialValues(vial, START), ...typed }, { context });
-  return tracker.run(editVial, { ...vialInput(values), vialId, confirmed: true });
+  return tracker.run(editVial, {
+    ...vialInput(values),
+    vialId,
+    answers: { concentration: true, 'iu-per-mg': true, 'dead-space': true },
+  });
 }
 
 test('starting a vial proposes no use-by date, and never passes the printed expiry', async () => {
   const start = async (printedExpiry, expiresAt) => {
     const vialId = await tracker.vial('5 mg', { diluentMl: null, printedExpiry });
     await tracker.run(saveMix, {
+      answers: { concentration: true },
       vialId,
       unit: 'mg',
       mix: { concentration: '2.5', useBy: expiresAt },
@@ -53,10 +58,22 @@ test('a mix goes only on a vial of its amount, and leaves what is left alone', a
   const vialId = await tracker.vial('5 mg');
   await tracker.log('1 mg', { vialId });
   const mix = { concentration: '5' };
-  await expect(tracker.run(saveMix, { vialId, unit: 'mg', total: '10', mix })).rejects.toThrow(
-    'labelled 5 mg',
-  );
-  await tracker.run(saveMix, { vialId, unit: 'mg', total: '5', mix });
+  await expect(
+    tracker.run(saveMix, {
+      answers: { concentration: true },
+      vialId,
+      unit: 'mg',
+      total: '10',
+      mix,
+    }),
+  ).rejects.toThrow('labelled 5 mg');
+  await tracker.run(saveMix, {
+    answers: { concentration: true },
+    vialId,
+    unit: 'mg',
+    total: '5',
+    mix,
+  });
   expect(tracker.stock(vialId)).toBe('4 mg in_use');
 });
 
@@ -65,7 +82,7 @@ test('restocking adds sealed vials, and totals never add IU to mg', async () => 
   await tracker.log('250 mcg', { vialId });
   await tracker.run(restockVial, { vialId, count: 2 });
   await tracker.vial('30 IU');
-  const totals = stockTotals(tracker.state).map((t) => [toSaved(t.amount), t.unit, t.count]);
+  const totals = stockTotals(tracker.state).map((t) => [toExactText(t.amount), t.unit, t.count]);
   expect(totals).toEqual([
     ['14.75', 'mg', 3],
     ['30', 'IU', 1],
@@ -108,7 +125,7 @@ test('a mended diluent or label keeps the top-up, and asks with the true concent
   tracker.clock.now += HOUR;
   await tracker.run(topUpVial, { vialId, addedMl: '1' });
   const input = { ...vialOf(vialId), vialId, mix: { diluentMl: '3', concentration: '5/3' } };
-  expect((await tracker.run(editVial, input)).question.message).toContain(
+  expect((await questionIn(tracker.run(editVial, input))).message).toContain(
     '1,250 mcg/mL and would become 1,000 mcg/mL',
   );
   expect(vialOf(vialId).concentration).toBe('1.25');
@@ -157,21 +174,28 @@ describe('removing a top-up', () => {
     const vialId = await tracker.vial('5 mg');
     const before = vialOf(vialId);
     const [first, second] = [await topUp(vialId, '10'), await topUp(vialId, '0.5')];
-    await tracker.run(removeTopUp, first);
+    await tracker.run(removeTopUp, { ...first, answers: { 'remove-top-up': true } });
     expect(vialOf(vialId).concentration).toBe('2');
-    await tracker.run(removeTopUp, second);
+    await tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } });
     expect(vialOf(vialId)).toEqual(before);
-    await expect(tracker.run(removeTopUp, second)).rejects.toThrow('no longer exists');
+    await expect(
+      tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } }),
+    ).rejects.toThrow('no longer exists');
   });
 
   test('keeps a concentration that was stated since', async () => {
     const vialId = await tracker.vial('5 mg');
     const first = await topUp(vialId, '1');
-    await tracker.run(saveMix, { vialId, unit: 'mg', mix: { concentration: '5' } });
+    await tracker.run(saveMix, {
+      answers: { concentration: true },
+      vialId,
+      unit: 'mg',
+      mix: { concentration: '5' },
+    });
     const second = await topUp(vialId, '1');
-    await tracker.run(removeTopUp, first);
+    await tracker.run(removeTopUp, { ...first, answers: { 'remove-top-up': true } });
     expect(vialOf(vialId).concentration).toBe('2.5');
-    await tracker.run(removeTopUp, second);
+    await tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } });
     expect(vialOf(vialId).concentration).toBe('5');
   });
 });
@@ -179,7 +203,7 @@ describe('removing a top-up', () => {
 test('an edit asks before it changes IU per mg, or a dead space that doses were charged', async () => {
   const vialId = await tracker.vial('5 mg', { iuPerMg: '3', mix: { deadSpaceMl: '0.84' } });
   const ask = async (changes) =>
-    (await tracker.run(editVial, { ...vialOf(vialId), vialId, ...changes })).question?.message;
+    (await questionIn(tracker.run(editVial, { ...vialOf(vialId), vialId, ...changes })))?.message;
   expect(await ask({ iuPerMg: '30' })).toContain('It is 3 and would become 30.');
   await tracker.log('1 mg', { vialId });
   expect(await ask({ mix: { deadSpaceMl: '0.084' } })).toContain('use Correct amount');

@@ -1,4 +1,4 @@
-import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { refuseIf } from '@/src/lib/refusal';
 import { dayOf, isDay } from '@/src/lib/time/days';
 import { entryOn } from '@/src/lib/wellness/entries';
@@ -50,7 +50,7 @@ function savedWeight(weight, unit, previous) {
   if (weight == null) return null;
   // A weight shown rounded in the other unit must not drift when it is saved untouched.
   const untouched = previous?.weightKg && fromKg(previous.weightKg, unit).equals(exact(weight));
-  return untouched ? previous.weightKg : toSaved(toKg(weight, unit));
+  return untouched ? previous.weightKg : toExactText(toKg(weight, unit));
 }
 
 /** Replaces the date's entry, and remembers the unit that its weight was given in. */
@@ -61,7 +61,7 @@ export function saveCheckIn(state, input, now) {
     ...rewrite(state, date, now, (previous) => ({
       ...fields,
       weightKg: savedWeight(weight, weightUnit, previous),
-      sleepHours: toSaved(sleepHours),
+      sleepHours: toExactText(sleepHours),
     })),
   };
 }

@@ -83,7 +83,7 @@ test('export then restore gives back the same data', async () => {
   await tracker.run(topUpVial, { vialId, addedMl: '0.7' });
   await tracker.log('40 IU', {
     vialId: await tracker.vial('30 IU'),
-    confirmed: ['over-vial', 'repeat'],
+    answers: { 'over-vial': true, repeat: true },
   });
   await tracker.peptide('Mix', [
     { name: 'A', amount: '5' },

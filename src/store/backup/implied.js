@@ -1,5 +1,5 @@
-import { convert, wholeAmount } from '@/src/lib/doses/amounts';
-import { toSaved } from '@/src/lib/numbers/exact';
+import { convert, wholeAmount } from '@/src/lib/draw/amounts';
+import { toExactText } from '@/src/lib/numbers/exact';
 import { dayOf, timeOf } from '@/src/lib/time/days';
 import { indexBy } from './index-by';
 
@@ -9,7 +9,7 @@ function withDeductions({ doseLogs, ...backup }) {
     if (log.deducted !== undefined || !log.vialId) return log;
     const amount = wholeAmount(log, peptides.get(log.peptideId).parts);
     const deducted = convert(amount, log.unit, vials.get(log.vialId).unit, log.iuPerMg);
-    return { ...log, deducted: toSaved(deducted) };
+    return { ...log, deducted: toExactText(deducted) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { toNumber, toSaved } from '@/src/lib/numbers/exact';
+import { toNumber, toExactText } from '@/src/lib/numbers/exact';
 import { isDay, isTime } from '@/src/lib/time/days';
 
 /*
@@ -73,7 +73,7 @@ export const whole = (least, most) =>
     (value) => Number.isInteger(value) && value >= least && value <= most,
   );
 
-const textOf = (number) => (String(number).includes('e') ? toSaved(number) : String(number));
+const textOf = (number) => (String(number).includes('e') ? toExactText(number) : String(number));
 
 /** Exact text in the app, and a JSON number in the file. */
 function amountThatIs(expected, allows) {

@@ -1,4 +1,4 @@
-import { exact, toSaved } from '@/src/lib/numbers/exact';
+import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { defaultThreshold } from '@/src/lib/vials/stock';
 import {
@@ -47,9 +47,9 @@ function toFile(vial) {
   return {
     ...vial,
     [total]: vial.total,
-    [left]: toSaved(amountLeft(vial)),
+    [left]: toExactText(amountLeft(vial)),
     [low]: vial.lowStockThreshold,
-    [strength]: vial.concentration && toSaved(exact(vial.concentration).mul(scale)),
+    [strength]: vial.concentration && toExactText(exact(vial.concentration).mul(scale)),
   };
 }
 
@@ -69,8 +69,8 @@ function fromFile(vial) {
     unit,
     total,
     balance: balanceAgrees ? vial.balance : left,
-    lowStockThreshold: vial[keys.low] ?? toSaved(defaultThreshold(total)),
-    concentration: strength && toSaved(exact(strength).div(keys.scale)),
+    lowStockThreshold: vial[keys.low] ?? toExactText(defaultThreshold(total)),
+    concentration: strength && toExactText(exact(strength).div(keys.scale)),
     printedExpiry: vial.printedExpiry === undefined ? sealedExpiry : vial.printedExpiry,
   };
 }

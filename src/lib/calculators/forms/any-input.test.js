@@ -3,7 +3,7 @@ import { describeWait, summarise } from '../describe';
 import { describeDiluents } from '../diluent-advice';
 import { factsOf } from '../facts';
 import { handOverToLog } from '../handover';
-import { SYRINGES } from '../syringes';
+import { SYRINGES } from '../../draw/syringes';
 import { BLANK_FINDER, solveDiluent } from './diluent';
 import { BLANK_DRAW, solveCombined, solveDoseToDraw, solveDrawToDose } from './draw';
 import { BLANK_RECONSTITUTION, solveReconstitution } from './reconstitution';

@@ -1,4 +1,4 @@
-import { withdrawal } from '../../doses/amounts';
+import { withdrawal } from '../../draw/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { entryOf } from '../../numbers/read';
 import { diluentForDraw, suggestDiluents, USUAL_VIAL_CAPACITY_ML } from '../diluent';

@@ -1,8 +1,8 @@
-import { stockUnit, valueIn } from '../../doses/amounts';
+import { stockUnit, valueIn } from '../../draw/amounts';
 import { FIELDS } from '../../numbers/fields';
-import { planCombined } from '../combined';
-import { doseInDraw, planDraw } from '../draw';
-import { volumeOf } from '../syringes';
+import { planCombined } from '../../draw/combined';
+import { doseInDraw, planDraw } from '../../draw/plan';
+import { volumeOf } from '../../draw/syringes';
 import { combinedSteps, statedConcentrationStep } from '../working';
 import { drawAnswer } from './answer';
 import {

@@ -1,4 +1,4 @@
-import { syringeById } from '../syringes';
+import { syringeById } from '../../draw/syringes';
 import { canHold, isInVial } from '../vial-match';
 import { BLANK_DRAW } from './draw';
 import { drawFromVial, reconstitutionFromVial, topUpFromVial, withoutVial } from './from-vial';

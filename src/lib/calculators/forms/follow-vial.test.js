@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { exact, toSaved } from '../../numbers/exact';
-import { syringeById } from '../syringes';
+import { exact, toExactText } from '../../numbers/exact';
+import { syringeById } from '../../draw/syringes';
 import { savedVial } from '../testing/saved';
 import { typedInto } from '../testing/typed';
 import { BLANK_DRAW, solveDoseToDraw } from './draw';
@@ -22,7 +22,10 @@ const vials = fc
     deadSpaceMl: fc.constantFrom(null, '0.084'),
   })
   .map(({ stated, ...vial }) =>
-    savedVial({ ...vial, concentration: stated ?? toSaved(exact(vial.total).div(vial.diluentMl)) }),
+    savedVial({
+      ...vial,
+      concentration: stated ?? toExactText(exact(vial.total).div(vial.diluentMl)),
+    }),
   );
 
 test('however a vial changes, its forms give its new figures or none', () => {

@@ -1,7 +1,7 @@
-import { partAmounts } from '../../doses/amounts';
+import { partAmounts } from '../../draw/amounts';
 import { exactOrNull } from '../../numbers/exact';
 import { entryOf, filledEntry } from '../../numbers/read';
-import { concentrationOf } from '../concentration';
+import { concentrationOf } from '../../draw/concentration';
 import { BLANK_DRAW } from './draw';
 import { BLANK_RECONSTITUTION, withParts } from './reconstitution';
 import { BLANK_TOP_UP } from './top-up';

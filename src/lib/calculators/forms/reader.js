@@ -1,4 +1,4 @@
-import { crossesIu } from '../../doses/amounts';
+import { crossesIu } from '../../draw/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { readNumber } from '../../numbers/read';
 

@@ -1,9 +1,9 @@
-import { stockUnit, valueIn } from '../../doses/amounts';
+import { stockUnit, valueIn } from '../../draw/amounts';
 import { BLEND_PARTS } from '../../limits';
 import { sum } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
-import { concentrationOf } from '../concentration';
-import { planDraw } from '../draw';
+import { concentrationOf } from '../../draw/concentration';
+import { planDraw } from '../../draw/plan';
 import { canHold } from '../vial-match';
 import { mixingSteps } from '../working';
 import { drawAnswer } from './answer';

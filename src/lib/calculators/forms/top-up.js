@@ -1,9 +1,9 @@
-import { crossesIu, stockUnit, valueIn } from '../../doses/amounts';
+import { crossesIu, stockUnit, valueIn } from '../../draw/amounts';
 import { FIELDS } from '../../numbers/fields';
 import { writeDerived, writeTyped } from '../../numbers/write';
-import { writeStrength } from '../concentration';
-import { planDraw } from '../draw';
-import { concentrationAfterTopUp, diluentToReach } from '../top-up';
+import { writeStrength } from '../../draw/concentration';
+import { planDraw } from '../../draw/plan';
+import { concentrationAfterTopUp, diluentToReach } from '../../draw/top-up';
 import { topUpSteps } from '../working';
 import { drawAnswer } from './answer';
 import { askForIuPerMg, blank, formReader, givenDose, unitsOf } from './reader';

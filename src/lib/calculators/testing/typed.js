@@ -1,6 +1,6 @@
 import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '../forms/draw';
 import { BLANK_RECONSTITUTION, solveReconstitution } from '../forms/reconstitution';
-import { syringeById } from '../syringes';
+import { syringeById } from '../../draw/syringes';
 
 /** A form with these texts typed into it. Anything but text is set as it is. */
 export function typedInto(form, texts) {

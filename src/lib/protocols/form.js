@@ -2,13 +2,13 @@ import { array, lazy, mixed, object } from 'yup';
 import { doseEntry } from '../doses/form';
 import { dayInput, fail, numberInput, peptideIdInput, textInput, timeInput } from '../forms/inputs';
 import { MAX_NAME_LENGTH } from '../limits';
-import { toSaved } from '../numbers/exact';
+import { toExactText } from '../numbers/exact';
 import { FIELDS } from '../numbers/fields';
 import { entryOf } from '../numbers/read';
 import { dayOf, isDay } from '../time/days';
 import { tidyTime } from '../time/typed';
 import { writeFullDay } from '../time/write';
-import { doseOf } from './protocols';
+import { doseOf } from '../schedule/protocols';
 
 export const MAX_TIMES = 12;
 
@@ -90,7 +90,7 @@ export function protocolInput(values) {
     part,
     scheduleType,
     startDate,
-    dose: toSaved(dose.value),
+    dose: toExactText(dose.value),
     unit: dose.unit,
     endDate: endDate || null,
     times: [...new Set(values.times.map(({ time }) => time))].sort(),

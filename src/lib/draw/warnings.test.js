@@ -1,8 +1,8 @@
 import { exact } from '../numbers/exact';
-import { planDraw } from './draw';
-import { describeUnitsChange } from './mix-change';
+import { planDraw } from './plan';
+import { describeUnitsChange } from './units-change';
 import { syringeById } from './syringes';
-import { codesOf } from './testing/typed';
+import { codesOf } from '../calculators/testing/typed';
 
 const syringe = syringeById(null);
 const mixWith = (more) => ({ unit: 'mg', concentration: exact(1), total: exact(5), ...more });

@@ -1,5 +1,5 @@
 import { clamp, sum, ZERO } from '../numbers/exact';
-import { planDraw } from './draw';
+import { planDraw } from './plan';
 import { syringeThatHits } from './marks';
 
 export const MIN_DRAWS = 2;

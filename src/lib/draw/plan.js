@@ -1,4 +1,4 @@
-import { withdrawal } from '../doses/amounts';
+import { withdrawal } from './amounts';
 import { exact, ZERO } from '../numbers/exact';
 import { marksAround, syringeThatHits } from './marks';
 import { warningsFor } from './warnings';

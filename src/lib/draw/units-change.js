@@ -1,4 +1,4 @@
-import { withdrawal } from '../doses/amounts';
+import { withdrawal } from './amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived } from '../numbers/write';
 import { writeStrength } from './concentration';

@@ -1,4 +1,4 @@
-import { syringeById, writeDrawInFull } from '../calculators/syringes';
+import { syringeById, writeDrawInFull } from './syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';

@@ -1,4 +1,4 @@
-import { convert, crossesIu } from '../doses/amounts';
+import { convert, crossesIu } from './amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 

@@ -1,4 +1,4 @@
-import { isPartUsed, withdrawal } from '../doses/amounts';
+import { isPartUsed, withdrawal } from './amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { nearestOf } from './marks';

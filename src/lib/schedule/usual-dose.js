@@ -1,13 +1,6 @@
+import { lastDose } from '../history/last-dose';
 import { pendingReminders } from '../progress/outcomes';
-import { activeProtocols, doseOf } from '../schedule/protocols';
-
-export const lastDose = (state, peptideId) => state.doseLogs.latest('peptideId', peptideId);
-
-const RECENT_DOSES = 10;
-
-/** The last dose whose volume is known, which is the draw that the user is used to. */
-export const lastDraw = (state, peptideId) =>
-  state.doseLogs.where('peptideId', peptideId, RECENT_DOSES).find((log) => log.volumeMl);
+import { activeProtocols, doseOf } from './protocols';
 
 /** Of a peptide's active protocols, the one that is due first: a later step may have a higher dose. */
 function currentProtocol(state, peptideId) {

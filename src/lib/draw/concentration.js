@@ -1,4 +1,4 @@
-import { convert } from '../doses/amounts';
+import { convert } from './amounts';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 

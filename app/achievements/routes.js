@@ -1,0 +1,5 @@
+import { AchievementsScreen } from './AchievementsScreen';
+
+export const routes = {
+  Achievements: { screen: AchievementsScreen, path: 'achievements' },
+};

@@ -1,0 +1,5 @@
+import { BodyMapScreen } from './BodyMapScreen';
+
+export const routes = {
+  BodyMap: { screen: BodyMapScreen, path: 'body-map' },
+};

@@ -1,0 +1,5 @@
+import { CalendarScreen } from './CalendarScreen';
+
+export const routes = {
+  Calendar: { screen: CalendarScreen, path: 'calendar' },
+};

@@ -1,0 +1,5 @@
+import { HistoryScreen } from './HistoryScreen';
+
+export const routes = {
+  History: { screen: HistoryScreen, path: 'history' },
+};

@@ -1,0 +1,5 @@
+import { LogScreen } from './LogScreen';
+
+export const routes = {
+  Log: { screen: LogScreen, path: 'log' },
+};

@@ -1,0 +1,5 @@
+import { SettingsScreen } from './SettingsScreen';
+
+export const routes = {
+  Settings: { screen: SettingsScreen, path: 'settings' },
+};
