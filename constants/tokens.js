@@ -12,8 +12,10 @@ export const fonts = { heading: 'Montserrat_600SemiBold', figure: 'Montserrat_70
 
 export const textStyles = {
   hero: { fontFamily: fonts.figure, fontSize: 40, lineHeight: 48 },
+  display: { fontFamily: fonts.figure, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.figure, fontSize: 26, lineHeight: 32 },
   figure: { fontFamily: fonts.figure, fontSize: 22, lineHeight: 28 },
+  subtitle: { fontFamily: fonts.heading, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: fonts.heading, fontSize: 17, lineHeight: 23 },
   body: { fontSize: 15, lineHeight: 21 },
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },

@@ -4,6 +4,12 @@ import { act } from 'react';
 import { App } from '@/app/App';
 import { greedyRows } from './phone-layout';
 
+// A phone set up in Britain, in the shapes that the library's native modules answer with.
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2 }]),
+  getLocales: jest.fn(() => [{ measurementSystem: 'uk' }]),
+}));
+
 /** Presses a control, and checks that what follows would lay out as it does in a browser. */
 export const press = async (name, role = 'button') => {
   const [control] = await screen.findAllByRole(role, { name });

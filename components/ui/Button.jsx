@@ -7,12 +7,19 @@ import { Text } from './Text';
 const TONES = { primary: 'onAccent', secondary: 'ink', quiet: 'accent', danger: 'alarm' };
 
 /** With an `icon` and no `title` it is an icon button, which needs a `label`. */
-export function Button({ title, label, icon, kind = 'secondary', grow, style, ...props }) {
+export function Button({ title, label, icon, kind = 'secondary', grow, round, style, ...props }) {
   const styles = useStyles();
   return (
     <Tappable
       aria-label={label ?? title}
-      style={[styles.button, styles[kind], !title && styles.iconOnly, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles[kind],
+        !title && styles.iconOnly,
+        grow && styles.grow,
+        round && styles.round,
+        style,
+      ]}
       {...props}
     >
       {icon ? <Icon name={icon} tone={TONES[kind]} /> : null}
@@ -41,6 +48,7 @@ const useStyles = themedStyles((palette) => {
     danger: outlined,
     quiet: { paddingHorizontal: space.xs },
     iconOnly: { paddingHorizontal: 0 },
+    round: { borderRadius: radius.pill },
     grow: { flexGrow: 1 },
     title: { flexShrink: 1 },
   };

@@ -1,17 +1,27 @@
 import { View } from 'react-native';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
+import { Row } from './layout';
 import { Text } from './Text';
 
-export function Card({ title, style, children, ...props }) {
+/** `action` goes at the end of the title's line. */
+export function Card({ title, action, style, children, ...props }) {
   const styles = useStyles();
+  const heading = title ? (
+    <Text variant="heading" level={2} style={styles.title}>
+      {title}
+    </Text>
+  ) : null;
   return (
     <View style={[styles.card, style]} {...props}>
-      {title ? (
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
-      ) : null}
+      {action ? (
+        <Row spread>
+          {heading}
+          {action}
+        </Row>
+      ) : (
+        heading
+      )}
       {children}
     </View>
   );
@@ -27,4 +37,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: `0 4px 14px ${palette.shadow}`,
   },
+  title: { flexShrink: 1 },
 }));

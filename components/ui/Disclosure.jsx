@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
 import { Card } from './Card';
@@ -6,14 +5,14 @@ import { Icon } from './Icon';
 import { Column } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useUnfolded } from './useUnfolded';
 
 /** A card that opens on request. `forceOpen` holds it open, as when an error is inside. */
 export function Disclosure({ title, summary, forceOpen, children }) {
-  const [opened, setOpened] = useState(false);
-  if (forceOpen && !opened) setOpened(true);
+  const [opened, toggle] = useUnfolded(forceOpen);
   return (
     <Card style={styles.card}>
-      <Tappable aria-expanded={opened} style={styles.header} onPress={() => setOpened(!opened)}>
+      <Tappable aria-expanded={opened} style={styles.header} onPress={toggle}>
         <Text variant="strong" grow>
           {title}
           {summary ? (

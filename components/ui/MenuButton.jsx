@@ -5,13 +5,14 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 /** A "more" button that lists `actions` of {title, icon, onPress, tone?}; falsy ones are left out. */
-export function MenuButton({ title, actions, kind }) {
+export function MenuButton({ title, label = `More for ${title}`, actions, kind, round }) {
   const [open, setOpen] = useState(false);
   return (
     <>
       <Button
         icon="ellipsis-horizontal"
-        label={`More for ${title}`}
+        label={label}
+        round={round}
         kind={kind}
         onPress={() => setOpen(true)}
       />

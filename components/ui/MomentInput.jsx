@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dayOf, timeOf } from '@/src/lib/time/days';
-import { writeFullDay } from '@/src/lib/time/write';
+import { habits } from '@/src/lib/time/habits';
+import { writeFullDay, writeTime } from '@/src/lib/time/write';
 import { Button } from './Button';
 import { PickerBox } from './Select';
 import { Sheet } from './Sheet';
@@ -22,7 +23,7 @@ const MODES = {
   time: {
     icon: 'time-outline',
     current: timeOf,
-    write: String,
+    write: writeTime,
     toPicker: (time) => new Date(`2001-01-15T${time}:00Z`),
     read: (picked) => picked.toISOString().slice(11, 16),
   },
@@ -40,7 +41,7 @@ export function MomentInput({ label, mode, value, onChange, invalid }) {
       mode,
       timeZoneName,
       value: start,
-      is24Hour: true,
+      is24Hour: habits().uses24Hours,
       onValueChange: (event, picked) => onChange(read(picked)),
     });
   }

@@ -6,7 +6,11 @@ import { Column } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const ICONS = { accent: 'information-circle', caution: 'alert-circle', alarm: 'warning' };
+export const NOTICE_ICONS = {
+  accent: 'information-circle',
+  caution: 'alert-circle',
+  alarm: 'warning',
+};
 
 /** A tinted message. `children` go under the text; with `onPress` the whole notice is a button. */
 export function Notice({ text, tone = 'caution', children, ...props }) {
@@ -14,7 +18,7 @@ export function Notice({ text, tone = 'caution', children, ...props }) {
   const Box = props.onPress ? Tappable : View;
   return (
     <Box style={[styles.notice, styles[tone]]} {...props}>
-      <Icon name={ICONS[tone]} tone={tone} />
+      <Icon name={NOTICE_ICONS[tone]} tone={tone} />
       <Column gap="sm" grow>
         <Text tone={tone}>{text}</Text>
         {children}

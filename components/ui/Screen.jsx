@@ -44,7 +44,7 @@ export function Screen({ title, overline, action, footer, list, scrollRef, child
             </Text>
           ) : null}
           <Text
-            variant={isStacked ? 'heading' : 'title'}
+            variant={isStacked ? 'subtitle' : 'title'}
             level={1}
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           >
