@@ -13,6 +13,8 @@ import { StoreContext } from '@/context/data';
 import { DialogsProvider } from '@/context/dialogs';
 import { PaletteContext } from '@/context/palette';
 import { ToastProvider } from '@/context/toast';
+import { adoptHabits } from '@/src/lib/time/habits';
+import { deviceHabits } from '@/src/services/habits';
 import { claimRevision } from '@/src/services/other-tabs';
 import { storage } from '@/src/services/storage';
 import { createStore } from '@/src/store/store';
@@ -22,6 +24,7 @@ import { Startup } from './Startup';
 const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Ionicons.font };
 
 preventAutoHideAsync();
+adoptHabits(deviceHabits());
 
 export function App() {
   const [store] = useState(() => createStore({ storage, claimRevision }));

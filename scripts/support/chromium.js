@@ -2,7 +2,7 @@ const which = require('which');
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
-const PHONE_PAGE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+const PHONE_PAGE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 
 const findChromium = () =>
   process.env.CHROMIUM_PATH ||
