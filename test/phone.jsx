@@ -18,6 +18,12 @@ export const press = async (name, role = 'button') => {
   expect(greedyRows(screen.toJSON())).toEqual([]);
 };
 
+/** From Today, opens one of the screens that have no shortcut. */
+export async function openFromMenu(name) {
+  await press('Menu');
+  await press(name);
+}
+
 export const type = async (label, text) => {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));

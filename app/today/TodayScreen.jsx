@@ -1,12 +1,11 @@
-import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { writeTyped } from '@/src/lib/numbers/write';
 import { currentStreak } from '@/src/lib/progress/streaks';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 import { DueList } from './components/DueList';
+import { Menu, Streak } from './components/HeaderActions';
 import { QuickCheck } from './components/QuickCheck';
 import { Shortcuts } from './components/Shortcuts';
 import { StockNotices } from './components/StockNotices';
@@ -18,12 +17,17 @@ export function TodayScreen() {
     <Screen
       title="Today"
       overline={writeDayAs(dayOf(now), 'EEEE d MMMM')}
-      action={<Pill icon="flame" text={`${writeTyped(currentStreak(state))}-day streak`} />}
+      action={
+        <>
+          {state.reminders.size ? <Streak days={currentStreak(state)} /> : null}
+          <Menu />
+        </>
+      }
     >
       <StockNotices />
       <DueList state={state} now={now} />
       <Shortcuts />
-      <QuickCheck />
+      <QuickCheck day={dayOf(now)} />
     </Screen>
   );
 }

@@ -13,13 +13,13 @@ export const SCREENS = {
   'Mixing and draw': ['Calculators', /^Mixing/],
   'Log Dose': ['Log a dose'],
   'Body Map': ['Body map'],
-  Calendar: ['Calendar'],
-  Achievements: ['Achievements'],
+  Calendar: ['Menu', 'Calendar'],
+  Achievements: ['Menu', 'Achievements'],
   History: ['History'],
-  'Check-in': ['Check-in'],
-  Library: ['Library'],
-  'Library entry': ['Library', /^BPC-157/],
-  Settings: ['Settings'],
+  'Check-in': ['Menu', 'Check-in'],
+  Library: ['Menu', 'Library'],
+  'Library entry': ['Menu', 'Library', /^BPC-157/],
+  Settings: ['Menu', 'Settings'],
 };
 
 const vialMenu = (action) => ['Inventory', /^More for/, action];
