@@ -5,4 +5,5 @@ export * from './controls';
 export * from './doses';
 export * from './peptides';
 export * from './protocols';
+export * from './today';
 export * from './vials';
