@@ -48,7 +48,7 @@ const STORAGE = {
 };
 
 const IMPURE_PACKAGES = {
-  regex: '^(?!\\.|@/|(yup|fraction\\.js|fuse\\.js|date-fns)(/|$))',
+  regex: '^(?!\\.|@/|(yup|crc-32|papaparse|fraction\\.js|fuse\\.js|date-fns)(/|$))',
   message: 'The rules and the store are plain functions, with no React and no device API.',
 };
 
