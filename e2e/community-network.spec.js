@@ -8,6 +8,7 @@ import {
   textbox,
   toast,
   words,
+  openFromMenu,
 } from './support';
 import {
   allowFailedRequests,
@@ -40,7 +41,7 @@ test('check 10: signed out, tracking makes no call and Community says it is offl
   backend.mode = 'down';
   await logFirstDose(page);
   expect(backend.calls).toEqual([]);
-  await button(page, 'Community').click();
+  await openFromMenu(page, 'Community');
   await expect(words(page, "You're offline")).toBeVisible();
   await context.setOffline(false);
   backend.mode = 'up';

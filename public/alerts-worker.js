@@ -1,14 +1,15 @@
 /* global self */
-// Passes a tap on a notification to the page. It caches nothing and handles no request.
+// Passes a tap on a notification, or on its button, to the page. It handles no request.
 
-async function open(data) {
+async function pass(alertData, press) {
   const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   if (!page) return self.clients.openWindow('/today');
-  page.postMessage(data);
-  return page.focus();
+  page.postMessage({ alertData, press });
+  // "Remind me later" should not take the user away from what they are doing.
+  return press ? undefined : page.focus();
 }
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
-  event.waitUntil(open(event.notification.data));
+  event.waitUntil(pass(event.notification.data, event.action));
 });

@@ -8,6 +8,7 @@ import {
   answerAlert,
   launch,
   launchAsNewUser,
+  openFromMenu,
   pickPeptide,
   press,
   relaunch,
@@ -79,7 +80,7 @@ test('after “Not now”, Settings can still ask, and what is due is then sched
   await launchAsNewUser('Not now');
   await createProtocolAt('1000');
   expect(await scheduled()).toEqual([]);
-  await press('Settings');
+  await openFromMenu('Settings');
   await press('Allow reminders');
   expect(await firstTime()).toBe('10:00');
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
@@ -93,7 +94,7 @@ test('with notifications denied, Done works and Settings leads to the phone’s'
   await press(/^Done/);
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
   expect(await scheduled()).toEqual([]);
-  await press('Settings');
+  await openFromMenu('Settings');
   await press('Open phone settings');
   expect(openSettings).toHaveBeenCalled();
 });

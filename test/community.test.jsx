@@ -6,7 +6,16 @@ import { act } from 'react';
 import { Platform } from 'react-native';
 import { phone, resetPhone } from './community-phone';
 import { system } from './notifications-double';
-import { answerAlert, launch, launchAsNewUser, press, relaunch, type, wait } from './phone';
+import {
+  answerAlert,
+  launch,
+  launchAsNewUser,
+  openFromMenu,
+  press,
+  relaunch,
+  type,
+  wait,
+} from './phone';
 
 jest.mock('axios', () => require('./community-phone').axiosToDouble(jest.requireActual('axios')));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -35,7 +44,7 @@ const pushFor = (postId) => ({ identifier: `push-${postId}`, content: { data: { 
 
 async function signIn() {
   await launchAsNewUser();
-  await press('Community');
+  await openFromMenu('Community');
   await type('Email', 'member@example.com');
   await type('Password', 'a long password');
   await press('Sign in');
@@ -51,7 +60,7 @@ describe('the session token', () => {
     expect(token).toBe('session-token');
     expect(JSON.stringify(stored)).not.toContain(token);
     await relaunch();
-    await press('Community');
+    await openFromMenu('Community');
     expect(await screen.findByLabelText('New post')).toBeOnTheScreen();
   });
 
@@ -75,7 +84,7 @@ describe('the session token', () => {
     await signIn();
     phone.backend.mode = 'down';
     await press('Back');
-    await press('Settings');
+    await openFromMenu('Settings');
     await press('Sign out');
     expect(phone.secrets.size).toBe(0);
     expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
@@ -89,7 +98,7 @@ describe('Google', () => {
     process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'client';
     GoogleSignin.signIn.mockResolvedValue(answer);
     await launchAsNewUser();
-    await press('Community');
+    await openFromMenu('Community');
     await press('Continue with Google');
     await answerAlert('Accept the rules');
     await wait();
@@ -112,7 +121,7 @@ describe('Google', () => {
 
   test('says so where the operator has not set it up', async () => {
     await launchAsNewUser();
-    await press('Community');
+    await openFromMenu('Community');
     await press('Continue with Google');
     expect(screen.getByRole('alert')).toHaveTextContent(/not set up/);
   });
@@ -133,7 +142,7 @@ describe('photos', () => {
 
       phone.backend.mode = 'up';
       await relaunch();
-      await press('Community');
+      await openFromMenu('Community');
       await press('Retry post');
       await wait();
       expect(phone.backend.posts).toMatchObject([{ text: 'Week one', photoPath: '/media/photo' }]);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { RemoteStatus } from '@/components/RemoteStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,8 +13,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useDialogs } from '@/context/dialogs';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signInSchema } from '@/src/lib/community/forms';
-import { signInWithEmail, signInWithGoogle } from '@/src/services/community/account';
 import { checkHealth } from '@/src/services/community/api';
+import { finishGoogleSignIn } from '@/src/services/community/google';
+import { signInWithEmail, signInWithGoogle } from '@/src/services/community/sign-in';
 
 const MODES = [
   { value: false, label: 'Sign in' },
@@ -29,10 +30,13 @@ const RULES = {
 
 export function SignInScreen() {
   const health = useQuery({ queryKey: ['health'], queryFn: checkHealth });
-  const form = useSchemaForm({ schema: signInSchema, defaultValues: BLANK });
+  const [schema] = useState(signInSchema);
+  const form = useSchemaForm({ schema, defaultValues: BLANK });
   const { confirm } = useDialogs();
   const [refusal, setRefusal] = useState(null);
   const create = form.watch('create');
+
+  useEffect(finishGoogleSignIn, []);
 
   function enter(signIn) {
     setRefusal(null);

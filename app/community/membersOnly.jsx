@@ -1,4 +1,4 @@
-import { useSession } from '@/context/community';
+import { CommunityProvider, useSession } from '@/context/community';
 import { SignInScreen } from './SignInScreen';
 
 /** Shows Sign in at the screen's own address, so that a link still leads to its post afterwards. */
@@ -6,9 +6,13 @@ export const membersOnly = (Content) =>
   function MembersOnly(props) {
     const session = useSession();
     if (session === undefined) return null;
-    return session ? (
-      <Content key={session.user.id} user={session.user} {...props} />
-    ) : (
-      <SignInScreen />
+    return (
+      <CommunityProvider>
+        {session ? (
+          <Content key={session.user.id} user={session.user} {...props} />
+        ) : (
+          <SignInScreen />
+        )}
+      </CommunityProvider>
     );
   };

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { communityCache } from '@/context/community';
 import { fetchFeed, fetchPost } from '@/src/services/community/api';
 
 const FEED = ['posts', 'feed'];
@@ -33,7 +34,7 @@ export const useReplies = () =>
 
 /** Keeps the feed, open posts and waiting replies in step with what has happened. */
 export function useCommunityCache() {
-  const cache = useQueryClient();
+  const cache = communityCache();
   return useMemo(() => {
     cache.setQueryDefaults(REPLIES, { gcTime: Infinity });
     const refresh = () => cache.invalidateQueries({ queryKey: ['posts'] });

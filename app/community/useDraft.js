@@ -30,7 +30,7 @@ export function useDraft(authorId) {
     setError(null);
     setSending(true);
     try {
-      postSchema.validateSync({ text: draft.text });
+      postSchema().validateSync({ text: draft.text });
       // Until an answer comes it counts as failed, also if the app is closed meanwhile.
       await change({ failed: true });
       const next = await sendDraft(draft);

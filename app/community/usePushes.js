@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useSession } from '@/context/community';
 import { useToast } from '@/context/toast';
 import { summariseReplies } from '@/src/lib/community/replies';
+import { fetchPushes, registerDevice } from '@/src/services/community/api';
 import { showAlert } from '@/src/services/push/alerts';
 import { pushService } from '@/src/services/push/service';
 import { useCommunityCache } from './queries';
@@ -34,8 +35,12 @@ export function usePushes() {
     }
 
     async function collect() {
-      token ??= await pushService.register();
-      const pushes = await pushService.collect(token);
+      if (!token) {
+        const device = await pushService.register();
+        await registerDevice(device);
+        token = device.token;
+      }
+      const { pushes } = await fetchPushes(token);
       if (stopped || pushes.length === 0) return;
       addReplies(pushes);
       announce(pushes);

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space } from '@/constants/tokens';
@@ -10,6 +12,11 @@ import { Text } from './Text';
 export function Sheet({ title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+
+  // A screen that an alert or a link opens would otherwise lie behind the sheet.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -1,6 +1,6 @@
 import { mixed, object, ValidationError } from 'yup';
 import { invalid } from './errors.js';
-import { atMost, COMMENT_FIELDS, CREDENTIAL_FIELDS, POST_FIELDS, text } from './input/fields.js';
+import { atMost, commentFields, credentialFields, postFields, text } from './input/fields.js';
 import { CURSOR, REACTION_KINDS } from './store/feed.js';
 
 const PLATFORMS = ['ios', 'android', 'local'];
@@ -36,13 +36,13 @@ export const PAGE = fields({
   }),
 });
 
-export const CREDENTIALS = fields(CREDENTIAL_FIELDS);
+export const CREDENTIALS = fields(credentialFields());
 
 export const GOOGLE_TOKEN = fields({ idToken: text().required('Send the Google ID token.') });
 
-export const POST = fields({ id, ...POST_FIELDS });
+export const POST = fields({ id, ...postFields() });
 
-export const COMMENT = fields({ id, ...COMMENT_FIELDS });
+export const COMMENT = fields({ id, ...commentFields() });
 
 const CHOOSE_REACTION = `A reaction is ${either(REACTION_KINDS)}, or null to take it back.`;
 export const REACTION = fields({ kind: oneOf(REACTION_KINDS, CHOOSE_REACTION).nullable() });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -14,7 +14,8 @@ import { useCommunityCache } from '../queries';
 export function CommentForm({ postId }) {
   const { refresh } = useCommunityCache();
   const unanswered = useRef(null);
-  const { form } = useScreenForm({ schema: commentSchema, defaultValues: { text: '' } });
+  const [schema] = useState(commentSchema);
+  const { form } = useScreenForm({ schema, defaultValues: { text: '' } });
 
   async function send({ text }) {
     // The same words keep the same id, so that a retry never comments twice.

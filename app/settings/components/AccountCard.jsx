@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/context/community';
+import { CommunityProvider, useSession } from '@/context/community';
 import { useAttempt } from '@/hooks/useAttempt';
 import { deleteAccount, signOut } from '@/src/services/community/account';
 import { loadDraft } from '@/src/services/community/drafts';
@@ -42,7 +42,11 @@ export function AccountCard() {
         kind="danger"
         onPress={() => attempt(deleteAccount, DELETION)}
       />
-      {showBlocks ? <BlockedMembers onClose={() => setShowBlocks(false)} /> : null}
+      {showBlocks ? (
+        <CommunityProvider>
+          <BlockedMembers onClose={() => setShowBlocks(false)} />
+        </CommunityProvider>
+      ) : null}
     </Card>
   );
 }

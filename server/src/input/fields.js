@@ -12,7 +12,7 @@ export const text = (tidy = (value) => value) =>
 
 export const atMost = (max, thing) => ({
   name: 'atMost',
-  message: `${thing} can have at most ${max.toLocaleString('en-US')} characters.`,
+  message: () => `${thing} can have at most ${max.toLocaleString('en-US')} characters.`,
   test: (value) => !value || lengthOf(value) <= max,
 });
 
@@ -22,7 +22,7 @@ const writing = (max, thing) =>
     .test(atMost(max, thing))
     .test('noNul', `${thing} cannot hold a NUL character.`, (value) => !value?.includes('\0'));
 
-export const CREDENTIAL_FIELDS = {
+export const credentialFields = () => ({
   email: text(tidyEmail)
     .required('Enter your email.')
     .test(atMost(LIMITS.email, 'An email'))
@@ -42,19 +42,19 @@ export const CREDENTIAL_FIELDS = {
     create ? name.required('Enter a name.').test(atMost(LIMITS.displayName, 'A name')) : name,
   ),
   create: boolean().nullable().typeError('Send "create" as true or false.'),
-};
+});
 
 const NOTHING_WRITTEN = 'Write something first.';
 
-export const POST_FIELDS = {
+export const postFields = () => ({
   text: writing(LIMITS.post, 'A post').test(
     'notEmpty',
     NOTHING_WRITTEN,
     (value, { parent }) => isVisible(value) || Boolean(parent.photoPath),
   ),
   photoPath: text(tidyLine),
-};
+});
 
-export const COMMENT_FIELDS = {
+export const commentFields = () => ({
   text: writing(LIMITS.comment, 'A comment').test('notEmpty', NOTHING_WRITTEN, isVisible),
-};
+});

@@ -1,13 +1,15 @@
+// Each schema is built when its form opens, so that starting the app costs none of them.
 import { boolean, object } from 'yup';
-import { COMMENT_FIELDS, CREDENTIAL_FIELDS, POST_FIELDS } from '@/server/src/input/fields';
+import { commentFields, credentialFields, postFields } from '@/server/src/input/fields';
 
-export const postSchema = object(POST_FIELDS);
+export const postSchema = () => object(postFields());
 
-export const commentSchema = object(COMMENT_FIELDS);
+export const commentSchema = () => object(commentFields());
 
-export const signInSchema = object({
-  ...CREDENTIAL_FIELDS,
-  accepted: boolean().when('create', ([create], accepted) =>
-    create ? accepted.isTrue('Accept the community rules to join.') : accepted,
-  ),
-});
+export const signInSchema = () =>
+  object({
+    ...credentialFields(),
+    accepted: boolean().when('create', ([create], accepted) =>
+      create ? accepted.isTrue('Accept the community rules to join.') : accepted,
+    ),
+  });

@@ -16,6 +16,8 @@ export const report = (subject) => request('post', '/reports', subject);
 export const fetchBlocks = () => request('get', '/blocks');
 export const unblockMember = (id) => request('delete', `/blocks/${id}`);
 export const blockMember = (id) => request('put', `/blocks/${id}`, {});
+export const registerDevice = (device) => request('post', '/devices', device);
+export const fetchPushes = (token) => request('get', `/pushes?token=${encodeURIComponent(token)}`);
 
 export function uploadPhoto(file) {
   const form = new FormData();

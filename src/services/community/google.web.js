@@ -4,8 +4,12 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 const GOOGLE = { authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth' };
 
-// Google sends its pop-up back to this app, which hands the answer to the window that opened it.
-if (window.opener) maybeCompleteAuthSession();
+/** Google sends its pop-up back to Sign in, which hands the answer to the window that opened it. */
+export function finishGoogleSignIn() {
+  if (window.opener) maybeCompleteAuthSession();
+}
+
+export const googleObstacle = () => null;
 
 /** Answers nothing if the user cancels. */
 export async function googleIdToken(clientId) {

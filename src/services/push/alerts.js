@@ -1,14 +1,9 @@
 import { AppState } from 'react-native';
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { GRACE } from '@/src/lib/schedule/agenda';
-import {
-  cancel,
-  MAY_BE_LATE,
-  permission,
-  requestPermission,
-  schedule,
-  scheduledIds,
-} from './local';
+import { NEEDS_EXACT_ALARMS, openExactAlarmSetting } from './exact-alarms';
+import { cancel, permission, prepare, requestPermission, schedule, scheduledIds } from './local';
+import { recheckObstacle } from './obstacle';
 
 let queue = Promise.resolve();
 
@@ -16,7 +11,7 @@ let queue = Promise.resolve();
 const setInThisRun = new Set();
 
 // An alarm set before exact ones were allowed stays inexact, and that is done outside the app.
-if (MAY_BE_LATE) AppState.addEventListener('change', () => setInThisRun.clear());
+if (NEEDS_EXACT_ALARMS) AppState.addEventListener('change', () => setInThisRun.clear());
 
 // Tracking never waits on an alert or fails with one, and the next sync tries again.
 const inTurn = (task) => (queue = queue.then(task).catch(() => {}));
@@ -51,13 +46,28 @@ export const syncAlerts = (getState) =>
     const unwanted = scheduled.filter((id) => !wantedIds.includes(id));
     const missing = wanted.filter(({ id }) => !scheduled.includes(id) || !setInThisRun.has(id));
     await Promise.allSettled(staleAmong(unwanted, state, now).map(unset));
+    if (missing.length) await prepare();
     await Promise.allSettled(missing.map(set));
   });
 
 /** Asks the user to allow notifications, and schedules them if they do. */
 export async function allowAlerts(getState) {
   await requestPermission().catch(() => {});
+  recheckObstacle();
   await syncAlerts(getState);
 }
 
-export const showAlert = (alert) => inTurn(async () => (await allowed()) && schedule(alert));
+/** Opens Android's setting, and then sets each alarm again, as an exact one if that was allowed. */
+export async function allowExactAlarms(getState) {
+  await openExactAlarmSetting();
+  recheckObstacle();
+  setInThisRun.clear();
+  await syncAlerts(getState);
+}
+
+export const showAlert = (alert) =>
+  inTurn(async () => {
+    if (!(await allowed())) return;
+    await prepare();
+    await schedule(alert);
+  });

@@ -1,14 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { canSnooze, SNOOZE } from './snooze-button';
 
 const channelId = 'reminders';
+const DOSE_CATEGORY = 'dose';
 
-// From Android 14 exact alarms start off, and the library cannot tell whether they are allowed.
-export const MAY_BE_LATE = Platform.OS === 'android' && Platform.Version >= 34;
-
-export const PLATFORM_NOTE = MAY_BE_LATE
-  ? 'Reminders can come late unless “Alarms & reminders” is allowed for this app.'
-  : null;
+export const ALERTS_WHEN_CLOSED = true;
 
 export const openSystemSettings = () => Linking.openSettings();
 
@@ -21,17 +18,25 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function ensureChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Reminders and alerts',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
+/**
+ * Declares Android's channel and the dose alert's button. Expo Go on Android rejects the channel;
+ * the prompt still shows, and alerts then use the library's default channel.
+ */
+export const prepare = () =>
+  Promise.allSettled([
+    Platform.OS === 'android' &&
+      Notifications.setNotificationChannelAsync(channelId, {
+        name: 'Reminders and alerts',
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    // The button opens the app, since a closed app would otherwise never hear of the press.
+    Notifications.setNotificationCategoryAsync(DOSE_CATEGORY, [
+      { identifier: SNOOZE.id, buttonTitle: SNOOZE.title, options: { opensAppToForeground: true } },
+    ]),
+  ]);
 
 export async function requestPermission() {
-  // Android shows its prompt only once a channel exists.
-  await ensureChannel();
+  await prepare();
   await Notifications.requestPermissionsAsync();
 }
 
@@ -49,18 +54,22 @@ export const scheduledIds = async () =>
 export const cancel = (id) => Notifications.cancelScheduledNotificationAsync(id);
 
 /** Schedules an alert for its instant `at`, or with none shows it now. */
-export async function schedule({ id, at, title, body, data }) {
-  await ensureChannel();
+export async function schedule(alert) {
+  const { id, at, title, body, data } = alert;
+  const button = canSnooze(alert) && { categoryIdentifier: DOSE_CATEGORY };
   const immediately = Platform.OS === 'android' ? { channelId } : null;
   const type = Notifications.SchedulableTriggerInputTypes.DATE;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data, sound: true },
+    content: { title, body, data, sound: true, ...button },
     trigger: at ? { type, date: at, channelId } : immediately,
   });
 }
 
-/** Calls the handler with a tapped alert's data. A cold start reports its tap twice; this does not. */
+/**
+ * Calls `handler(data, {snooze})` for a tapped alert. A cold start reports its tap twice, and the
+ * handler hears of it once.
+ */
 export function onOpen(handler) {
   let handledId;
   function handle(response) {
@@ -68,7 +77,10 @@ export function onOpen(handler) {
     if (!request || request.identifier === handledId) return;
     handledId = request.identifier;
     Notifications.clearLastNotificationResponse();
-    if (request.content.data) handler(request.content.data);
+    const snooze = response.actionIdentifier === SNOOZE.id;
+    // Android leaves an alert on show after a press on its button.
+    if (snooze) Notifications.dismissNotificationAsync(request.identifier);
+    if (request.content.data) handler(request.content.data, { snooze });
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(handle);
   handle(Notifications.getLastNotificationResponse());

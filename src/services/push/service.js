@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { request } from '../community/client';
 import { storage } from '../storage';
 import { releaseSystemDevice, systemDevice } from './device';
 import { onOpen } from './local';
@@ -13,15 +12,9 @@ async function localDevice() {
 }
 
 export const pushService = {
-  /** Answers the device's token. Where the system gives none, as in Expo Go, a local one serves. */
-  async register() {
-    const device = (await systemDevice().catch(() => null)) ?? (await localDevice());
-    await request('post', '/devices', device);
-    return device.token;
-  },
+  /** Answers {token, platform}. Where the system gives no token, as in Expo Go, a local one serves. */
+  register: async () => (await systemDevice().catch(() => null)) ?? localDevice(),
   /** The token dies with this, so pushes stop even if the backend never hears of the sign-out. */
   unregister: () => Promise.all([storage.removeItem(KEY), releaseSystemDevice()]),
-  collect: async (token) =>
-    (await request('get', `/pushes?token=${encodeURIComponent(token)}`)).pushes,
   onOpen,
 };
