@@ -51,5 +51,8 @@ export async function walk(page, controls) {
 /** Puts [key, value] pairs in the browser's storage, as if the app had saved them. */
 export async function preload(page, stored) {
   await page.goto('/metadata.json');
-  await page.evaluate((pairs) => pairs.forEach((pair) => localStorage.setItem(...pair)), stored);
+  await page.evaluate((pairs) => {
+    localStorage.clear();
+    pairs.forEach((pair) => localStorage.setItem(...pair));
+  }, stored);
 }
