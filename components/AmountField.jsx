@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { NumberField } from '@/components/ui/NumberField';
-import { inBothUnits } from '@/src/lib/calculators/describe';
+import { inBothUnits } from '@/src/lib/draw/wording';
 import { readNumber } from '@/src/lib/numbers/read';
 
 /** A number field that restates mcg as mg and mg as mcg; given a `usualUnit`, once it has left it. */

@@ -20,7 +20,7 @@ const TYPING_PAUSE_MS = 700;
 const UNFINISHED = /^\s*0?[.,]?0*$/;
 
 // The units are most of a field's cost to render, and a key seldom changes them.
-const UnitChoice = memo(Segmented);
+const StillSegmented = memo(Segmented);
 
 function useSettled(text) {
   const [settledText, setSettledText] = useState(text);
@@ -37,59 +37,98 @@ function useSettled(text) {
 }
 
 /**
- * The one number input. `field` says what it accepts (see readNumber) and `value` is {text, unit}.
- * It shows its own reading's error; an emptied field is an error unless `optional`. `error` adds a
- * message from outside, `inline` puts the label beside the box, and `accessory` follows the unit.
+ * The state of one number input, for NumberBox, UnitChoice and NumberProblem. It takes NumberField's
+ * props; a `reading` stands in for readNumber's where the field has more rules.
  */
-export function NumberField(props) {
-  const { field, value, onChange, optional, inline, hint, accessory, error, ref } = props;
-  const { label = field.label } = props;
-  const { width, fontScale } = useWindowDimensions();
+export function useNumberEntry(props) {
+  const { field, value, onChange, optional, error, label = field.label } = props;
+  const { reading = readNumber(value, field) } = props;
   const [lastTyped, setLastTyped] = useState(null);
   const settled = useSettled(value.text);
-
-  const reading = readNumber(value, field);
-  // A field that the app cleared counts as untouched.
-  const quiet = reading.status === 'empty' ? optional || lastTyped !== value.text : !settled;
-  const message = (!quiet && reading.message) || error;
-  // A hidden digit would read as another number, so the label and the units make way for it.
-  const boxWidth = BOX_EDGES + Math.max(value.text.length, LEAST_DIGITS) * DIGIT_WIDTH * fontScale;
-  const labelBeside =
-    inline && boxWidth + BESIDE_INLINE_BOX * fontScale <= Math.min(width, COLUMN_WIDTH);
-  const { units = [] } = field;
-
   const chooseUnit = useStableCallback((unit) => onChange(withUnit(value, unit, field)));
 
   function type(text) {
     setLastTyped(text);
-    onChange({ text, unit: readNumber({ ...value, text }, field).unit });
+    onChange({ text, unit: readNumber({ text, unit: value.unit }, field).unit });
   }
 
+  // A field that the app cleared counts as untouched.
+  const quiet = reading.status === 'empty' ? optional || lastTyped !== value.text : !settled;
+  const message = (!quiet && reading.message) || error;
+  const offers =
+    reading.offers?.map((offer) => ({ label: offer.label, take: () => onChange(offer.entry) })) ??
+    reading.choices?.map((text) => ({ label: text, take: () => type(text) }));
+  return { field, label, text: value.text, unit: reading.unit, message, offers, type, chooseUnit };
+}
+
+// A hidden digit would read as another number, so a box is as wide as its text.
+const widthOfBox = (text, fontScale, leastDigits = LEAST_DIGITS) =>
+  BOX_EDGES + Math.max(text.length, leastDigits) * DIGIT_WIDTH * fontScale;
+
+export function NumberBox({ entry, leastDigits, style, ref }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Field label={labelBeside ? null : label} hint={message ? null : hint}>
+    <TextBox
+      ref={ref}
+      label={entry.label}
+      value={entry.text}
+      onChangeText={entry.type}
+      invalid={Boolean(entry.message)}
+      inputMode={entry.field.whole ? 'numeric' : 'decimal'}
+      enterKeyHint="done"
+      autoComplete="off"
+      autoCorrect={false}
+      style={[styles.box, { width: widthOfBox(entry.text, fontScale, leastDigits) }, style]}
+    />
+  );
+}
+
+export function UnitChoice({ entry, units = entry.field.units }) {
+  return (
+    <StillSegmented
+      label={`Unit of ${entry.label.toLowerCase()}`}
+      options={units}
+      value={entry.unit}
+      onChange={entry.chooseUnit}
+      snug
+    />
+  );
+}
+
+export function NumberProblem({ entry: { message, offers } }) {
+  return (
+    <>
+      <FieldError message={message} />
+      {offers ? (
+        <Row>
+          {offers.map(({ label, take }) => (
+            <Button key={label} title={label} grow onPress={take} />
+          ))}
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+/**
+ * The one number input. `field` says what it accepts (see readNumber) and `value` is {text, unit}.
+ * It shows its own reading's error; an emptied field is an error unless `optional`. `error` adds a
+ * message from outside, `inline` puts the label beside the box, and `accessory` follows the unit.
+ * `units` narrows the units on offer; the field's others can still be typed.
+ */
+export function NumberField(props) {
+  const { field, inline, hint, accessory, ref, units = field.units ?? [] } = props;
+  const entry = useNumberEntry(props);
+  const { width, fontScale } = useWindowDimensions();
+  const needed = widthOfBox(entry.text, fontScale) + BESIDE_INLINE_BOX * fontScale;
+  const labelBeside = inline && needed <= Math.min(width, COLUMN_WIDTH);
+
+  return (
+    <Field label={labelBeside ? null : entry.label} hint={entry.message ? null : hint}>
       <Row nowrap={labelBeside}>
-        {labelBeside ? <Text style={styles.label}>{label}</Text> : null}
-        <TextBox
-          ref={ref}
-          label={label}
-          value={value.text}
-          onChangeText={type}
-          invalid={Boolean(message)}
-          inputMode={field.whole ? 'numeric' : 'decimal'}
-          enterKeyHint="done"
-          autoComplete="off"
-          autoCorrect={false}
-          style={[styles.box, { width: boxWidth }]}
-        />
-        {units.length > 1 ? (
-          <UnitChoice
-            label={`Unit of ${label.toLowerCase()}`}
-            options={units}
-            value={reading.unit}
-            onChange={chooseUnit}
-            snug
-          />
-        ) : null}
+        {labelBeside ? <Text style={styles.label}>{entry.label}</Text> : null}
+        <NumberBox ref={ref} entry={entry} />
+        {units.length > 1 ? <UnitChoice entry={entry} units={units} /> : null}
         {units.length === 1 || (!units.length && (inline || accessory)) ? (
           <Row spread nowrap style={(inline || units.length > 0) && styles.unit}>
             {units.length ? <Text tone="muted">{units[0]}</Text> : null}
@@ -97,14 +136,7 @@ export function NumberField(props) {
           </Row>
         ) : null}
       </Row>
-      <FieldError message={message} />
-      {reading.choices ? (
-        <Row>
-          {reading.choices.map((choice) => (
-            <Button key={choice} title={choice} grow onPress={() => type(choice)} />
-          ))}
-        </Row>
-      ) : null}
+      <NumberProblem entry={entry} />
     </Field>
   );
 }

@@ -1,18 +1,8 @@
-import { convert } from '../draw/amounts';
 import { writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
 import { writeConcentration, writeStrength } from '../draw/concentration';
 import { writeDrawInFull } from '../draw/syringes';
-import { countWarnings, OTHER_MASS_UNIT, writeDeadSpace, writeGivenDose } from '../draw/wording';
-
-/** "250 mcg = 0.25 mg", for a good reading of a mass or of a mass per mL. */
-export function inBothUnits({ value, unit }) {
-  const [amountUnit] = unit.split('/');
-  const other = OTHER_MASS_UNIT[amountUnit];
-  if (!value || !other) return null;
-  const restated = writeTyped(convert(value, amountUnit, other), unit.replace(amountUnit, other));
-  return `${writeTyped(value, unit)} = ${restated}`;
-}
+import { countWarnings, writeDeadSpace, writeGivenDose } from '../draw/wording';
 
 /** Says that a label's figure is in use, and what the formula would have given. */
 export function describeLabel({ mix, byFormula }) {

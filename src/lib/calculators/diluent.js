@@ -1,7 +1,7 @@
 import { exact, toDecimal, ZERO } from '../numbers/exact';
 import { marksAround, nearestOf } from '../draw/marks';
+import { USUAL_VIAL_CAPACITY_ML } from '../draw/top-up';
 
-export const USUAL_VIAL_CAPACITY_ML = exact(3);
 export const LEAST_DRAW_ML = exact('0.05');
 
 const FIRST_TENTH = 5;

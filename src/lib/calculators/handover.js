@@ -1,6 +1,5 @@
-import { toDecimal, toExactText } from '../numbers/exact';
-import { entryOf } from '../numbers/read';
-import { roundToSignificant, writeTyped } from '../numbers/write';
+import { roundToSignificant, toDecimal, toExactText } from '../numbers/exact';
+import { SIGNIFICANT_DIGITS, writeTyped } from '../numbers/write';
 import { canHold, isInVial } from './vial-match';
 
 /** Log Dose knows a blend's parts only from its peptide, so a typed blend has to be saved first. */
@@ -13,8 +12,8 @@ export const isUnsavedBlend = (mix, saved) => Boolean(mix?.parts?.length) && !sa
 export function handOverToLog({ dose, mix, syringe }, saved) {
   const peptideId = saved && canHold(saved.mix, mix) ? saved.vial.peptideId : dose.peptideId;
   const vialId = saved && isInVial(saved.mix, mix) ? saved.vial.id : null;
-  const exactText = entryOf(dose.amount).text;
-  const text = exactText || toDecimal(roundToSignificant(dose.amount));
+  const exactText = toDecimal(dose.amount);
+  const text = exactText || toDecimal(roundToSignificant(dose.amount, SIGNIFICANT_DIGITS));
   const params = {
     peptideId,
     vialId,

@@ -8,7 +8,7 @@ import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from '../draw/wordi
 /* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
 
 const writeStock = (amount, unit, write = writeDerived) =>
-  write(convert(amount, unit, concentrationUnit(unit)), concentrationUnit(unit));
+  write(convert(amount, unit, concentrationUnit({ unit })), concentrationUnit({ unit }));
 const writeTotal = (mix) => writeStock(mix.total, mix.unit, writeTyped);
 const writeAmount = (plan) =>
   writeStock(plan.amount, plan.mix.unit, isAsTyped(plan) ? writeTyped : writeDerived);

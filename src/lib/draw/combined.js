@@ -1,4 +1,5 @@
 import { clamp, sum, ZERO } from '../numbers/exact';
+import { withdrawal } from './amounts';
 import { planDraw } from './plan';
 import { syringeThatHits } from './marks';
 
@@ -14,10 +15,27 @@ function mixAfter(earlier, { mix, vialId }) {
   return { ...mix, left: clamp(mix.left.sub(taken), ZERO, mix.left) };
 }
 
+/**
+ * The same {dose, mix} draws, for one syringe. Its dead space, the largest that any of the mixes
+ * gives, is lost once, so each mix keeps only its share of it by volume.
+ */
+export function withSharedDeadSpace(draws) {
+  const volumesMl = draws.map(({ dose, mix }) => withdrawal(dose, mix)?.volumeMl ?? ZERO);
+  const totalMl = sum(volumesMl);
+  const deadSpaceMl = draws
+    .map(({ mix }) => mix.deadSpaceMl ?? ZERO)
+    .reduce((most, each) => (each.gt(most) ? each : most), ZERO);
+  if (totalMl.equals(0) || deadSpaceMl.equals(0)) return draws;
+  return draws.map((draw, index) => ({
+    ...draw,
+    mix: { ...draw.mix, deadSpaceMl: deadSpaceMl.mul(volumesMl[index]).div(totalMl) },
+  }));
+}
+
 /** Several {dose, mix, vialId?} pulled in turn into one syringe. Null if any of them has no volume. */
 export function planCombined(draws, syringe) {
   const plans = [];
-  for (const draw of draws) {
+  for (const draw of withSharedDeadSpace(draws)) {
     const plan = planDraw({
       dose: draw.dose,
       mix: mixAfter(plans, draw),

@@ -1,5 +1,5 @@
 import { convert } from './amounts';
-import { exact } from '../numbers/exact';
+import { exact, exactOrNull } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 
 /** Amount per mL, in the vial's own unit. A label's figure wins, since powder takes up room. */
@@ -8,16 +8,27 @@ export function concentrationOf({ total, diluentMl, labelConcentration }) {
   return total != null && diluentMl != null ? exact(total).div(exact(diluentMl)) : null;
 }
 
-/** The unit per mL in which a concentration is shown. */
-export const concentrationUnit = (stockUnit) => (stockUnit === 'IU' ? 'IU' : 'mcg');
+/**
+ * What a saved vial adds to a mix about its strength. `statedUnit` is the unit that its label used,
+ * and `isStated` holds until a top-up makes the concentration a calculated one.
+ */
+export const strengthOf = ({ unit, concentration, statedUnit = null, topUps }) => ({
+  unit,
+  concentration: exactOrNull(concentration),
+  statedUnit,
+  isStated: Boolean(statedUnit) && !topUps?.length,
+});
 
-export function writeConcentration(concentration, stockUnit, write = writeDerived) {
-  const unit = concentrationUnit(stockUnit);
-  return write(convert(concentration, stockUnit, unit), `${unit}/mL`);
-}
+/** The unit per mL in which a concentration is shown: the label's, or else mcg or IU. */
+export const concentrationUnit = ({ unit, statedUnit }) =>
+  statedUnit ?? (unit === 'IU' ? 'IU' : 'mcg');
 
 /** How to write a mix's concentration: one that `isStated` was typed, and keeps every digit. */
 export const writerFor = ({ isStated }) => (isStated ? writeTyped : writeDerived);
 
-export const writeStrength = (mix) =>
-  writeConcentration(mix.concentration, mix.unit, writerFor(mix));
+export function writeStrength(mix) {
+  const unit = concentrationUnit(mix);
+  return writerFor(mix)(convert(mix.concentration, mix.unit, unit), `${unit}/mL`);
+}
+
+export const writeConcentration = (concentration, unit) => writeStrength({ concentration, unit });

@@ -2,7 +2,7 @@ import { withdrawal } from './amounts';
 import { exact, ZERO } from '../numbers/exact';
 import { marksAround, syringeThatHits } from './marks';
 import { warningsFor } from './warnings';
-import { inHandyUnit } from './wording';
+import { inLabelUnit } from './wording';
 
 /**
  * Everything about drawing one dose; null if IU and mass cannot meet. Beside its inputs the plan
@@ -23,7 +23,7 @@ export function planDraw({ dose, mix, syringe, startMl = ZERO }) {
 
 /** The dose that a volume holds; for a blend, of the whole. */
 export const doseInDraw = (volumeMl, mix) => ({
-  ...inHandyUnit(volumeMl.mul(mix.concentration), mix.unit),
+  ...inLabelUnit(volumeMl.mul(mix.concentration), mix),
   part: null,
   derived: true,
 });

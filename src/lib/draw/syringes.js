@@ -19,6 +19,10 @@ export const onScale = (volumeMl, syringe) => exact(volumeMl).mul(syringe.perMl)
 export const volumeOf = ({ value, unit }, syringe) =>
   unit === 'mL' ? value : value.div(syringe.perMl);
 
+/** One unit, or one mark on a syringe that has no units. */
+export const smallestStepMl = (syringe) =>
+  syringe.scale ? exact(1).div(syringe.perMl) : syringe.markMl;
+
 export const fits = (volumeMl, syringe) => volumeMl.lte(syringe.capacityMl);
 
 export const writeDraw = (volumeMl, syringe, write = writeDerived) =>

@@ -16,6 +16,19 @@ export function inHandyUnit(amount, from) {
   return { amount: convert(amount, from, unit), unit };
 }
 
+/** An amount of a mix, in mg where its label gives mg/mL and otherwise in the handy unit. */
+export const inLabelUnit = (amount, { unit, statedUnit }) =>
+  statedUnit === unit ? { amount, unit } : inHandyUnit(amount, unit);
+
+/** "250 mcg = 0.25 mg", for a good reading of a mass or of a mass per mL. */
+export function inBothUnits({ value, unit }) {
+  const [amountUnit] = unit.split('/');
+  const other = OTHER_MASS_UNIT[amountUnit];
+  if (!value || !other) return null;
+  const restated = writeTyped(convert(value, amountUnit, other), unit.replace(amountUnit, other));
+  return `${writeTyped(value, unit)}${restated.startsWith('≈') ? ', or' : ' ='} ${restated}`;
+}
+
 export function writeHandy(stockAmount, from, write = writeDerived) {
   const { amount, unit } = inHandyUnit(stockAmount, from);
   return write(amount, unit);

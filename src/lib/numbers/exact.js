@@ -2,6 +2,10 @@ import Fraction from 'fraction.js';
 
 export const ZERO = new Fraction(0);
 
+// Longer than anything that can be typed, in any unit.
+export const MAX_EXACT_LENGTH = 40;
+const DIGITS_PAST_EXACT = 15;
+
 /** A fraction from a fraction, from saved text ("0.25", "10/3") or from a number as it prints. */
 export function exact(value) {
   if (value instanceof Fraction) return value;
@@ -20,9 +24,27 @@ export function toDecimal(value) {
   return 10n ** BigInt(places) % fraction.d === 0n ? fraction.toString(places) : null;
 }
 
-/** The text that records hold for an amount. It loses nothing, and null stays null. */
-export const toExactText = (value) =>
-  value == null ? null : (toDecimal(value) ?? exact(value).toFraction());
+/** Rounds to this many significant digits, but keeps every digit before the point. */
+export function roundToSignificant(value, digits) {
+  const size = value.abs();
+  let places = 0;
+  while (size.n !== 0n && size.mul(10n ** BigInt(places)).lt(10 ** (digits - 1))) places++;
+  return size.round(places).mul(value.s);
+}
+
+/**
+ * The text that records hold for an amount; null stays null. It is exact up to MAX_EXACT_LENGTH
+ * characters. Past that it is rounded, or alternating doses and top-ups would double its length
+ * each time.
+ */
+export function toExactText(value) {
+  if (value == null) return null;
+  const fraction = exact(value);
+  const text = toDecimal(fraction) ?? fraction.toFraction();
+  return text.length <= MAX_EXACT_LENGTH
+    ? text
+    : toDecimal(roundToSignificant(fraction, DIGITS_PAST_EXACT));
+}
 
 /** Saved text as a float, for charts and files. Only a ratio needs the slow, exact reading. */
 export const toNumber = (saved) =>

@@ -4,7 +4,11 @@ const CONCENTRATION_UNITS = ['mcg/mL', 'mg/mL', 'IU/mL'];
 
 export const FIELDS = {
   dose: { label: 'Dose', units: AMOUNT_UNITS },
+  doseOrDraw: { label: 'Dose', units: [...AMOUNT_UNITS, 'units', 'mL'] },
   vialAmount: { label: 'Vial amount', units: AMOUNT_UNITS },
+  strength: { label: 'Strength', units: AMOUNT_UNITS, isPerMl: true },
+  strengthPer: { label: 'Strength per', units: ['mL'] },
+  liquid: { label: 'Liquid in the vial', units: ['mL'], range: [0.01, 1000] },
   diluent: { label: 'Diluent', units: ['mL'] },
   concentration: { label: 'Concentration', units: CONCENTRATION_UNITS },
   labelConcentration: { label: 'Label concentration', units: CONCENTRATION_UNITS },

@@ -8,6 +8,7 @@ const SPELLINGS = {
   lb: ['lb', 'lbs'],
   hours: ['h', 'hr', 'hrs', 'hour', 'hours'],
   days: ['d', 'day', 'days'],
+  weeks: ['w', 'wk', 'wks', 'week', 'weeks'],
 };
 
 const UNIT_BY_SPELLING = new Map(
@@ -29,5 +30,5 @@ export function measureOf(unit) {
   if (unit === 'units') return 'a volume on a syringe';
   if (unit === 'mL') return 'a volume';
   if (unit === 'kg' || unit === 'lb') return 'a body weight';
-  return unit === 'hours' || unit === 'days' ? 'a length of time' : 'an amount of peptide';
+  return ['hours', 'days', 'weeks'].includes(unit) ? 'a length of time' : 'an amount of peptide';
 }

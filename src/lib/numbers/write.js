@@ -1,11 +1,12 @@
-import { exact, toDecimal } from './exact';
+import { exact, roundToSignificant, toDecimal } from './exact';
 
-const SIGNIFICANT_DIGITS = 4;
+export const SIGNIFICANT_DIGITS = 4;
 const SINGULAR = {
   units: 'unit',
   minutes: 'minute',
   hours: 'hour',
   days: 'day',
+  weeks: 'week',
   doses: 'dose',
   vials: 'vial',
   protocols: 'protocol',
@@ -21,13 +22,6 @@ function written(decimal, unit) {
     .replace('-', '−');
   if (!unit) return figure;
   return `${figure} ${(decimal === '1' && SINGULAR[unit]) || unit}`;
-}
-
-export function roundToSignificant(value, digits = SIGNIFICANT_DIGITS) {
-  const size = value.abs();
-  let places = 0;
-  while (size.n !== 0n && size.mul(10n ** BigInt(places)).lt(10 ** (digits - 1))) places++;
-  return size.round(places).mul(value.s);
 }
 
 /** A calculated value: four significant digits and all before the point, after ≈ if not exact. */

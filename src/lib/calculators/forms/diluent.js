@@ -1,7 +1,8 @@
 import { withdrawal } from '../../draw/amounts';
+import { USUAL_VIAL_CAPACITY_ML } from '../../draw/top-up';
 import { FIELDS } from '../../numbers/fields';
 import { entryOf } from '../../numbers/read';
-import { diluentForDraw, suggestDiluents, USUAL_VIAL_CAPACITY_ML } from '../diluent';
+import { diluentForDraw, suggestDiluents } from '../diluent';
 import { readDraw } from './draw';
 import { blank, formReader, givenDose } from './reader';
 import { readContents } from './reconstitution';

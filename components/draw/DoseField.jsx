@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { Button } from '@/components/ui/Button';
+import { NumberField } from '@/components/ui/NumberField';
+import { readDose, typedFor, unitsQuestion } from '@/src/lib/draw/dose-entry';
+import { inBothUnits, writeGivenDose } from '@/src/lib/draw/wording';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { withUnit } from '@/src/lib/numbers/read';
+
+const describeSaving = (dose) =>
+  `Saved as ${writeGivenDose(dose)}. A vial of another strength changes the draw, never the dose.`;
+
+/** A dose as an amount, or in units or mL of what this `syringe` draws from this `mix`. */
+export function DoseField({ value, onChange, mix, syringe, label = 'Dose', ...props }) {
+  const field = useMemo(() => ({ ...FIELDS.doseOrDraw, label }), [label]);
+  const reading = readDose(value, { mix, syringe }, field);
+  const { dose } = reading;
+  const question = unitsQuestion({ dose, mix, syringe });
+  const change = (entry) => onChange(typedFor(entry, syringe));
+  return (
+    <>
+      <NumberField
+        field={field}
+        value={value}
+        reading={reading}
+        onChange={change}
+        hint={dose?.derived ? describeSaving(dose) : inBothUnits(reading)}
+        {...props}
+      />
+      {question ? (
+        <Button title={question.title} onPress={() => change(withUnit(value, 'units', field))} />
+      ) : null}
+    </>
+  );
+}

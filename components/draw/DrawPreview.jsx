@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
+import { fits, writeDraw } from '@/src/lib/draw/syringes';
+import { writeGivenDose } from '@/src/lib/draw/wording';
+import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
+import { IuNote } from './IuNote';
+import { NearestMarks } from './NearestMarks';
+import { SyringePicker } from './SyringePicker';
+
+/** A plan's draw in brief, or nothing where it has no volume. `onSyringe(id)` offers a change. */
+export function DrawPreview({ plan, onSyringe }) {
+  if (!plan?.volumeMl) return null;
+  const { dose, mix, syringe, volumeMl } = plan;
+  const write = dose.derived ? writeTyped : writeDerived;
+  return (
+    <Column gap="xs">
+      <Row baseline aria-live="polite">
+        <Text
+          testID={syringe.scale ? 'draw-units' : 'draw-volume'}
+          variant="display"
+          tone={fits(volumeMl, syringe) ? 'accent' : 'alarm'}
+          style={styles.figure}
+        >
+          {writeDraw(volumeMl, syringe, write)}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.figure}>
+          <Text testID="draw-dose" variant="strong">
+            {writeGivenDose(dose)}
+          </Text>
+          {syringe.scale ? (
+            <>
+              {' · '}
+              <Text testID="draw-volume" variant="caption" tone="muted">
+                {write(volumeMl, 'mL')}
+              </Text>
+              {`, ${syringe.scale}`}
+            </>
+          ) : null}
+        </Text>
+      </Row>
+      <SyringeDrawing syringe={syringe} levelsMl={[volumeMl]} />
+      {onSyringe ? (
+        <Row style={styles.picker}>
+          <SyringePicker value={syringe.id} onChange={onSyringe} />
+        </Row>
+      ) : null}
+      <NearestMarks plan={plan} />
+      <IuNote units={[dose.unit, mix.unit]} syringe={syringe} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
+  // The picker's touch target is taller than its pill, and need not push the form down.
+  picker: { marginVertical: -space.sm },
+});
