@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { palettes } from '@/constants/palettes';
-import { CommunityProvider } from '@/context/community';
 import { StoreContext } from '@/context/data';
 import { DialogsProvider } from '@/context/dialogs';
 import { PaletteContext } from '@/context/palette';
@@ -39,9 +38,7 @@ export function App() {
             <ToastProvider>
               <StatusBar style="auto" />
               <ErrorBoundary>
-                <CommunityProvider>
-                  <Startup fontsSettled={fontsLoaded || Boolean(fontError)} />
-                </CommunityProvider>
+                <Startup fontsSettled={fontsLoaded || Boolean(fontError)} />
               </ErrorBoundary>
             </ToastProvider>
           </DialogsProvider>

@@ -8,7 +8,7 @@ import appConfig from '@/app.json';
 import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
 import { EVENTS, telemetry } from '@/src/services/telemetry';
-import { usePushes } from '../community/usePushes';
+import { ReplyListener } from '../community/ReplyListener';
 import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
@@ -31,12 +31,14 @@ const screensOf = (navigator, routes) =>
 
 function Tabs() {
   useAlertTaps();
-  usePushes();
   useSystemZone();
   return (
-    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
-      {screensOf(Tab, TABS)}
-    </Tab.Navigator>
+    <>
+      <ReplyListener />
+      <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
+        {screensOf(Tab, TABS)}
+      </Tab.Navigator>
+    </>
   );
 }
 
