@@ -3,13 +3,19 @@ import { NewerData, UnreadableData } from './errors';
 const isDefault = (value, fallback) =>
   value === fallback || (Array.isArray(fallback) && value.length === 0);
 
+/** The names of the columns in use, then a row for each record, less any defaults at its end. */
 function encode(records, columns) {
-  const names = Object.keys(columns);
+  const uses = (name) => records.filter((each) => !isDefault(each[name], columns[name])).length;
+  const counts = Object.keys(columns).map((name) => [name, uses(name)]);
+  const names = counts
+    .filter(([, count]) => count)
+    .sort((a, b) => b[1] - a[1])
+    .map(([name]) => name);
   const rows = records.map((record) => {
     const last = names.findLastIndex((name) => !isDefault(record[name], columns[name]));
     return names.slice(0, last + 1).map((name) => record[name]);
   });
-  return JSON.stringify(rows);
+  return JSON.stringify([names, ...rows]);
 }
 
 function parseRows(text) {
@@ -21,10 +27,10 @@ function parseRows(text) {
 }
 
 function decode(text, columns) {
-  const names = Object.keys(columns);
-  return parseRows(text).map((row) => {
-    // Saving this page again would drop the columns that this version does not know.
-    if (row.length > names.length) throw new NewerData();
+  const [names, ...rows] = parseRows(text);
+  // Saving this page again would drop the columns that this version does not know.
+  if (names.some((name) => !(name in columns))) throw new NewerData();
+  return rows.map((row) => {
     const record = { ...columns };
     for (let index = 0; index < row.length; index++) record[names[index]] = row[index];
     return record;

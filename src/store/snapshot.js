@@ -1,5 +1,6 @@
 import { NewerData, UnreadableData } from './errors';
 import { Page } from './page';
+import { readVersionOne } from './version-one';
 import { FORMAT_VERSION, TABLES } from './schema';
 import { buildState, emptyState } from './state';
 import { Table } from './table';
@@ -47,7 +48,7 @@ function parseRoot(rootText) {
     throw new UnreadableData();
   }
   if (root?.version > FORMAT_VERSION) throw new NewerData();
-  const whole = root?.version === FORMAT_VERSION && root.revision > 0;
+  const whole = root?.version >= 1 && root.revision > 0;
   if (!whole || !root.tables || !root.settings) throw new UnreadableData();
   if (Object.keys(root.tables).some((table) => !(table in TABLES))) throw new NewerData();
   return root;
@@ -71,18 +72,22 @@ export async function readSnapshot(storage, rootText) {
     }
     tables[table] = pages;
   }
-  const state = buildState(root.settings, (table, schema) => new Table(schema, tables[table]));
+  const state =
+    root.version === 1
+      ? readVersionOne(root.settings, tables)
+      : buildState(root.settings, (table, schema) => new Table(schema, tables[table]));
   return { state, root, rootText, pageKeys };
 }
 
 /** The snapshot that follows, and the pages to write before its root. */
 export function planCommit(before, state) {
   const revision = before.root.revision + 1;
-  const tables = { ...before.root.tables };
+  const isCurrent = before.root.version === FORMAT_VERSION;
+  const tables = isCurrent ? { ...before.root.tables } : {};
   const writes = [];
 
   for (const table of Object.keys(TABLES)) {
-    if (state[table] === before.state[table]) continue;
+    if (isCurrent && state[table] === before.state[table]) continue;
     const entries = (tables[table] = { ...tables[table] });
     for (const [name, page] of before.state[table].pages) {
       if (state[table].pages.get(name) !== page) delete entries[name];

@@ -1,4 +1,5 @@
 import { FailedSave, UnreadableData } from './errors';
+import { checkChanges } from './integrity';
 import {
   blankSnapshot,
   KEY_PREFIX,
@@ -79,7 +80,9 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     const isSame = Object.keys(changes).every((name) => changes[name] === before.state[name]);
     if (isSame) return { result, undo: null };
 
-    const plan = planCommit(before, { ...before.state, ...changes });
+    const state = { ...before.state, ...changes };
+    checkChanges(before.state, state);
+    const plan = planCommit(before, state);
     const committed = await claimRevision(plan.after.root.revision, () => write(before, plan));
     if (!committed) return commit(action, input);
     return { result, undo: { before: before.state, after: plan.after.state } };

@@ -78,7 +78,7 @@ export class Table {
   /** Takes out the `remove` records and puts in the `add` ones, whose gaps take their defaults. */
   change({ remove = [], add = [] }) {
     if (!remove.length && !add.length) return this;
-    const { orderBy, pageOf, columns } = this.schema;
+    const { orderBy, pageOf, pick } = this.schema;
     const touched = new Map();
     const recordsBeside = (record) => {
       const name = pageOf(record[orderBy], record);
@@ -88,8 +88,7 @@ export class Table {
     // Emptied, not deleted, so that a replaced record keeps its place among equals.
     for (const record of remove) recordsBeside(record).set(record.id, null);
     for (const partial of add) {
-      const record = {};
-      for (const name in columns) record[name] = partial[name] ?? columns[name];
+      const record = pick(partial);
       recordsBeside(record).set(record.id, record);
     }
 

@@ -3,8 +3,9 @@ import { Table } from '../table';
 
 /** Replaces everything with what `readBackup` gave. The notice stays accepted. */
 export function restoreBackup(state, backup) {
-  const { disclaimerAcceptedAt } = state.settings;
-  return buildState({ disclaimerAcceptedAt, ...backup.settings }, (name, schema) =>
+  const disclaimerAcceptedAt =
+    backup.settings?.disclaimerAcceptedAt ?? state.settings.disclaimerAcceptedAt;
+  return buildState({ ...backup.settings, disclaimerAcceptedAt }, (name, schema) =>
     new Table(schema).change({ add: backup[name] }),
   );
 }

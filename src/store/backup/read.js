@@ -1,10 +1,7 @@
-import { lacksPart } from '@/src/lib/peptides/catalogue';
 import { Refusal, refuseIf } from '@/src/lib/refusal';
-import { TABLES } from '../schema';
-import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
-import { withImplied } from './implied';
-import { indexBy } from './index-by';
-import { Misfit } from './kinds';
+import { checkIdsAndLinks, checkTables, upgradeTables } from '../integrity';
+import { Misfit } from '../records/kinds';
+import { BACKUP_FORMAT, BACKUP_VERSION, contents } from './format';
 
 const MAX_MEGABYTES = 50;
 const NOT_OURS = 'This file is not a backup from this app.';
@@ -29,52 +26,20 @@ function readContents(file) {
     'A newer version of the app made this backup. Update the app.',
   );
   if (file.version !== BACKUP_VERSION) throw inconsistent('its version is not known');
-  try {
-    return contents.read(file);
-  } catch (error) {
-    throw error instanceof Misfit
-      ? inconsistent(`${error.path.join(' › ')} ${error.message}`)
-      : error;
-  }
-}
-
-function checkUnique(backup, table, key) {
-  if (indexBy(backup[table], key).size < backup[table].length) {
-    throw inconsistent(`two ${table} have the same ${key}`);
-  }
-}
-
-function checkEach(backup, table, isWrong, complaint) {
-  const index = backup[table].findIndex(isWrong);
-  if (index >= 0) throw inconsistent(`${table} › ${index + 1} ${complaint}`);
-}
-
-function checkLinks(backup) {
-  for (const [table, column, target] of REFERENCES) {
-    const known = indexBy(backup[target]);
-    const dangles = (record) => record[column] && !known.has(record[column]);
-    checkEach(backup, table, dangles, `has a ${column} that is not in the file`);
-  }
-}
-
-function checkPeptides(backup) {
-  const [peptides, vials] = [indexBy(backup.peptides), indexBy(backup.vials)];
-  const partIsMissing = (dose) => lacksPart(peptides.get(dose.peptideId), dose);
-  for (const table of ['doseLogs', 'protocols']) {
-    checkEach(backup, table, partIsMissing, 'names a part that its peptide does not have');
-  }
-  const mismatched = (log) => log.vialId && vials.get(log.vialId).peptideId !== log.peptideId;
-  checkEach(backup, 'doseLogs', mismatched, 'is drawn from a vial of another peptide');
+  return contents.read(file);
 }
 
 /** The checked records and settings in a backup's text, or a refusal that names the cause. */
 export function readBackup(text) {
-  const backup = readContents(parse(text));
-  for (const table of Object.keys(TABLES)) checkUnique(backup, table, 'id');
-  checkUnique(backup, 'wellnessEntries', 'date');
-  checkLinks(backup);
-  checkPeptides(backup);
-  return withImplied(backup);
+  try {
+    const { exportedAt, settings, ...tables } = readContents(parse(text));
+    checkIdsAndLinks(tables);
+    const upgraded = upgradeTables(tables);
+    checkTables(upgraded);
+    return { ...upgraded, exportedAt, settings };
+  } catch (error) {
+    throw error instanceof Misfit ? inconsistent(error.cause) : error;
+  }
 }
 
 /** Reads a picked file of {size, text()}. One that is too large is never loaded. */

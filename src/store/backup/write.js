@@ -1,5 +1,5 @@
-import { TABLES } from '../schema';
-import { BACKUP_FORMAT, BACKUP_VERSION, contents, REFERENCES } from './format';
+import { REFERENCES, TABLES } from '../schema';
+import { BACKUP_FORMAT, BACKUP_VERSION, contents } from './format';
 
 /** The text of a backup file. */
 export function writeBackup(state, now) {

@@ -1,20 +1,24 @@
 import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { defaultThreshold } from '@/src/lib/vials/stock';
+import { utcMonthOf } from './common';
+import { record, table } from './declare';
 import {
   amount,
   day,
   dayCount,
   demand,
+  idIn,
+  implied,
   instant,
   list,
   name,
   oneOf,
   optional,
   positive,
-  record,
   signed,
   text,
+  usually,
 } from './kinds';
 
 // The file names a vial's amounts by their unit, and gives a concentration in mcg rather than mg.
@@ -75,16 +79,22 @@ function fromFile(vial) {
   };
 }
 
-export const vial = record(
-  {
+export const vials = table({
+  orderBy: 'createdAt',
+  pageOf: (createdAt, { state }) =>
+    state === 'on_hand' || state === 'in_use' ? 'open' : utcMonthOf(createdAt).slice(0, 4),
+  fields: {
     id: name,
-    peptideId: name,
-    state: oneOf('on_hand', 'in_use', 'empty', 'discarded'),
+    peptideId: idIn('peptides'),
+    state: usually(oneOf('on_hand', 'in_use', 'empty', 'discarded'), 'on_hand'),
     createdAt: instant,
-    ...amountFields(UNITS.mg),
-    ...amountFields(UNITS.IU),
-    balance: optional(signed),
+    form: optional(oneOf('powder', 'liquid'), 'powder'),
+    unit: usually(oneOf('mg', 'IU'), 'mg'),
+    total: positive,
+    balance: implied(signed),
+    lowStockThreshold: amount,
     diluentMl: optional(positive),
+    concentration: optional(positive),
     reconstitutedAt: optional(day),
     expiresAt: optional(day),
     printedExpiry: optional(day),
@@ -93,10 +103,18 @@ export const vial = record(
     syringeId: optional(text),
     deadSpaceMl: optional(amount),
     iuPerMg: optional(positive),
+    source: optional(text, ''),
+    lot: optional(text, ''),
     price: optional(amount),
-    corrections: optional(list(record({ at: instant, left: amount, covers: list(name) }))),
-    topUps: optional(list(record({ at: instant, addedMl: amount, from: positive }))),
-    alerted: optional(list(text)),
+    note: optional(text, ''),
+    corrections: optional(list(record({ at: instant, left: amount, covers: list(name) })), []),
+    topUps: optional(list(record({ at: instant, addedMl: amount, from: positive })), []),
+    alerted: optional(list(text), []),
   },
-  { fromFile, toFile },
-);
+  file: {
+    omit: ['unit', 'total', 'lowStockThreshold', 'concentration'],
+    fields: { ...amountFields(UNITS.mg), ...amountFields(UNITS.IU) },
+    read: fromFile,
+    write: toFile,
+  },
+});

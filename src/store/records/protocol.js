@@ -1,0 +1,50 @@
+import { blendPart, demandPart, doseUnit, onePage } from './common';
+import { table } from './declare';
+import {
+  day,
+  dayCount,
+  demand,
+  idIn,
+  instant,
+  list,
+  name,
+  oneOf,
+  optional,
+  positive,
+  text,
+  time,
+  usually,
+  whole,
+} from './kinds';
+
+export const protocols = table({
+  orderBy: 'createdAt',
+  pageOf: onePage,
+  fields: {
+    id: name,
+    name: optional(text, ''),
+    peptideId: idIn('peptides'),
+    dose: positive,
+    unit: doseUnit,
+    part: blendPart,
+    scheduleType: usually(oneOf('daily', 'weekly', 'cycling', 'custom'), 'daily'),
+    weekdays: optional(list(whole(0, 6)), []),
+    cycleOnDays: optional(dayCount(0), 0),
+    cycleOffDays: optional(dayCount(0), 0),
+    customDates: optional(list(day), []),
+    everyNDays: optional(dayCount(1)),
+    times: usually(list(time), []),
+    startDate: day,
+    endDate: optional(day),
+    status: usually(oneOf('active', 'paused', 'ended'), 'active'),
+    createdAt: instant,
+    pausedAt: optional(instant),
+    resumedAt: optional(instant),
+    doseChangedAt: optional(instant),
+    plannedThrough: optional(day),
+  },
+  check: ({ scheduleType, cycleOnDays }) =>
+    demand(scheduleType !== 'cycling' || cycleOnDays, 'cycles with no days on'),
+  checkLinks: (protocol, find) => demandPart(find('peptides', protocol.peptideId), protocol),
+  upgrade: (protocol) => ({ ...protocol, times: [...new Set(protocol.times)] }),
+});
