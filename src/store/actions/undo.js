@@ -1,14 +1,13 @@
 import { refuseIf } from '@/src/lib/refusal';
 import { recountVial } from '@/src/lib/vials/recount';
-import { REFERENCES } from '../backup/format';
 import { isSameValue, rowChanges } from '../row-changes';
-import { TABLES } from '../schema';
+import { REFERENCES, TABLE_NAMES } from '../schema';
 import { upToDate } from './upkeep';
 
 const OVERTAKEN = 'This cannot be undone, because a later change depends on it.';
 
 // An earned badge stays.
-const UNDONE_TABLES = Object.keys(TABLES).filter((name) => name !== 'badges');
+const UNDONE_TABLES = TABLE_NAMES.filter((name) => name !== 'badges');
 
 /*
  * A row less what follows from the clock or from other rows. Those parts are worked out afresh
