@@ -1,20 +1,23 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { useData, useStore } from '@/context/data';
+import { useAct, useData, useStore } from '@/context/data';
 import { discardExports } from '@/src/services/files';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
+import { updateSettings } from '@/src/store/actions/settings';
 import { Navigator } from './navigation/Navigator';
 import { NoticeScreen } from './onboarding/NoticeScreen';
 import { PermissionScreen } from './onboarding/PermissionScreen';
+import { useOffline } from './useOffline';
 import { useUpkeep } from './useUpkeep';
 
 /** Opens the saved data, then shows onboarding or the app. */
 export function Startup({ fontsSettled }) {
   const store = useStore();
   const accepted = useData((state) => Boolean(state.settings.disclaimerAcceptedAt));
+  const mustAsk = useData((state) => state.settings.mustAskForReminders);
+  const act = useAct();
   const [opened, setOpened] = useState(false);
   const [failure, setFailure] = useState(null);
-  const [onboarding, setOnboarding] = useState(false);
   const ready = opened && fontsSettled;
 
   useEffect(() => {
@@ -28,10 +31,11 @@ export function Startup({ fontsSettled }) {
 
   useEffect(discardExports, []);
   useUpkeep(opened);
+  useOffline({ ready, hasData: accepted });
 
   if (failure) throw failure;
   if (!ready) return null;
-  if (!accepted && !onboarding) setOnboarding(true);
   if (!accepted) return <NoticeScreen />;
-  return onboarding ? <PermissionScreen onDone={() => setOnboarding(false)} /> : <Navigator />;
+  if (!mustAsk) return <Navigator />;
+  return <PermissionScreen onDone={() => act(updateSettings, { mustAskForReminders: false })} />;
 }

@@ -1,6 +1,6 @@
 import { useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
-import { shareJson } from '@/src/services/files';
+import { saveFile } from '@/src/services/files';
 
 export const EXPORT_AS_IT_IS = 'Export the data as it is';
 
@@ -10,7 +10,7 @@ export function useExportAsItIs() {
   const { inform } = useDialogs();
   return async () => {
     try {
-      await shareJson('storage', JSON.stringify(await store.dump()));
+      await saveFile('rescue.json', JSON.stringify(await store.dump()));
     } catch (error) {
       inform({ title: 'Not exported', message: error.message });
     }

@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F1F5FA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0D1424" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       /* The palettes' ground colours, so that nothing flashes before the script loads. */

@@ -13,10 +13,10 @@ import { memoryStorage } from './memory-storage';
 
 export const START = Date.parse('2027-01-06T09:00:00Z');
 
-/** Everything in a state as plain data, for comparing two. */
+/** A state as plain data, for comparing two. When it was last exported is no part of its data. */
 export const contentsOf = (state) => ({
   ...Object.fromEntries(Object.keys(TABLES).map((name) => [name, state[name].all()])),
-  settings: state.settings,
+  settings: { ...state.settings, lastExportedAt: null },
 });
 
 /** The question that stopped a save, or undefined if it went through. */

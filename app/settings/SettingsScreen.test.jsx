@@ -5,7 +5,7 @@ import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { HOUR, MINUTE } from '@/src/lib/time/days';
 import backupFile from '@/src/store/released/backup-v1.json';
-import { answerAlert, dialogText, launchAsNewUser, press, wait } from '@/test/phone';
+import { answerAlert, dialogText, launchAsNewUser, openFromMenu, press, wait } from '@/test/phone';
 
 // expo-file-system is the real package, on the file system in memory that it ships for Jest.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -39,7 +39,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   jest.setSystemTime(Date.parse(backupFile.exportedAt));
   await launchAsNewUser('Allow reminders');
-  await press('Settings');
+  await openFromMenu('Settings');
 });
 
 test('a restored file is exported whole, and neither copy stays in the cache', async () => {

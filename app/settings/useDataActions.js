@@ -1,33 +1,16 @@
-import { useAct, useStore } from '@/context/data';
+import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
-import { EXPORT_AS_IT_IS, useExportAsItIs } from '@/hooks/useExportAsItIs';
-import { dayOf } from '@/src/lib/time/days';
 import { signOut } from '@/src/services/community/account';
-import { discardExports, readChosenFile, shareJson } from '@/src/services/files';
+import { discardExports, readChosenFile } from '@/src/services/files';
 import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
 import { describeBackup } from '@/src/store/backup/describe';
 import { readBackupFile } from '@/src/store/backup/read';
-import { writeBackup } from '@/src/store/backup/write';
-import { UnreadableData } from '@/src/store/errors';
 
 export function useDataActions() {
-  const store = useStore();
   const act = useAct();
   const toast = useToast();
   const { confirm, inform } = useDialogs();
-  const exportAsItIs = useExportAsItIs();
-
-  async function exportData() {
-    const now = Date.now();
-    try {
-      await shareJson(dayOf(now), writeBackup(store.getState(), now));
-    } catch (error) {
-      const failure = { title: 'Not exported', message: error.message };
-      if (!(error instanceof UnreadableData)) inform(failure);
-      else if (await confirm({ ...failure, action: EXPORT_AS_IT_IS })) await exportAsItIs();
-    }
-  }
 
   async function chooseBackup() {
     try {
@@ -66,5 +49,5 @@ export function useDataActions() {
     discardExports();
   }
 
-  return { exportData, restoreData, deleteData };
+  return { restoreData, deleteData };
 }

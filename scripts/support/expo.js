@@ -1,3 +1,4 @@
+const { writeOfflineWorker } = require('./offline-worker');
 const { BUILD_DIR } = require('./paths');
 const { runTool } = require('./run');
 
@@ -8,8 +9,10 @@ const runExpo = (args) =>
     EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
   });
 
-const buildWeb = (args = []) =>
-  runExpo(['export', '--platform', 'web', '--output-dir', BUILD_DIR, ...args]);
+async function buildWeb(args = []) {
+  await runExpo(['export', '--platform', 'web', '--output-dir', BUILD_DIR, ...args]);
+  await writeOfflineWorker(BUILD_DIR);
+}
 
 async function buildWebUnlessSkipped() {
   if (process.env.SKIP_BUILD !== '1') await buildWeb();

@@ -17,12 +17,12 @@ function setHeaders(response, pathname) {
 }
 
 /** Serves the built browser app on loopback. Port 0 takes any free port. */
-async function serveBuild(port) {
-  if (!fs.existsSync(path.join(BUILD_DIR, 'index.html'))) {
-    throw new Error(`There is no built app in ${BUILD_DIR}. Run "npm run build" first.`);
+async function serveBuild(port, folder = BUILD_DIR) {
+  if (!fs.existsSync(path.join(folder, 'index.html'))) {
+    throw new Error(`There is no built app in ${folder}. Run "npm run build" first.`);
   }
   const compress = compression();
-  const sendFile = sirv(BUILD_DIR, { single: true, etag: true, setHeaders });
+  const sendFile = sirv(folder, { single: true, etag: true, setHeaders });
   const server = http.createServer((request, response) =>
     compress(request, response, () => sendFile(request, response)),
   );

@@ -5,8 +5,9 @@ import { Table } from '../table';
 export function restoreBackup(state, backup) {
   const disclaimerAcceptedAt =
     backup.settings?.disclaimerAcceptedAt ?? state.settings.disclaimerAcceptedAt;
-  return buildState({ ...backup.settings, disclaimerAcceptedAt }, (name, schema) =>
-    new Table(schema).change({ add: backup[name] }),
+  return buildState(
+    { ...backup.settings, disclaimerAcceptedAt, lastExportedAt: backup.exportedAt },
+    (name, schema) => new Table(schema).change({ add: backup[name] }),
   );
 }
 

@@ -1,7 +1,14 @@
+import { habits } from '@/src/lib/time/habits';
+
 export const updateSettings = (state, fields) => ({ settings: { ...state.settings, ...fields } });
 
 export const acceptNotice = (state, choices, now) =>
-  updateSettings(state, { ...choices, disclaimerAcceptedAt: now });
+  updateSettings(state, {
+    weightUnit: habits().weightUnit,
+    ...choices,
+    disclaimerAcceptedAt: now,
+    mustAskForReminders: true,
+  });
 
 export function setSiteSuggested(state, { siteId, suggested }) {
   const others = state.settings.excludedSiteIds.filter((id) => id !== siteId);
@@ -16,3 +23,6 @@ export function rememberSyringe(state, { syringeId, vialId }) {
     vials: state.vials.update(vial?.syringeId ? vial : [], { syringeId }),
   };
 }
+
+export const dismissExportOffer = (state, input, now) =>
+  updateSettings(state, { exportOfferDismissedAt: now });

@@ -2,8 +2,6 @@ import { record } from '../records/declare';
 import { instant, list, optional } from '../records/kinds';
 import { byTable, SETTINGS } from '../schema';
 
-export { REFERENCES } from '../schema';
-
 export const BACKUP_FORMAT = 'peptide-usage-tracker';
 export const BACKUP_VERSION = 1;
 

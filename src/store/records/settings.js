@@ -22,4 +22,6 @@ export const settings = table({
     mustAskForReminders: optional(flag, false),
     exportOfferDismissedAt: optional(instant),
   },
+  // A restore takes this from the file's own `exportedAt`.
+  file: { omit: ['lastExportedAt'] },
 });
