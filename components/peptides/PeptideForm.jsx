@@ -12,9 +12,9 @@ import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { BLEND_PARTS } from '@/src/lib/limits';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { isInUse, writeParts } from '@/src/lib/peptides/catalogue';
+import { writeParts } from '@/src/lib/peptides/blends';
 import { partValues, peptideInput, peptideSchema, peptideValues } from '@/src/lib/peptides/form';
-import { savePeptide } from '@/src/store/actions/peptides';
+import { isInUse, removePeptide, savePeptide } from '@/src/store/actions/peptides';
 
 function BlendParts({ form }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
@@ -48,17 +48,31 @@ function BlendParts({ form }) {
 }
 
 /** Adds a custom peptide, or edits `peptide` if it has an id. Its `ref` gives `mayLeave()`. */
-export function PeptideForm({ peptide, hasUnsavedDose, onSaved, ref }) {
+export function PeptideForm({ peptide, hasUnsavedDose, onSaved, onRemoved, ref }) {
   const act = useAct();
-  const partsAreFixed = useData((state) => isInUse(state, peptide.id)) || hasUnsavedDose;
+  const isUsed = useData((state) => isInUse(state, peptide.id));
+  const partsAreFixed = isUsed || hasUnsavedDose;
   const form = useSchemaForm({ schema: peptideSchema, defaultValues: peptideValues(peptide) });
   const mayLeave = useConfirmLeaving(form);
   useImperativeHandle(ref, () => ({ mayLeave }));
 
   const submit = form.handleSubmit(async (values) => {
-    const { ok, result } = await act(savePeptide, { id: peptide.id, ...peptideInput(values) });
+    const { ok, result } = await act(
+      savePeptide,
+      { id: peptide.id, ...peptideInput(values) },
+      { form },
+    );
     if (ok) onSaved(result.peptideId);
   });
+
+  async function remove() {
+    const { ok } = await act(
+      removePeptide,
+      { id: peptide.id },
+      { done: `${peptide.name} removed` },
+    );
+    if (ok) onRemoved();
+  }
 
   return (
     <>
@@ -87,6 +101,9 @@ export function PeptideForm({ peptide, hasUnsavedDose, onSaved, ref }) {
         </Text>
       ) : null}
       <Button title="Save peptide" kind="primary" onPress={submit} />
+      {peptide.id && !isUsed ? (
+        <Button title="Remove peptide" kind="danger" onPress={remove} />
+      ) : null}
     </>
   );
 }

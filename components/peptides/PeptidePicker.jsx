@@ -9,7 +9,8 @@ import { PeptideSearch } from './PeptideSearch';
 
 /**
  * Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id, and
- * `dosePart` the part of it that the form's dose is of, if any.
+ * `dosePart` the part of it that the form's dose is of, if any. `onChange` is given null if the user
+ * removes the custom peptide that was chosen.
  */
 export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
   const peptide = useData((state) => state.peptides.get(value));
@@ -26,6 +27,14 @@ export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
     setOpen(false);
     setEditing(null);
     if (peptideId !== value) onChange(peptideId);
+  }
+
+  // Editing a peptide does not choose it, so the form behind stays as it was.
+  const afterSaving = (peptideId) => (editing.id ? setEditing(null) : pick(peptideId));
+
+  function afterRemoving() {
+    setEditing(null);
+    if (editing.id === value) onChange(null);
   }
 
   return (
@@ -45,7 +54,8 @@ export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
               ref={editor}
               peptide={editing}
               hasUnsavedDose={editing.id === value && dosePart != null}
-              onSaved={pick}
+              onSaved={afterSaving}
+              onRemoved={afterRemoving}
             />
           ) : (
             <PeptideSearch onPick={pick} onEdit={setEditing} />

@@ -5,7 +5,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextBox } from '@/components/ui/TextField';
 import { useAct, useData } from '@/context/data';
-import { findPeptides, sameName } from '@/src/lib/peptides/catalogue';
+import { sameName } from '@/src/lib/peptides/blends';
+import { findPeptides } from '@/src/lib/peptides/catalogue';
 import { adoptPeptide } from '@/src/store/actions/peptides';
 
 /** `onEdit` is given a custom peptide to edit, or just the {name} of one to add. */

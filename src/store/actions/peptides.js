@@ -1,8 +1,16 @@
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
 import { toExactText } from '@/src/lib/numbers/exact';
-import { isInUse, libraryEntry, sameName } from '@/src/lib/peptides/catalogue';
+import { isSameBlend, sameName } from '@/src/lib/peptides/blends';
+import { libraryEntry } from '@/src/lib/peptides/catalogue';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { newId } from '../ids';
+import { REFERENCES } from '../schema';
+
+/** True once any record refers to the peptide, after which it stays and its parts are fixed. */
+export const isInUse = (state, peptideId) =>
+  REFERENCES.some(
+    ([table, column, target]) => target === 'peptides' && state[table].latest(column, peptideId),
+  );
 
 function added(state, fields) {
   const peptide = { ...fields, id: newId() };
@@ -25,10 +33,19 @@ export function adoptPeptide(state, { libraryEntryId }) {
 /** Adds a custom peptide, or with an `id` edits one. A blend lists its parts, in mg. */
 export function savePeptide(state, { id, name: typedName, halfLifeHours, parts = [] }) {
   const name = typedName.trim();
-  refuseIf(!name, 'The peptide needs a name.');
-  refuseIf(name.length > MAX_NAME_LENGTH, `The name is over ${MAX_NAME_LENGTH} characters long.`);
-  const taken = state.peptides.all().some((other) => other.id !== id && sameName(other.name, name));
-  refuseIf(taken, `You already have a peptide named “${name}”.`);
+  const beside = { field: 'name' };
+  refuseIf(!name, 'The peptide needs a name.', beside);
+  refuseIf(
+    name.length > MAX_NAME_LENGTH,
+    `The name is over ${MAX_NAME_LENGTH} characters long.`,
+    beside,
+  );
+  const namesake = state.peptides
+    .all()
+    .find((other) => other.id !== id && sameName(other.name, name));
+  // A blend that is typed again, as for its next vial, is the one that the user already has.
+  if (!id && isSameBlend(parts, namesake?.parts)) return { result: { peptideId: namesake.id } };
+  refuseIf(namesake, `You already have a peptide named “${name}”.`, beside);
   refuseIf(
     parts.length && (parts.length < BLEND_PARTS.least || parts.length > BLEND_PARTS.most),
     `A blend has ${BLEND_PARTS.least} to ${BLEND_PARTS.most} parts.`,
@@ -50,4 +67,10 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
   const peptide = existing(state.peptides.get(id), 'peptide');
   if (partsAreFixed) fields.parts = peptide.parts;
   return { peptides: state.peptides.update(peptide, fields), result: { peptideId: id } };
+}
+
+export function removePeptide(state, { id }) {
+  const peptide = existing(state.peptides.get(id), 'peptide');
+  refuseIf(isInUse(state, id), `${peptide.name} has vials, doses or protocols, so it stays.`);
+  return { peptides: state.peptides.remove(peptide) };
 }
