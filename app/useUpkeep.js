@@ -27,8 +27,7 @@ export function useUpkeep(enabled) {
       const before = seen;
       seen = store.getState();
       if (wasReplaced(before, seen)) await attempt(upkeep);
-      else if (before.vials !== seen.vials)
-        (await attempt(raiseVialAlerts, { before }))?.forEach(showAlert);
+      else (await attempt(raiseVialAlerts, { before }))?.forEach(showAlert);
       syncAlerts(store.getState);
     }
 

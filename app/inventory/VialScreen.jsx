@@ -4,7 +4,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { vialHistory } from '@/src/lib/vials/ledger';
+import { vialHistory } from '@/src/lib/vials/events';
+import { drawsOf } from '@/src/lib/vials/ledger';
 import { HistoryEntry } from './components/HistoryEntry';
 import { VialCard } from './components/VialCard';
 
@@ -15,8 +16,8 @@ function VialDetail({ vial, navigation }) {
     <Screen
       title="Vial"
       list={{
-        data: vialHistory(vial, logs),
-        keyExtractor: (entry, index) => entry.log?.id ?? String(index),
+        data: vialHistory(vial, logs.flatMap(drawsOf)),
+        keyExtractor: (entry, index) => entry.draw?.id ?? String(index),
         renderItem: ({ item }) => <HistoryEntry entry={item} vial={vial} now={now} />,
         ListEmptyComponent: <Text tone="muted">Doses taken from this vial will appear here.</Text>,
       }}

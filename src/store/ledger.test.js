@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { exact, toExactText, ZERO } from '@/src/lib/numbers/exact';
 import { HOUR } from '@/src/lib/time/days';
-import { vialHistory } from '@/src/lib/vials/ledger';
+import { vialHistory } from '@/src/lib/vials/events';
+import { drawsFrom } from '@/src/lib/vials/ledger';
 import { dosesLeft } from '@/src/lib/vials/outlook';
 import { questionIn, openTracker } from '@/test/tracker';
 import { deleteDose } from './actions/doses';
@@ -20,10 +21,10 @@ const step = fc.record({
 
 /** What a vial holds by its listed history alone, with each dose's size worked out afresh. */
 function replay(state, vialId, deadSpace) {
-  const history = vialHistory(state.vials.get(vialId), state.doseLogs.where('vialId', vialId));
+  const history = vialHistory(state.vials.get(vialId), drawsFrom(state, vialId));
   const left = history.reverse().reduce(
-    (amount, { kind, left: corrected, log }) => {
-      if (kind === 'correction') return exact(corrected);
+    (amount, { kind, event, draw: { log } = {} }) => {
+      if (kind === 'corrections') return exact(event.left);
       const next = amount.sub(DOSES[`${log.amount} ${log.unit}`]).sub(deadSpace);
       return next.lt(0) ? ZERO : next;
     },

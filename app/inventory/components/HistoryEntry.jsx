@@ -9,7 +9,7 @@ import { removeTopUp } from '@/src/store/actions/vials';
 function TopUpRow({ topUp, vial, detail }) {
   const act = useAct();
 
-  const remove = () => act(removeTopUp, { vialId: vial.id, at: topUp.at });
+  const remove = () => act(removeTopUp, { vialId: vial.id, order: topUp.order });
 
   const title = `Topped up with ${writeDerived(topUp.addedMl, 'mL')}`;
   return <CardRow icon="water-outline" title={title} detail={detail} onPress={remove} />;
@@ -17,11 +17,11 @@ function TopUpRow({ topUp, vial, detail }) {
 
 /** A dose, top-up or correction in the history of a vial. */
 export function HistoryEntry({ entry, vial, now }) {
-  if (entry.kind === 'dose') return <DoseRow log={entry.log} vial={vial} now={now} />;
+  if (entry.kind === 'draws') return <DoseRow log={entry.draw.log} vial={vial} now={now} />;
   const detail = capitalise(writeMoment(entry.at, now));
-  if (entry.kind === 'top-up') {
-    return <TopUpRow topUp={entry.topUp} vial={vial} detail={detail} />;
+  if (entry.kind === 'topUps') {
+    return <TopUpRow topUp={entry.event} vial={vial} detail={detail} />;
   }
-  const title = `Corrected to ${writeTyped(entry.left, vial.unit)}`;
+  const title = `Corrected to ${writeTyped(entry.event.left, vial.unit)}`;
   return <CardRow icon="options-outline" title={title} detail={detail} />;
 }

@@ -1,11 +1,16 @@
+import { writeTyped } from '../numbers/write';
 import { addDays, dayOf, instantOf } from '../time/days';
 import { writeLeft } from '../vials/describe';
-import { daysToExpiry, EXPIRY_NOTICE_DAYS } from '../vials/stock';
+import { listOf } from '../words';
+import { describeReach } from '../vials/describe-supply';
+import { groupBy } from '../vials/groups';
+import { daysToExpiry, EXPIRY_NOTICE_DAYS, isExpired, openVials } from '../vials/stock';
+import { supplies } from '../vials/supply';
 
-const EXPIRY_TIME = '09:00';
+const ALERT_TIME = '09:00';
 
 const expiryInstant = (vial, daysBefore) =>
-  instantOf(addDays(vial.expiresAt, -daysBefore), EXPIRY_TIME);
+  instantOf(addDays(vial.expiresAt, -daysBefore), ALERT_TIME);
 
 function nameVials({ settings, peptides }, [{ peptideId }, ...others]) {
   const count = others.length ? `${others.length + 1} vials` : 'A vial';
@@ -13,14 +18,11 @@ function nameVials({ settings, peptides }, [{ peptideId }, ...others]) {
 }
 
 /** Vials of one peptide and date share an alert, so that a boxful never crowds out a dose. */
-export function expiryBatches(vials) {
-  const batches = new Map();
-  for (const vial of vials.filter(({ expiresAt }) => expiresAt)) {
-    const key = vial.expiresAt + vial.peptideId;
-    batches.set(key, [...(batches.get(key) ?? []), vial]);
-  }
-  return [...batches.values()];
-}
+export const expiryBatches = (vials) =>
+  groupBy(
+    vials.filter(({ expiresAt }) => expiresAt),
+    (vial) => vial.expiresAt + vial.peptideId,
+  );
 
 /** The alert for a batch of vials, as it reads at an instant. */
 export function expiryAlert(state, batch, instant) {
@@ -53,11 +55,57 @@ export function passedExpiryCondition(vial, now) {
   return daysToExpiry(vial, now) > 0 ? 'expiry-soon' : null;
 }
 
-export function lowStockAlert(state, vial) {
+function describeSpares(state, vial, now) {
+  const others = openVials(state).filter(
+    (each) => each.peptideId === vial.peptideId && each.id !== vial.id && !isExpired(each, now),
+  );
+  const sealed = others.filter((each) => each.state === 'on_hand').length;
+  const inUse = others.length - sealed;
+  const spares = [
+    inUse && `${writeTyped(inUse, 'vials')} in use`,
+    sealed && `${writeTyped(sealed)} sealed ${sealed > 1 ? 'vials' : 'vial'}`,
+  ].filter(Boolean);
+  return spares.length ? `You still have ${listOf(spares)}.` : 'You have no other.';
+}
+
+export function lowStockAlert(state, vial, now = vial.createdAt) {
+  const isEmpty = vial.state === 'empty';
   const left = state.settings.detailedNotifications ? `: ${writeLeft(vial)} left` : '';
+  const news = isEmpty ? 'is empty' : `is running low${left}`;
   return {
-    title: 'Low stock',
-    body: `${nameVials(state, [vial])} is running low${left}.`,
+    title: isEmpty ? 'Empty vial' : 'Low stock',
+    body: `${nameVials(state, [vial])} ${news}. ${describeSpares(state, vial, now)}`,
     data: { vialId: vial.id },
   };
 }
+
+/** When a peptide's reorder alert is due. It never is while its stock covers the schedule. */
+export const reorderInstant = (supply) =>
+  supply?.reorderDay ? instantOf(supply.reorderDay, ALERT_TIME) : Infinity;
+
+/** The vials that remember a peptide's reorder alert. A new vial does not, and so renews it. */
+export const reorderWitnesses = ({ held, lastVial }) => (held.length ? held : [lastVial]);
+
+export const isReorderSpent = (supply) =>
+  reorderWitnesses(supply).every(({ alerted }) => alerted.includes('reorder'));
+
+export function reorderAlert({ settings }, supply, instant) {
+  const name = settings.detailedNotifications ? supply.peptide.name : 'One of your peptides';
+  const news = supply.vials.length ? describeReach(supply, instant) : 'No usable vial is left';
+  return {
+    title: 'Time to reorder',
+    body: `${name} is running out. ${news}.`,
+    data: { peptideId: supply.peptide.id },
+  };
+}
+
+/** The expiry and reorder alerts that follow from the date alone. Some may be past. */
+export const scheduledStockAlerts = (state, now) => [
+  ...scheduledExpiryAlerts(state, openVials(state)),
+  ...supplies(state, now)
+    .filter((supply) => supply.reorderDay && !isReorderSpent(supply))
+    .map((supply) => {
+      const at = reorderInstant(supply);
+      return { at, ...reorderAlert(state, supply, at) };
+    }),
+];

@@ -1,11 +1,11 @@
-import { writeConcentration } from '../draw/concentration';
+import { strengthOf, writeStrength } from '../draw/concentration';
 import { writeDeadSpace } from '../draw/wording';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { dayOf } from '../time/days';
 import { writeDay } from '../time/write';
 import { factLine } from '../words';
-import { amountLeft } from './ledger';
-import { isExpired, isLow, isOpen } from './stock';
+import { amountLeft, isLow } from './ledger';
+import { isExpired, isOpen } from './stock';
 
 const STATE_NAMES = {
   on_hand: 'On hand',
@@ -16,8 +16,7 @@ const STATE_NAMES = {
 
 export const writeLeft = (vial) => writeDerived(amountLeft(vial), vial.unit);
 
-export const writeVialStrength = (vial) =>
-  vial.concentration && writeConcentration(vial.concentration, vial.unit);
+export const writeVialStrength = (vial) => vial.concentration && writeStrength(strengthOf(vial));
 
 /** One line that tells a vial from its siblings. */
 export const describeVial = (vial) =>
@@ -32,10 +31,12 @@ export const writeMixed = (vial, now) =>
   vial.reconstitutedAt &&
   `${vial.diluentMl ? 'mixed' : 'opened'} ${writeDay(vial.reconstitutedAt, now)}`;
 
-export function writeExpiry(vial, now) {
+/** "expires 7 Feb", said of one vial or of a `count` of them. */
+export function writeExpiry(vial, now, count = 1) {
   if (!vial.expiresAt) return null;
-  if (vial.expiresAt === dayOf(now)) return 'expires today';
-  return `${isExpired(vial, now) ? 'expired' : 'expires'} ${writeDay(vial.expiresAt, now)}`;
+  const verb = count > 1 ? 'expire' : 'expires';
+  if (vial.expiresAt === dayOf(now)) return `${verb} today`;
+  return `${isExpired(vial, now) ? 'expired' : verb} ${writeDay(vial.expiresAt, now)}`;
 }
 
 export const writeVialDates = (vial, now) =>

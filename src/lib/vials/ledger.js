@@ -1,23 +1,33 @@
 import { clamp, exact, sum, toExactText, ZERO } from '../numbers/exact';
-import { MINUTE, startOfMinute } from '../time/days';
+import { isBefore } from './events';
+
+/** What a dose took from each vial: one draw, two if it finished a vial, or none. */
+export const drawsOf = (log) =>
+  [
+    { vialId: log.vialId, deducted: log.deducted, volumeMl: log.volumeMl },
+    { vialId: log.secondVialId, deducted: log.secondDeducted, volumeMl: log.secondVolumeMl },
+  ]
+    .filter(({ vialId }) => vialId)
+    .map((draw) => ({ ...draw, id: log.id, takenAt: log.takenAt, log }));
+
+/** The draws from one vial, newest first. */
+export const drawsFrom = ({ doseLogs }, vialId) =>
+  [...doseLogs.where('vialId', vialId), ...doseLogs.where('secondVialId', vialId)]
+    .flatMap(drawsOf)
+    .filter((draw) => draw.vialId === vialId)
+    .sort((a, b) => b.takenAt - a.takenAt);
 
 /*
- * A vial's `balance` is its last correction (or its label) less the doses since. It may fall below
- * zero, so that deleting a dose which overdrew the vial gives back only what was really there.
+ * A vial's `balance` is its last correction (or its label) less the draws and losses since. It may
+ * fall below zero, so that deleting a dose which overdrew the vial gives back only what was there.
  */
 export const amountLeft = (vial) => clamp(exact(vial.balance), ZERO, exact(vial.total));
 
-/** Whether a dose came before an instant. A typed time has no seconds, so its own minute is after. */
-export const precedes = (takenAt, instant) =>
-  takenAt === startOfMinute(takenAt) ? takenAt + MINUTE <= instant : takenAt < instant;
+export const isLow = (vial) => amountLeft(vial).lte(exact(vial.lowStockThreshold));
 
-// A dose that a correction covers stays covered only until it is moved to a later minute.
-const isAfter = ({ at, covers }, { id, takenAt }) =>
-  !precedes(takenAt, at) && !(covers.includes(id) && startOfMinute(takenAt) <= at);
-
-/** False for a dose taken before the last correction, which already counted it. */
-export const countsAgainst = ({ corrections }, log) =>
-  !corrections.length || isAfter(corrections.at(-1), log);
+/** False for a draw from before the last correction, which already counted it. */
+export const countsAgainst = ({ corrections }, draw) =>
+  !corrections.length || !isBefore(draw, corrections.at(-1));
 
 function stateAt(vial, balance) {
   if (vial.state === 'discarded') return vial.state;
@@ -25,49 +35,48 @@ function stateAt(vial, balance) {
   return vial.state === 'empty' ? 'in_use' : vial.state;
 }
 
-export const withBalance = (vial, balance) => ({
-  ...vial,
-  balance: toExactText(balance),
-  state: stateAt(vial, balance),
-});
-
-const charge = (vial, log) =>
-  log.vialId === vial.id && log.deducted && countsAgainst(vial, log) ? exact(log.deducted) : ZERO;
-
-export const withDose = (vial, log) =>
-  withBalance(vial, exact(vial.balance).sub(charge(vial, log)));
-
-export const withoutDose = (vial, log) =>
-  withBalance(vial, exact(vial.balance).add(charge(vial, log)));
-
-/** What a vial held at an instant, by its `logs`. */
-export function amountLeftAt(vial, logs, instant) {
-  const taken = (some) => sum(some.map((log) => log.deducted ?? ZERO));
-  const earlier = logs.filter((log) => precedes(log.takenAt, instant));
-  const correction = vial.corrections.findLast(({ at }) => at <= instant);
-  if (correction) {
-    return exact(correction.left).sub(taken(earlier.filter((log) => isAfter(correction, log))));
-  }
-  // A restored vial can hold less than its label and its logs explain.
-  const atFirst = vial.corrections.length ? vial.total : exact(vial.balance).add(taken(logs));
-  return exact(atFirst).sub(taken(earlier));
+/** The vial with a new balance. One that is lifted above its threshold can alert again. */
+export function withBalance(vial, balance) {
+  const next = { ...vial, balance: toExactText(balance), state: stateAt(vial, balance) };
+  return isLow(next) ? next : { ...next, alerted: vial.alerted.filter((mark) => mark !== 'low') };
 }
 
-/** Times are typed to the minute, so a correction names the doses it covers within its own. */
-export function withCorrection(vial, left, logs, now) {
-  const at = Math.max(now, vial.corrections.at(-1)?.at ?? now);
-  const covers = logs.filter((log) => log.takenAt >= startOfMinute(at)).map((log) => log.id);
-  const corrections = [...vial.corrections, { at, left: toExactText(left), covers }];
-  return withBalance({ ...vial, corrections }, exact(left));
+const drawn = (draws) => sum(draws.map(({ deducted }) => deducted ?? ZERO));
+
+const charge = (vial, draws) =>
+  drawn(draws.filter((draw) => draw.vialId === vial.id && countsAgainst(vial, draw)));
+
+/** The vial once the `removed` draws are given back and the `added` ones taken. */
+export function withDraws(vial, { removed = [], added = [] }) {
+  const balance = exact(vial.balance).add(charge(vial, removed)).sub(charge(vial, added));
+  // A restored vial can have more to give back than it holds.
+  return withBalance(vial, balance.gt(exact(vial.total)) ? exact(vial.total) : balance);
 }
 
-/** A vial's doses, corrections and top-ups, newest first. `logs` are its own, newest first. */
-export function vialHistory({ corrections, topUps }, logs) {
-  const eraOf = (log) => corrections.findLastIndex((correction) => isAfter(correction, log));
-  const eraAt = (instant) => corrections.findLastIndex(({ at }) => at <= instant);
-  return [
-    ...logs.map((log) => ({ kind: 'dose', at: log.takenAt, era: eraOf(log), log })),
-    ...topUps.map((topUp) => ({ kind: 'top-up', at: topUp.at, era: eraAt(topUp.at), topUp })),
-    ...corrections.map((entry, index) => ({ kind: 'correction', era: index - 0.5, ...entry })),
-  ].sort((a, b) => b.era - a.era || b.at - a.at);
+/** The last of these corrections, or else the label, less the draws and losses that follow it. */
+function remainder(total, { corrections, losses, draws }) {
+  const correction = corrections.at(-1);
+  const lost = losses.filter(({ order }) => order > (correction?.order ?? 0));
+  return exact(correction?.left ?? total)
+    .sub(drawn(draws.filter((draw) => countsAgainst({ corrections }, draw))))
+    .sub(sum(lost.map(({ amount }) => amount)));
 }
+
+export const balanceByHistory = (vial, draws) => remainder(vial.total, { ...vial, draws });
+
+/** What a vial held just before an event, or before an instant given as {at, covers: []}. */
+export function amountBefore(vial, draws, event) {
+  const isEarlier = ({ order, at }) => (event.order ? order < event.order : at <= event.at);
+  const left = remainder(vial.total, {
+    corrections: vial.corrections.filter(isEarlier),
+    losses: vial.losses.filter(isEarlier),
+    draws: draws.filter((draw) => isBefore(draw, event)),
+  });
+  // A restored vial can hold less than its label and its doses explain.
+  return vial.corrections.length ? left : left.add(unexplained(vial, draws));
+}
+
+export const unexplained = (vial, draws) => exact(vial.balance).sub(balanceByHistory(vial, draws));
+
+export const withDose = (vial, log) => withDraws(vial, { added: drawsOf(log) });
+export const withoutDose = (vial, log) => withDraws(vial, { removed: drawsOf(log) });

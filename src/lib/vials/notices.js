@@ -1,45 +1,65 @@
-import { writeTyped } from '../numbers/write';
-import { DAY } from '../time/days';
-import { writeExpiry, writeLeft } from './describe';
-import { dosesLeft } from './outlook';
-import { daysToExpiry, EXPIRY_NOTICE_DAYS, isExpired, isLow, openVials } from './stock';
+import { sum } from '../numbers/exact';
+import { writeDerived, writeTyped } from '../numbers/write';
+import { lastDose } from '../history/last-dose';
+import { addDays, DAY, dayOf } from '../time/days';
+import { writeExpiry } from './describe';
+import { describeReach } from './describe-supply';
+import { groupBy } from './groups';
+import { amountLeft } from './ledger';
+import { EXPIRY_NOTICE_DAYS, isExpired } from './stock';
+import { supplies } from './supply';
 
 const RUN_OUT_NOTICE = 7 * DAY;
 
-function lowNotice(state, vial, name) {
-  const doses = dosesLeft(state, vial);
-  const left = doses?.count.gt(0) ? writeTyped(doses.count, 'doses') : writeLeft(vial);
-  return { vialId: vial.id, tone: 'caution', text: `${name} is low: ${left} left` };
+function describeLow({ peptide, vials, doses }) {
+  const left = doses
+    ? writeTyped(doses, 'doses')
+    : writeDerived(sum(vials.map(amountLeft)), vials[0].unit);
+  return `${peptide.name} is low: ${left} left`;
 }
 
-function runOutNotices(state, open, now) {
-  const recent = state.doseLogs.between(now - RUN_OUT_NOTICE, now + DAY);
-  return [...new Set(recent.map((log) => log.peptideId))]
-    .filter((peptideId) => !open.some((vial) => vial.peptideId === peptideId))
-    .map((peptideId) => recent.findLast((log) => log.peptideId === peptideId && log.vialId))
-    .map((log) => state.vials.get(log?.vialId))
-    .filter((vial) => vial?.state === 'empty')
-    .map((vial) => ({
-      vialId: vial.id,
-      tone: 'alarm',
-      text: `${state.peptides.get(vial.peptideId).name} has run out`,
-    }));
+/** The one thing to say about how much of a peptide there is; null while there is enough. */
+function shortage(state, supply, now) {
+  const { peptide, vials, held, lastVial, mustReorder, shortDay } = supply;
+  if (!vials.length) {
+    const wasJustUsed = !held.length && lastDose(state, peptide.id).takenAt > now - RUN_OUT_NOTICE;
+    const text = held.length
+      ? `Reorder ${peptide.name}: no usable vial`
+      : `${peptide.name} has run out`;
+    const vialId = (held[0] ?? lastVial).id;
+    return (mustReorder || wasJustUsed) && { kind: 'out', tone: 'alarm', text, vialId };
+  }
+  if (mustReorder) {
+    const text = `Reorder ${peptide.name}. ${describeReach(supply, now)}`;
+    return { kind: 'reorder', tone: 'caution', text, vialId: null };
+  }
+  const outlastsSchedule = supply.isScheduled && !shortDay;
+  const isLow = supply.isLow && !outlastsSchedule;
+  return isLow && { kind: 'low', tone: 'caution', text: describeLow(supply), vialId: vials[0].id };
 }
 
-/** What needs the user's eye among their vials, as {vialId, tone, text}, the urgent first. */
-export function stockNotices(state, now) {
-  const open = openVials(state);
-  const notices = open.flatMap((vial) => {
-    const { name } = state.peptides.get(vial.peptideId);
-    const expiry = daysToExpiry(vial, now) <= EXPIRY_NOTICE_DAYS && {
-      vialId: vial.id,
+function expiries({ peptide, held }, now) {
+  const soon = addDays(dayOf(now), EXPIRY_NOTICE_DAYS);
+  const due = held.filter(({ expiresAt }) => expiresAt && expiresAt <= soon);
+  return groupBy(due, ({ expiresAt }) => expiresAt).map(([vial, ...others]) => {
+    const count = others.length + 1;
+    return {
+      kind: 'expiry',
       tone: isExpired(vial, now) ? 'alarm' : 'caution',
-      text: `A vial of ${name} ${writeExpiry(vial, now)}`,
+      text: `${count > 1 ? `${count} vials` : 'A vial'} of ${peptide.name} ${writeExpiry(vial, now, count)}`,
+      vialId: vial.id,
     };
-    return [isLow(vial) && lowNotice(state, vial, name), expiry].filter(Boolean);
   });
-  const distinct = new Map(notices.map((notice) => [notice.text, notice])).values();
-  return [...runOutNotices(state, open, now), ...distinct].sort(
-    (a, b) => (b.tone === 'alarm') - (a.tone === 'alarm'),
-  );
 }
+
+/** What needs the user's eye, as {key, kind, peptideId, vialId, tone, text}, the urgent first. */
+export const stockNotices = (state, now) =>
+  supplies(state, now)
+    .flatMap((supply) =>
+      [shortage(state, supply, now), ...expiries(supply, now)].filter(Boolean).map((notice) => ({
+        ...notice,
+        key: `${notice.kind} ${notice.vialId ?? supply.peptide.id}`,
+        peptideId: supply.peptide.id,
+      })),
+    )
+    .sort((a, b) => (b.tone === 'alarm') - (a.tone === 'alarm'));

@@ -1,23 +1,37 @@
-import { writeConcentration } from '../draw/concentration';
-import { exact, exactOrNull } from '../numbers/exact';
+import { strengthOf, writeStrength } from '../draw/concentration';
 import { writeTyped } from '../numbers/write';
 import { goAhead } from '../questions';
+import { writeVialStrength } from './describe';
+import { sameStrength } from './mix';
+import { describeNewUnits } from './opening';
 import { withoutTopUp } from './top-ups';
 
-/** What to ask before a mixed vial gets another concentration; null if it stays the same. */
-export function strengthQuestion(vial, concentration, unit = vial.unit) {
-  if (!vial.concentration || concentration === undefined) return null;
-  if (unit === vial.unit && concentration?.equals(exact(vial.concentration))) return null;
-  const next = concentration ? writeConcentration(concentration, unit) : 'unknown';
+/** What to ask before a vial in use gets the concentration of `next`; null if it stays the same. */
+export function strengthQuestion(vial, next) {
+  if (vial.state === 'on_hand' || !vial.concentration || sameStrength(vial, next)) return null;
+  const strength = next.concentration ? writeStrength(strengthOf(next)) : 'unknown';
   return {
     code: 'concentration',
     title: 'Change this vial’s concentration?',
-    message: `The vial is ${writeConcentration(vial.concentration, vial.unit)} and would become ${next}. That changes what you draw for each dose.`,
+    message: `The vial is ${writeVialStrength(vial)} and would become ${strength}. That changes what you draw for each dose.`,
     choices: goAhead('Change it'),
   };
 }
 
-const writeChange = (from, to, unit) =>
+export const topUpQuestion = (vial, next) => ({
+  ...strengthQuestion(vial, next),
+  title: `Top up with ${writeTyped(next.topUps.at(-1).addedMl, 'mL')}?`,
+  choices: goAhead('Top up'),
+});
+
+/** What to ask before a vial is opened as `next`; null if the user's mark stays where it was. */
+export function unitsChangeQuestion(state, next) {
+  const message = describeNewUnits(state, next);
+  const choices = goAhead('Use this vial');
+  return message && { code: 'units-change', title: 'This changes what you draw', message, choices };
+}
+
+const describeChange = (from, to, unit) =>
   `It is ${writeTyped(from, unit)} and would ${to ? `become ${writeTyped(to, unit)}` : 'be removed'}.`;
 
 const iuPerMgQuestion = ({ iuPerMg: from }, { iuPerMg: to }) =>
@@ -25,7 +39,7 @@ const iuPerMgQuestion = ({ iuPerMg: from }, { iuPerMg: to }) =>
   from !== to && {
     code: 'iu-per-mg',
     title: 'Change this vial’s IU per mg?',
-    message: `${writeChange(from, to)} That changes what you draw. Doses already logged keep what they took.`,
+    message: `${describeChange(from, to)} That changes what you draw. Doses already logged keep what they took.`,
     choices: goAhead('Change it'),
   };
 
@@ -34,20 +48,39 @@ const deadSpaceQuestion = ({ deadSpaceMl: from }, { deadSpaceMl: to }) =>
   from !== to && {
     code: 'dead-space',
     title: 'Change this vial’s dead space?',
-    message: `${writeChange(from, to, 'mL')} Doses already logged keep what they took. If that was wrong, use Correct amount.`,
+    message: `${describeChange(from, to, 'mL')} Doses already logged keep what they took. If that was wrong, use Correct amount.`,
     choices: goAhead('Change it'),
   };
 
-/** What to ask before a vial with these `logs` becomes `edited`. */
-export const editQuestions = (vial, edited, logs) => [
-  strengthQuestion(vial, exactOrNull(edited.concentration), edited.unit),
+/** What to ask before a vial with these `draws` becomes `edited`. */
+export const editQuestions = (vial, edited, draws) => [
+  strengthQuestion(vial, edited),
   iuPerMgQuestion(vial, edited),
-  logs.length > 0 && deadSpaceQuestion(vial, edited),
+  draws.length > 0 && deadSpaceQuestion(vial, edited),
 ];
 
-export function removeTopUpQuestion(vial, logs, topUp) {
-  const { concentration } = withoutTopUp(vial, logs, topUp);
-  const change = strengthQuestion(vial, exactOrNull(concentration));
+/** Asks whether to `verb` one of a group of like sealed vials, or all. The answer is how many. */
+export const groupQuestion = ({ length }, verb, { destructive = false } = {}) =>
+  length > 1 && {
+    code: 'how-many',
+    title: `${verb} how many?`,
+    message: `You have ${writeTyped(length)} sealed vials like this one.`,
+    choices: [
+      { value: 1, label: `${verb} one`, destructive },
+      { value: length, label: `${verb} all ${writeTyped(length)}`, destructive },
+    ],
+  };
+
+export const DELETE_QUESTION = {
+  code: 'delete',
+  title: 'Delete this vial?',
+  message:
+    'Its doses stay in your history, with no vial. To keep the vial too, discard it instead.',
+  choices: goAhead('Delete vial', { destructive: true }),
+};
+
+export function removeTopUpQuestion(vial, draws, topUp) {
+  const change = strengthQuestion(vial, withoutTopUp(vial, draws, topUp));
   return {
     code: 'remove-top-up',
     title: 'Remove this top-up?',

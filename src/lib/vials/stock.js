@@ -1,7 +1,9 @@
 import { exact, sum } from '../numbers/exact';
 import { dayOf, daysBetween } from '../time/days';
-import { amountLeft } from './ledger';
+import { amountLeft, isLow } from './ledger';
 import { sameStrength } from './mix';
+
+export { isLow };
 
 export const EXPIRY_NOTICE_DAYS = 7;
 const LOW_STOCK_SHARE = '0.2';
@@ -10,18 +12,20 @@ export const defaultThreshold = (total) => exact(total).mul(LOW_STOCK_SHARE);
 
 export const isOpen = (vial) => vial.state === 'in_use' || vial.state === 'on_hand';
 export const canCorrect = (vial) => vial.state === 'in_use' || vial.state === 'empty';
-export const isLow = (vial) => amountLeft(vial).lte(exact(vial.lowStockThreshold));
 export const shareLeft = (vial) => amountLeft(vial).div(exact(vial.total)).valueOf();
 
 export const daysToExpiry = (vial, instant) =>
   vial.expiresAt ? daysBetween(dayOf(instant), vial.expiresAt) : Infinity;
-export const isExpired = (vial, instant) => daysToExpiry(vial, instant) < 0;
+export const isExpiredOn = ({ expiresAt }, day) => Boolean(expiresAt) && expiresAt < day;
+export const isExpired = (vial, instant) => isExpiredOn(vial, dayOf(instant));
 
 /** The earlier of two days, either of which may be missing. */
 export const earlierDay = (a, b) => [a, b].filter(Boolean).sort()[0] ?? null;
 
-const firstToExpire = (a, b) =>
-  Date.parse(a.expiresAt ?? '9999') - Date.parse(b.expiresAt ?? '9999');
+const expiryOf = (vial) => vial.expiresAt ?? '9999';
+
+export const firstToExpire = (a, b) =>
+  Number(expiryOf(a) > expiryOf(b)) - Number(expiryOf(a) < expiryOf(b));
 
 /** Vials in use, then sealed ones, each with the first to expire on top. */
 export const openVials = ({ vials }) =>
@@ -32,13 +36,19 @@ export const openVials = ({ vials }) =>
       .sort(firstToExpire),
   );
 
+/** One peptide's open vials that are `in_use` or `on_hand`, with the first to expire on top. */
+export const vialsOf = ({ vials }, peptideId, vialState) =>
+  vials
+    .page('open')
+    .filter((vial) => vial.peptideId === peptideId && vial.state === vialState)
+    .sort(firstToExpire);
+
 export const finishedVials = ({ vials }, count) =>
   vials.newest(count, { matches: (vial) => !isOpen(vial) });
 
 export const countFinishedVials = ({ vials }) => vials.size - vials.page('open').length;
 
-export const vialsInUse = (state, peptideId) =>
-  openVials(state).filter((vial) => vial.peptideId === peptideId && vial.state === 'in_use');
+export const vialsInUse = (state, peptideId) => vialsOf(state, peptideId, 'in_use');
 
 /** The vial that a dose comes from unless the user says otherwise, or that they `mustChoose`. */
 export function defaultVial(state, peptideId, instant) {

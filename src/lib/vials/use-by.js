@@ -3,12 +3,9 @@ import { fail } from '../forms/inputs';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { addDays, isDay } from '../time/days';
+import { labelUseBy } from './opening';
 
 const BLANK = { day: null, withinDays: null };
-
-/** The label's use-by, uncut by a printed expiry. A vial that has none saved may imply one. */
-export const labelUseBy = ({ useBy, expiresAt, printedExpiry }) =>
-  useBy ?? (expiresAt === printedExpiry ? null : expiresAt);
 
 /** A use-by field's value: a date, or a number of days from mixing. The app proposes neither. */
 export function entryOfUseBy(vial) {

@@ -1,70 +1,87 @@
-import { concentrationAfterTopUp } from '@/src/lib/draw/top-up';
-import { exact, exactOrNull, toExactText } from '@/src/lib/numbers/exact';
+import { exact } from '@/src/lib/numbers/exact';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { ask } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { dayOf } from '@/src/lib/time/days';
-import { amountLeft, withBalance, withCorrection } from '@/src/lib/vials/ledger';
-import { defaultThreshold, earlierDay } from '@/src/lib/vials/stock';
-import { editQuestions, removeTopUpQuestion, strengthQuestion } from '@/src/lib/vials/questions';
-import { reworkTopUps, replayTopUps, withoutTopUp } from '@/src/lib/vials/top-ups';
-import { labelUseBy } from '@/src/lib/vials/use-by';
+import { detailsOf, labelOf, settleLabel } from '@/src/lib/vials/label';
+import { amountLeft, drawsFrom, withBalance } from '@/src/lib/vials/ledger';
+import { lastOpened } from '@/src/lib/vials/next-vial';
+import { firstConcentration, opened } from '@/src/lib/vials/opening';
+import { DELETE_QUESTION, strengthQuestion, unitsChangeQuestion } from '@/src/lib/vials/questions';
 import { newId } from '../ids';
+import { TABLES } from '../schema';
+import { topUpVial as topUp } from './vial-contents';
+import { replaceVial, vialsMeant, vialWithId, withoutVial } from './vial-rows';
 
-const MIX_AMOUNTS = ['diluentMl', 'concentration', 'deadSpaceMl', 'iuPerMg', 'price'];
+function sealedVials(fields, count, now) {
+  return Array.from({ length: count }, (_, index) => ({
+    ...TABLES.vials.columns,
+    ...fields,
+    id: newId(),
+    state: 'on_hand',
+    // A millisecond apart, so that they keep one order and are numbered in it.
+    createdAt: now - (count - 1 - index),
+    balance: fields.total,
+  }));
+}
 
-const vialWithId = (state, vialId) => existing(state.vials.get(vialId), 'vial');
-
-const withVial = (state, vial, fields) => ({
-  vials: state.vials.update(vial, fields),
-  result: { vialId: vial.id },
+const added = (state, vials) => ({
+  vials: state.vials.add(...vials),
+  result: { vialId: vials[0].id, count: vials.length },
 });
 
-/** The vial in use with this mix. Whatever the mix leaves undefined stays as it was. */
-function mixed(vial, mix, now) {
-  const given = MIX_AMOUNTS.filter((name) => mix[name] !== undefined);
-  const { syringeId = vial.syringeId, useBy = labelUseBy(vial) } = mix;
-  return {
-    ...vial,
-    ...Object.fromEntries(given.map((name) => [name, toExactText(mix[name])])),
-    syringeId,
-    state: vial.state === 'on_hand' ? 'in_use' : vial.state,
-    reconstitutedAt: mix.reconstitutedAt ?? vial.reconstitutedAt ?? dayOf(now),
-    useBy,
-    useWithinDays: (mix.useBy === undefined ? vial : mix).useWithinDays,
-    expiresAt: earlierDay(useBy, vial.printedExpiry),
-  };
-}
-
-/** Adds `count` sealed vials. With a `mix`, the first of them is already in use. */
-export function addVials(state, input, now) {
-  const { peptideId, unit, total, count = 1, printedExpiry = null, mix } = input;
+/** Adds `count` sealed vials. With an `opening`, the first of them is already in use. */
+export function addVials(state, { mix, opening: given = mix, ...input }, now) {
+  const { peptideId, count = 1, answers } = input;
   existing(state.peptides.get(peptideId), 'peptide');
-  refuseIf(exact(total).lte(0), 'The vial amount must be more than 0.');
-  const vials = Array.from({ length: count }, () => ({
-    id: newId(),
-    peptideId,
-    state: 'on_hand',
-    createdAt: now,
-    unit,
-    total: toExactText(total),
-    balance: toExactText(total),
-    lowStockThreshold: toExactText(input.lowStockThreshold ?? defaultThreshold(total)),
-    iuPerMg: toExactText(input.iuPerMg),
-    deadSpaceMl: toExactText(input.deadSpaceMl ?? mix?.deadSpaceMl),
-    syringeId: input.syringeId ?? mix?.syringeId,
-    printedExpiry,
-    expiresAt: printedExpiry,
-  }));
-  if (mix) vials[0] = mixed(vials[0], mix, now);
-  return { vials: state.vials.add(...vials), result: { vialId: vials[0].id } };
+  refuseIf(exact(input.total).lte(0), 'The vial amount must be more than 0.');
+  const last = lastOpened(state, peptideId);
+  const { label, opening } = mix
+    ? { label: labelOf(input), opening: mix }
+    : settleLabel(answers, { ...input, opening: given }, last);
+  const { deadSpaceMl, syringeId, iuPerMg = input.iuPerMg, price = input.price } = opening ?? {};
+  const details = detailsOf({ deadSpaceMl, syringeId, ...input, iuPerMg, price }, label);
+  const vials = sealedVials({ ...label, ...details }, count, now);
+  if (opening) vials[0] = opened(vials[0], opening, now);
+  if (opening && !mix) ask(answers, unitsChangeQuestion(state, vials[0]));
+  return added(state, vials);
 }
 
-export const restockVial = (state, { vialId, count, printedExpiry }, now) =>
-  addVials(state, { ...vialWithId(state, vialId), count, printedExpiry }, now);
+/** Adds sealed vials like one that the user has had. The lot and expiry are never the old one's. */
+export function restockVial(state, { vialId, count, lot, printedExpiry, ...input }, now) {
+  const vial = vialWithId(state, vialId);
+  const label = labelOf({ ...vial, concentration: firstConcentration(vial) });
+  const details = detailsOf({ ...vial, note: '', ...input, lot, printedExpiry }, label);
+  return added(state, sealedVials({ ...label, ...details }, count, now));
+}
 
-/** Puts a mix on a vial, which starts a sealed one. What is left never changes. */
-export function saveMix(state, { vialId, unit, total, mix, answers }, now) {
+/** Opens a vial or changes its opening, once any figure that looks wrong has been asked about. */
+function reopened(state, vial, { opening, answers }, now) {
+  const asGiven = opened(vial, opening, now);
+  const isSealed = vial.state === 'on_hand';
+  const { concentration, diluentMl, statedUnit, statedPerMl } = asGiven;
+  const { label, opening: meant } = settleLabel(
+    answers,
+    { ...asGiven, opening: { concentration, diluentMl, statedUnit, statedPerMl } },
+    vial,
+    lastOpened(state, vial.peptideId),
+  );
+  const isRelabelled = label.unit !== vial.unit || label.total !== vial.total;
+  refuseIf(
+    isRelabelled && !isSealed,
+    `This vial is labelled ${writeTyped(vial.total, vial.unit)}. To change that, edit the vial.`,
+  );
+  const relabelled = isRelabelled && {
+    ...detailsOf({ ...vial, lowStockThreshold: null }, label),
+    balance: label.total,
+  };
+  const next = opened({ ...vial, ...relabelled, ...label }, { ...opening, ...meant }, now);
+  ask(answers, isSealed ? unitsChangeQuestion(state, next) : strengthQuestion(vial, next));
+  return next;
+}
+
+/** Saves a calculator's figures to a vial of the same label, which starts a sealed one. */
+export function saveOpening(state, { vialId, unit, total, ...input }, now) {
   const vial = vialWithId(state, vialId);
   const label = writeTyped(vial.total, vial.unit);
   refuseIf(vial.state === 'discarded', 'This vial was discarded.');
@@ -73,110 +90,65 @@ export function saveMix(state, { vialId, unit, total, mix, answers }, now) {
     total != null && !exact(total).equals(exact(vial.total)),
     `This mix is for ${writeTyped(total ?? 0, unit)}, and the vial is labelled ${label}.`,
   );
-  const next = mixed(vial, mix, now);
-  ask(answers, strengthQuestion(vial, exactOrNull(next.concentration)));
-  return withVial(state, vial, next);
+  const { form = vial.form } = input;
+  return replaceVial(state, vial, reopened(state, { ...vial, form }, input, now));
 }
 
-export function startVial(state, { vialId, mix }, now) {
+export const saveMix = (state, { mix, answers, ...input }, now) =>
+  saveOpening(
+    state,
+    { ...input, opening: mix, answers: { 'units-change': true, ...answers } },
+    now,
+  );
+
+const discarded = (now) => ({ state: 'discarded', discardedOn: dayOf(now) });
+
+/** Starts a sealed vial, and discards in the same step the one with `discardId` that it replaces. */
+export function startVial(state, { vialId, discardId, mix, opening = mix, answers }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'on_hand', 'This vial is no longer sealed.');
-  return withVial(state, vial, mixed(vial, mix, now));
+  const started = replaceVial(state, vial, reopened(state, vial, { opening, answers }, now));
+  const old = discardId ? vialWithId(state, discardId) : [];
+  return { ...started, vials: started.vials.update(old, discarded(now)) };
 }
 
-export function topUpVial(state, { vialId, addedMl }, now) {
-  const vial = vialWithId(state, vialId);
-  refuseIf(vial.state !== 'in_use' || !vial.concentration, 'Only a mixed vial can be topped up.');
-  const before = { left: amountLeft(vial), concentration: exact(vial.concentration) };
-  const { vials } = withVial(state, vial, {
-    concentration: toExactText(concentrationAfterTopUp(before, exact(addedMl))),
-    topUps: [...vial.topUps, { at: now, addedMl: toExactText(addedMl), from: vial.concentration }],
-  });
-  return { vials, result: { vialId, at: now } };
-}
-
-/** Takes back the top-up saved `at` an instant. Doses logged since keep their volume. */
-export function removeTopUp(state, { vialId, at, answers }) {
-  const vial = vialWithId(state, vialId);
-  const topUp = existing(
-    vial.topUps.findLast((each) => each.at === at),
-    'top-up',
-  );
-  const logs = state.doseLogs.where('vialId', vialId);
-  ask(answers, removeTopUpQuestion(vial, logs, topUp));
-  return withVial(state, vial, withoutTopUp(vial, logs, topUp));
-}
-
-export function correctVial(state, { vialId, left }, now) {
-  const vial = vialWithId(state, vialId);
-  refuseIf(
-    exact(left).lt(0) || exact(left).gt(exact(vial.total)),
-    `What is left must be from 0 to ${writeTyped(vial.total, vial.unit)}.`,
-  );
-  return withVial(
-    state,
-    vial,
-    withCorrection(vial, left, state.doseLogs.where('vialId', vialId), now),
-  );
-}
-
-/** An edit gives the mix from before any top-up, so the top-ups go on again. */
-function toppedUpAgain(before, edited, mix, logs) {
-  if (!before.topUps.length || !edited.concentration) return edited;
-  if (mix?.concentration && edited.concentration !== before.topUps[0].from) {
-    return replayTopUps(edited, logs, edited.concentration);
-  }
-  const vial = { ...edited, concentration: before.concentration };
-  return reworkTopUps({ vial: before, logs }, { vial, logs });
-}
-
-/** Mends what the label says. The doses already taken still count against the new amount. */
-export function editVial(state, { vialId, peptideId, unit, total, printedExpiry, ...input }, now) {
-  const vial = vialWithId(state, vialId);
-  const logs = state.doseLogs.where('vialId', vialId);
-  const hasHistory = vial.corrections.length || logs.length;
-  refuseIf(
-    hasHistory && (unit !== vial.unit || peptideId !== vial.peptideId),
-    'This vial has a history, so its peptide, and whether it is in mg or IU, cannot change.',
-  );
-  refuseIf(
-    vial.corrections.length && exact(vial.corrections.at(-1).left).gt(exact(total)),
-    'The vial amount cannot be less than the amount you corrected it to.',
-  );
-  const growth = vial.corrections.length ? 0 : exact(total).sub(exact(vial.total));
-  const relabelled = {
-    ...withBalance(vial, exact(vial.balance).add(growth)),
-    peptideId,
-    unit,
-    total: toExactText(total),
-    lowStockThreshold: toExactText(input.lowStockThreshold ?? defaultThreshold(total)),
-    iuPerMg: toExactText(input.iuPerMg),
-    printedExpiry,
-    expiresAt: printedExpiry,
+export function discardVial(state, { vialId, answers }, now) {
+  const vials = vialsMeant(state, vialWithId(state, vialId), answers, 'Discard');
+  return {
+    vials: state.vials.update(vials, discarded(now)),
+    result: { vialId, count: vials.length },
   };
-  const remixed = input.mix ? mixed(relabelled, input.mix, now) : relabelled;
-  const edited = toppedUpAgain(vial, remixed, input.mix, logs);
-  for (const question of editQuestions(vial, edited, logs)) ask(input.answers, question);
-  return withVial(state, vial, edited);
 }
 
-export function discardVial(state, { vialId }) {
-  const vial = vialWithId(state, vialId);
-  return withVial(state, vial, { state: 'discarded' });
-}
-
+/** Puts a discarded vial back in stock. */
 export function keepVial(state, { vialId }) {
   const vial = vialWithId(state, vialId);
-  const wasOpened =
-    vial.reconstitutedAt || vial.concentration || amountLeft(vial).lt(exact(vial.total));
-  const kept = { ...vial, state: wasOpened ? 'in_use' : 'on_hand' };
-  return withVial(state, vial, withBalance(kept, exact(vial.balance)));
+  const isMixed = vial.form === 'powder' && vial.concentration;
+  const wasOpened = vial.reconstitutedAt || isMixed || amountLeft(vial).lt(exact(vial.total));
+  const kept = { ...vial, state: wasOpened ? 'in_use' : 'on_hand', discardedOn: null };
+  return replaceVial(state, vial, withBalance(kept, exact(vial.balance)));
 }
 
-export function deleteVial(state, { vialId }) {
-  const logs = state.doseLogs.where('vialId', vialId);
+/** Removes a vial. Its doses stay in the log, with no vial. */
+export function deleteVial(state, { vialId, answers }) {
+  const vial = vialWithId(state, vialId);
+  const vials = vialsMeant(state, vial, answers, 'Delete', { destructive: true });
+  if (drawsFrom(state, vialId).length) ask(answers, DELETE_QUESTION);
   return {
-    vials: state.vials.remove(vialWithId(state, vialId)),
-    doseLogs: state.doseLogs.update(logs, { vialId: null, deducted: null }),
+    vials: state.vials.remove(...vials),
+    doseLogs: withoutVial(state.doseLogs, vialId),
+    result: { count: vials.length },
   };
+}
+
+export { editVial } from './vial-edit';
+export { correctVial, removeTopUp } from './vial-contents';
+
+export function topUpVial(state, input, now) {
+  try {
+    return topUp(state, input, now);
+  } catch (error) {
+    if (!error.choices) throw error;
+    return topUpVial(state, { ...input, answers: { ...input.answers, [error.code]: true } }, now);
+  }
 }

@@ -1,4 +1,6 @@
+import { concentrationOf } from '@/src/lib/draw/concentration';
 import { exact, toExactText } from '@/src/lib/numbers/exact';
+import { EVENT_LISTS } from '@/src/lib/vials/events';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { defaultThreshold } from '@/src/lib/vials/stock';
 import { utcMonthOf } from './common';
@@ -19,6 +21,7 @@ import {
   signed,
   text,
   usually,
+  whole,
 } from './kinds';
 
 // The file names a vial's amounts by their unit, and gives a concentration in mcg rather than mg.
@@ -79,6 +82,46 @@ function fromFile(vial) {
   };
 }
 
+const EVENT_FIELDS = {
+  at: instant,
+  order: implied(whole(1, Number.MAX_SAFE_INTEGER)),
+  covers: implied(list(name)),
+  coversThrough: optional(instant),
+};
+
+const events = (fields) => optional(list(record({ ...EVENT_FIELDS, ...fields })), []);
+
+/** Events that were saved without an order happened in the order of their times. */
+function withEventsOrdered(vial) {
+  const lists = EVENT_LISTS.map((key) => [key, vial[key] ?? []]);
+  const all = lists.flatMap(([, each]) => each);
+  if (all.every(({ order, covers }) => order && covers)) return vial;
+  const places = new Map(all.sort((a, b) => a.at - b.at).map((event, at) => [event, at + 1]));
+  const ordered = (event) => ({
+    ...event,
+    order: places.get(event),
+    covers: event.covers ?? [],
+    coversThrough: event.coversThrough ?? null,
+  });
+  return { ...vial, ...Object.fromEntries(lists.map(([key, each]) => [key, each.map(ordered)])) };
+}
+
+// A file may round a concentration that was worked out.
+const ROUNDED_BY_AT_MOST = '0.001';
+
+/** A first concentration that is not the amount over the diluent was read off the label. */
+function statedUnitOf({ unit = 'mg', total, diluentMl, concentration, topUps }) {
+  const first = topUps?.[0]?.from ?? concentration;
+  if (!first) return null;
+  const workedOut = concentrationOf({ total, diluentMl });
+  return workedOut?.div(exact(first)).sub(1).abs().lte(ROUNDED_BY_AT_MOST) ? null : unit;
+}
+
+const upgrade = (vial) => ({
+  ...withEventsOrdered(vial),
+  statedUnit: vial.statedUnit === undefined ? statedUnitOf(vial) : vial.statedUnit,
+});
+
 export const vials = table({
   orderBy: 'createdAt',
   pageOf: (createdAt, { state }) =>
@@ -95,6 +138,9 @@ export const vials = table({
     lowStockThreshold: amount,
     diluentMl: optional(positive),
     concentration: optional(positive),
+    statedUnit: optional(oneOf('mg', 'mcg', 'IU')),
+    statedPerMl: optional(positive),
+    capacityMl: optional(positive),
     reconstitutedAt: optional(day),
     expiresAt: optional(day),
     printedExpiry: optional(day),
@@ -107,8 +153,10 @@ export const vials = table({
     lot: optional(text, ''),
     price: optional(amount),
     note: optional(text, ''),
-    corrections: optional(list(record({ at: instant, left: amount, covers: list(name) })), []),
-    topUps: optional(list(record({ at: instant, addedMl: amount, from: positive })), []),
+    corrections: events({ left: amount }),
+    topUps: events({ addedMl: amount, from: positive }),
+    losses: events({ amount }),
+    discardedOn: optional(day),
     alerted: optional(list(text), []),
   },
   file: {
@@ -117,4 +165,5 @@ export const vials = table({
     read: fromFile,
     write: toFile,
   },
+  upgrade,
 });

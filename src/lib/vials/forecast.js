@@ -1,0 +1,102 @@
+import { withdrawal } from '../draw/amounts';
+import { exact } from '../numbers/exact';
+import { dosesAhead } from '../schedule/agenda';
+import { doseOf } from '../schedule/protocols';
+import { dayOf, instantOf } from '../time/days';
+import { lastDrawnFirst, lastVialOf } from './default-vial';
+import { mixOf } from './mix';
+import { inStartingOrder, lastOpened, openingLike } from './next-vial';
+import { opened } from './opening';
+import { firstToExpire, isExpiredOn, vialsOf } from './stock';
+
+const WHOLE = exact(1);
+
+/** A peptide's scheduled doses as {dose, day}, soonest first. An overdue one counts as today's. */
+export function* scheduledDoses(state, peptideId, now, days) {
+  const today = dayOf(now);
+  for (const { protocolId, date } of dosesAhead(state, now, days)) {
+    const protocol = state.protocols.get(protocolId);
+    if (protocol?.peptideId !== peptideId) continue;
+    yield { dose: doseOf(protocol), day: date < today ? today : date };
+  }
+}
+
+/**
+ * A peptide's vials, on paper. Doses come off them as the app would offer: from the default vial,
+ * and when none holds a dose, from what is left and then from the next sealed one.
+ */
+export class Shelf {
+  /** The sealed vials that the doses so far have started, each as it was opened. */
+  started = [];
+
+  /** `restock(last)` may give a sealed vial to start once there is no other. */
+  constructor(state, peptideId, { restock } = {}) {
+    this.peptide = state.peptides.get(peptideId);
+    this.restock = restock;
+    this.last = lastOpened(state, peptideId);
+    this.lastDrawnId = lastVialOf(state, peptideId)?.id;
+    this.inUse = vialsOf(state, peptideId, 'in_use').map((vial) => this.onPaper(vial));
+    this.sealed = inStartingOrder(vialsOf(state, peptideId, 'on_hand'), this.last);
+  }
+
+  onPaper(vial) {
+    const mix = mixOf(vial, this.peptide);
+    return { id: vial.id, expiresAt: vial.expiresAt, mix, left: mix.left, costs: new Map() };
+  }
+
+  /** What a dose takes from a vial; null where IU and mass cannot meet. Few doses differ. */
+  costIn({ mix, costs }, dose) {
+    const key = `${dose.amount} ${dose.unit} ${dose.part}`;
+    if (!costs.has(key)) costs.set(key, withdrawal(dose, mix)?.cost ?? null);
+    return costs.get(key);
+  }
+
+  startNext(day) {
+    const index = this.sealed.findIndex((vial) => !isExpiredOn(vial, day));
+    const sealed = index < 0 ? this.restock?.(this.last) : this.sealed.splice(index, 1)[0];
+    if (!sealed) return null;
+    this.last = opened(sealed, openingLike(sealed, this.last), instantOf(day, '12:00'));
+    this.started.push(this.last);
+    const vial = this.onPaper(this.last);
+    this.inUse = [...this.inUse, vial].sort(firstToExpire);
+    return vial;
+  }
+
+  /** Takes a dose on a day. It answers true, false if the vials fall short, or null if unknown. */
+  take(dose, day) {
+    this.inUse = this.inUse.filter((vial) => vial.left.gt(0) && !isExpiredOn(vial, day));
+    const queue = lastDrawnFirst(this.inUse, this.lastDrawnId);
+    const holder = queue.find((vial) => this.costIn(vial, dose)?.lte(vial.left));
+    const sources = holder ? [holder] : queue;
+    let [owed, isUnknown] = [WHOLE, false];
+    while (owed.gt(0)) {
+      const vial =
+        sources.shift() ?? (isUnknown && !this.sealed.length ? null : this.startNext(day));
+      if (!vial) return isUnknown && owed === WHOLE ? null : false;
+      const cost = this.costIn(vial, dose)?.mul(owed);
+      isUnknown ||= !cost;
+      if (!cost) continue;
+      const taken = cost.lte(vial.left) ? cost : vial.left;
+      vial.left = vial.left.sub(taken);
+      owed = owed.mul(cost.sub(taken)).div(cost);
+      this.lastDrawnId = vial.id;
+    }
+    return true;
+  }
+}
+
+/**
+ * How far a peptide's vials go: how many scheduled `doses` they cover, the `lastDay` of those, and
+ * the `shortDay` of the first that they do not. Null where no dose can be deducted from them.
+ */
+export function forecast(state, peptideId, now, days) {
+  const shelf = new Shelf(state, peptideId);
+  let [doses, lastDay] = [0, null];
+  for (const { dose, day } of scheduledDoses(state, peptideId, now, days)) {
+    const isCovered = shelf.take(dose, day);
+    if (isCovered === null) return null;
+    if (!isCovered) return { doses, lastDay, shortDay: day };
+    [doses, lastDay] = [doses + 1, day];
+  }
+  return doses ? { doses, lastDay, shortDay: null } : null;
+}

@@ -1,0 +1,39 @@
+/** Lists of the items that share a key, in the order that each key first appears. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return [...groups.values()];
+}
+
+/** Equal for vials of one product: the same amount of one peptide, and a liquid's strength. */
+export const productOf = ({ peptideId, form, unit, total, concentration }) =>
+  `${peptideId} ${total} ${unit} ${form === 'liquid' ? concentration : form}`;
+
+const batchOf = (vial) =>
+  [
+    productOf(vial),
+    vial.expiresAt,
+    vial.iuPerMg,
+    vial.price,
+    vial.lot,
+    vial.source,
+    vial.note,
+  ].join('\n');
+
+/** The sealed vials among these, in groups that nothing on their labels tells apart. */
+export const sealedGroups = (vials) =>
+  groupBy(
+    vials.filter(({ state }) => state === 'on_hand'),
+    batchOf,
+  );
+
+/** A sealed vial with all that are like it. Any other vial stands alone. */
+export function groupOf({ vials }, vial) {
+  if (vial.state !== 'on_hand') return [vial];
+  const batch = batchOf(vial);
+  return vials.page('open').filter((each) => each.state === 'on_hand' && batchOf(each) === batch);
+}

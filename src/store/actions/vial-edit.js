@@ -1,0 +1,100 @@
+import { withdrawal } from '@/src/lib/draw/amounts';
+import { exact, toExactText } from '@/src/lib/numbers/exact';
+import { ask } from '@/src/lib/questions';
+import { existing, refuseIf } from '@/src/lib/refusal';
+import { detailsOf, settleLabel } from '@/src/lib/vials/label';
+import { drawsFrom, withBalance } from '@/src/lib/vials/ledger';
+import { mixForDose } from '@/src/lib/vials/mix';
+import { firstConcentration, labelUseBy, opened } from '@/src/lib/vials/opening';
+import { editQuestions } from '@/src/lib/vials/questions';
+import { replayTopUps, reworkTopUps } from '@/src/lib/vials/top-ups';
+import { changeDoses } from './vial-draws';
+import { vialsMeant, vialWithId, withoutVial } from './vial-rows';
+
+/** In another unit the vial is as full as it was, and its corrections and losses move with it. */
+function rescaled(vial, { total }) {
+  const scale = (amount) => toExactText(exact(amount).mul(exact(total)).div(exact(vial.total)));
+  return {
+    ...vial,
+    balance: scale(vial.balance),
+    corrections: vial.corrections.map((each) => ({ ...each, left: scale(each.left) })),
+    losses: vial.losses.map((each) => ({ ...each, amount: scale(each.amount) })),
+  };
+}
+
+/** In the same unit, the doses already taken still count against the new amount. */
+function regrown(vial, { total }) {
+  const correction = vial.corrections.at(-1);
+  refuseIf(
+    correction && exact(correction.left).gt(exact(total)),
+    'The vial amount cannot be less than the amount you corrected it to.',
+  );
+  const growth = correction ? 0 : exact(total).sub(exact(vial.total));
+  return { ...vial, balance: toExactText(exact(vial.balance).add(growth)) };
+}
+
+/** An edit gives the concentration from before any top-up, so the top-ups go on again. */
+function toppedUpAgain(before, edited, draws) {
+  if (!before.topUps.length || !edited.concentration) return edited;
+  if (edited.concentration !== firstConcentration(before)) {
+    return replayTopUps(edited, draws, edited.concentration);
+  }
+  const vial = { ...edited, concentration: before.concentration };
+  return reworkTopUps({ vial: before, draws }, { vial, draws });
+}
+
+function relabelled(vial, input, draws, now) {
+  const { label, opening } = settleLabel(input.answers, input, vial);
+  refuseIf(
+    (label.unit !== vial.unit || label.peptideId !== vial.peptideId) &&
+      draws.some(({ deducted }) => deducted),
+    'Doses were deducted from this vial, so its peptide, and whether it is in mg or IU, cannot change. Move or delete those doses first.',
+  );
+  const resized = (label.unit === vial.unit ? regrown : rescaled)(vial, label);
+  const { syringeId, deadSpaceMl, source, lot, price, note, diluentMl, statedUnit } = vial;
+  const details = detailsOf({ syringeId, deadSpaceMl, source, lot, price, note, ...input }, label);
+  const changed = { ...resized, ...label, ...details };
+  const sealed = withBalance(changed, exact(changed.balance));
+  if (vial.state === 'on_hand' || (!opening && !vial.reconstitutedAt && !vial.concentration)) {
+    return sealed;
+  }
+  const asBefore = label.form === 'powder' && {
+    diluentMl,
+    statedUnit,
+    concentration: firstConcentration(vial),
+  };
+  const next = opened({ ...sealed, useBy: labelUseBy(vial) }, { ...asBefore, ...opening }, now);
+  return toppedUpAgain(vial, next, draws);
+}
+
+/** Doses that could not come off the vial in its old unit do so now. */
+function withDosesDeducted(state, vial, draws, now) {
+  const remove = draws.map(({ log }) => log).filter((log) => !log.secondVialId);
+  const add = remove.map((log) => {
+    const taken = withdrawal(log, mixForDose(state, vial, log, now));
+    const volumeMl = log.volumeMl ?? toExactText(taken?.volumeMl);
+    return { ...log, deducted: toExactText(taken?.cost), volumeMl };
+  });
+  const { doseLogs, vials } = changeDoses(state, { remove, add }, now);
+  return { doseLogs, vials };
+}
+
+/** Mends what the label says, on one vial or on all the sealed ones like it. */
+export function editVial(state, { vialId, mix, opening = mix, ...given }, now) {
+  const input = { ...given, opening };
+  const vial = vialWithId(state, vialId);
+  existing(state.peptides.get(input.peptideId), 'peptide');
+  const draws = drawsFrom(state, vialId);
+  const edited = relabelled(vial, input, draws, now);
+  for (const question of editQuestions(vial, edited, draws)) ask(input.answers, question);
+
+  const remove = vialsMeant(state, vial, input.answers, 'Change');
+  const add = remove.map((each) => (each === vial ? edited : relabelled(each, input, [], now)));
+  const vials = state.vials.change({ remove, add });
+  const result = { vialId, count: add.length };
+  if (edited.peptideId !== vial.peptideId) {
+    return { vials, doseLogs: withoutVial(state.doseLogs, vialId), result };
+  }
+  if (edited.unit === vial.unit) return { vials, result };
+  return { ...withDosesDeducted({ ...state, vials }, edited, draws, now), result };
+}
