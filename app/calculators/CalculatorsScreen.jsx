@@ -1,4 +1,5 @@
 import { memo, useCallback, useRef, useState } from 'react';
+import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -7,7 +8,7 @@ import {
   reconstitutionFromVial,
   topUpFromVial,
 } from '@/src/lib/calculators/forms/from-vial';
-import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
+import { canTopUp, holdsLiquid } from '@/src/lib/calculators/stocked-vials';
 import { DISCLAIMER } from '@/src/lib/draw/wording';
 import { CombinedCalculator } from './CombinedCalculator';
 import { VialChooser } from './components/VialChooser';
@@ -17,16 +18,21 @@ import { ReconstitutionCalculator } from './ReconstitutionCalculator';
 import { SyringeContext, useSyringeChoice } from './syringe-context';
 import { TopUpCalculator } from './TopUpCalculator';
 import { useCalculatorForms } from './useCalculatorForms';
-import { useSavedVials } from './useSavedVials';
+import { useStockedVials } from './useStockedVials';
 
 const KINDS = [
   { value: 'reconstitution', label: 'Reconstitution' },
   { value: 'draw', label: 'Mixing and draw' },
 ];
 
+const PURPOSES = {
+  reconstitution: 'For a powder: add water or other diluent to dissolve it.',
+  draw: 'For a vial that is liquid already: how far to fill the syringe.',
+};
+
 // `form` names the form that a saved vial fills, and `accepts` the vials that can.
 const MIXING = { form: 'reconstitution', fill: reconstitutionFromVial, accepts: Boolean };
-const TOPPING_UP = { form: 'topUp', fill: topUpFromVial, accepts: holdsLiquid };
+const TOPPING_UP = { form: 'topUp', fill: topUpFromVial, accepts: canTopUp };
 const DRAWING = { form: 'draw', fill: drawFromVial, accepts: holdsLiquid };
 
 const MODES = {
@@ -41,31 +47,40 @@ const FIRST_MODES = { reconstitution: 'mix', draw: 'doseToDraw' };
 
 const Kinds = memo(function Kinds({ kind, navigation }) {
   const show = (chosen) => navigation.setParams({ kind: chosen });
-  return <Segmented label="Calculator" options={KINDS} value={kind} onChange={show} />;
+  return (
+    <Column gap="xs">
+      <Segmented label="Calculator" options={KINDS} value={kind} onChange={show} />
+      <Text variant="caption" tone="muted" centred>
+        {PURPOSES[kind]}
+      </Text>
+    </Column>
+  );
 });
 
 export function CalculatorsScreen({ navigation, route }) {
   const kind = route.params?.kind === 'draw' ? 'draw' : 'reconstitution';
   const [modes, setModes] = useState(FIRST_MODES);
-  const vials = useSavedVials();
+  const vials = useStockedVials();
   const forms = useCalculatorForms(vials);
   const choice = useSyringeChoice();
   const scrollRef = useRef(null);
   const { echo, report } = useEchoListener();
   const { Calculator, source } = MODES[modes[kind]];
 
-  function fillFrom(vialId, { form, fill }) {
-    const saved = vials.withUsualDose(vialId);
-    if (!saved) return;
-    forms[form].replace((current) => fill(saved, current));
-    if (saved.vial.syringeId) choice.showSyringe(saved.vial.syringeId);
+  function fillFrom(vialId, { form, fill, accepts }) {
+    const stocked = vials.withUsualDose(vialId);
+    if (!accepts(stocked)) return;
+    forms[form].replace((current) => fill(stocked, current));
+    if (stocked.vial.syringeId) choice.showSyringe(stocked.vial.syringeId);
   }
 
   // Filled in while rendering, so that a vial's calculator never first appears blank.
-  const [openedVialId, setOpenedVialId] = useState(undefined);
-  if (route.params?.vialId !== openedVialId) {
-    setOpenedVialId(route.params?.vialId);
+  const link = `${route.params?.vialId} ${route.params?.mode}`;
+  const [openedLink, setOpenedLink] = useState(null);
+  if (link !== openedLink) {
+    setOpenedLink(link);
     [MIXING, TOPPING_UP, DRAWING].forEach((each) => fillFrom(route.params?.vialId, each));
+    if (route.params?.mode === 'topUp') setModes({ ...FIRST_MODES, reconstitution: 'topUp' });
   }
 
   const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0 }), []);
@@ -78,9 +93,9 @@ export function CalculatorsScreen({ navigation, route }) {
     [kind, scrollToTop],
   );
 
-  function drawFrom(saved, { dose, dosePart, iuPerMg }) {
+  function drawFrom(stocked, { dose, dosePart, iuPerMg }) {
     forms.draw.replace((current) => ({
-      ...drawFromVial(saved, current),
+      ...drawFromVial(stocked, current),
       dose,
       dosePart,
       iuPerMg,

@@ -3,12 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/draw/combined';
 import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
-import { liquidIn } from '@/src/lib/calculators/saved-vials';
+import { liquidIn } from '@/src/lib/calculators/stocked-vials';
 import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
-import { Divider } from './components/Divider';
-import { takeFix } from './components/DoseFields';
+import { Divider } from '@/components/ui/Divider';
+import { withDoseIn } from './components/DoseFields';
 import { DrawModes } from './components/DrawModes';
 import { LogButton } from './components/LogButton';
 import { Working } from './components/Working';
@@ -19,13 +19,20 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
   const { form: draws, replace } = forms.combined;
   const { syringe } = useSyringe();
   const openLog = useOpenLog();
-  const sources = draws.map((draw) => vials.find(draw.vialId));
-  const answer = solveCombined(draws, syringe, sources.map(liquidIn));
+  const sources = draws.map(({ vialId, unstocked }) => {
+    const stocked = vials.find(vialId);
+    return { stocked, peptide: (stocked ?? unstocked)?.peptide };
+  });
+  const answer = solveCombined(
+    draws,
+    syringe,
+    sources.map(({ stocked }) => liquidIn(stocked)),
+  );
 
-  const changeAt = (index) => (changes) =>
-    replace(replaceAt(draws, index, { ...draws[index], ...changes }));
+  const fixDose = (index, fix) =>
+    replace(replaceAt(draws, index, { ...draws[index], ...withDoseIn(fix)(draws[index]) }));
   const logAll = () =>
-    openLog(...answer.combined.pulls.map((plan, index) => ({ plan, saved: sources[index] })));
+    openLog(...answer.combined.pulls.map((plan, index) => ({ plan, ...sources[index] })));
 
   return (
     <>
@@ -38,7 +45,6 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
               form={draw}
               setDraws={replace}
               vials={vials}
-              needsIuPerMg={answer.needsIuPerMg[index]}
               canRemove={draws.length > MIN_DRAWS}
             />
             {index + 1 < MAX_DRAWS ? <Divider /> : null}
@@ -53,11 +59,7 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
           />
         ) : null}
       </Card>
-      <CombinedResult
-        answer={answer}
-        sources={sources}
-        onFix={(index) => takeFix(draws[index], changeAt(index))}
-      />
+      <CombinedResult answer={answer} sources={sources} onFix={fixDose} />
       <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
       <LogButton title="Log these doses" kind="primary" plan={answer.combined} onPress={logAll} />
     </>

@@ -1,17 +1,18 @@
+import { LabelFields, LiquidField } from '@/components/labels/LabelFields';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '@/src/lib/calculators/forms/draw';
-import { liquidIn } from '@/src/lib/calculators/saved-vials';
+import { liquidIn } from '@/src/lib/calculators/stocked-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
+import { DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawField } from './components/DrawField';
 import { DrawModes } from './components/DrawModes';
-import { DrawResult } from './components/DrawResult';
+import { DrawResult, READ_BACK } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { ResultActions } from './components/ResultActions';
+import { SourceFields } from './components/SourceFields';
 import { isAnyWrong, SupplyFields } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
-import { ConcentrationField, VialAmountField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
 
@@ -19,31 +20,33 @@ import { useSyringe } from './syringe-context';
 export function DrawCalculator({ forms, vials, mode, onMode }) {
   const { form, change, replace } = forms.draw;
   const { syringe } = useSyringe();
-  const saved = vials.find(form.vialId);
-  const savedMix = liquidIn(saved);
+  const stocked = vials.find(form.vialId);
+  const stockedMix = liquidIn(stocked);
   const isBackwards = mode === 'drawToDose';
-  const answer = (isBackwards ? solveDrawToDose : solveDoseToDraw)(form, syringe, savedMix);
+  const isLiquid = form.form === 'liquid';
+  const answer = (isBackwards ? solveDrawToDose : solveDoseToDraw)(form, syringe, stockedMix);
 
   return (
     <>
       <Card>
         <DrawModes mode={mode} onMode={onMode} />
-        <LinkedVial saved={saved} form={form} blankForm={BLANK_DRAW} replace={replace} />
+        <LinkedVial saved={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
         {isBackwards ? (
           <DrawField field={FIELDS.draw} value={form.draw} onChange={(draw) => change({ draw })} />
         ) : (
-          <DoseFields form={form} change={change} saved={saved} parts={savedMix?.parts ?? null} />
+          <DoseFields form={form} change={change} stocked={stocked} mix={answer.label} />
         )}
-        {savedMix ? null : <ConcentrationField form={form} change={change} />}
+        {stockedMix ? null : <SourceFields form={form} change={change} />}
+        {!stockedMix && isLiquid ? <LiquidField values={form} onChange={change} optional /> : null}
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
       </Card>
       <DrawResult
         answer={answer}
-        saved={saved}
-        title={isBackwards ? 'This draw holds' : 'Draw to'}
-        onFix={takeFix(form, change)}
+        stocked={stocked}
+        title={isBackwards ? READ_BACK : undefined}
+        change={change}
       >
-        <UnitsChange peptide={saved?.peptide} mix={answer.mix} />
+        <UnitsChange peptide={stocked?.peptide} mix={answer.mix} />
       </DrawResult>
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
       <Disclosure
@@ -51,17 +54,17 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
         summary="doses per vial, dead space"
         forceOpen={isAnyWrong(answer.wrong, FIELDS.vialAmount)}
       >
-        {savedMix ? null : (
-          <VialAmountField
-            form={form}
-            change={change}
+        {stockedMix || isLiquid ? null : (
+          <LabelFields
+            values={form}
+            onChange={change}
             optional
             hint="To count the doses in a vial."
           />
         )}
         <SupplyFields deadSpace={form.deadSpace} price={form.price} change={change} />
       </Disclosure>
-      <ResultActions answer={answer} saved={saved} vials={vials} change={change} />
+      <ResultActions answer={answer} stocked={stocked} vials={vials} form={form} change={change} />
     </>
   );
 }

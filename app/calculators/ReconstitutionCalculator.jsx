@@ -1,10 +1,16 @@
 import { useState } from 'react';
+import {
+  DiluentField,
+  FormChoice,
+  LabelFields,
+  LiquidField,
+  StrengthField,
+} from '@/components/labels/LabelFields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { NumberField } from '@/components/ui/NumberField';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { describeLabel } from '@/src/lib/calculators/describe';
+import { describeLabelInUse } from '@/src/lib/calculators/describe';
 import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
 import { topUpFromVial } from '@/src/lib/calculators/forms/from-vial';
 import {
@@ -12,20 +18,19 @@ import {
   solveReconstitution,
 } from '@/src/lib/calculators/forms/reconstitution';
 import { describeOtherMix } from '@/src/lib/draw/units-change';
-import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
+import { canTopUp } from '@/src/lib/calculators/stocked-vials';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
 import { BlendFields } from './components/BlendFields';
 import { DiluentFinder } from './components/DiluentFinder';
-import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
+import { DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { MixingOptions } from './components/MixingOptions';
 import { ResultActions } from './components/ResultActions';
 import { isAnyWrong } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
-import { VialAmountField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
 
@@ -35,11 +40,14 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   const [isFinding, setFinding] = useState(false);
   const chosen = vials.find(form.vialId);
   const answer = solveReconstitution(form, syringe, chosen?.mix);
-  const { powder, mix, plan } = answer;
+  const { label, mix, plan } = answer;
   // Another labelled amount means another vial, whatever the form was first filled from.
-  const saved = chosen && canHold(chosen.mix, powder) ? chosen : null;
-  const otherMix = saved && describeOtherMix(saved, mix);
-  const found = isFinding && solveDiluent(forms.finder.form, { form, powder, syringe });
+  const stocked = chosen && canHold(chosen.mix, label) ? chosen : null;
+  const otherMix = stocked && describeOtherMix(stocked, mix);
+  const isLiquid = form.form === 'liquid';
+  const found =
+    isFinding && !isLiquid && solveDiluent(forms.finder.form, { form, powder: label, syringe });
+  const fields = { values: form, onChange: change };
 
   function takeDiluent(diluentMl) {
     change({ diluent: entryOf(diluentMl, 'mL') });
@@ -47,7 +55,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   }
 
   const openTopUp = useStableCallback(() => {
-    if (holdsLiquid(saved) && forms.topUp.form.vialId !== form.vialId) {
+    if (canTopUp(stocked) && forms.topUp.form.vialId !== form.vialId) {
       forms.topUp.replace(topUpFromVial(vials.withUsualDose(form.vialId), forms.topUp.form));
     }
     onMode('topUp');
@@ -56,28 +64,49 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   return (
     <>
       <Card>
-        <LinkedVial saved={saved} form={form} blankForm={BLANK_RECONSTITUTION} replace={replace} />
-        {form.parts ? (
-          <BlendFields parts={form.parts} change={change} />
-        ) : (
-          <VialAmountField form={form} change={change} inline />
-        )}
-        <NumberField
-          field={FIELDS.diluent}
-          value={form.diluent}
-          onChange={(diluent) => change({ diluent })}
-          optional={isFinding || Boolean(form.label.text)}
-          inline
-          accessory={
-            <Button
-              title={isFinding ? 'Close' : 'How much?'}
-              kind="quiet"
-              aria-expanded={isFinding}
-              onPress={() => setFinding(!isFinding)}
-            />
-          }
+        <LinkedVial
+          saved={stocked}
+          form={form}
+          blankForm={BLANK_RECONSTITUTION}
+          replace={replace}
         />
-        <DoseFields form={form} change={change} saved={saved} parts={powder.parts} inline />
+        <FormChoice {...fields} />
+        {isLiquid ? (
+          <>
+            <StrengthField {...fields} />
+            <LiquidField {...fields} optional inline />
+          </>
+        ) : (
+          <>
+            {form.parts ? (
+              <BlendFields parts={form.parts} change={change} />
+            ) : (
+              <LabelFields {...fields} inline />
+            )}
+            <DiluentField
+              {...fields}
+              optional={isFinding || Boolean(form.labelConcentration.text)}
+              inline
+              hint={null}
+              accessory={
+                <Button
+                  title={isFinding ? 'Close' : 'How much?'}
+                  kind="quiet"
+                  aria-expanded={isFinding}
+                  onPress={() => setFinding(!isFinding)}
+                />
+              }
+            />
+          </>
+        )}
+        <DoseFields
+          form={form}
+          change={change}
+          stocked={stocked}
+          parts={label.parts}
+          mix={found ? undefined : label}
+          inline
+        />
         <IuPerMgField
           form={form}
           change={change}
@@ -90,19 +119,23 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
           change={forms.finder.change}
           answer={found}
           doseUnit={form.dose.unit}
+          vialId={stocked?.vial.id}
+          onLabelChange={change}
           onTake={takeDiluent}
         />
       ) : (
-        <DrawResult answer={answer} saved={saved} onFix={takeFix(form, change)}>
-          {mix?.isStated ? <Notice tone="accent" text={describeLabel(answer)} /> : null}
+        <DrawResult answer={answer} stocked={stocked} change={change}>
+          {mix?.isStated && !isLiquid ? (
+            <Notice tone="accent" text={describeLabelInUse(answer)} />
+          ) : null}
           {otherMix ? <Notice testID="other-mix" text={otherMix} /> : null}
-          <UnitsChange peptide={saved?.peptide} mix={mix} />
+          <UnitsChange peptide={stocked?.peptide} mix={mix} />
         </DrawResult>
       )}
       {found ? null : <Working steps={answer.steps} warnings={plan?.warnings} />}
       <MixingOptions
         isBlend={Boolean(form.parts)}
-        label={form.label}
+        label={isLiquid ? null : form.labelConcentration}
         deadSpace={form.deadSpace}
         price={form.price}
         hasError={isAnyWrong(answer.wrong, FIELDS.labelConcentration)}
@@ -110,7 +143,15 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
         onBlend={scrollToTop}
         onTopUp={openTopUp}
       />
-      {found ? null : <ResultActions answer={answer} saved={saved} vials={vials} change={change} />}
+      {found ? null : (
+        <ResultActions
+          answer={answer}
+          stocked={stocked}
+          vials={vials}
+          form={form}
+          change={change}
+        />
+      )}
     </>
   );
 }

@@ -7,16 +7,15 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { summarise } from '@/src/lib/calculators/describe';
 import { BLANK_TOP_UP, LEFT_TO_DILUTE, solveTopUp } from '@/src/lib/calculators/forms/top-up';
-import { holdsLiquid } from '@/src/lib/calculators/saved-vials';
+import { canTopUp } from '@/src/lib/calculators/stocked-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { Divider } from './components/Divider';
-import { DoseFields, IuPerMgField, takeFix } from './components/DoseFields';
+import { Divider } from '@/components/ui/Divider';
+import { DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
 import { LinkedVial } from './components/LinkedVial';
 import { Waiting } from './components/ResultFrame';
 import { TopUpActions } from './components/TopUpActions';
 import { TopUpResult } from './components/TopUpResult';
-import { ConcentrationField } from './components/VialFields';
 import { Working } from './components/Working';
 import { useEcho } from './keyboard-echo';
 import { useSyringe } from './syringe-context';
@@ -30,8 +29,8 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
   const { form, change, replace } = forms.topUp;
   const { syringe } = useSyringe();
   const chosen = vials.find(form.vialId);
-  const saved = holdsLiquid(chosen) ? chosen : null;
-  const answer = solveTopUp(form, syringe, saved?.mix);
+  const stocked = canTopUp(chosen) ? chosen : null;
+  const answer = solveTopUp(form, syringe, stocked?.mix);
   useEcho(summarise(answer, syringe));
 
   return (
@@ -43,8 +42,8 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
           </Text>
           <Button title="Mix a new one" kind="quiet" onPress={() => onMode('mix')} />
         </Row>
-        <LinkedVial saved={saved} form={form} blankForm={BLANK_TOP_UP} replace={replace} />
-        {saved ? null : (
+        <LinkedVial saved={stocked} form={form} blankForm={BLANK_TOP_UP} replace={replace} />
+        {stocked ? null : (
           <>
             <AmountField
               field={LEFT_TO_DILUTE}
@@ -52,7 +51,11 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
               value={form.left}
               onChange={(left) => change({ left })}
             />
-            <ConcentrationField form={form} change={change} />
+            <AmountField
+              field={FIELDS.concentration}
+              value={form.concentration}
+              onChange={(concentration) => change({ concentration })}
+            />
           </>
         )}
         <Divider />
@@ -76,23 +79,23 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
             error={answer.refusal}
           />
         )}
-        <TopUpResult answer={answer} peptide={saved?.peptide} />
+        <TopUpResult answer={answer} peptide={stocked?.peptide} change={change} />
       </Card>
       <Card>
-        <DoseFields form={form} change={change} saved={saved} optional inline />
+        <DoseFields form={form} change={change} stocked={stocked} optional inline />
         <IuPerMgField form={form} change={change} isNeeded={answer.needsIuPerMg} />
         {answer.mix ? <Waiting answer={answer} /> : null}
       </Card>
       {answer.plan ? (
-        <DrawResult
-          answer={answer}
-          saved={saved}
-          title="Then draw to"
-          onFix={takeFix(form, change)}
-        />
+        <DrawResult answer={answer} stocked={stocked} title="Then draw to" change={change} />
       ) : null}
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
-      <TopUpActions answer={answer} saved={saved} onSaved={() => onDraw(saved, form)} />
+      <TopUpActions
+        answer={answer}
+        stocked={stocked}
+        confirmed={form.confirmed}
+        onSaved={() => onDraw(stocked, form)}
+      />
     </>
   );
 }

@@ -10,7 +10,15 @@ const describeSaving = (dose) =>
   `Saved as ${writeGivenDose(dose)}. A vial of another strength changes the draw, never the dose.`;
 
 /** A dose as an amount, or in units or mL of what this `syringe` draws from this `mix`. */
-export function DoseField({ value, onChange, mix, syringe, label = 'Dose', ...props }) {
+export function DoseField({
+  value,
+  onChange,
+  mix,
+  syringe,
+  label = 'Dose',
+  isSaved = true,
+  ...props
+}) {
   const field = useMemo(() => ({ ...FIELDS.doseOrDraw, label }), [label]);
   const reading = readDose(value, { mix, syringe }, field);
   const { dose } = reading;
@@ -23,7 +31,7 @@ export function DoseField({ value, onChange, mix, syringe, label = 'Dose', ...pr
         value={value}
         reading={reading}
         onChange={change}
-        hint={dose?.derived ? describeSaving(dose) : inBothUnits(reading)}
+        hint={isSaved && dose?.derived ? describeSaving(dose) : inBothUnits(reading)}
         {...props}
       />
       {question ? (

@@ -3,9 +3,9 @@ import { Notice } from '@/components/ui/Notice';
 
 const ALARMING = ['unit-slip', 'over-vial'];
 
-/** `onFix({field, unit})` is called when the user takes an offered change of unit. */
+/** `onFix({unit})` is called when the user takes an offered change of the dose's unit. */
 export function DrawWarnings({ warnings, onFix }) {
-  return warnings.map(({ code, message, fixes }) => (
+  return warnings.map(({ code, message, fix }) => (
     <Notice
       key={code}
       testID={`warning-${code}`}
@@ -13,11 +13,7 @@ export function DrawWarnings({ warnings, onFix }) {
       tone={ALARMING.includes(code) ? 'alarm' : 'caution'}
       text={message}
     >
-      {onFix
-        ? fixes?.map((fix) => (
-            <Button key={fix.field} title={fix.label} onPress={() => onFix(fix)} />
-          ))
-        : null}
+      {onFix && fix ? <Button title={fix.label} onPress={() => onFix(fix)} /> : null}
     </Notice>
   ));
 }

@@ -4,8 +4,8 @@ import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-/** A question about a figure that looks wrong, asked in place. `onAnswer` is given the choice. */
-export function Doubt({ doubt, onAnswer }) {
+/** A question about a figure that looks wrong, asked in place. An answer changes the form. */
+export function Doubt({ doubt, onChange }) {
   useAnnouncement(doubt.message);
   return (
     <Notice role="alert" testID="doubt" text={doubt.message}>
@@ -16,7 +16,7 @@ export function Doubt({ doubt, onAnswer }) {
             title={choice.label}
             grow
             style={styles.choice}
-            onPress={() => onAnswer(choice)}
+            onPress={() => onChange(choice.changes)}
           />
         ))}
       </Row>

@@ -52,15 +52,15 @@ function PowderAmount({ values, errors, onChange, ...props }) {
   );
 }
 
-export function StrengthField({ values, errors, onChange }) {
+export function StrengthField({ values, errors, onChange, fields = FIELDS }) {
   const strength = useNumberEntry({
-    field: FIELDS.strength,
+    field: fields.strength,
     value: values.strength,
     error: errors?.strength?.message,
     onChange: (entry) => onChange(withStrength(entry)),
   });
   const per = useNumberEntry({
-    field: FIELDS.strengthPer,
+    field: fields.strengthPer,
     value: values.strengthPer,
     error: errors?.strengthPer?.message,
     onChange: (entry) => onChange(withStrengthPer(values, entry)),
@@ -95,14 +95,15 @@ export function LiquidField({ values, errors, onChange, ...props }) {
 }
 
 /** What is printed on the vial: a powder's amount, or a liquid's strength and volume. */
-export function LabelFields({ inline, ...label }) {
-  return label.values.form === 'liquid' ? (
+export function LabelFields({ values, errors, onChange, ...amountProps }) {
+  const label = { values, errors, onChange };
+  return values.form === 'liquid' ? (
     <>
       <StrengthField {...label} />
       <LiquidField {...label} />
     </>
   ) : (
-    <PowderAmount {...label} inline={inline} />
+    <PowderAmount {...label} {...amountProps} />
   );
 }
 

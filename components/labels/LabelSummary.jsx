@@ -1,7 +1,6 @@
 import { IuNote } from '@/components/draw/IuNote';
 import { Summary } from '@/components/ui/Summary';
-import { doubtAbout } from '@/src/lib/draw/doubts';
-import { describeLabel, labelChanges } from '@/src/lib/draw/label';
+import { describeLabel, doubtAboutLabel } from '@/src/lib/draw/label';
 import { Doubt } from './Doubt';
 
 /**
@@ -9,17 +8,9 @@ import { Doubt } from './Doubt';
  * the `vial` is already saved with is not asked about again.
  */
 export function LabelSummary({ values, onChange, figures, vial, syringe }) {
-  const doubt = doubtAbout(figures, values.confirmed, vial);
+  const doubt = doubtAboutLabel(values, figures, vial);
+  if (doubt) return <Doubt doubt={doubt} onChange={onChange} />;
   const summary = describeLabel(figures, syringe);
-
-  const answer = (choice) =>
-    onChange(
-      choice.figures
-        ? labelChanges(figures, choice.figures)
-        : { confirmed: { ...values.confirmed, [doubt.code]: true } },
-    );
-
-  if (doubt) return <Doubt doubt={doubt} onAnswer={answer} />;
   return summary ? (
     <>
       <Summary title={summary.title} text={summary.detail} />

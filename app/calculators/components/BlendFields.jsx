@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { BLANK_PART, partField, withoutLastPart } from '@/src/lib/calculators/forms/reconstitution';
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
 import { replaceAt } from '@/src/lib/lists';
-import { Divider } from './Divider';
+import { Divider } from '@/components/ui/Divider';
 
 export const BlendFields = memo(function BlendFields({ parts, change }) {
   const changePart = (index, changes) =>

@@ -1,26 +1,30 @@
 import { memo } from 'react';
+import { Doubt } from '@/components/labels/Doubt';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { BLANK_DRAW, numberedFields } from '@/src/lib/calculators/forms/draw';
+import { BLANK_DRAW, numberedFields, solveOneOfSeveral } from '@/src/lib/calculators/forms/draw';
 import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
-import { holdsLiquid, liquidIn } from '@/src/lib/calculators/saved-vials';
+import { holdsLiquid, liquidIn } from '@/src/lib/calculators/stocked-vials';
 import { replaceAt } from '@/src/lib/lists';
+import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
 import { DoseFields, IuPerMgField } from './DoseFields';
 import { LinkedVial } from './LinkedVial';
+import { SourceFields } from './SourceFields';
 import { VialChooser } from './VialChooser';
-import { ConcentrationField } from './VialFields';
 
 /** Memoised, so that a key typed into one draw leaves the fields of the others alone. */
 export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
-  const { index, form, setDraws, vials, needsIuPerMg, canRemove } = props;
+  const { index, form, setDraws, vials, canRemove } = props;
   const replace = (next) => setDraws((draws) => replaceAt(draws, index, next));
   const change = (changes) => replace({ ...form, ...changes });
   const remove = () => setDraws((draws) => draws.filter((_, at) => at !== index));
   const fields = numberedFields(index);
-  const saved = vials.find(form.vialId);
-  const savedMix = liquidIn(saved);
+  const stocked = vials.find(form.vialId);
+  const stockedMix = liquidIn(stocked);
+  const { syringe } = useSyringe();
+  const { mix, doubt, needsIuPerMg } = solveOneOfSeveral(form, index, { stockedMix, syringe });
   return (
     <>
       <Row nowrap>
@@ -42,11 +46,23 @@ export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
           />
         ) : null}
       </Row>
-      <LinkedVial saved={saved} form={form} blankForm={BLANK_DRAW} replace={replace} />
-      <DoseFields field={fields.dose} usualUnit="mcg" form={form} change={change} saved={saved} />
-      {savedMix ? null : (
-        <ConcentrationField field={fields.concentration} form={form} change={change} />
+      <LinkedVial saved={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
+      <DoseFields
+        label={fields.doseOrDraw.label}
+        form={form}
+        change={change}
+        stocked={stocked}
+        mix={mix}
+      />
+      {stockedMix ? null : (
+        <SourceFields
+          form={form}
+          change={change}
+          fields={fields}
+          suffix={`, for draw ${index + 1}`}
+        />
       )}
+      {doubt ? <Doubt doubt={doubt} onChange={change} /> : null}
       <IuPerMgField field={fields.iuPerMg} form={form} change={change} isNeeded={needsIuPerMg} />
     </>
   );

@@ -17,7 +17,7 @@ import { BandSwatch } from './BandSwatch';
 import { BlendDelivery } from './Facts';
 import { ResultFrame, Waiting } from './ResultFrame';
 
-function Pull({ pull, index, saved, onFix }) {
+function Pull({ pull, index, peptide, onFix }) {
   const { syringe, dose, volumeMl, endMl } = pull;
   return (
     <Column gap="sm">
@@ -29,7 +29,7 @@ function Pull({ pull, index, saved, onFix }) {
           </Text>
           <Text variant="caption" tone="muted">
             {factLine(
-              saved?.peptide.name ?? `Draw ${index + 1}`,
+              peptide?.name ?? `Draw ${index + 1}`,
               writeGivenDose(dose),
               writeDerived(volumeMl, 'mL'),
             )}
@@ -48,7 +48,7 @@ export function CombinedResult({ answer, sources, onFix }) {
   const { combined } = answer;
   useEcho(summarise(answer, syringe));
   return (
-    <ResultFrame title="In all" onSyringe={chooseSyringe}>
+    <ResultFrame title="In all">
       {combined ? (
         <DrawFigures volumeMl={combined.totalMl} syringe={syringe} />
       ) : (
@@ -63,8 +63,8 @@ export function CombinedResult({ answer, sources, onFix }) {
               key={index}
               pull={pull}
               index={index}
-              saved={sources[index]}
-              onFix={onFix(index)}
+              peptide={sources[index].peptide}
+              onFix={(fix) => onFix(index, fix)}
             />
           ))}
           <ExactSyringe syringe={combined.exactOn} onSyringe={chooseSyringe} />

@@ -5,12 +5,17 @@ import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/constants/tokens';
-import { MAX_DOSES, otherDoseField } from '@/src/lib/calculators/forms/diluent';
-import { blank } from '@/src/lib/calculators/forms/reader';
+import {
+  MAX_DOSES,
+  otherDoseField,
+  shownDose,
+  typedDose,
+} from '@/src/lib/calculators/forms/diluent';
 import { replaceAt } from '@/src/lib/lists';
 import { FIELDS } from '@/src/lib/numbers/fields';
+import { blank } from '@/src/lib/numbers/read';
 import { DiluentOptions } from './DiluentOptions';
-import { Divider } from './Divider';
+import { Divider } from '@/components/ui/Divider';
 import { DrawField } from './DrawField';
 import { ResultFrame, Waiting } from './ResultFrame';
 
@@ -27,8 +32,8 @@ function OtherDoses({ doses, unit, onChange }) {
           key={index}
           field={otherDoseField(index)}
           usualUnit={unit}
-          value={entry}
-          onChange={(typed) => onChange(replaceAt(doses, index, typed))}
+          value={shownDose(entry, unit)}
+          onChange={(typed) => onChange(replaceAt(doses, index, typedDose(typed, unit)))}
           inline
           optional
         />
@@ -39,7 +44,7 @@ function OtherDoses({ doses, unit, onChange }) {
             title="Add another dose"
             icon="add"
             kind="quiet"
-            onPress={() => onChange([...doses, blank(unit)])}
+            onPress={() => onChange([...doses, blank()])}
           />
         </Row>
       ) : null}
@@ -47,9 +52,10 @@ function OtherDoses({ doses, unit, onChange }) {
   );
 }
 
-export function DiluentFinder({ finder, change, answer, doseUnit, onTake }) {
+export function DiluentFinder(props) {
+  const { finder, change, answer, doseUnit, vialId, onLabelChange, onTake } = props;
   return (
-    <ResultFrame title="How much diluent?">
+    <ResultFrame title="How much diluent?" vialId={vialId}>
       <Segmented
         label="What to aim for"
         options={GOALS}
@@ -73,7 +79,7 @@ export function DiluentFinder({ finder, change, answer, doseUnit, onTake }) {
       {answer.doses ? (
         <DiluentOptions answer={answer} onTake={onTake} />
       ) : (
-        <Waiting answer={answer} />
+        <Waiting answer={answer} change={onLabelChange} />
       )}
       <Divider />
       <NumberField

@@ -1,11 +1,19 @@
 import { NumberField } from '@/components/ui/NumberField';
-import { drawEntry, drawField } from '@/src/lib/calculators/forms/draw';
+import { shownDraw } from '@/src/lib/calculators/forms/draw';
+import { readVolume, typedFor } from '@/src/lib/draw/dose-entry';
 import { useSyringe } from '../syringe-context';
 
 /** A volume, in mL or in the units of the chosen syringe. */
-export function DrawField({ field, value, ...props }) {
+export function DrawField({ field, value, onChange }) {
   const { syringe } = useSyringe();
-  const entry = drawEntry(value, syringe);
-  const hint = entry.unit === 'units' ? `Units on a ${syringe.scale} syringe` : null;
-  return <NumberField field={drawField(field, syringe)} value={entry} hint={hint} {...props} />;
+  const entry = shownDraw(value, syringe);
+  return (
+    <NumberField
+      field={field}
+      value={entry}
+      reading={readVolume(entry, field, syringe)}
+      hint={entry.unit === 'units' && syringe.scale ? `Units on a ${syringe.scale} syringe` : null}
+      onChange={(typed) => onChange(typedFor(typed, syringe))}
+    />
+  );
 }

@@ -3,17 +3,19 @@ import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { IuNote } from '@/components/draw/IuNote';
 import { NearestMarks } from '@/components/draw/NearestMarks';
 import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import { summarise } from '@/src/lib/calculators/describe';
 import { factsOf } from '@/src/lib/calculators/facts';
 import { writeGivenDose } from '@/src/lib/draw/wording';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { useEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
-import { Divider } from './Divider';
+import { Divider } from '@/components/ui/Divider';
+import { withDoseIn } from './DoseFields';
 import { BlendDelivery, Facts } from './Facts';
 import { Headline } from './Headline';
 import { ResultFrame, Waiting } from './ResultFrame';
+
+export const READ_BACK = 'This draw holds';
 
 function PlannedDraw({ plan, onFix, onSyringe }) {
   const { syringe } = plan;
@@ -38,21 +40,26 @@ function PlannedDraw({ plan, onFix, onSyringe }) {
 }
 
 /** As much of an answer as there is: nothing yet, a concentration, or a whole draw. */
-export function DrawResult({ answer, saved, title = 'Draw to', onFix, children }) {
+export function DrawResult({ answer, stocked, title = 'Draw to', change, children }) {
   const { syringe, chooseSyringe } = useSyringe();
-  const onSyringe = useStableCallback((syringeId) => chooseSyringe(syringeId, saved?.vial.id));
+  const vialId = stocked?.vial.id;
   const { mix, plan } = answer;
   const facts = mix ? factsOf(answer, syringe) : [];
   const isConcentrationOnly = mix && !plan;
+  const heading = plan?.dose.derived ? READ_BACK : title;
   useEcho(summarise(answer, syringe));
   return (
-    <ResultFrame title={isConcentrationOnly ? 'Concentration' : title} onSyringe={onSyringe}>
+    <ResultFrame title={isConcentrationOnly ? 'Concentration' : heading} vialId={vialId}>
       {isConcentrationOnly ? <Headline {...facts[0]} /> : null}
       {plan ? (
-        <PlannedDraw plan={plan} onFix={onFix} onSyringe={onSyringe} />
+        <PlannedDraw
+          plan={plan}
+          onFix={(fix) => change(withDoseIn(fix))}
+          onSyringe={(syringeId) => chooseSyringe(syringeId, vialId)}
+        />
       ) : (
         <>
-          <Waiting answer={answer} />
+          <Waiting answer={answer} change={change} />
           <SyringeDrawing syringe={syringe} levelsMl={[]} />
         </>
       )}

@@ -3,15 +3,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { withoutVial } from '@/src/lib/calculators/forms/from-vial';
-import { asVialOption } from '@/src/lib/calculators/saved-vials';
 
-const GONE = 'This vial is now empty or removed.';
-
-/** The saved vial that a calculator's figures belong to, or the one that has since gone. */
-export function LinkedVial({ saved, form, blankForm, replace }) {
+/** The saved vial that a calculator's figures belong to, or their peptide where it has none now. */
+export function LinkedVial({ stocked, form, blankForm, replace }) {
   const styles = useStyles();
-  if (!saved && !form.goneVial) return null;
-  const { label, detail } = saved ? asVialOption(saved) : { label: form.goneVial, detail: GONE };
+  if (!stocked && !form.unstocked) return null;
+  const { label, detail } = stocked
+    ? stocked.option
+    : { label: form.unstocked.peptide.name, detail: form.unstocked.note };
   return (
     <ListRow testID="linked-vial" icon="flask" title={label} detail={detail} style={styles.vial}>
       <Button

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { toggleBlend } from '@/src/lib/calculators/forms/reconstitution';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { Divider } from './Divider';
+import { Divider } from '@/components/ui/Divider';
 import { SupplyFields } from './SupplyFields';
 
 /** All of reconstitution that the common case does without. */
@@ -31,14 +31,16 @@ export const MixingOptions = memo(function MixingOptions(props) {
         <Icon name="chevron-forward" tone="muted" />
       </ListRow>
       <Divider />
-      <AmountField
-        field={FIELDS.labelConcentration}
-        usualUnit="mg/mL"
-        value={label}
-        onChange={(typed) => change({ label: typed })}
-        optional
-        hint="For a pre-mixed vial, or a label that states one. It wins over amount ÷ diluent."
-      />
+      {label ? (
+        <AmountField
+          field={FIELDS.labelConcentration}
+          usualUnit="mg/mL"
+          value={label}
+          onChange={(typed) => change({ labelConcentration: typed })}
+          optional
+          hint="If the label gives one for after mixing. It wins over amount ÷ diluent."
+        />
+      ) : null}
       <SupplyFields deadSpace={deadSpace} price={price} change={change} />
     </Disclosure>
   );

@@ -1,28 +1,28 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { onceSavedTo } from '@/src/lib/calculators/forms/from-vial';
-import { handOverToLog, isUnsavedBlend } from '@/src/lib/calculators/handover';
+import { isUnsavedBlend } from '@/src/lib/calculators/handover';
 import { isInVial } from '@/src/lib/calculators/vial-match';
 import { useOpenLog } from '../useOpenLog';
 import { LogButton } from './LogButton';
 import { SaveSheet } from './SaveSheet';
 
-export function ResultActions({ answer, saved, vials, change }) {
+export function ResultActions({ answer, stocked, vials, form, change }) {
   const [saving, setSaving] = useState(null);
   const openLog = useOpenLog();
   const { mix, plan } = answer;
   // Once the mix is on a vial, logging is the next step.
-  const isOnVial = Boolean(saved && mix && isInVial(saved.mix, mix));
-  const note = plan && handOverToLog(plan, saved).note;
+  const isOnVial = Boolean(stocked?.vial.state === 'in_use' && mix && isInVial(stocked.mix, mix));
 
   const log = () =>
-    isUnsavedBlend(mix, saved) ? setSaving({ toLog: true }) : openLog({ plan, saved });
+    isUnsavedBlend(mix, stocked)
+      ? setSaving({ toLog: true })
+      : openLog({ plan, stocked, peptide: form.unstocked?.peptide });
 
   function afterSaving(target) {
-    change((form) => onceSavedTo(target, form));
-    if (saving.toLog) openLog({ plan, saved: target });
+    change((current) => onceSavedTo(target, current, { keepsDose: saving.toLog }));
+    if (saving.toLog) openLog({ plan, stocked: target });
   }
 
   return (
@@ -38,16 +38,12 @@ export function ResultActions({ answer, saved, vials, change }) {
         />
         <LogButton plan={plan} onPress={log} kind={isOnVial ? 'primary' : 'secondary'} grow />
       </Row>
-      {note ? (
-        <Text variant="caption" tone="muted" centred>
-          {note}
-        </Text>
-      ) : null}
       {saving && mix ? (
         <SaveSheet
           answer={answer}
           vials={vials}
-          saved={saved}
+          linked={stocked}
+          confirmed={form.confirmed}
           title={saving.toLog ? 'Save this blend to log it' : 'Save to vial'}
           onSaved={afterSaving}
           onClose={() => setSaving(null)}

@@ -1,3 +1,5 @@
+import { FormChoice, LiquidField } from '@/components/labels/LabelFields';
+import { useLabel } from '@/components/labels/useLabel';
 import { PeptidePicker } from '@/components/peptides/PeptidePicker';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -18,12 +20,13 @@ import {
   saveSchema,
   saveValues,
   totalField,
+  vialsFor,
+  withTotal,
 } from '@/src/lib/calculators/forms/save';
-import { asVialOption } from '@/src/lib/calculators/saved-vials';
-import { canHold } from '@/src/lib/calculators/vial-match';
+import { vialOptions } from '@/src/lib/calculators/stocked-vials';
 import { dayOf } from '@/src/lib/time/days';
 import { useSyringe } from '../syringe-context';
-import { useSaveMix } from '../useSaveMix';
+import { useSaveToVial } from '../useSaveToVial';
 import { UnitsChange } from './UnitsChange';
 
 const NEW_VIAL = { value: null, label: 'A new vial' };
@@ -31,27 +34,43 @@ const NEW_BLEND = { value: null, label: 'A new blend' };
 
 const asBlendOption = ({ id, name }) => ({ value: id, label: name });
 
-export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
+/** How much the vial holds, where the calculator was given only a concentration. */
+function TotalFields({ form, mix }) {
+  const label = useLabel(form);
+  return (
+    <>
+      <FormChoice {...label} />
+      {label.values.form === 'liquid' ? (
+        <LiquidField {...label} />
+      ) : (
+        <FormField as={NumberField} form={form} name="amount" field={totalField(mix)} />
+      )}
+    </>
+  );
+}
+
+export function SaveSheet({ title, answer, linked, confirmed, vials, onSaved, onClose }) {
   const { mix } = answer;
   const { syringe } = useSyringe();
   const peptides = useData((state) => state.peptides);
   const today = dayOf(useNow());
   const form = useSchemaForm({
     schema: saveSchema,
-    defaultValues: saveValues(mix, saved),
+    defaultValues: saveValues(answer, { linked, vials: vials.all, peptides: peptides.all() }),
     context: { mix, vials, today },
   });
   const mayLeave = useConfirmLeaving(form);
-  const [vialId, peptideId] = form.watch(['vialId', 'peptideId']);
+  const values = form.watch();
+  const { vialId, peptideId } = values;
   const target = vials.find(vialId);
   const asks = questionsFor({ mix, target, peptideId });
-  const save = useSaveMix({ answer, saved, target, asks, today });
+  const save = useSaveToVial({ form, answer, linked, target, confirmed, today });
 
-  const fitting = vials.all.filter((each) => canHold(each.mix, mix));
+  const fitting = vialsFor(mix, vials.all);
   const blends = asks.blend ? blendsLike(mix, peptides.all()) : [];
 
-  const submit = form.handleSubmit(async (values) => {
-    const savedTo = await save(values);
+  const submit = form.handleSubmit(async ({ useBy }) => {
+    const savedTo = await save({ ...form.getValues(), useBy });
     if (!savedTo) return;
     onClose();
     onSaved(savedTo);
@@ -59,14 +78,14 @@ export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
 
   return (
     <Sheet title={title} onClose={async () => (await mayLeave()) && onClose()}>
-      <Text tone="muted">{describeMix(answer, syringe)}</Text>
+      <Text tone="muted">{describeMix(target ? mix : withTotal(mix, values), syringe)}</Text>
       {fitting.length ? (
         <FormField
           as={Select}
           form={form}
           name="vialId"
           label="Save to"
-          options={[NEW_VIAL, ...fitting.map(asVialOption)]}
+          options={[NEW_VIAL, ...vialOptions(fitting, vialId)]}
         />
       ) : null}
       {asks.peptide ? <FormField as={PeptidePicker} form={form} name="peptideId" /> : null}
@@ -80,11 +99,9 @@ export function SaveSheet({ title, answer, saved, vials, onSaved, onClose }) {
         />
       ) : null}
       {asks.blendName ? (
-        <FormField as={TextField} form={form} name="blendName" label="Blend name" />
+        <FormField as={TextField} form={form} name="name" label="Blend name" />
       ) : null}
-      {asks.total ? (
-        <FormField as={NumberField} form={form} name="total" field={totalField(mix)} />
-      ) : null}
+      {asks.total ? <TotalFields form={form} mix={mix} /> : null}
       <UnitsChange peptide={target?.peptide ?? peptides.get(peptideId)} mix={mix} />
       {asks.useBy ? (
         <FormField

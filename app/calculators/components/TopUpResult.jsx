@@ -2,14 +2,14 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { writeStrength } from '@/src/lib/draw/concentration';
 import { concentrationFact } from '@/src/lib/calculators/facts';
-import { Divider } from './Divider';
+import { Divider } from '@/components/ui/Divider';
 import { Headline } from './Headline';
 import { Waiting } from './ResultFrame';
 import { UnitsChange } from './UnitsChange';
 
-export function TopUpResult({ answer, peptide }) {
+export function TopUpResult({ answer, peptide, change }) {
   const { before, mix, added, plan } = answer;
-  if (!mix) return <Waiting answer={answer} />;
+  if (!mix) return <Waiting answer={answer} change={change} />;
   const { id, ...concentration } = concentrationFact(mix);
   return (
     <>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/Select';
-import { asVialOption } from '@/src/lib/calculators/saved-vials';
+import { vialOptions } from '@/src/lib/calculators/stocked-vials';
 
 /** Offers to fill a calculator from one of these saved vials; absent while there are none. */
 export function VialChooser({ vials, label, onChoose }) {
@@ -19,7 +19,7 @@ export function VialChooser({ vials, label, onChoose }) {
       {open ? (
         <OptionSheet
           title="Your vials"
-          options={vials.map(asVialOption)}
+          options={vialOptions(vials)}
           onChange={onChoose}
           onClose={() => setOpen(false)}
         />

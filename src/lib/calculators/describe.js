@@ -1,14 +1,14 @@
 import { writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
-import { writeConcentration, writeStrength } from '../draw/concentration';
+import { writeStrength } from '../draw/concentration';
 import { writeDrawInFull } from '../draw/syringes';
 import { countWarnings, writeDeadSpace, writeGivenDose } from '../draw/wording';
 
 /** Says that a label's figure is in use, and what the formula would have given. */
-export function describeLabel({ mix, byFormula }) {
+export function describeLabelInUse({ mix, byFormula }) {
   const used = `Using the label’s ${writeStrength(mix)}`;
   return byFormula && !byFormula.equals(mix.concentration)
-    ? `${used}, not amount ÷ diluent (${writeConcentration(byFormula, mix.unit)}).`
+    ? `${used}, not amount ÷ diluent (${writeStrength({ ...mix, concentration: byFormula, isStated: false })}).`
     : `${used}.`;
 }
 
@@ -27,18 +27,20 @@ export function describeWait({ missing, wrong }) {
 }
 
 /** What "Save to vial" is about to save, in one line. */
-export const describeMix = ({ mix, diluentMl }, syringe) =>
+export const describeMix = (mix, syringe) =>
   factLine(
     mix.total &&
-      diluentMl &&
-      `${writeTyped(mix.total, mix.unit)} in ${writeTyped(diluentMl, 'mL')}`,
+      (mix.diluentMl
+        ? `${writeTyped(mix.total, mix.unit)} in ${writeTyped(mix.diluentMl, 'mL')}`
+        : `A ${writeTyped(mix.total, mix.unit)} vial`),
     writeStrength(mix),
     `${syringe.name} syringe`,
     writeDeadSpace(mix.deadSpaceMl),
   );
 
 /** A result in one line, for where there is no room for its card. */
-export function summarise({ mix, plan, combined, added }, syringe) {
+export function summarise({ mix, plan, combined, added, doubt }, syringe) {
+  if (doubt) return doubt.title;
   const volumeMl = combined?.totalMl ?? plan?.volumeMl;
   const topUp = added && `Add ${added}`;
   if (!volumeMl) return mix ? factLine(topUp, writeStrength(mix)) : null;

@@ -1,26 +1,30 @@
 import { convert, partAmounts, stockUnit, wholeAmount } from '../draw/amounts';
-import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writerFor, writeStrength } from '../draw/concentration';
-import { writeDraw } from '../draw/syringes';
-import { writeHandy } from '../draw/wording';
+import { concentrationUnit, writeStrength } from '../draw/concentration';
+import { smallestStepMl, writeDraw } from '../draw/syringes';
+import { inLabelUnit, OTHER_MASS_UNIT, writeHandy } from '../draw/wording';
 
 /* A fact is a figure for the result card: {id, figure, caption}. */
 
-function perStep({ concentration, unit }, syringe) {
-  const stepMl = syringe.scale ? exact(1).div(syringe.perMl) : syringe.markMl;
+function perStep(mix, syringe) {
+  const stepMl = smallestStepMl(syringe);
+  const { amount, unit } = inLabelUnit(mix.concentration.mul(stepMl), mix);
   return {
     id: 'amount-per-unit',
-    figure: writeHandy(concentration.mul(stepMl), unit),
+    figure: writeDerived(amount, unit),
     caption: syringe.scale ? `Per ${syringe.scale} unit` : `Per ${writeDraw(stepMl, syringe)} mark`,
   };
 }
 
-export const concentrationFact = (mix) => ({
-  id: 'concentration',
-  figure: writeStrength(mix),
-  caption: mix.unit === 'mg' ? `or ${writerFor(mix)(mix.concentration, 'mg/mL')}` : 'Concentration',
-});
+/** The concentration in its label's unit unless another is given, then in the other unit of mass. */
+export function concentrationFact(mix, unit = concentrationUnit(mix)) {
+  const writeIn = (statedUnit) => writeStrength({ ...mix, statedUnit });
+  return {
+    id: 'concentration',
+    figure: writeIn(unit),
+    caption: unit === 'IU' ? 'Concentration' : `or ${writeIn(OTHER_MASS_UNIT[unit])}`,
+  };
+}
 
 function supplyFacts({ full, left, pricePerDose }, { unit, deadSpaceMl }) {
   // Its field is folded away, so the count has to say that dead space lowered it.
@@ -51,9 +55,12 @@ function supplyFacts({ full, left, pricePerDose }, { unit, deadSpaceMl }) {
   ].filter(Boolean);
 }
 
-/** The figures under a result, the concentration first. */
-export const factsOf = ({ mix, supply }, syringe) => [
-  concentrationFact(mix),
+/** The figures under a result, the concentration first. Reconstitution always leads with mcg/mL. */
+export const factsOf = ({ mix, supply, isMixing }, syringe) => [
+  concentrationFact(mix, concentrationUnit(isMixing ? { unit: mix.unit } : mix)),
+  ...(mix.form === 'liquid' && mix.total
+    ? [{ id: 'vial-total', figure: writeTyped(mix.total, mix.unit), caption: 'In the vial' }]
+    : []),
   perStep(mix, syringe),
   ...(supply ? supplyFacts(supply, mix) : []),
 ];

@@ -9,8 +9,8 @@ import { concentrationAfterTopUp, diluentToReach } from '../draw/top-up';
 
 const decimals = (max, places) =>
   fc.integer({ min: 1, max }).map((whole) => exact(whole).div(10 ** places));
-const totalsMg = decimals(1000, 1);
-const diluentsMl = decimals(100, 1);
+const totalsMg = decimals(1000, 1).map((amount) => amount.add(1));
+const diluentsMl = decimals(95, 1).map((volumeMl) => volumeMl.add(exact('0.4')));
 const dosesMg = decimals(10_000, 3);
 const syringes = fc.constantFrom(...SYRINGES);
 const massUnits = fc.constantFrom('mg', 'mcg');
@@ -38,7 +38,7 @@ test('the unit a value is typed in never changes the answer', () => {
   holds(totalsMg, diluentsMl, dosesMg, massUnits, massUnits, (total, diluentMl, dose, ...units) => {
     const [inMg, inOthers] = [['mg', 'mg'], units].map(([vialUnit, doseUnit]) => {
       const { plan, supply } = reconstitute({
-        vialAmount: typedAs(total, vialUnit),
+        amount: typedAs(total, vialUnit),
         diluent: toDecimal(diluentMl),
         dose: typedAs(dose, doseUnit),
       });

@@ -17,13 +17,15 @@ const onScales = (volumeMl) => ({
 function answerFor({ inputs, published, labelConcentrationDiffersFromFormula }) {
   const dose = inputs.dose ? `${inputs.dose} ${inputs.doseUnit}` : '';
   if (!inputs.vialAmount) {
-    return doseToDraw({ dose, concentration: `${inputs.concentrationMgPerMl} mg/mL` });
+    return doseToDraw({ dose, labelConcentration: `${inputs.concentrationMgPerMl} mg/mL` });
   }
   return reconstitute({
     dose,
-    vialAmount: `${inputs.vialAmount} ${inputs.vialUnit}`,
+    amount: `${inputs.vialAmount} ${inputs.vialUnit}`,
     diluent: String(inputs.diluentMl),
-    label: labelConcentrationDiffersFromFormula ? String(published.concentrationMgPerMl) : '',
+    labelConcentration: labelConcentrationDiffersFromFormula
+      ? String(published.concentrationMgPerMl)
+      : '',
   });
 }
 
@@ -55,7 +57,7 @@ test.each(examples)('$product: $inputs', (example) => {
 });
 
 test.each(examples.filter((example) => example.labelConcentrationDiffersFromFormula))(
-  '$product needs its label: amount ÷ diluent would be wrong',
+  '$product needs its labelConcentration: amount ÷ diluent would be wrong',
   (example) => {
     const { mix, byFormula } = answerFor(example);
     expect(byFormula.equals(mix.concentration)).toBe(false);

@@ -1,6 +1,6 @@
 import { partAmounts } from '../draw/amounts';
 import { writeDerived, writeTyped } from '../numbers/write';
-import { writeConcentration } from '../draw/concentration';
+import { writeStrength } from '../draw/concentration';
 import { BLANK_FINDER, solveDiluent } from './forms/diluent';
 import { BLANK_DRAW, solveCombined } from './forms/draw';
 import { BLANK_RECONSTITUTION } from './forms/reconstitution';
@@ -13,7 +13,7 @@ const syringe = syringeById(null);
 
 function shown({ mix, plan, supply }) {
   return {
-    concentration: writeConcentration(mix.concentration, mix.unit),
+    concentration: writeStrength(mix),
     dose: writeGivenDose(plan.dose),
     volume: writeDerived(plan.volumeMl, 'mL'),
     units: writeDraw(plan.volumeMl, plan.syringe),
@@ -28,8 +28,8 @@ function shown({ mix, plan, supply }) {
   };
 }
 
-const mixed = (vialAmount, diluent, dose, more, syringeId) =>
-  reconstitute({ vialAmount, diluent, dose, ...more }, syringeId);
+const mixed = (amount, diluent, dose, more, syringeId) =>
+  reconstitute({ amount, diluent, dose, ...more }, syringeId);
 
 test.each([
   [
@@ -66,12 +66,12 @@ test.each([
   ],
   ['5 mg', '2', '0.25 mcg', { units: '0.01 units', warnings: 'off-mark too-small unit-slip' }],
   ['5000 IU', '10', '125 IU', { concentration: '500 IU/mL', volume: '0.25 mL', units: '25 units' }],
-])('%s in %s mL, a dose of %s', (vialAmount, diluent, dose, expected) => {
-  expect(shown(mixed(vialAmount, diluent, dose))).toMatchObject({ warnings: '', ...expected });
+])('%s in %s mL, a dose of %s', (amount, diluent, dose, expected) => {
+  expect(shown(mixed(amount, diluent, dose))).toMatchObject({ warnings: '', ...expected });
 });
 
 test('a stated concentration', () => {
-  expect(shown(doseToDraw({ concentration: '10 mg/mL', dose: '12.5 mg' }))).toMatchObject({
+  expect(shown(doseToDraw({ labelConcentration: '10 mg/mL', dose: '12.5 mg' }))).toMatchObject({
     volume: '1.25 mL',
     units: '125 units',
     warnings: 'over-1-ml over-syringe',
@@ -92,7 +92,9 @@ test('IU and mass meet only through IU per mg', () => {
 });
 
 test('the label wins over amount ÷ diluent', () => {
-  expect(shown(mixed('11.6', '1.3', '1.28 mg', { label: '8' })).volume).toBe('0.16 mL');
+  expect(shown(mixed('11.6', '1.3', '1.28 mg', { labelConcentration: '8' })).volume).toBe(
+    '0.16 mL',
+  );
 });
 
 test('dead space lowers the count, and the price is spread over whole doses', () => {
@@ -102,13 +104,13 @@ test('dead space lowers the count, and the price is spread over whole doses', ()
 });
 
 test('a draw read back as a dose', () => {
-  expect(shown(drawToDose({ draw: '50', concentration: '5 mg/mL' })).dose).toBe('2.5 mg');
+  expect(shown(drawToDose({ draw: '50', labelConcentration: '5 mg/mL' })).dose).toBe('2.5 mg');
 });
 
 describe('how much diluent', () => {
   function find(texts, finder) {
     const form = typedInto(BLANK_RECONSTITUTION, texts);
-    const { powder } = reconstitute(texts);
+    const { label: powder } = reconstitute(texts);
     return solveDiluent(typedInto(BLANK_FINDER, finder), { form, powder, syringe });
   }
   const listed = ({ diluentMl, drawsMl }) => [
@@ -118,7 +120,7 @@ describe('how much diluent', () => {
 
   test('for three doses', () => {
     const otherDoses = [{ text: '5 mg' }, { text: '7.5 mg' }];
-    const { suggested } = find({ vialAmount: '30', dose: '2.5 mg' }, { otherDoses });
+    const { suggested } = find({ amount: '30', dose: '2.5 mg' }, { otherDoses });
     expect(suggested.options.map(listed)).toEqual([
       ['1.2', '10 units', '20 units', '30 units'],
       ['2.4', '20 units', '40 units', '60 units'],
@@ -126,7 +128,7 @@ describe('how much diluent', () => {
   });
 
   test('rounder volumes come first', () => {
-    const { suggested } = find({ vialAmount: '5', dose: '250' }, {});
+    const { suggested } = find({ amount: '5', dose: '250' }, {});
     expect(suggested.options.map((option) => listed(option)[0])).toEqual([
       '2',
       '1.2',
@@ -136,13 +138,13 @@ describe('how much diluent', () => {
   });
 
   test('where none is exact, the closest', () => {
-    const { suggested } = find({ vialAmount: '10', dose: '333' }, {});
+    const { suggested } = find({ amount: '10', dose: '333' }, {});
     expect(suggested.verdict).toBe('off-mark');
     expect(suggested.options.map(listed)).toEqual([['3', '9.99 units']]);
   });
 
   test('to make a dose a number of units', () => {
-    const { solved } = find({ vialAmount: '10', dose: '500' }, { goal: 'draw', wantedDraw: '20' });
+    const { solved } = find({ amount: '10', dose: '500' }, { goal: 'draw', wantedDraw: '20' });
     expect([writeDerived(solved.diluentMl), solved.overCapacity]).toEqual(['4', true]);
   });
 });
@@ -163,7 +165,7 @@ test('a dose of one part of a blend', () => {
 test('a top-up, by volume and to a concentration', () => {
   const topUp = (texts) =>
     solveTopUp(typedInto(BLANK_TOP_UP, { left: '3', concentration: '2500', ...texts }), syringe);
-  expect(writeConcentration(topUp({ added: '1' }).mix.concentration, 'mg')).toBe('≈ 1,364 mcg/mL');
+  expect(writeStrength(topUp({ added: '1' }).mix)).toBe('≈ 1,364 mcg/mL');
   expect(writeDerived(topUp({ by: 'concentration', wanted: '1000' }).addedMl)).toBe('1.8');
   expect(topUp({ by: 'concentration', wanted: '2500' }).refusal).toContain('can only lower');
 });
@@ -171,7 +173,9 @@ test('a top-up, by volume and to a concentration', () => {
 describe('several vials in one syringe', () => {
   const combine = (...draws) =>
     solveCombined(
-      draws.map(([dose, concentration]) => typedInto(BLANK_DRAW, { dose, concentration })),
+      draws.map(([dose, concentration]) =>
+        typedInto(BLANK_DRAW, { dose, labelConcentration: concentration }),
+      ),
       syringe,
       [],
     ).combined;
@@ -188,10 +192,12 @@ describe('several vials in one syringe', () => {
   });
 });
 
-test.each([{ diluent: '0' }, { vialAmount: '5,000' }, { price: 'free' }, { label: '8 mg' }])(
-  'bad input gives no result: %j',
-  (texts) => {
-    const answer = mixed('5', '2', '250', texts);
-    expect([answer.mix, answer.plan, answer.wrong.length]).toEqual([undefined, undefined, 1]);
-  },
-);
+test.each([
+  { diluent: '0' },
+  { amount: '5,000' },
+  { price: 'free' },
+  { labelConcentration: '8 mg' },
+])('bad input gives no result: %j', (texts) => {
+  const answer = mixed('5', '2', '250', texts);
+  expect([answer.mix, answer.plan, answer.wrong.length]).toEqual([undefined, undefined, 1]);
+});

@@ -1,13 +1,8 @@
-import { shareOfBlend } from '../draw/amounts';
-
-/** Whether a peptide's parts are in the same proportions, and order, as a calculated blend's. */
-export const isSameBlend = (parts, peptideParts) =>
-  parts.length === peptideParts?.length &&
-  parts.every((_, index) => shareOfBlend(parts, index).equals(shareOfBlend(peptideParts, index)));
+import { isSameBlend } from '../peptides/blends';
 
 const isFullyTyped = (parts) => parts?.length > 0 && parts.every((part) => part.amount);
 
-/** A mix can go only on a vial of the same labelled amount, where the mix states one. */
+/** A mix can go only on a vial of the same labelled amount and blend, where the mix states them. */
 export const canHold = (vialMix, mix) =>
   vialMix.unit === mix.unit &&
   (!mix.total || mix.total.equals(vialMix.total)) &&

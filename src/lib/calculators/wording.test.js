@@ -15,12 +15,12 @@ const topUp = (texts) => solveTopUp(typedInto(BLANK_TOP_UP, texts), syringe);
 describe('what was typed keeps every digit', () => {
   test.each([
     [
-      reconstitute({ vialAmount: '5.43219', diluent: '2', dose: '0.12345 mg' }),
+      reconstitute({ amount: '5.43219', diluent: '2', dose: '0.12345 mg' }),
       ['5.43219 mg = 5,432.19 mcg', '0.12345 mg = 123.45 mcg', '5,432.19 mcg ÷ 123.45 mcg = 44'],
     ],
-    [doseToDraw({ dose: '250', concentration: '3333,33' }), ['250 mcg ÷ 3,333.33 mcg/mL ≈']],
+    [doseToDraw({ dose: '250', labelConcentration: '3333,33' }), ['250 mcg ÷ 3,333.33 mcg/mL ≈']],
     [
-      drawToDose({ draw: '12.345', concentration: '1000' }),
+      drawToDose({ draw: '12.345', labelConcentration: '1000' }),
       ['12.345 units ÷ 100 units per mL = 0.12345 mL', '12.345 units is between'],
     ],
     [
@@ -28,7 +28,7 @@ describe('what was typed keeps every digit', () => {
       ['3,000.1 mcg ÷ 2,500.5 mcg/mL', '+ 1.00005 mL'],
     ],
     [
-      reconstitute({ vialAmount: '5', diluent: '0.5', dose: '5.0001 mg' }),
+      reconstitute({ amount: '5', diluent: '0.5', dose: '5.0001 mg' }),
       ['This dose takes 5.0001 mg. The vial holds only 5 mg.'],
     ],
   ])('in the working and its warnings, case %#', (answer, pieces) => {
@@ -45,15 +45,15 @@ describe('what was typed keeps every digit', () => {
       wanted: '1234.5',
     });
     expect(factsOf(diluted, syringe)[0].figure).toBe('1,234.5 mcg/mL');
-    const labelled = reconstitute({ vialAmount: '5', label: '1.2345' });
-    expect(describeMix(labelled, syringe)).toContain('1,234.5 mcg/mL');
+    const labelled = reconstitute({ amount: '5', labelConcentration: '1.2345' });
+    expect(describeMix(labelled.mix, syringe)).toContain('1.2345 mg/mL');
   });
 });
 
 test('the diluent finder cautions against a dose that is more than the vial', () => {
-  const texts = { vialAmount: '2', dose: '2.5 mg' };
+  const texts = { amount: '2', dose: '2.5 mg' };
   const form = typedInto(BLANK_RECONSTITUTION, texts);
-  const found = solveDiluent(BLANK_FINDER, { form, powder: reconstitute(texts).powder, syringe });
+  const found = solveDiluent(BLANK_FINDER, { form, powder: reconstitute(texts).label, syringe });
   expect(describeDiluents(found, syringe)).toMatchObject({
     cautions: ['2.5 mg takes more than the whole vial. Check the dose and its unit.'],
     echo: 'Diluent: 0.8 mL · 1 warning',
@@ -61,6 +61,6 @@ test('the diluent finder cautions against a dose that is more than the vial', ()
 });
 
 test('an empty field asks for no IU per mg', () => {
-  expect(reconstitute({ vialAmount: '5000 IU', diluent: '10' }).missing).toEqual(['Dose']);
+  expect(reconstitute({ amount: '5000 IU', diluent: '10' }).missing).toEqual(['Dose']);
   expect(doseToDraw({ dose: '125 IU' }).missing).toEqual(['Concentration']);
 });

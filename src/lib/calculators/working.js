@@ -5,13 +5,13 @@ import { concentrationUnit, writerFor, writeStrength } from '../draw/concentrati
 import { fits, nameScale, writeDraw, writeDrawInFull } from '../draw/syringes';
 import { DISCLAIMER, isAsTyped, writeGivenDose, writeHandy } from '../draw/wording';
 
-/* The working is a list of steps, {title, text}. Mass is worked in mcg, as concentrations are. */
+/* The working is a list of steps, {title, text}. Mass is worked in the concentration's unit. */
 
-const writeStock = (amount, unit, write = writeDerived) =>
-  write(convert(amount, unit, concentrationUnit({ unit })), concentrationUnit({ unit }));
-const writeTotal = (mix) => writeStock(mix.total, mix.unit, writeTyped);
+const writeStock = (amount, mix, write = writeDerived) =>
+  write(convert(amount, mix.unit, concentrationUnit(mix)), concentrationUnit(mix));
+const writeTotal = (mix) => writeStock(mix.total, mix, writeTyped);
 const writeAmount = (plan) =>
-  writeStock(plan.amount, plan.mix.unit, isAsTyped(plan) ? writeTyped : writeDerived);
+  writeStock(plan.amount, plan.mix, isAsTyped(plan) ? writeTyped : writeDerived);
 const isRounded = (text) => text.startsWith('≈');
 const term = (text) => (isRounded(text) ? `(${text})` : text);
 const equation = (left, right) => `${left} ${isRounded(right) ? '' : '= '}${right}`;
@@ -21,6 +21,19 @@ const writeReading = ({ value, unit }) => writeTyped(value, unit);
 
 export const statedConcentrationStep = (title, reading, mix) =>
   step(title, reading ? restate(writeReading(reading), writeStrength(mix)) : writeStrength(mix));
+
+/** From a liquid's label to its concentration, and to its total where the volume is known. */
+export function liquidSteps(mix) {
+  const { concentration, statedPerMl, total } = mix;
+  const strength = writeStrength(mix);
+  const perVolume = () =>
+    `${writeStock(concentration.mul(statedPerMl), mix, writeTyped)} ÷ ${writeTyped(statedPerMl, 'mL')}`;
+  const timesVolume = () => `${term(strength)} × ${writeTyped(total.div(concentration), 'mL')}`;
+  return [
+    step('Concentration, from the label', statedPerMl ? equation(perVolume(), strength) : strength),
+    total && step('In the vial', equation(timesVolume(), writeTotal(mix))),
+  ].filter(Boolean);
+}
 
 /** From the readings of what is in the vial (`contents`), and its diluent or label. */
 export function mixingSteps({ contents, diluent, label, mix }) {
@@ -90,7 +103,7 @@ function readBackSteps(plan) {
 
 function supplySteps(plan, { full, left, price, pricePerDose }) {
   const { mix, amount, cost } = plan;
-  const each = cost.gt(amount) ? writeStock(cost, mix.unit) : writeAmount(plan);
+  const each = cost.gt(amount) ? writeStock(cost, mix) : writeAmount(plan);
   const division = (available, { count, leftOver }) =>
     `${term(available)} ÷ ${term(each)} = ${writeTyped(count, 'doses')}` +
     (leftOver.gt(0) ? `, with ${writeHandy(leftOver, mix.unit)} left over` : '');
@@ -100,7 +113,7 @@ function supplySteps(plan, { full, left, price, pricePerDose }) {
   return [
     cost.gt(amount) && step('Each draw, with dead space', equation(withDeadSpace(), each)),
     full && step('Doses per vial', division(writeTotal(mix), full)),
-    left && step('Doses left', division(writeStock(mix.left, mix.unit), left)),
+    left && step('Doses left', division(writeStock(mix.left, mix), left)),
     pricePerDose && step('Cost per dose', equation(sharedPrice(), writeDerived(pricePerDose))),
   ];
 }
@@ -120,11 +133,14 @@ export const combinedSteps = ({ pulls }) =>
   );
 
 export function topUpSteps({ before, addedMl, added, mix }) {
-  const left = term(writeStock(before.left, mix.unit, writerFor(before)));
+  const left = term(writeStock(before.left, mix, writerFor(before)));
   const volumeMl = before.left.div(before.concentration);
   const [was, now] = [volumeMl, volumeMl.add(addedMl)].map((ml) => writeDerived(ml, 'mL'));
   return [
-    step('Liquid left', equation(`${left} ÷ ${term(writeStrength(before))}`, was)),
+    step(
+      'Liquid left',
+      equation(`${left} ÷ ${term(writeStrength({ ...before, statedUnit: mix.statedUnit }))}`, was),
+    ),
     step('After the top-up', equation(`${term(was)} + ${term(added)}`, now)),
     step('New concentration', equation(`${left} ÷ ${term(now)}`, writeStrength(mix))),
   ];

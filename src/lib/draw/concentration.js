@@ -1,4 +1,4 @@
-import { convert } from './amounts';
+import { convert, stockUnit } from './amounts';
 import { exact, exactOrNull } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 
@@ -18,6 +18,10 @@ export const strengthOf = ({ unit, concentration, statedUnit = null, topUps }) =
   statedUnit,
   isStated: Boolean(statedUnit) && !topUps?.length,
 });
+
+/** The `statedUnit` of a typed concentration, in a mix that is counted in `unit`. */
+export const statedUnitOf = (reading, unit) =>
+  stockUnit(reading.unit) === unit ? reading.unit.replace('/mL', '') : unit;
 
 /** The unit per mL in which a concentration is shown: the label's, or else mcg or IU. */
 export const concentrationUnit = ({ unit, statedUnit }) =>

@@ -207,6 +207,21 @@ export function doubtAbout(figures, confirmed, vial) {
   return open.find(({ code }) => !settled[code]) ?? null;
 }
 
+/**
+ * A doubt as a form asks it: each choice has the `changes` that it makes to the form's values.
+ * `changesFor(choice)` gives those of a choice that mends the figures.
+ */
+export const askedInPlace = (doubt, { confirmed }, changesFor) =>
+  doubt && {
+    ...doubt,
+    choices: doubt.choices.map((choice) => ({
+      ...choice,
+      changes: choice.figures
+        ? changesFor(choice)
+        : { confirmed: { ...confirmed, [doubt.code]: true } },
+    })),
+  };
+
 /** For an action: asks about each doubt in turn, and gives the figures as the user meant them. */
 export function settleFigures(answers, figures, vial) {
   const doubt = doubtAbout(figures, answers, vial);

@@ -3,7 +3,8 @@ import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber, withUnit } from '../numbers/read';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { convert, stockUnit, valueIn } from './amounts';
-import { concentrationOf, strengthOf, writeStrength } from './concentration';
+import { concentrationOf, statedUnitOf, strengthOf, writeStrength } from './concentration';
+import { askedInPlace, doubtAbout } from './doubts';
 import { nameScale, smallestStepMl, writeDraw } from './syringes';
 import { inLabelUnit } from './wording';
 
@@ -49,11 +50,10 @@ function readLiquid(read) {
 
 function readPowder(read, iuPerMg) {
   const [amount, stated] = [read('amount'), read('labelConcentration')];
-  const unit = stockUnit(amount.unit);
+  const isStated = stated.status !== 'empty';
+  const unit = stockUnit((isStated && amount.status === 'empty' ? stated : amount).unit);
   const total = valueIn(amount, unit);
   const diluentMl = read('diluent').value;
-  const isStated = stated.status !== 'empty';
-  const statedUnit = stockUnit(stated.unit) === unit ? stated.unit.replace('/mL', '') : unit;
   return {
     form: 'powder',
     unit,
@@ -63,9 +63,9 @@ function readPowder(read, iuPerMg) {
       ? valueIn(stated, unit, iuPerMg)
       : concentrationOf({ total, diluentMl }),
     diluentMl,
-    statedUnit: isStated ? statedUnit : null,
+    statedUnit: isStated ? statedUnitOf(stated, unit) : null,
     statedPerMl: null,
-    amountUnit: amount.unit,
+    amountUnit: total ? amount.unit : unit,
   };
 }
 
@@ -96,11 +96,23 @@ export function labelValues(figures) {
 }
 
 /** The fields that differ between two sets of figures. The rest stay as they were typed. */
-export function labelChanges(before, after) {
+function labelChanges(values, before, after) {
   const [was, now] = [before, after].map(labelValues);
   const differs = ([name, value]) => JSON.stringify(value) !== JSON.stringify(was[name]);
-  return Object.fromEntries(Object.entries(now).filter(differs));
+  const changes = Object.fromEntries(Object.entries(now).filter(differs));
+  if (!after.parts) return changes;
+  const parts = values.parts.map((part, index) => ({
+    ...part,
+    amount: withUnit(part.amount, after.parts[index].unit, FIELDS.partAmount),
+  }));
+  return { ...changes, amount: values.amount, parts };
 }
+
+/** The question that a form's label `values` raise, if any, with the changes that answer it. */
+export const doubtAboutLabel = (values, figures, vial) =>
+  askedInPlace(doubtAbout(figures, values.confirmed, vial), values, (choice) =>
+    labelChanges(values, figures, choice.figures),
+  );
 
 /** A strength typed with its volume, as in "2.5 mg/0.5 mL", fills in that volume. */
 export function withStrength(strength) {

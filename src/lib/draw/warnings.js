@@ -8,22 +8,9 @@ import { isAsTyped, OTHER_MASS_UNIT, writeGivenDose, writeHandy, writePercent } 
 const LEAST_ML = exact('0.02');
 const MOST_ML = exact(1);
 const MARK_TOLERANCE = exact('0.05');
-const MOST_MG_PER_ML = 100;
-
-const fixOf = (field, value, unit) => ({
-  field,
-  unit,
-  label: `Did you mean ${writeTyped(value, unit)}?`,
-});
 
 const isUsualSize = (volumeMl) => volumeMl.gte(LEAST_ML) && volumeMl.lte(MOST_ML);
 const exceedsVial = (cost, mix) => (mix.left ?? mix.total)?.lt(cost) ?? false;
-
-/** Labels give mg/mL and the field starts in mcg/mL, so a small figure there may be the slip. */
-function concentrationFixes({ stated }) {
-  if (stated?.unit !== 'mcg/mL' || stated.value.gte(MOST_MG_PER_ML)) return [];
-  return [fixOf('concentration', stated.value, 'mg/mL')];
-}
 
 function unitSlip({ dose, mix, volumeMl }) {
   const unit = OTHER_MASS_UNIT[dose.unit];
@@ -36,7 +23,7 @@ function unitSlip({ dose, mix, volumeMl }) {
   return {
     message: `Check ${suspects}: ${writeGivenDose(dose)} makes a very ${size} draw, and 1 mg is 1,000 mcg.`,
     // One tap may lower a draw a thousandfold, but never raise it.
-    fixes: unit === 'mcg' ? [...concentrationFixes(mix), fixOf('dose', dose.amount, unit)] : [],
+    fix: unit === 'mcg' ? { unit, label: `Did you mean ${writeTyped(dose.amount, unit)}?` } : null,
   };
 }
 

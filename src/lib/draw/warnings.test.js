@@ -41,10 +41,8 @@ describe('a slip between mg and mcg', () => {
   const slipIn = (...inputs) => plan(...inputs).warnings.find(({ code }) => code === 'unit-slip');
 
   test('offers a fix only where it lowers the dose', () => {
-    expect(slipIn('250', 'mg').fixes).toEqual([
-      { label: 'Did you mean 250 mcg?', field: 'dose', unit: 'mcg' },
-    ]);
-    expect(slipIn('0.25', 'mcg').fixes).toEqual([]);
+    expect(slipIn('250', 'mg').fix).toEqual({ label: 'Did you mean 250 mcg?', unit: 'mcg' });
+    expect(slipIn('0.25', 'mcg').fix).toBeNull();
   });
 
   test('is not suspected when the other unit would empty the vial', () => {

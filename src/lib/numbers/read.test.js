@@ -135,7 +135,73 @@ describe('for any input', () => {
     );
   });
 
-  test('a value that no text can hold leaves the field blank rather than rounded', () => {
-    expect(entryOf(exact('10/3'), 'mg').text).toBe('');
+  test('a value that no text can hold stays exact until its text or unit is changed', () => {
+    const entry = entryOf('7/3', 'mg');
+    expect(entry.text).toBe('2.333');
+    expect(readNumber(entry, FIELDS.dose).value).toEqual(exact('7/3'));
+    const switched = withUnit(entry, 'mcg', FIELDS.dose);
+    expect(readNumber(switched, FIELDS.dose).value).toEqual(exact('2.333'));
   });
+});
+
+describe('a strength as it is printed', () => {
+  test.each([
+    ['10 mg/mL', '10', 'mg', '1'],
+    ['2.5 mg/0.5 mL', '2.5', 'mg', '0.5'],
+    ['2,5MG / 0,5ML', '2.5', 'mg', '0.5'],
+    ['250 µg per .5 cc', '250', 'mcg', '0.5'],
+    ['10000 IU/10 mL', '10000', 'IU', '10'],
+  ])('"%s" is %s %s per %s mL', (text, amount, unit, perMl) => {
+    expect(read(text, FIELDS.strength)).toEqual({
+      status: 'ok',
+      value: exact(amount),
+      unit,
+      perMl: exact(perMl),
+    });
+    expect(read(text, FIELDS.concentration)).toEqual({
+      status: 'ok',
+      value: exact(amount).div(perMl),
+      unit: `${unit}/mL`,
+    });
+  });
+
+  test.each([
+    '5 mg/0 mL',
+    '5 mg/1,000 mL',
+    '5 mg/1.2.3 mL',
+    '5 mg/. mL',
+    '100 units/mL',
+    '5 mg/2 kg',
+    '5 mg/0.5',
+  ])('"%s" is an error', (text) => {
+    expect(
+      [FIELDS.strength, FIELDS.concentration].map((field) => read(text, field).status),
+    ).toEqual(['error', 'error']);
+  });
+
+  test('keeps its volume through a question and a change of unit', () => {
+    const { choices } = read('2,500 mcg/0.5 mL', FIELDS.concentration);
+    expect(choices.map((text) => read(text, FIELDS.concentration).value)).toEqual([
+      exact(5000),
+      exact(5),
+    ]);
+    const switched = withUnit({ text: '2.5 mcg/0.5 mL' }, 'mg/mL', FIELDS.concentration);
+    expect(readNumber(switched, FIELDS.concentration)).toMatchObject({
+      value: exact(5),
+      unit: 'mg/mL',
+    });
+  });
+
+  test('is no amount of powder', () => {
+    expect(read('2.5 mg/0.5 mL', FIELDS.vialAmount).message).toContain('is a concentration');
+  });
+});
+
+test('a length of time takes weeks', () => {
+  const length = { label: 'Length', units: ['weeks', 'days'] };
+  expect(['4 wks', '10d', '3'].map((text) => read(text, length).unit)).toEqual([
+    'weeks',
+    'days',
+    'weeks',
+  ]);
 });

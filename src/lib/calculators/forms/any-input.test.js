@@ -25,12 +25,16 @@ const strengths = entries('mcg/mL', 'mg/mL', 'IU/mL');
 const part = fc.record({ name: fc.constant(''), amount: entries('mcg', 'mg') });
 
 const typed = fc.record({
-  vialAmount: amounts,
-  dose: amounts,
+  amount: amounts,
+  dose: entries('mcg', 'mg', 'IU', 'units', 'mL'),
+  form: fc.constantFrom('powder', 'liquid'),
+  strength: amounts,
+  strengthPer: entries('mL'),
+  liquid: optional(entries('mL')),
   left: amounts,
   concentration: strengths,
   wanted: strengths,
-  label: optional(strengths),
+  labelConcentration: optional(strengths),
   diluent: entries('mL'),
   added: entries('mL'),
   deadSpace: optional(entries('mL')),
@@ -44,19 +48,33 @@ const typed = fc.record({
   goal: fc.constantFrom('marks', 'draw'),
 });
 
-test('whatever is typed, every calculator gives a result or says why not', () => {
+/** Answers each question that a solver raises, as `picks` say, and gives the form and its answer. */
+function answered(solve, form, picks) {
+  const answer = solve(form);
+  if (!answer.doubt) return { form, answer };
+  // Confirming always ends a question, so it is taken once the picks run out.
+  const { choices } = answer.doubt;
+  const { changes } = picks.length ? choices[picks[0] % choices.length] : choices.at(-1);
+  return answered(solve, { ...form, ...changes }, picks.slice(1));
+}
+
+test('whatever is typed and answered, every calculator gives a result or says why not', () => {
   const blanks = { ...BLANK_RECONSTITUTION, ...BLANK_DRAW, ...BLANK_TOP_UP, ...BLANK_FINDER };
+  const picking = fc.array(fc.nat(2), { maxLength: 3 });
   fc.assert(
-    fc.property(typed, fc.constantFrom(...SYRINGES), (fields, syringe) => {
-      const form = { ...blanks, ...fields };
+    fc.property(typed, fc.constantFrom(...SYRINGES), picking, (fields, syringe, picks) => {
+      const start = { ...blanks, ...fields };
       const solvers = [solveReconstitution, solveDoseToDraw, solveDrawToDose, solveTopUp];
-      const answers = solvers.map((solve) => solve(form, syringe));
-      for (const answer of [...answers, solveCombined([form, form], syringe, [])]) {
+      const ends = solvers.map((solve) => answered((form) => solve(form, syringe), start, picks));
+      const combined = solveCombined([ends[1].form, ends[1].form], syringe, []);
+      for (const answer of [...ends.map((end) => end.answer), combined]) {
         expect(summarise(answer, syringe) ?? describeWait(answer)).toEqual(expect.any(String));
         if (answer.mix) expect(factsOf(answer, syringe)[0].id).toBe('concentration');
-        if (answer.plan) expect(handOverToLog(answer.plan, null).params.amount).toMatch(/^[\d.]+$/);
+        if (answer.plan) expect(handOverToLog(answer.plan).amount).toMatch(/^[\d./]+$/);
       }
-      const found = solveDiluent(form, { form, powder: answers[0].powder, syringe });
+      const find = (form) =>
+        solveDiluent(form, { form, powder: solveReconstitution(form, syringe).label, syringe });
+      const { answer: found } = answered(find, { ...start, form: 'powder' }, picks);
       const words = found.doses ? describeDiluents(found, syringe).summary : describeWait(found);
       expect(words).toEqual(expect.any(String));
     }),

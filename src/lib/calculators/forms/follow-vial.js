@@ -13,12 +13,16 @@ import { BLANK_TOP_UP } from './top-up';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
-const noteGone = (form, { peptide }) => ({ ...form, vialId: null, goneVial: peptide.name });
+const noteGone = (form, { peptide }) => ({
+  ...form,
+  vialId: null,
+  unstocked: { peptide, note: 'This vial is now empty or removed.' },
+});
 
 /** Takes over each field that the vial changed, and all the `mixFields` if its mix changed. */
 function refill(form, before, after, { blankForm, fill, mixFields, keepsMix }) {
   if (after.vial.peptideId !== before.vial.peptideId) return fill(after, form);
-  const [was, now] = [before, after].map((saved) => fill({ ...saved, usual: null }, blankForm));
+  const [was, now] = [before, after].map((stocked) => fill({ ...stocked, usual: null }, blankForm));
   const changed = Object.keys(now).filter((name) => !isSame(was[name], now[name]));
   const isRemixed =
     after.vial.concentration !== before.vial.concentration ||
@@ -37,25 +41,34 @@ const follower = (kind) => (form, before, after) =>
 export const followDraw = follower({
   blankForm: BLANK_DRAW,
   fill: drawFromVial,
-  mixFields: ['vialAmount', 'concentration'],
+  mixFields: ['form', 'amount', 'labelConcentration', 'strength', 'liquid'],
 });
 
 export const followTopUp = follower({
   blankForm: BLANK_TOP_UP,
   fill: topUpFromVial,
   // Left in place, they would make the same top-up a second time.
-  mixFields: ['added', 'wanted'],
+  mixFields: ['added', 'wanted', 'confirmed'],
 });
 
 export function followReconstitution(form, before, after) {
-  const { powder, mix } = solveReconstitution(form, syringeById(null));
+  const { label, mix } = solveReconstitution(form, syringeById(null));
   // With another labelled amount typed, the figures are no longer this vial's.
-  if (!canHold(before.mix, powder)) return form;
+  if (!canHold(before.mix, label)) return form;
   if (!after) return noteGone(form, before);
   return refill(form, before, after, {
     blankForm: BLANK_RECONSTITUTION,
     fill: reconstitutionFromVial,
-    mixFields: ['vialAmount', 'parts', 'diluent', 'label'],
+    mixFields: [
+      'form',
+      'amount',
+      'parts',
+      'diluent',
+      'labelConcentration',
+      'strength',
+      'strengthPer',
+      'liquid',
+    ],
     // What was typed stays as typed when it is what the vial now holds.
     keepsMix: Boolean(mix) && isInVial(after.mix, mix),
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { exact, toExactText } from '../../numbers/exact';
 import { syringeById } from '../../draw/syringes';
-import { savedVial } from '../testing/saved';
+import { stockedVial } from '../testing/stocked';
 import { typedInto } from '../testing/typed';
 import { BLANK_DRAW, solveDoseToDraw } from './draw';
 import { followDraw, followReconstitution, followTopUp } from './follow-vial';
@@ -10,8 +10,8 @@ import { BLANK_RECONSTITUTION, solveReconstitution } from './reconstitution';
 import { BLANK_TOP_UP } from './top-up';
 
 const syringe = syringeById(null);
-const before = savedVial();
-const remixed = savedVial({ diluentMl: '1', concentration: '5' });
+const before = stockedVial();
+const remixed = stockedVial({ diluentMl: '1', concentration: '5' });
 
 const vials = fc
   .record({
@@ -22,7 +22,7 @@ const vials = fc
     deadSpaceMl: fc.constantFrom(null, '0.084'),
   })
   .map(({ stated, ...vial }) =>
-    savedVial({
+    stockedVial({
       ...vial,
       concentration: stated ?? toExactText(exact(vial.total).div(vial.diluentMl)),
     }),
@@ -51,28 +51,35 @@ describe('reconstitution', () => {
   const typed = (texts) => typedInto({ ...BLANK_RECONSTITUTION, vialId: 'v' }, texts);
 
   test.each([
-    ['a dose is logged', { vialAmount: '5', diluent: '3' }, savedVial({ balance: '4' })],
-    ['its own mix is saved', { vialAmount: '5000 mcg', diluent: '1,0' }, remixed],
-    ['it states another vial', { vialAmount: '10', diluent: '3' }, remixed],
+    ['a dose is logged', { amount: '5', diluent: '3' }, stockedVial({ balance: '4' })],
+    ['its own mix is saved', { amount: '5000 mcg', diluent: '1,0' }, remixed],
+    ['it states another vial', { amount: '10', diluent: '3' }, remixed],
   ])('keeps what was typed when %s', (_, texts, after) => {
     expect(followReconstitution(typed(texts), before, after)).toEqual(typed(texts));
   });
 });
 
 test('a concentration hidden behind a vial does not come back when the vial goes', () => {
-  const form = typedInto({ ...BLANK_DRAW, vialId: 'v' }, { dose: '300', concentration: '2500' });
+  const form = typedInto(
+    { ...BLANK_DRAW, vialId: 'v' },
+    { dose: '300', labelConcentration: '2500' },
+  );
   const followed = followDraw(form, before, null);
-  expect(followed).toMatchObject({ vialId: null, goneVial: 'Sample', dose: { text: '300' } });
+  expect(followed).toMatchObject({
+    vialId: null,
+    unstocked: { peptide: { name: 'Sample' } },
+    dose: { text: '300' },
+  });
   expect(solveDoseToDraw(followed, syringe).missing).toEqual(['Concentration']);
 });
 
 test('a usual dose goes when the vial turns out to hold another peptide', () => {
-  const after = { ...savedVial({ peptideId: 'other' }), usual: null };
+  const after = { ...stockedVial({ peptideId: 'other' }), usual: null };
   expect(followDraw(drawFromVial(before, BLANK_DRAW), before, after).dose.text).toBe('');
 });
 
 test('a top-up that was made is not offered a second time', () => {
   const form = typedInto(topUpFromVial(before, BLANK_TOP_UP), { added: '1' });
-  const after = savedVial({ concentration: '5/3', topUps: [{}] });
+  const after = stockedVial({ concentration: '5/3', topUps: [{}] });
   expect(followTopUp(form, before, after).added.text).toBe('');
 });

@@ -1,8 +1,7 @@
 import { crossesIu } from '../../draw/amounts';
+import { isVolume, readDose } from '../../draw/dose-entry';
 import { FIELDS } from '../../numbers/fields';
-import { readNumber } from '../../numbers/read';
-
-export const blank = (unit) => ({ text: '', unit });
+import { blank, readNumber } from '../../numbers/read';
 
 /**
  * Reads a form field by field. Each call gives the reading, with a null `value` unless it is good,
@@ -11,8 +10,7 @@ export const blank = (unit) => ({ text: '', unit });
 export function formReader() {
   const missing = [];
   const wrong = [];
-  function read(entry, field, isNeeded) {
-    const reading = readNumber(entry, field);
+  function note(reading, field, isNeeded = true) {
     if (reading.status === 'empty' && isNeeded) missing.push(field.label);
     if (reading.status === 'error' || reading.status === 'ambiguous') wrong.push(field.label);
     return reading;
@@ -20,8 +18,9 @@ export function formReader() {
   return {
     missing,
     wrong,
-    needed: (entry, field) => read(entry, field, true),
-    optional: (entry, field) => read(entry, field, false),
+    note,
+    needed: (entry, field) => note(readNumber(entry, field), field),
+    optional: (entry, field) => note(readNumber(entry, field), field, false),
     isComplete: () => !missing.length && !wrong.length,
   };
 }
@@ -33,17 +32,31 @@ export function askForIuPerMg(reader, form, units, field = FIELDS.iuPerMg) {
   return isNeeded;
 }
 
-/** The units of those readings that have anything typed. An empty field asks for no IU per mg. */
+/** The units of amount in these readings. An empty field or a volume asks for no IU per mg. */
 export const unitsOf = (...readings) =>
-  readings.filter(({ status }) => status !== 'empty').map(({ unit }) => unit);
+  readings
+    .filter(({ status, unit }) => status !== 'empty' && !isVolume(unit))
+    .map(({ unit }) => unit);
 
-/** A reading as a dose from this mix. Only a blend has parts for it to be of. */
-export const givenDose = ({ value, unit }, form, { parts }) => ({
+const partOf = (form, mix) => (mix?.parts?.length ? form.dosePart : null);
+
+/** The dose in a reading of an amount. Only a blend has parts for it to be of. */
+export const givenDose = ({ value, unit }, form, mix) => ({
   amount: value,
   unit,
-  part: parts?.length ? form.dosePart : null,
-  peptideId: form.dosePeptideId,
+  part: partOf(form, mix),
 });
+
+/** Reads a form's dose, which may also be typed in units or mL of the `mix`. */
+export const readDoseOrDraw = (reader, form, { mix, syringe }, field = FIELDS.doseOrDraw) =>
+  reader.note(readDose(form.dose, { mix, syringe, part: partOf(form, mix) }, field), field);
+
+/** Reads a liquid's strength and the volume that it is per, and gives the first reading. */
+export function readStrength(reader, form, fields = FIELDS) {
+  const strength = reader.needed(form.strength, fields.strength);
+  reader.needed(form.strengthPer, fields.strengthPer);
+  return strength;
+}
 
 export const NO_EXTRAS = { iuPerMg: blank(), deadSpace: blank('mL'), price: blank() };
 

@@ -1,30 +1,30 @@
 import { stockUnit, valueIn } from '../../draw/amounts';
+import { concentrationOf } from '../../draw/concentration';
+import { doubtAboutLabel, labelValues, readLabel } from '../../draw/label';
+import { planDraw } from '../../draw/plan';
 import { BLEND_PARTS } from '../../limits';
 import { sum } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
-import { concentrationOf } from '../../draw/concentration';
-import { planDraw } from '../../draw/plan';
+import { blank } from '../../numbers/read';
 import { canHold } from '../vial-match';
-import { mixingSteps } from '../working';
+import { liquidSteps, mixingSteps } from '../working';
 import { drawAnswer } from './answer';
 import {
   askForIuPerMg,
-  blank,
   formReader,
-  givenDose,
   NO_EXTRAS,
+  readDoseOrDraw,
   readExtras,
+  readStrength,
   unitsOf,
 } from './reader';
 
 export const BLANK_PART = { name: '', amount: blank('mg') };
 
 export const BLANK_RECONSTITUTION = {
+  ...labelValues(),
   vialId: null,
-  vialAmount: blank('mg'),
-  diluent: blank('mL'),
   dose: blank('mcg'),
-  label: blank('mg/mL'),
   parts: null,
   dosePart: null,
   ...NO_EXTRAS,
@@ -34,61 +34,75 @@ const partName = ({ name }, index) => name.trim() || `Part ${index + 1}`;
 
 export const partField = (index) => ({ ...FIELDS.partAmount, label: `Part ${index + 1} amount` });
 
-/** The powder: one labelled amount, or the parts of a blend. `total` is null until all are read. */
-export function readContents(reader, form) {
-  const contents = form.parts?.map((part, index) =>
-    reader.needed(part.amount, partField(index)),
-  ) ?? [reader.needed(form.vialAmount, FIELDS.vialAmount)];
-  const unit = stockUnit(contents[0].unit);
-  const amounts = contents.map((reading) => valueIn(reading, unit));
+/**
+ * Reads the powder: one labelled amount, or the parts of a blend. `amount` is their total as one
+ * reading, whose value is null until all are read.
+ */
+export function readPowder(reader, form) {
+  if (!form.parts) {
+    const amount = reader.needed(form.amount, FIELDS.vialAmount);
+    return { contents: [amount], amount, parts: null };
+  }
+  const contents = form.parts.map((part, index) => reader.needed(part.amount, partField(index)));
+  const parts = contents.map((reading, index) => ({
+    name: partName(form.parts[index], index),
+    amount: valueIn(reading, stockUnit(reading.unit)),
+    unit: reading.unit,
+  }));
+  const amounts = parts.map(({ amount }) => amount);
+  const value = amounts.every(Boolean) ? sum(amounts) : null;
+  return { contents, amount: { value, unit: 'mg' }, parts };
+}
+
+function readMixing(reader, form, iuPerMg) {
+  const { contents, amount, parts } = readPowder(reader, form);
+  const label = reader.optional(form.labelConcentration, FIELDS.labelConcentration);
+  const diluent = (label.value ? reader.optional : reader.needed)(form.diluent, FIELDS.diluent);
   return {
-    contents,
-    unit,
-    total: amounts.every(Boolean) ? sum(amounts) : null,
-    parts: form.parts?.map((part, index) => ({
-      name: partName(part, index),
-      amount: amounts[index],
-    })),
+    figures: { ...readLabel({ ...form, amount }, iuPerMg), parts },
+    units: unitsOf(...contents, label),
+    stepsTo: (mix) => mixingSteps({ contents, diluent, label: label.value && label, mix }),
+  };
+}
+
+function readLiquid(reader, form) {
+  const strength = readStrength(reader, form);
+  reader.optional(form.liquid, FIELDS.liquid);
+  return {
+    figures: { ...readLabel(form), parts: null },
+    units: unitsOf(strength),
+    stepsTo: liquidSteps,
   };
 }
 
 /**
  * Answers the reconstitution form: a `mix` once the vial is described, and a `plan` once there is
- * a dose too. `powder` is what the diluent finder needs, and is known before any diluent is. While
- * the form states the labelled amount of the saved `vialMix`, what is left in that vial counts.
+ * a dose too. `label` is as much of the mix as is typed so far. While the form states the labelled
+ * amount of the saved `vialMix`, what is left in that vial counts.
  */
 export function solveReconstitution(form, syringe, vialMix = null) {
   const reader = formReader();
-  const { contents, unit, total, parts = null } = readContents(reader, form);
-  const label = reader.optional(form.label, FIELDS.labelConcentration);
-  const diluent = (label.value ? reader.optional : reader.needed)(form.diluent, FIELDS.diluent);
   const { price, ...extras } = readExtras(reader, form);
-  const labelConcentration = valueIn(label, unit, extras.iuPerMg);
-  const labelNeedsIu = Boolean(label.value && !labelConcentration);
-  const hasMix = reader.isComplete() && !labelNeedsIu;
+  const read = form.form === 'liquid' ? readLiquid : readMixing;
+  const { figures, units, stepsTo } = read(reader, form, extras.iuPerMg);
+  const doubt = doubtAboutLabel(form, figures);
+  const hasMix = reader.isComplete() && figures.concentration && !doubt;
 
-  const dose = reader.needed(form.dose, FIELDS.dose);
-  const needsIuPerMg = askForIuPerMg(reader, form, unitsOf(...contents, label, dose));
-  const powder = { unit, total, parts, ...extras };
-  const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg, powder };
+  const left = vialMix && canHold(vialMix, figures) ? vialMix.left : null;
+  const label = { ...figures, ...extras, left, isStated: Boolean(figures.statedUnit) };
+  const reading = readDoseOrDraw(reader, form, { mix: label, syringe });
+  const needsIuPerMg = askForIuPerMg(reader, form, [...units, ...unitsOf(reading)]);
+  const answer = { missing: reader.missing, wrong: reader.wrong, doubt, needsIuPerMg, label };
   if (!hasMix) return answer;
 
-  const diluentMl = diluent.value;
-  const concentration = concentrationOf({ total, diluentMl, labelConcentration });
-  const left = vialMix && canHold(vialMix, powder) ? vialMix.left : null;
-  const mix = { ...powder, concentration, left, isStated: Boolean(labelConcentration) };
-  const plan = dose.value && planDraw({ dose: givenDose(dose, form, mix), mix, syringe });
+  const plan = reading.dose && planDraw({ dose: reading.dose, mix: label, syringe });
   return {
     ...answer,
-    mix,
-    diluentMl,
+    mix: label,
+    isMixing: true,
     price,
-    byFormula: labelConcentration && concentrationOf({ total, diluentMl }),
-    ...drawAnswer(
-      plan,
-      price,
-      mixingSteps({ contents, diluent, label: label.value && label, mix }),
-    ),
+    byFormula: label.isStated && concentrationOf(label),
+    ...drawAnswer(plan, price, stepsTo(label)),
   };
 }
 
@@ -103,12 +117,21 @@ export const withoutLastPart = (form) => withParts(form, form.parts.slice(0, -1)
 export const toggleBlend = (form) =>
   form.parts
     ? { ...withParts(form, null), shelvedParts: form.parts }
-    : { parts: form.shelvedParts ?? Array(BLEND_PARTS.least).fill(BLANK_PART) };
+    : { form: 'powder', parts: form.shelvedParts ?? Array(BLEND_PARTS.least).fill(BLANK_PART) };
 
-const MIX_FIELDS = ['vialAmount', 'parts', 'diluent'];
+const POWDER_FIELDS = ['amount', 'parts', 'diluent'];
 
-/** The form with these changes. A saved vial's label must not overrule a mix that is typed anew. */
+/**
+ * The form with these changes. A saved vial's label must not overrule a mix that is typed anew, and
+ * a liquid has no parts to type.
+ */
 export function changedMix(form, changes) {
-  const dropsLabel = form.label.isFilledIn && MIX_FIELDS.some((name) => name in changes);
-  return { ...form, ...(dropsLabel && { label: blank(form.label.unit) }), ...changes };
+  const { isFilledIn, unit } = form.labelConcentration;
+  const dropsLabel = isFilledIn && POWDER_FIELDS.some((name) => name in changes);
+  return {
+    ...form,
+    ...(dropsLabel && { labelConcentration: blank(unit) }),
+    ...(changes.form === 'liquid' && form.parts && toggleBlend(form)),
+    ...changes,
+  };
 }

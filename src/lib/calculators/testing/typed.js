@@ -11,8 +11,8 @@ export function typedInto(form, texts) {
   return { ...form, ...Object.fromEntries(entries) };
 }
 
-const solver = (solve, form) => (texts, syringeId, savedMix) =>
-  solve(typedInto(form, texts), syringeById(syringeId), savedMix);
+const solver = (solve, form) => (texts, syringeId, stockedMix) =>
+  solve(typedInto(form, texts), syringeById(syringeId), stockedMix);
 
 export const reconstitute = solver(solveReconstitution, BLANK_RECONSTITUTION);
 export const doseToDraw = solver(solveDoseToDraw, BLANK_DRAW);

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { savedVials } from '@/src/lib/calculators/saved-vials';
+import { stockedVials } from '@/src/lib/calculators/stocked-vials';
 
 /** Memoised, so that a key typed into a calculator never reads the inventory. */
-export function useSavedVials() {
+export function useStockedVials() {
   const state = useData();
   const now = useNow();
-  return useMemo(() => savedVials(state, now), [state, now]);
+  return useMemo(() => stockedVials(state, now), [state, now]);
 }
