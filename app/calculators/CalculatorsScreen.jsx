@@ -26,8 +26,8 @@ const KINDS = [
 ];
 
 const PURPOSES = {
-  reconstitution: 'For a powder: add water or other diluent to dissolve it.',
-  draw: 'For a vial that is liquid already: how far to fill the syringe.',
+  reconstitution: 'Dissolve a powder in water or other diluent.',
+  draw: 'Fill a syringe from a vial that is already liquid.',
 };
 
 // `form` names the form that a saved vial fills, and `accepts` the vials that can.

@@ -60,8 +60,8 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
         ) : null}
       </Card>
       <CombinedResult answer={answer} sources={sources} onFix={fixDose} />
-      <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
       <LogButton title="Log these doses" kind="primary" plan={answer.combined} onPress={logAll} />
+      <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
     </>
   );
 }

@@ -48,6 +48,7 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
       >
         <UnitsChange peptide={stocked?.peptide} mix={answer.mix} />
       </DrawResult>
+      <ResultActions answer={answer} stocked={stocked} vials={vials} form={form} change={change} />
       <Working steps={answer.steps} warnings={answer.plan?.warnings} />
       <Disclosure
         title="More"
@@ -64,7 +65,6 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
         )}
         <SupplyFields deadSpace={form.deadSpace} price={form.price} change={change} />
       </Disclosure>
-      <ResultActions answer={answer} stocked={stocked} vials={vials} form={form} change={change} />
     </>
   );
 }

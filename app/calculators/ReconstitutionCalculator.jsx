@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   DiluentField,
   FormChoice,
@@ -9,6 +10,7 @@ import {
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { space } from '@/constants/tokens';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { describeLabelInUse } from '@/src/lib/calculators/describe';
 import { solveDiluent } from '@/src/lib/calculators/forms/diluent';
@@ -63,7 +65,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
 
   return (
     <>
-      <Card>
+      <Card style={styles.fields}>
         <LinkedVial
           saved={stocked}
           form={form}
@@ -74,7 +76,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
         {isLiquid ? (
           <>
             <StrengthField {...fields} />
-            <LiquidField {...fields} optional inline />
+            <LiquidField {...fields} optional />
           </>
         ) : (
           <>
@@ -132,6 +134,15 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
           <UnitsChange peptide={stocked?.peptide} mix={mix} />
         </DrawResult>
       )}
+      {found ? null : (
+        <ResultActions
+          answer={answer}
+          stocked={stocked}
+          vials={vials}
+          form={form}
+          change={change}
+        />
+      )}
       {found ? null : <Working steps={answer.steps} warnings={plan?.warnings} />}
       <MixingOptions
         isBlend={Boolean(form.parts)}
@@ -143,15 +154,9 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
         onBlend={scrollToTop}
         onTopUp={openTopUp}
       />
-      {found ? null : (
-        <ResultActions
-          answer={answer}
-          stocked={stocked}
-          vials={vials}
-          form={form}
-          change={change}
-        />
-      )}
     </>
   );
 }
+
+// Close-set, so that the units stay above a phone's keyboard.
+const styles = StyleSheet.create({ fields: { gap: space.sm, paddingVertical: space.md } });

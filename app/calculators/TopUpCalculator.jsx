@@ -89,13 +89,13 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
       {answer.plan ? (
         <DrawResult answer={answer} stocked={stocked} title="Then draw to" change={change} />
       ) : null}
-      <Working steps={answer.steps} warnings={answer.plan?.warnings} />
       <TopUpActions
         answer={answer}
         stocked={stocked}
         confirmed={form.confirmed}
         onSaved={() => onDraw(stocked, form)}
       />
+      <Working steps={answer.steps} warnings={answer.plan?.warnings} />
     </>
   );
 }

@@ -3,11 +3,11 @@ import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
+import { describeMarks } from '@/src/lib/draw/marks';
 import { fits, writeDraw } from '@/src/lib/draw/syringes';
 import { writeGivenDose } from '@/src/lib/draw/wording';
 import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
 import { IuNote } from './IuNote';
-import { NearestMarks } from './NearestMarks';
 import { SyringePicker } from './SyringePicker';
 
 /** A plan's draw in brief, or nothing where it has no volume. `onSyringe(id)` offers a change. */
@@ -47,7 +47,11 @@ export function DrawPreview({ plan, onSyringe }) {
           <SyringePicker value={syringe.id} onChange={onSyringe} />
         </Row>
       ) : null}
-      <NearestMarks plan={plan} />
+      {plan.marks.length ? (
+        <Text testID="nearest-marks" variant="caption" tone="muted">
+          {describeMarks(plan)}
+        </Text>
+      ) : null}
       <IuNote units={[dose.unit, mix.unit]} syringe={syringe} />
     </Column>
   );

@@ -1,5 +1,7 @@
 import { ZERO } from '../numbers/exact';
-import { fits, SYRINGES } from './syringes';
+import { writeDerived } from '../numbers/write';
+import { fits, SYRINGES, writeDraw } from './syringes';
+import { writeError } from './wording';
 
 const isOnMark = (volumeMl, syringe) => volumeMl.div(syringe.markMl).d === 1n;
 
@@ -27,4 +29,14 @@ export function syringeThatHits(volumesMl, current) {
     volumesMl.every((volumeMl) => fits(volumeMl, syringe) && isOnMark(volumeMl, syringe)),
   );
   return hits.find((syringe) => syringe.scale === current.scale) ?? hits[0] ?? null;
+}
+
+/** For a plan between two marks: the dose at each, and a syringe on which the draw is exact. */
+export function describeMarks({ marks, dose, syringe, exactOn }) {
+  const [below, above] = marks.map(
+    ({ volumeMl, amount, error }) =>
+      `${writeDraw(volumeMl, syringe)} (${writeDerived(amount, dose.unit)}, ${writeError(error)})`,
+  );
+  const exact = exactOn ? ` Exact on the ${exactOn.name} syringe.` : '';
+  return `Between ${below} and ${above}.${exact}`;
 }
