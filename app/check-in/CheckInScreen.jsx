@@ -1,5 +1,7 @@
+import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FooterNote } from '@/components/ui/FooterNote';
 import { FormField } from '@/components/ui/FormField';
 import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
@@ -7,21 +9,41 @@ import { Screen } from '@/components/ui/Screen';
 import { RatingField } from '@/components/wellness/RatingField';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { isDay } from '@/src/lib/time/days';
+import { dayOf } from '@/src/lib/time/days';
+import { writeDay } from '@/src/lib/time/write';
+import { otherDates } from '@/src/lib/wellness/edits';
 import { entryOn } from '@/src/lib/wellness/entries';
 import { RATINGS, SLEEP, WEIGHT } from '@/src/lib/wellness/fields';
+import { listOf } from '@/src/lib/words';
 import { SymptomsField } from './components/SymptomsField';
 import { useCheckInForm } from './useCheckInForm';
 
-export function CheckInScreen() {
+function CheckInForm({ entry, navigation }) {
   const entries = useData((state) => state.wellnessEntries);
-  const { date, fieldProps, submit } = useCheckInForm(useNow());
-  const exists = isDay(date) && entryOn(entries, date);
+  const now = useNow();
+  const today = dayOf(now);
+  const firstDate = entry?.date ?? today;
+  const { date, edits, fieldProps, submit } = useCheckInForm({ firstDate, today });
+  const exists = entryOn(entries, date);
+  const others = otherDates(edits, date).map((day) => writeDay(day, now));
+  const openList = () => navigation.navigate('CheckIns');
 
   return (
     <Screen
       title="Wellness check-in"
-      footer={<Button title="Save check-in" kind="primary" onPress={submit} />}
+      action={
+        entries.size && !entry ? (
+          <Button round icon="list" label="All check-ins" onPress={openList} />
+        ) : null
+      }
+      footer={
+        <>
+          {others.length ? (
+            <FooterNote text={`Also saves your changes to ${listOf(others)}.`} />
+          ) : null}
+          <Button title="Save check-in" kind="primary" onPress={submit} />
+        </>
+      }
     >
       <Card>
         <FormField
@@ -44,3 +66,5 @@ export function CheckInScreen() {
     </Screen>
   );
 }
+
+export const CheckInScreen = screenOfRecord('entry', 'wellnessEntries', CheckInForm);

@@ -1,25 +1,24 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAct, useStore } from '@/context/data';
-import { useToast } from '@/context/toast';
 import { useScreenForm } from '@/hooks/useScreenForm';
-import { dayOf, isDay } from '@/src/lib/time/days';
-import { withSymptoms } from '@/src/lib/wellness/entries';
-import { checkInInput, checkInSchema, checkInValues } from '@/src/lib/wellness/form';
-import { saveCheckIn } from '@/src/store/actions/wellness';
+import { isDay } from '@/src/lib/time/days';
+import { checkInValues, editsOn, valuesWithEdits, withChange } from '@/src/lib/wellness/edits';
+import { checkInSchema } from '@/src/lib/wellness/form';
+import { saveCheckInEdits } from '@/src/store/actions/wellness-dates';
 
-/** The form shows the chosen date's entry, under whatever the user has entered. */
-export function useCheckInForm(now) {
+const describeSave = ({ removed }) => (removed ? 'Check-in removed' : 'Check-in saved');
+
+/** The form shows the chosen date's entry, under the edits that belong to that date. */
+export function useCheckInForm({ firstDate, today }) {
   const store = useStore();
   const act = useAct();
-  const toast = useToast();
-  const today = dayOf(now);
-  const [defaultValues] = useState(() => checkInValues(store.getState(), today));
-  const entered = useRef({});
+  const [defaultValues] = useState(() => checkInValues(store.getState(), firstDate));
+  // A browser's date box is blank while it is half typed, and the other fields stay meanwhile.
+  const [shownDate, setShownDate] = useState(firstDate);
 
-  async function save(values) {
-    const { ok, result } = await act(saveCheckIn, checkInInput(values));
-    if (ok) toast({ text: result.removed ? 'Check-in removed' : 'Check-in saved' });
-    return ok;
+  async function save({ date, edits, weight }) {
+    const input = { date, edits, weightUnit: weight.unit };
+    return (await act(saveCheckInEdits, input, { done: describeSave })).ok;
   }
 
   const { form, submit } = useScreenForm({
@@ -29,38 +28,34 @@ export function useCheckInForm(now) {
     save,
   });
 
-  function showEntry() {
-    const { date, weight } = form.getValues();
-    if (!isDay(date)) return;
-    form.reset(checkInValues(store.getState(), date, weight.unit));
-    for (const [name, value] of Object.entries(entered.current)) {
-      const shown = name === 'symptoms' ? withSymptoms(form.getValues(name), value) : value;
-      form.setValue(name, shown, { shouldDirty: true });
+  const savedOn = (date) => checkInValues(store.getState(), date, form.getValues('weight').unit);
+
+  function show(date) {
+    const savedValues = savedOn(date);
+    const values = valuesWithEdits(savedValues, form.getValues('edits'));
+    form.reset(savedValues);
+    for (const [name, value] of Object.entries(values)) {
+      form.setValue(name, value, { shouldDirty: true });
     }
+    setShownDate(date);
   }
 
-  // Only the symptoms that the user touched move to another date.
-  function noteSymptoms(symptoms, previous) {
-    entered.current.symptoms = symptoms.filter(
-      ({ tag, severity }) =>
-        entered.current.symptoms?.some((own) => own.tag === tag) ||
-        !previous.some((old) => old.tag === tag && old.severity === severity),
-    );
-  }
-
-  function noteChange(name, value, previous) {
+  function noteChange(change) {
+    const { name, value, previous } = change;
+    const edits = form.getValues('edits');
+    if (name === 'date') return isDay(value) && show(value);
     // A saved weight is restated in the other unit, whereas a typed figure keeps its digits.
-    const restates = name === 'weight' && !entered.current.weight && value.text === previous.text;
-    if (name === 'date' || restates) showEntry();
-    else if (name === 'symptoms') noteSymptoms(value, previous);
-    else entered.current[name] = value;
+    const isTyped = editsOn(edits, shownDate).some((edit) => edit.name === name);
+    if (name === 'weight' && !isTyped && value.text === previous.text) return show(shownDate);
+    const next = withChange(edits, savedOn(shownDate), change);
+    return form.setValue('edits', next, { shouldDirty: true });
   }
 
   const fieldProps = (name) => ({
     form,
     name,
-    onChange: (value, previous) => noteChange(name, value, previous),
+    onChange: (value, previous) => noteChange({ name, value, previous }),
   });
 
-  return { date: form.watch('date'), fieldProps, submit };
+  return { date: shownDate, edits: form.watch('edits'), fieldProps, submit };
 }

@@ -1,11 +1,19 @@
 import { capitalise } from '../words';
-import { SEVERITIES, SYMPTOM_TAGS } from './fields';
+import { MEASURES, SEVERITIES, SYMPTOM_TAGS } from './fields';
+
+const ENTRIES_SEARCHED_FOR_TAGS = 365;
 
 export const entryOn = (entries, date) => entries.between(date, date)[0] ?? null;
 
-/** The usual tags as the entry spells them, then any others that a restore brought with it. */
-export function tagChoices(symptoms) {
-  const tags = [...SYMPTOM_TAGS, ...symptoms.map(({ tag }) => tag)];
+export const isBlankEntry = (entry) =>
+  !entry.symptoms?.length && MEASURES.every((name) => entry[name] == null);
+
+export const sameTag = (a, b) => a.toLowerCase() === b.toLowerCase();
+
+/** The usual tags, then the user's own from recent check-ins, spelt as `symptoms` spell them. */
+export function tagChoices(entries, symptoms) {
+  const used = entries.newest(ENTRIES_SEARCHED_FOR_TAGS).flatMap((entry) => entry.symptoms);
+  const tags = [...SYMPTOM_TAGS, ...[...used, ...symptoms].map(({ tag }) => tag)];
   const spellings = new Map(tags.map((tag) => [tag.toLowerCase(), tag]));
   return [...spellings.values()].map((tag) => ({ value: tag, label: capitalise(tag) }));
 }
@@ -13,11 +21,3 @@ export function tagChoices(symptoms) {
 /** The symptoms with exactly these tags. A new one starts as mild. */
 export const withTags = (symptoms, tags) =>
   tags.map((tag) => symptoms.find((s) => s.tag === tag) ?? { tag, severity: SEVERITIES[0].value });
-
-export const withSeverity = (symptoms, tag, severity) =>
-  symptoms.map((symptom) => (symptom.tag === tag ? { tag, severity } : symptom));
-
-/** The symptoms with `others` laid over them, one for each tag. */
-export const withSymptoms = (symptoms, others) => [
-  ...new Map([...symptoms, ...others].map((symptom) => [symptom.tag, symptom])).values(),
-];

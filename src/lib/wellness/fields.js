@@ -1,3 +1,5 @@
+export const FUTURE_DATE = 'A check-in cannot be in the future.';
+
 export const WEIGHT_RANGE = { kg: [20, 400], lb: [44.1, 881.8] };
 
 export const WEIGHT = { label: 'Weight', units: ['kg', 'lb'], range: (unit) => WEIGHT_RANGE[unit] };
@@ -16,6 +18,7 @@ export const SEVERITIES = [
 
 export const SYMPTOM_TAGS = [
   'Nausea',
+  'Vomiting',
   'Headache',
   'Fatigue',
   'Dizziness',

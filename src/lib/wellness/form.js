@@ -1,44 +1,22 @@
 import { object } from 'yup';
-import { dayInput, numberInput } from '../forms/inputs';
-import { entryOf } from '../numbers/read';
-import { entryOn } from './entries';
-import { SLEEP, WEIGHT } from './fields';
-import { fromKg } from './weight';
+import { dayInput, numberInput, textInput } from '../forms/inputs';
+import { MAX_NAME_LENGTH } from '../limits';
+import { FUTURE_DATE, SLEEP, WEIGHT } from './fields';
 
-export const FUTURE_DATE = 'A check-in cannot be in the future.';
+const pastDay = dayInput('Date').test(
+  'past',
+  FUTURE_DATE,
+  (date, { options }) => date <= options.context.today,
+);
 
-// Its context is {today}.
+// The context of both is {today}.
 export const checkInSchema = object({
-  date: dayInput('Date').test(
-    'past',
-    FUTURE_DATE,
-    (date, { options }) => date <= options.context.today,
-  ),
+  date: pastDay,
   weight: numberInput(WEIGHT, { optional: true }),
   sleep: numberInput(SLEEP, { optional: true }),
 });
+export const moveSchema = object({ date: pastDay });
 
-export function checkInValues(
-  { wellnessEntries, settings },
-  date,
-  weightUnit = settings.weightUnit,
-) {
-  const entry = entryOn(wellnessEntries, date) ?? {};
-  const { weightKg, sleepHours, mood = null, energy = null, sleepQuality = null } = entry;
-  return {
-    date,
-    weight: entryOf(weightKg && fromKg(weightKg, weightUnit), weightUnit),
-    sleep: entryOf(sleepHours, 'hours'),
-    mood,
-    energy,
-    sleepQuality,
-    symptoms: entry.symptoms ?? [],
-  };
-}
-
-export const checkInInput = ({ weight, sleep, ...fields }) => ({
-  ...fields,
-  weight: weight.value,
-  weightUnit: weight.unit,
-  sleepHours: sleep.value,
+export const ownTagSchema = object({
+  tag: textInput('The symptom', MAX_NAME_LENGTH).required('Name the symptom.'),
 });

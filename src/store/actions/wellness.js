@@ -1,21 +1,18 @@
 import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { refuseIf } from '@/src/lib/refusal';
 import { dayOf, isDay } from '@/src/lib/time/days';
-import { entryOn } from '@/src/lib/wellness/entries';
+import { entryOn, isBlankEntry } from '@/src/lib/wellness/entries';
 import {
-  MEASURES,
+  FUTURE_DATE,
   RATINGS,
   SCORES,
   SEVERITIES,
   SLEEP,
   WEIGHT_RANGE,
 } from '@/src/lib/wellness/fields';
-import { FUTURE_DATE } from '@/src/lib/wellness/form';
 import { fromKg, toKg } from '@/src/lib/wellness/weight';
 import { newId } from '../ids';
 import { updateSettings } from './settings';
-
-const isBlank = (entry) => !entry.symptoms?.length && MEASURES.every((name) => entry[name] == null);
 
 function refuseOutside(value, [least, most], label, unit) {
   const outside = value != null && (exact(value).lt(least) || exact(value).gt(most));
@@ -33,39 +30,34 @@ function check(entry) {
   }
 }
 
-/** Rewrites a date's one entry as `fieldsFrom(previous)`. An entry left blank is removed. */
-function rewrite({ wellnessEntries }, date, now, fieldsFrom) {
+/** Sets some fields on a date's one entry, and keeps the others. An entry left blank is removed. */
+export function setCheckIn({ wellnessEntries }, { date, ...fields }, now) {
   refuseIf(!isDay(date), 'The check-in needs a full date.');
   refuseIf(date > dayOf(now), FUTURE_DATE);
   const previous = entryOn(wellnessEntries, date);
-  const entry = { ...fieldsFrom(previous), id: previous?.id ?? newId(), date };
+  const entry = { id: newId(), ...previous, ...fields, date };
   check(entry);
-  const blank = isBlank(entry);
+  const blank = isBlankEntry(entry);
   refuseIf(blank && !previous, 'Fill in at least one field.');
   const change = { remove: previous ? [previous] : [], add: blank ? [] : [entry] };
   return { wellnessEntries: wellnessEntries.change(change), result: { removed: blank } };
 }
 
-function savedWeight(weight, unit, previous) {
+export function weightToSave(weight, unit, previous) {
   if (weight == null) return null;
   // A weight shown rounded in the other unit must not drift when it is saved untouched.
   const untouched = previous?.weightKg && fromKg(previous.weightKg, unit).equals(exact(weight));
   return untouched ? previous.weightKg : toExactText(toKg(weight, unit));
 }
 
-/** Replaces the date's entry, and remembers the unit that its weight was given in. */
+/** The same with a `weight` in `weightUnit`, which is remembered. */
 export function saveCheckIn(state, input, now) {
-  const { date, weight, weightUnit = state.settings.weightUnit, sleepHours, ...fields } = input;
-  return {
-    ...updateSettings(state, { weightUnit }),
-    ...rewrite(state, date, now, (previous) => ({
-      ...fields,
-      weightKg: savedWeight(weight, weightUnit, previous),
-      sleepHours: toExactText(sleepHours),
-    })),
-  };
+  const { weight, weightUnit = state.settings.weightUnit, ...fields } = input;
+  if (weight !== undefined) {
+    fields.weightKg = weightToSave(weight, weightUnit, entryOn(state.wellnessEntries, input.date));
+  }
+  return { ...updateSettings(state, { weightUnit }), ...setCheckIn(state, fields, now) };
 }
 
-/** Sets some ratings on today's entry, and keeps its other fields. */
 export const rateToday = (state, ratings, now) =>
-  rewrite(state, dayOf(now), now, (previous) => ({ ...previous, ...ratings }));
+  setCheckIn(state, { ...ratings, date: dayOf(now) }, now);

@@ -1,4 +1,4 @@
-import { checkInValues } from '@/src/lib/wellness/form';
+import { checkInValues } from '@/src/lib/wellness/edits';
 import { dayOf } from '@/src/lib/time/days';
 import { openTracker, START } from '@/test/tracker';
 import { rateToday, saveCheckIn } from './wellness';
