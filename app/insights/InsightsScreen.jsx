@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OpenRow } from '@/components/ui/OpenRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
@@ -9,7 +11,8 @@ import { periodOf, rangeById, RANGES, WEEK } from '@/src/lib/insights/period';
 import { dayOf } from '@/src/lib/time/days';
 import { HalfLifeCard } from './components/HalfLifeCard';
 import { StatisticsCard } from './components/StatisticsCard';
-import { TrendCards } from './components/TrendCards';
+import { SymptomsCard } from './components/SymptomsCard';
+import { TrendCards, WeightCard } from './components/TrendCards';
 
 export function InsightsScreen({ navigation, route }) {
   const state = useData();
@@ -41,7 +44,9 @@ export function InsightsScreen({ navigation, route }) {
         period={period}
         weightUnit={weightUnit}
       />
-      <TrendCards period={period} weightUnit={weightUnit} />
+      <WeightCard period={period} weightUnit={weightUnit} />
+      <SymptomsCard period={period} />
+      <TrendCards period={period} />
       <HalfLifeCard state={state} period={period} />
       {range === WEEK ? null : (
         <StatisticsCard
@@ -50,6 +55,13 @@ export function InsightsScreen({ navigation, route }) {
           weightUnit={weightUnit}
         />
       )}
+      <RowGroup>
+        <OpenRow
+          icon="list-outline"
+          title="All check-ins"
+          onPress={() => navigation.navigate('CheckIns')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

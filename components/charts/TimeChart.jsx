@@ -1,10 +1,7 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { DrawingText } from '@/components/DrawingText';
-import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/context/palette';
+import { ChartFrame, TimeAxis } from './ChartFrame';
 import { layOut } from './geometry';
 
 function Plot({ unit, markers = [], ...chart }) {
@@ -23,11 +20,6 @@ function Plot({ unit, markers = [], ...chart }) {
           {text}
         </DrawingText>
       ))}
-      {shapes.dateTicks.map(({ x, text }) => (
-        <DrawingText key={x} x={x} y={height - 9} {...label}>
-          {text}
-        </DrawingText>
-      ))}
       {shapes.shade ? <Path d={shapes.shade} fill={palette.accent} fillOpacity={0.2} /> : null}
       <Path
         d={shapes.line}
@@ -37,9 +29,7 @@ function Plot({ unit, markers = [], ...chart }) {
         strokeLinejoin="round"
       />
       {shapes.dots ? <Path testID="chart-dots" d={shapes.dots} fill={palette.accent} /> : null}
-      {shapes.markers ? (
-        <Path testID="chart-markers" d={shapes.markers} fill={palette.good} />
-      ) : null}
+      <TimeAxis shapes={shapes} height={height} />
     </Svg>
   );
 }
@@ -50,21 +40,9 @@ function Plot({ unit, markers = [], ...chart }) {
  * The value axis fits the points unless `domain` or `fromZero` is set.
  */
 export function TimeChart({ name, summary, height = 150, ...chart }) {
-  const [width, setWidth] = useState(0);
   return (
-    <Column gap="sm">
-      <View
-        accessible
-        role="img"
-        aria-label={`${name} chart`}
-        style={{ height }}
-        onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
-      >
-        {width ? <Plot width={width} height={height} {...chart} /> : null}
-      </View>
-      <Text variant="caption" tone="muted">
-        {summary}
-      </Text>
-    </Column>
+    <ChartFrame name={name} summary={summary} height={height}>
+      {(width) => <Plot width={width} height={height} {...chart} />}
+    </ChartFrame>
   );
 }

@@ -9,13 +9,26 @@ import { dateTicks } from './date-ticks';
 const MARGIN = { top: 26, right: 20, bottom: 24 };
 const CHARACTER_WIDTH = 7;
 const LABEL_GAP = 8;
-const MIN_LABEL_CHARACTERS = 3;
+// Enough for a weight such as 82.5, so that the charts on a screen share one time axis.
+const MIN_LABEL_CHARACTERS = 4;
 const DATE_LABEL_WIDTH = 50;
 
 const MARKER_LANE = 16;
 const MARKER_WIDTH = { least: 2, most: 7 };
 const MAX_DOTS = 31;
 const DOT_RADIUS = 3;
+
+const LANE_HEIGHT = 42;
+const BAR_STEP = 7;
+
+const leftMargin = (characters) => characters * CHARACTER_WIDTH + LABEL_GAP;
+
+const markWidth = (x) => Math.min(Math.max(x(DAY) - x(0), MARKER_WIDTH.least), MARKER_WIDTH.most);
+
+function dateLabels(period, x) {
+  const room = Math.max(2, Math.floor((x(period.to) - x(period.from)) / DATE_LABEL_WIDTH));
+  return dateTicks(period, room).map(({ day, text }) => ({ x: x(middleOf(day)), text }));
+}
 
 function valueDomain(points, fromZero) {
   const [least, most] = [lowest(points).value, highest(points).value];
@@ -29,7 +42,7 @@ const dot = (x, y, r = DOT_RADIUS) =>
 /** Triangles a day wide where that can be seen. One stands for those that it would overlap. */
 function markerPath(markers, x, top) {
   const dayWidth = x(DAY) - x(0);
-  const width = Math.min(Math.max(dayWidth, MARKER_WIDTH.least), MARKER_WIDTH.most);
+  const width = markWidth(x);
   const spacing = dayWidth < MARKER_WIDTH.least ? 2 * width : 0;
   let path = '';
   let last = -Infinity;
@@ -47,7 +60,7 @@ export function layOut({ points, markers, period, domain, fromZero, width, heigh
   const y = scaleLinear(domain ?? valueDomain(points, fromZero), [floor, MARGIN.top]).nice(4);
   const values = y.ticks(4).map((value) => ({ y: y(value), text: writeTyped(value) }));
   const characters = Math.max(MIN_LABEL_CHARACTERS, ...values.map(({ text }) => text.length));
-  const [left, right] = [characters * CHARACTER_WIDTH + LABEL_GAP, width - MARGIN.right];
+  const [left, right] = [leftMargin(characters), width - MARGIN.right];
   const x = scaleLinear([period.from, period.to], [left, right]);
   const [across, up] = [({ at }) => x(at), ({ value }) => y(value)];
   const isOutline = 'low' in points[0];
@@ -59,8 +72,36 @@ export function layOut({ points, markers, period, domain, fromZero, width, heigh
     markers: markerPath(markers, x, floor + 6),
     grid: values.map((tick) => `M${left},${tick.y}H${right}`).join(''),
     valueTicks: values.map((tick) => ({ ...tick, x: left - LABEL_GAP })),
-    dateTicks: dateTicks(period, Math.max(2, Math.floor((right - left) / DATE_LABEL_WIDTH))).map(
-      ({ day, text }) => ({ x: x(middleOf(day)), text }),
-    ),
+    dateTicks: dateLabels(period, x),
   };
 }
+
+/** Bars as tall as their severity. Of those that would overlap, the worst stands for all. */
+function barPath(points, x, floor) {
+  const width = markWidth(x);
+  const bars = [];
+  for (const { at, value } of points) {
+    const last = bars.at(-1);
+    if (last && x(at) - last.centre < width - 0.5) last.value = Math.max(last.value, value);
+    else bars.push({ centre: x(at), value });
+  }
+  const draw = ({ centre, value }) =>
+    `M${centre.toFixed(1)},${floor}h${width / 2}v${-value * BAR_STEP}h${-width}V${floor}z`;
+  return bars.map(draw).join('');
+}
+
+/** Named `lanes` of {name, points}, one under another, above the `markers` and one time axis. */
+export function layOutLanes({ lanes, markers, period, width }) {
+  const [left, right] = [leftMargin(MIN_LABEL_CHARACTERS), width - MARGIN.right];
+  const x = scaleLinear([period.from, period.to], [left, right]);
+  const floors = lanes.map((lane, index) => (index + 1) * LANE_HEIGHT);
+  return {
+    names: lanes.map(({ name }, index) => ({ x: 0, y: index * LANE_HEIGHT + 12, text: name })),
+    bars: lanes.map(({ points }, index) => barPath(points, x, floors[index])).join(''),
+    markers: markerPath(markers, x, floors.at(-1) + 6),
+    grid: floors.map((floor) => `M${left},${floor}H${right}`).join(''),
+    dateTicks: dateLabels(period, x),
+  };
+}
+
+export const heightOfLanes = (lanes) => lanes.length * LANE_HEIGHT + MARKER_LANE + MARGIN.bottom;

@@ -24,24 +24,30 @@ function TrendCard({ name, points, unit, children, ...chart }) {
   );
 }
 
-export const TrendCards = memo(function TrendCards({ period, weightUnit }) {
+export const WeightCard = memo(function WeightCard({ period, weightUnit }) {
   const { readings, doseDays } = period;
   return (
+    <TrendCard
+      name="Weight"
+      points={inWeightUnit(readings.weightKg, weightUnit)}
+      markers={doseDays}
+      unit={weightUnit}
+      period={period}
+      height={200}
+    >
+      {doseDays.length ? (
+        <Text variant="caption" tone="good">
+          {`▲ ${writeTyped(doseDays.length, 'days')} with a dose`}
+        </Text>
+      ) : null}
+    </TrendCard>
+  );
+});
+
+export const TrendCards = memo(function TrendCards({ period }) {
+  const { readings } = period;
+  return (
     <>
-      <TrendCard
-        name="Weight"
-        points={inWeightUnit(readings.weightKg, weightUnit)}
-        markers={doseDays}
-        unit={weightUnit}
-        period={period}
-        height={200}
-      >
-        {doseDays.length ? (
-          <Text variant="caption" tone="good">
-            {`▲ ${writeTyped(doseDays.length, 'days')} with a dose`}
-          </Text>
-        ) : null}
-      </TrendCard>
       {Object.entries(RATINGS).map(([field, name]) => (
         <TrendCard
           key={field}

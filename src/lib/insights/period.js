@@ -1,5 +1,6 @@
 import { addDays, dayOf, HOUR, instantOf, MINUTE } from '../time/days';
 import { readingsOf } from './series';
+import { symptomsOf } from './symptoms';
 
 export const RANGES = [
   { value: 'week', label: '7 days', days: 7 },
@@ -15,7 +16,8 @@ export const rangeById = (id) => RANGES.find(({ value }) => value === id) ?? USU
 
 const oldest = (table) => table.page(table.names[0])[0];
 
-function firstDay(state, range, today) {
+/** The day on which a range that ends today begins. */
+export function firstDay(state, range, today) {
   if (range.days) return addDays(today, 1 - range.days);
   const dose = oldest(state.doseLogs);
   const starts = [
@@ -39,22 +41,25 @@ function middaysOf(doses) {
   return middays;
 }
 
-/** The records of a range that ends today. `from` and `to` are the instants at its two ends. */
-export function periodOf(state, range, today) {
-  const first = firstDay(state, range, today);
-  const [from, to] = [instantOf(first), instantOf(addDays(today, 1)) - 1];
+/** The records from one day to another. `from` and `to` are the instants at the two ends. */
+export function periodBetween(state, first, last) {
+  const [from, to] = [instantOf(first), instantOf(addDays(last, 1)) - 1];
   const doses = state.doseLogs.between(from, to);
-  const entries = state.wellnessEntries.between(first, today);
+  const entries = state.wellnessEntries.between(first, last);
   return {
     from,
     to,
     doses,
     doseDays: middaysOf(doses),
     readings: readingsOf(entries),
+    symptoms: symptomsOf(entries),
     checkIns: entries.length,
-    outcomes: state.reminders.talliesBetween(first, today),
+    outcomes: state.reminders.talliesBetween(first, last),
   };
 }
+
+export const periodOf = (state, range, today) =>
+  periodBetween(state, firstDay(state, range, today), today);
 
 /** The period up to the end of the current `minute`, which takes in a dose logged moments ago. */
 export const untilNow = ({ from }, minute) => ({ from, to: minute + MINUTE - 1 });

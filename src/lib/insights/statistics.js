@@ -6,7 +6,7 @@ import { meanOf, writeReading } from './series';
 const average = (points, unit) =>
   points.length ? writeTyped(meanOf(points).toFixed(1), unit) : null;
 
-function weightChange(weights, unit) {
+export function weightChange(weights, unit) {
   if (weights.length < 2) return null;
   const change = Number(roughlyFromKg(weights.at(-1).value - weights[0].value, unit).toFixed(2));
   return `${change > 0 ? '+' : ''}${writeReading(change, unit)}`;
