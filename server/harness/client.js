@@ -36,6 +36,8 @@ export function memberAt(url, { id, token }) {
     addDevice: (device, platform = 'local') =>
       call('POST', '/devices', { token: device, platform }),
     collect: async (device) => (await call('GET', `/pushes?token=${device}`)).pushes,
+    listPushes: async (device) => (await call('GET', `/pushes?token=${device}&keep=true`)).pushes,
+    confirm: (pushes) => call('POST', '/pushes/confirm', { ids: pushes.map(({ id }) => id) }),
     upload(bytes) {
       const form = new FormData();
       form.append('file', new Blob([bytes]), 'photo.jpg');

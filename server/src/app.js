@@ -1,10 +1,10 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { sql } from 'kysely';
 import { answerError, ApiError, notFound } from './errors.js';
 import { limitWrites, registerRateLimits } from './rate-limits.js';
 import { accountRoutes } from './routes/account.js';
+import { addHealthRoute } from './routes/health.js';
 import { mediaRoutes } from './routes/media.js';
 import { postRoutes } from './routes/posts.js';
 import { safetyRoutes } from './routes/safety.js';
@@ -60,10 +60,7 @@ export async function buildApp({ db, config, googleKeys }) {
   // Any origin may call: there are no cookies for another site to ride on.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 600 });
   await registerRateLimits(app, db);
-  app.get('/health', { exposeHeadRoute: true }, async () => {
-    await sql`select 1`.execute(db);
-    return { ok: true };
-  });
+  addHealthRoute(app, db);
   app.register(signInRoutes, { db, config, googleKeys });
   app.register(memberRoutes, { db, config });
   return app;

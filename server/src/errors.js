@@ -19,18 +19,25 @@ const FASTIFY_MESSAGES = {
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as JSON.',
 };
 
+// As the file system, SQLite and PostgreSQL say it.
+const DISK_FULL = ['ENOSPC', 'SQLITE_FULL', '53100'];
+
 function toApiError(error) {
   if (error instanceof ApiError) return error;
   if (isMissingParent(error)) return new ApiError(404, 'not_found', 'That has just been deleted.');
   if (error.statusCode === 413) return tooLarge('That is too long to send.');
   if (error.statusCode < 500)
     return new ApiError(error.statusCode, 'invalid', FASTIFY_MESSAGES[error.code] ?? error.message);
-  return new ApiError(500, 'server_error', 'Something went wrong. Try again.');
+  if (DISK_FULL.includes(error.code))
+    return new ApiError(500, 'disk_full', 'The community server’s disk is full. Try again later.');
+  return new ApiError(500, 'server_error', 'The community server had an error. Try again.');
 }
+
+export const isUnexpected = (error) => toApiError(error).statusCode === 500;
 
 export function answerError(error, request, reply) {
   const { statusCode, code, message } = toApiError(error);
-  if (statusCode === 500) request.log.error(error);
+  if (isUnexpected(error)) request.log.error(error);
   reply.code(statusCode).send({ error: { code, message } });
 }
 

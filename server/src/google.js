@@ -16,7 +16,6 @@ const keysUnreachable = (error) =>
 
 export function createGoogleVerifier(audience, keys = createRemoteJWKSet(KEYS_URL)) {
   return async (idToken) => {
-    // A refusal, since the app shows any 5xx as being offline.
     if (audience.length === 0)
       throw unavailable(403, 'Google sign-in is not set up. Use your email.');
     try {

@@ -1,6 +1,7 @@
-import { mixed, object, ValidationError } from 'yup';
+import { array, boolean, mixed, object, ValidationError } from 'yup';
 import { invalid } from './errors.js';
 import { atMost, commentFields, credentialFields, postFields, text } from './input/fields.js';
+import { BATCH_SIZE } from './push/queue.js';
 import { CURSOR, REACTION_KINDS } from './store/feed.js';
 
 const PLATFORMS = ['ios', 'android', 'local'];
@@ -58,7 +59,15 @@ export const DEVICE = fields({
   platform: oneOf(PLATFORMS, `A platform is ${either(PLATFORMS)}.`),
 });
 
-export const OWN_DEVICE = fields({ token: deviceToken });
+export const OWN_DEVICE = fields({
+  token: deviceToken,
+  keep: boolean().typeError('Send "keep" as true or false.'),
+});
+
+const SEND_IDS = `Send "ids" as a list of 1 to ${BATCH_SIZE} ids.`;
+export const PUSH_IDS = fields({
+  ids: array(id).required(SEND_IDS).typeError(SEND_IDS).min(1, SEND_IDS).max(BATCH_SIZE, SEND_IDS),
+});
 
 /** Fastify's validator for these schemas. It answers the tidied value, or the first fault. */
 export const compileValidator =

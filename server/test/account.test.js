@@ -20,6 +20,7 @@ const MEMBER_ROUTES = [
   'GET /media/id',
   'POST /devices',
   'GET /pushes',
+  'POST /pushes/confirm',
   'POST /reports',
   'GET /blocks',
   'PUT /blocks/id',
@@ -65,10 +66,10 @@ test('no answer shows an email', async (t) => {
   assert.doesNotMatch(JSON.stringify(answers), /@/);
 });
 
-test('deleting an account leaves every table as it was before the member joined', async (t) => {
+test('deleting an account leaves nothing of the member but a report with no reporter', async (t) => {
   const { author, reader, post, join, db } = await community(t);
   await author.addDevice('phone');
-  const { rateWindows: _counted, ...before } = await allRows(db);
+  const { rateWindows: _counted, healthProbes: _empty, ...before } = await allRows(db);
 
   const leaver = await join('Leaver');
   await leaver.addDevice('tablet');
@@ -88,9 +89,14 @@ test('deleting an account leaves every table as it was before the member joined'
     assert.ok((await rowsOf(db, table)).length > rows.length, `${table} is not exercised`);
 
   await succeeds(leaver.call('DELETE', '/account'));
-  const { rateWindows, ...after } = await allRows(db);
-  assert.deepEqual(after, before);
-  assert.ok(!JSON.stringify(rateWindows).includes(leaver.id));
+  const after = await allRows(db);
+  for (const table of Object.keys(before).filter((name) => name !== 'reports'))
+    assert.deepEqual(after[table], before[table], table);
+  assert.deepEqual(
+    after.reports.map(({ userId, postId }) => [userId, postId]),
+    [[null, post.id]],
+  );
+  assert.ok(!JSON.stringify(after).includes(leaver.id));
   await refused(leaver.call('GET', '/posts'), 401);
 });
 

@@ -35,6 +35,39 @@ test("a blocked member's comments leave the thread and its count", async (t) => 
   assert.deepEqual([authorsIn(comments), commentCount], [['Author'], 1]);
 });
 
+const repliesSeenBy = async (member, post) => {
+  const { comments, commentCount, reactions } = await member.open(post);
+  const [inFeed] = await member.feed();
+  assert.deepEqual([inFeed.commentCount, inFeed.reactions], [commentCount, reactions]);
+  return [comments.length, commentCount, reactions.like];
+};
+
+test("a blocked member's reactions leave the counts of the one who blocked", async (t) => {
+  const { author, reader, post, join } = await community(t);
+  const seller = await join('Seller');
+  await seller.react(post, 'like');
+  await reader.block(seller);
+  assert.deepEqual(await repliesSeenBy(reader, post), [0, 0, 0]);
+  assert.deepEqual(await repliesSeenBy(author, post), [0, 0, 1]);
+});
+
+test("a block takes each member's replies off the other's posts, for everyone", async (t) => {
+  const { author, reader, post, join } = await community(t);
+  const bystander = await join('Bystander');
+  await reader.comment(post);
+  await reader.react(post, 'like');
+  for (const [blocker, blocked] of [
+    [author, reader],
+    [reader, author],
+  ]) {
+    await blocker.block(blocked);
+    for (const member of [author, bystander])
+      assert.deepEqual(await repliesSeenBy(member, post), [0, 0, 0]);
+    await blocker.call('DELETE', `/blocks/${blocked.id}`);
+    assert.deepEqual(await repliesSeenBy(bystander, post), [1, 1, 1]);
+  }
+});
+
 test('a block cancels the pushes still waiting from that member', async (t) => {
   const { author, reader, post, join } = await community(t);
   await author.addDevice('phone');

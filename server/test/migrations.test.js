@@ -12,6 +12,8 @@ const { logins, tables } = JSON.parse(
 );
 tables.photos.forEach((photo) => (photo.bytes = Buffer.from(photo.bytes, 'base64')));
 
+const withoutId = ({ id: _id, ...row }) => row;
+
 async function firstVersion(t) {
   const box = await sandbox(t);
   const db = await box.open('001-community');
@@ -32,7 +34,39 @@ test('a database of migration 001, with rows in every table, keeps them all', as
   const { db, open } = await firstVersion(t);
   assert.deepEqual(await allRows(db), tables);
   const rows = await allRows(await open());
-  for (const name of Object.keys(tables)) assert.deepEqual(rows[name], tables[name], name);
+  const { reports, ...unchanged } = tables;
+  for (const name of Object.keys(unchanged)) assert.deepEqual(rows[name], tables[name], name);
+  assert.deepEqual(rows.reports.map(withoutId), reports.map(withoutId));
+});
+
+test('reports of migration 002 count once each, and then outlive their reporter', async (t) => {
+  const box = await firstVersion(t);
+  const db = await box.open('002-limits');
+  const [{ userId, postId }] = tables.reports;
+  const commentId = tables.comments[0].id;
+  const createdAt = '2026-01-01T00:00:00.000Z';
+  // Migration 002's server named reports differently, so one member could report a post twice.
+  await db
+    .insertInto('reports')
+    .values([
+      { id: `${userId}:post:${postId}`, userId, postId, createdAt },
+      {
+        id: `${logins.author.id}:comment:${commentId}`,
+        userId: logins.author.id,
+        commentId,
+        createdAt,
+      },
+    ])
+    .execute();
+  const { url } = await box.serve();
+  const listed = async () =>
+    (await listReports(db)).map(({ id, reports, reportedAt }) => [id, reports, reportedAt]);
+  const postReport = [postId, 1, tables.reports[0].createdAt];
+  assert.deepEqual(await listed(), [postReport, [commentId, 1, createdAt]]);
+
+  await succeeds(memberAt(url, logins.reader).call('DELETE', '/account'));
+  assert.deepEqual(await listed(), [postReport]);
+  assert.ok(!JSON.stringify(await allRows(db)).includes(userId));
 });
 
 test('its sessions, posts, photos, blocks, reports and pushes are all served', async (t) => {

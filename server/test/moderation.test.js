@@ -61,6 +61,18 @@ test('reports lists each item once, with how many members reported it', async (t
   );
 });
 
+test('reports still count after their reporters have left', async (t) => {
+  const { reader, post, join, db } = await community(t);
+  for (const reporter of [reader, await join('Bystander')]) {
+    await reporter.report({ postId: post.id });
+    await succeeds(reporter.call('DELETE', '/account'));
+  }
+  assert.deepEqual(
+    (await listReports(db)).map(({ id, reports }) => [id, reports]),
+    [[post.id, 2]],
+  );
+});
+
 test('a reported photo can be found, and goes with remove-post', async (t) => {
   const { author, reader, db, moderate } = await reported(t);
   const { photoPath } = await author.upload(SMALL_PHOTO);

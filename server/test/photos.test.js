@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
+import { mkdirSync, readdirSync } from 'node:fs';
+import { request as httpRequest } from 'node:http';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { image, SMALL_PHOTO } from '../harness/client.js';
-import { community, refused, succeeds } from '../harness/community.js';
+import { image, joinAt, SMALL_PHOTO } from '../harness/client.js';
+import { community, eventually, refused, sandbox, succeeds } from '../harness/community.js';
 import { insertMany, rowsOf } from '../harness/database.js';
 import { DAY_MS, timestamp } from '../src/db/rows.js';
+
+// The server shuts every decoder but those of its own files, and these tests read its answers.
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
 
 async function stored(member, upload) {
   const { photoPath } = await succeeds(member.upload(await upload.toBuffer()));
@@ -23,6 +28,13 @@ test('a photo, with or without words, is served to members only', async (t) => {
   assert.equal(headers.get('content-type'), 'image/jpeg');
   assert.match(headers.get('cache-control'), /private/);
   await refused(guest('GET', photoPath), 401);
+});
+
+test('a photo that no post shows is served to its owner alone', async (t) => {
+  const { author, reader } = await community(t);
+  const { photoPath } = await author.upload(SMALL_PHOTO);
+  await succeeds(author.call('GET', photoPath));
+  await refused(reader.call('GET', photoPath), 404, 'That photo was not found.');
 });
 
 test('a photo loses its location and all other metadata', async (t) => {
@@ -50,6 +62,7 @@ test('a large photo is turned upright and shrunk, and a small one is not enlarge
     await sizeOf(image(3200, 200).withMetadata({ orientation: 6 }).jpeg()),
     [100, 1600],
   );
+  assert.deepEqual(await sizeOf(image(8000, 500).png()), [1600, 100]);
   assert.deepEqual(await sizeOf(image(30, 20).jpeg()), [30, 20]);
 });
 
@@ -71,12 +84,14 @@ test('other content is refused, though it is named photo.jpg', async (t) => {
 
 test('a photo that is cut short is called damaged', async (t) => {
   const { author } = await community(t);
-  const whole = await image(800, 800).jpeg().toBuffer();
-  await refused(
-    author.upload(whole.subarray(0, whole.length / 2)),
-    400,
-    'That photo is damaged. Choose another.',
-  );
+  for (const width of [800, 8000]) {
+    const whole = await image(width, 800).jpeg().toBuffer();
+    await refused(
+      author.upload(whole.subarray(0, whole.length / 2)),
+      400,
+      'That photo is damaged. Choose another.',
+    );
+  }
 });
 
 test('a photo can be 10 MB and no more', async (t) => {
@@ -93,6 +108,56 @@ test('too many pixels are refused from the header alone', async (t) => {
   claimsMore.writeUInt16BE(5001, frameHeader + 5);
   claimsMore.writeUInt16BE(10_000, frameHeader + 7);
   await refused(author.upload(claimsMore), 400, 'A photo can have at most 50 megapixels.');
+  const strip = await image(20_001, 1).png().toBuffer();
+  await refused(author.upload(strip), 400, 'A photo can be at most 20,000 pixels long.');
+});
+
+test('a progressive file that its decoder would hold in over 200 MB is refused', async (t) => {
+  const { author } = await community(t);
+  const options = { progressive: true, chromaSubsampling: '4:4:4' };
+  const claimsMore = await image(8, 8).jpeg(options).toBuffer();
+  await succeeds(author.upload(claimsMore));
+  const frameHeader = claimsMore.indexOf(Buffer.from([0xff, 0xc2]));
+  claimsMore.writeUInt16BE(5000, frameHeader + 5);
+  claimsMore.writeUInt16BE(10_000, frameHeader + 7);
+  await refused(
+    author.upload(claimsMore),
+    400,
+    'That photo is too large for a progressive file. Choose a smaller one.',
+  );
+});
+
+test('photos are decoded one at a time', async (t) => {
+  const { author } = await community(t);
+  const photo = await image(3000, 3000).png().toBuffer();
+  let mostAtOnce = 0;
+  const count = () => (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process));
+  sharp.queue.on('change', count);
+  t.after(() => sharp.queue.off('change', count));
+  await Promise.all(Array.from({ length: 8 }, () => succeeds(author.upload(photo))));
+  assert.ok(mostAtOnce <= 1, `${mostAtOnce} at once`);
+});
+
+test('no upload stays on disk, whether it is taken, refused or abandoned', async (t) => {
+  const box = await sandbox(t);
+  const TMPDIR = `${box.env.DATA_DIR}/uploads`;
+  mkdirSync(TMPDIR);
+  Object.assign(box.env, { TMPDIR });
+  const { url } = await box.spawn();
+  const author = await joinAt(url, 'Author');
+  await succeeds(author.upload(SMALL_PHOTO));
+  await refused(author.upload('words'), 400);
+  assert.deepEqual(readdirSync(TMPDIR), []);
+
+  const headers = {
+    authorization: `Bearer ${author.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const request = httpRequest(`${url}/media`, { method: 'POST', headers }).on('error', () => {});
+  request.write('--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nabc');
+  await eventually(() => readdirSync(TMPDIR, { recursive: true }).length === 2);
+  request.destroy();
+  await eventually(() => readdirSync(TMPDIR).length === 0);
 });
 
 test('a request without a whole file says what to send', async (t) => {
@@ -112,7 +177,7 @@ test('a request without a whole file says what to send', async (t) => {
     );
 });
 
-test('a member can add 100 photos a day', async (t) => {
+test('a member can add 100 photos a day, also when they arrive together', async (t) => {
   const { author, reader, db } = await community(t);
   await insertMany(db, 'photos', 99, (n, createdAt) => ({
     id: `photo-${n}`,
@@ -120,7 +185,8 @@ test('a member can add 100 photos a day', async (t) => {
     bytes: SMALL_PHOTO,
     createdAt,
   }));
-  await succeeds(author.upload(SMALL_PHOTO));
+  const together = await Promise.all(Array.from({ length: 8 }, () => author.upload(SMALL_PHOTO)));
+  assert.deepEqual(together.map(({ status }) => status).sort(), [200, ...Array(7).fill(429)]);
   await refused(
     author.upload(SMALL_PHOTO),
     429,

@@ -18,7 +18,7 @@ async function waiting(t, ...platforms) {
   return { ...server, relay, send: () => relayDuePushes(server.db, server.config) };
 }
 
-test("pushes go out in gorush's format, with a topic for iOS alone", async (t) => {
+test("pushes go out in gorush's format, with a topic and a sound for iOS alone", async (t) => {
   const { relay, send, post, db } = await waiting(t, 'ios', 'android', 'local');
   const queued = await rowsOf(db, 'pushes');
   await send();
@@ -32,7 +32,7 @@ test("pushes go out in gorush's format, with a topic for iOS alone", async (t) =
   assert.deepEqual(
     relay.delivered.toSorted((a, b) => a.platform - b.platform),
     [
-      { ...pushTo('ios'), platform: 1, topic: 'app.peptideusagetracker' },
+      { ...pushTo('ios'), platform: 1, topic: 'app.peptideusagetracker', sound: 'default' },
       { ...pushTo('android'), platform: 2 },
     ],
   );
@@ -53,6 +53,13 @@ test('a collected push is not relayed', async (t) => {
   assert.equal((await author.collect('ios')).length, 1);
   await send();
   assert.deepEqual(relay.delivered, []);
+});
+
+test('a push that the app has listed is not relayed, and still waits', async (t) => {
+  const { relay, send, author } = await waiting(t, 'ios');
+  await author.listPushes('ios');
+  await send();
+  assert.deepEqual([relay.delivered, (await author.listPushes('ios')).length], [[], 1]);
 });
 
 test('after an outage a push waits 5 seconds and goes out', async (t) => {
@@ -87,15 +94,17 @@ test('a push for a platform that the relay lacks is kept, not counted as sent', 
   assert.deepEqual(await author.collect('ios'), []);
 });
 
-test('a dead token drops its device and no other', async (t) => {
-  const { relay, send, db } = await waiting(t, 'ios', 'android', 'local');
-  relay.errors = { ios: 'Unregistered', android: 'Requested entity was not found.' };
-  await send();
-  assert.deepEqual(
-    (await rowsOf(db, 'devices')).map(({ id }) => id),
-    ['local'],
-  );
-});
+for (const android of ['Requested entity was not found.', 'NotRegistered']) {
+  test(`a dead token drops its device and no other: ${android}`, async (t) => {
+    const { relay, send, db } = await waiting(t, 'ios', 'android', 'local');
+    relay.errors = { ios: 'Unregistered', android };
+    await send();
+    assert.deepEqual(
+      (await rowsOf(db, 'devices')).map(({ id }) => id),
+      ['local'],
+    );
+  });
+}
 
 test('a push held by an instance that died goes out a minute later', async (t) => {
   const { relay, send, db } = await waiting(t, 'ios');

@@ -3,7 +3,7 @@ import { timestamp } from '../db/rows.js';
 
 const LEASE_MS = 60_000;
 // The most that gorush takes in one request, by default.
-const BATCH_SIZE = 100;
+export const BATCH_SIZE = 100;
 const MAX_ATTEMPTS = 8;
 const FIRST_RETRY_MS = 5_000;
 
@@ -29,32 +29,68 @@ export async function queuePush(trx, actor, post, content) {
   await trx.insertInto('pushes').values(rows).execute();
 }
 
-/** Hands a running app its pushes, oldest first. Deleting as it reads gives each out once. */
+const PUSH_COLUMNS = ['id', 'title', 'body', 'postId', 'createdAt'];
+
+const devicesOf = (db, userId) =>
+  db.selectFrom('devices').select('id').where('userId', '=', userId);
+
+/** A condition for the pushes of one of the member's devices that the relay is not sending. */
+const waitFor = (db, userId, deviceId) => (where) =>
+  where.and([
+    where('deviceId', 'in', devicesOf(db, userId).where('id', '=', deviceId)),
+    where('leasedUntil', '<=', timestamp()),
+  ]);
+
+/** Hands out the oldest pushes. Deleting as it reads gives each out once. */
 export async function collectPushes(db, userId, deviceId) {
-  const isFree = (where) => where('leasedUntil', '<=', timestamp());
+  const isWaiting = waitFor(db, userId, deviceId);
   const batch = db
     .selectFrom('pushes')
-    .innerJoin('devices', 'devices.id', 'deviceId')
-    .select('pushes.id')
-    .where('deviceId', '=', deviceId)
-    .where('userId', '=', userId)
-    .where(isFree)
-    .orderBy('pushes.createdAt')
+    .select('id')
+    .where(isWaiting)
+    .orderBy('createdAt')
     .limit(BATCH_SIZE);
   const pushes = await db
     .deleteFrom('pushes')
     .where('id', 'in', batch)
-    .where(isFree)
-    .returning(['id', 'title', 'body', 'postId', 'createdAt'])
+    .where(isWaiting)
+    .returning(PUSH_COLUMNS)
     .execute();
   return pushes.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
+
+/** Lists the latest pushes, oldest first. They stay until confirmed, and are no longer relayed. */
+export async function listPushes(db, userId, deviceId) {
+  const isWaiting = waitFor(db, userId, deviceId);
+  await db
+    .updateTable('pushes')
+    .set({ dueAt: null })
+    .where(isWaiting)
+    .where('dueAt', 'is not', null)
+    .execute();
+  const pushes = await db
+    .selectFrom('pushes')
+    .select(PUSH_COLUMNS)
+    .where(isWaiting)
+    .where('dueAt', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .limit(BATCH_SIZE)
+    .execute();
+  return pushes.reverse();
+}
+
+export const confirmPushes = (db, userId, ids) =>
+  db
+    .deleteFrom('pushes')
+    .where('id', 'in', ids)
+    .where('deviceId', 'in', devicesOf(db, userId))
+    .execute();
 
 export const cancelPushes = (db, { from, to }) =>
   db
     .deleteFrom('pushes')
     .where('actorId', '=', from)
-    .where('deviceId', 'in', db.selectFrom('devices').select('id').where('userId', '=', to))
+    .where('deviceId', 'in', devicesOf(db, to))
     .execute();
 
 export function leaseDuePushes(db) {

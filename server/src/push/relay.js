@@ -1,14 +1,14 @@
 import { deleteById } from '../db/rows.js';
 import { leaseDuePushes, retryLater } from './queue.js';
 
-const DEAD_TOKEN = /Requested entity was not found|Unregistered/;
+const DEAD_TOKEN = /Requested entity was not found|NotRegistered|Unregistered/;
 const TIMEOUT_MS = 20_000;
 
 const toNotification = (push, platform, iosBundleId) => ({
   notif_id: push.id,
   tokens: [push.deviceId],
-  // On Android a topic would mean a broadcast.
-  ...(platform === 'ios' ? { platform: 1, topic: iosBundleId } : { platform: 2 }),
+  // An iOS push is silent unless it names a sound. On Android a topic would mean a broadcast.
+  ...(platform === 'ios' ? { platform: 1, topic: iosBundleId, sound: 'default' } : { platform: 2 }),
   title: push.title,
   message: push.body,
   data: { body: { postId: push.postId } },

@@ -1,6 +1,6 @@
 import { deleteById, inTransaction } from '../db/rows.js';
-import { collectPushes } from '../push/queue.js';
-import { DEVICE, OWN_DEVICE } from '../schemas.js';
+import { collectPushes, confirmPushes, listPushes } from '../push/queue.js';
+import { DEVICE, OWN_DEVICE, PUSH_IDS } from '../schemas.js';
 import { registerDevice } from '../store/devices.js';
 
 export async function accountRoutes(app, { db }) {
@@ -21,6 +21,11 @@ export async function accountRoutes(app, { db }) {
   });
 
   app.get('/pushes', { schema: { querystring: OWN_DEVICE } }, async ({ member, query }) => ({
-    pushes: await collectPushes(db, member.id, query.token),
+    pushes: await (query.keep ? listPushes : collectPushes)(db, member.id, query.token),
   }));
+
+  app.post('/pushes/confirm', { schema: { body: PUSH_IDS } }, async ({ member, body }) => {
+    await confirmPushes(db, member.id, body.ids);
+    return {};
+  });
 }

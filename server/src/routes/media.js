@@ -1,19 +1,36 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import multipart from '@fastify/multipart';
-import { cleanPhoto } from '../clean-photo.js';
 import { invalid, tooLarge } from '../errors.js';
+import { cleanPhoto } from '../photos/clean.js';
 import { BY_ID } from '../schemas.js';
 import { checkPhotoAllowance, readPhoto, savePhoto } from '../store/photos.js';
 
 const MAX_MEGABYTES = 10;
 const LIMITS = { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 4 };
 
-async function readUpload(request) {
+const noPhoto = () => invalid('Attach one photo, as the multipart field "file".');
+
+async function receiveUpload(request, file) {
   const part = await request.file().catch(() => null);
-  const bytes = await part?.toBuffer().catch(() => null);
-  // The plugin's own check misses a limit that is reached with the last chunk.
-  if (part?.file.truncated) throw tooLarge(`A photo can be at most ${MAX_MEGABYTES} MB.`);
-  if (!bytes) throw invalid('Attach one photo, as the multipart field "file".');
-  return bytes;
+  if (!part) throw noPhoto();
+  await writeFile(file, part.file).catch((error) => {
+    throw ['open', 'write'].includes(error.syscall) ? error : noPhoto();
+  });
+  if (part.file.truncated) throw tooLarge(`A photo can be at most ${MAX_MEGABYTES} MB.`);
+}
+
+/** An upload waits for its turn on disk, where it takes no memory, in a folder of this user's alone. */
+async function cleanUpload(request) {
+  const folder = await mkdtemp(path.join(os.tmpdir(), 'community-upload-'));
+  const file = path.join(folder, 'photo');
+  try {
+    await receiveUpload(request, file);
+    return await cleanPhoto(file);
+  } finally {
+    await rm(folder, { recursive: true });
+  }
 }
 
 export async function mediaRoutes(app, { db }) {
@@ -21,8 +38,9 @@ export async function mediaRoutes(app, { db }) {
 
   app.post('/media', async (request) => {
     const { id } = request.member;
+    // Saving checks this again. Here it spares the work of a photo that would be refused.
     await checkPhotoAllowance(db, id);
-    return { photoPath: await savePhoto(db, id, await cleanPhoto(await readUpload(request))) };
+    return { photoPath: await savePhoto(db, id, await cleanUpload(request)) };
   });
 
   app.get('/media/:id', { schema: { params: BY_ID } }, async ({ member, params }, reply) => {

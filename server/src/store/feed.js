@@ -29,16 +29,23 @@ const selectVisible = (db, table, viewerId) =>
     .select(sql`(select "displayName" from users where id = "authorId")`.as('authorName'))
     .where(visibleTo(viewerId, `${table}.authorId`));
 
-const reactionCount = (kind) =>
-  sql`(select count(*) from reactions where "postId" = posts.id and kind = ${kind})`.as(kind);
+/** A block also takes a member's replies off the other's posts, where neither could answer them. */
+const replyIsShown = (viewerId, posterId, column) =>
+  sql`${visibleTo(viewerId, column)} and ${visibleTo(posterId, column)}`;
+
+const POSTER = sql.ref('posts.authorId');
+
+const reactionCount = (viewerId, kind) =>
+  sql`(select count(*) from reactions where "postId" = posts.id and kind = ${kind}
+    and ${replyIsShown(viewerId, POSTER, 'reactions.userId')})`.as(kind);
 
 const selectPosts = (db, viewerId) =>
   selectVisible(db, 'posts', viewerId).select([
     sql`(select count(*) from comments where "postId" = posts.id
-      and ${visibleTo(viewerId, 'comments.authorId')})`.as('commentCount'),
+      and ${replyIsShown(viewerId, POSTER, 'comments.authorId')})`.as('commentCount'),
     sql`(select kind from reactions
       where "postId" = posts.id and "userId" = ${viewerId})`.as('myReaction'),
-    ...REACTION_KINDS.map(reactionCount),
+    ...REACTION_KINDS.map((kind) => reactionCount(viewerId, kind)),
   ]);
 
 // PostgreSQL returns counts as strings.
@@ -69,7 +76,9 @@ export const readPost = async (db, viewerId, id) =>
 /** The post with its latest comments, or those before the cursor, in reading order. */
 export async function readThread(db, viewerId, id, cursor) {
   const post = await readPost(db, viewerId, id);
-  const comments = selectVisible(db, 'comments', viewerId).where('postId', '=', id);
+  const comments = selectVisible(db, 'comments', viewerId)
+    .where('postId', '=', id)
+    .where(visibleTo(post.authorId, 'comments.authorId'));
   const { rows, nextCursor } = await readPage(comments, COMMENTS_PER_PAGE, cursor);
   return { ...post, comments: rows.reverse(), earlierCursor: nextCursor };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { findBy, insertIfNew, timestamp } from '../db/rows.js';
 import { notFound } from '../errors.js';
 import { photoPathOf } from './photos.js';
@@ -5,8 +6,8 @@ import { photoPathOf } from './photos.js';
 export async function addReport(db, userId, { postId, commentId }) {
   const [kind, itemId] = commentId ? ['comment', commentId] : ['post', postId];
   if (!(await findBy(db, `${kind}s`, 'id', itemId))) throw notFound(kind);
-  const id = `${userId}:${kind}:${itemId}`;
-  await insertIfNew(db, 'reports', { id, userId, [`${kind}Id`]: itemId, createdAt: timestamp() });
+  const report = { id: randomUUID(), userId, [`${kind}Id`]: itemId, createdAt: timestamp() };
+  await insertIfNew(db, 'reports', report);
 }
 
 async function listReported(db, kind, ownColumns) {
@@ -18,7 +19,7 @@ async function listReported(db, kind, ownColumns) {
     .select(({ fn }) => [
       ...columns,
       'displayName as authorName',
-      fn.count('reports.userId').distinct().as('reports'),
+      fn.countAll().as('reports'),
       fn.min('reports.createdAt').as('reportedAt'),
     ])
     .groupBy([...columns, 'displayName'])
