@@ -1,58 +1,67 @@
 import { DoseFields } from '@/components/doses/DoseFields';
 import { PeptidePicker } from '@/components/peptides/PeptidePicker';
+import { PatternFields } from '@/components/protocols/PatternFields';
+import { TimeFields } from '@/components/protocols/TimeFields';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FooterNote } from '@/components/ui/FooterNote';
 import { FormField } from '@/components/ui/FormField';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { MomentField } from '@/components/ui/MomentField';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useAct, useData } from '@/context/data';
-import { useToast } from '@/context/toast';
+import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { useScreenForm } from '@/hooks/useScreenForm';
-import { doseEntry } from '@/src/lib/doses/form';
-import { protocolInput, protocolSchema, protocolValues } from '@/src/lib/protocols/form';
+import { dosesIn } from '@/src/lib/protocols/form';
+import { previewOf } from '@/src/lib/protocols/preview';
 import { nameOf } from '@/src/lib/schedule/protocols';
+import { vialOption } from '@/src/lib/vials/names';
 import { capitalise } from '@/src/lib/words';
-import { saveProtocol } from '@/src/store/actions/protocols';
-import { PatternFields } from './components/PatternFields';
-import { TimeFields } from './components/TimeFields';
+import { CourseFields } from './components/CourseFields';
+import { NextDoses } from './components/NextDoses';
+import { PlannedDraw } from './components/PlannedDraw';
+import { StepFields } from './components/StepFields';
+import { SyringeMates } from './components/SyringeMates';
 import { useProtocolActions } from './useProtocolActions';
-
-const STAYS_ENDED = 'Protocol saved. It has ended, so create a new one to be reminded.';
+import { useProtocolForm } from './useProtocolForm';
 
 function ProtocolMenu({ protocol, name, beforeDelete }) {
   const { toggle, end, remove } = useProtocolActions(protocol, { beforeDelete });
   return <MenuButton kind="quiet" title={name} actions={[toggle, end, remove]} />;
 }
 
-function ProtocolEditor({ protocol }) {
+function ProtocolEditor({ protocol, route: { params } }) {
   const state = useData();
-  const act = useAct();
-  const toast = useToast();
-  const { form, submit, leave } = useScreenForm({
-    schema: protocolSchema,
-    defaultValues: protocolValues(state, protocol, useNow()),
-    async save(values) {
-      const input = { id: protocol?.id, ...protocolInput(values) };
-      const { ok, result } = await act(saveProtocol, input, { form });
-      if (ok) toast({ text: result.staysEnded ? STAYS_ENDED : 'Protocol saved' });
-      return ok;
-    },
+  const now = useNow();
+  const { form, submit, leave, source, onPeptide } = useProtocolForm({
+    state,
+    protocol,
+    params,
+    now,
   });
+  const values = form.watch();
+  const doses = dosesIn(values, source);
+  const preview = previewOf(state, { id: protocol?.id, values, source }, now);
+  const isStopped = protocol && protocol.status !== 'active';
+  const first = !isStopped && preview.next?.[0];
 
   return (
     <Screen
       title={protocol ? 'Edit protocol' : 'New protocol'}
-      overline={protocol && protocol.status !== 'active' && capitalise(protocol.status)}
+      overline={isStopped && capitalise(protocol.status)}
       action={
         protocol && (
           <ProtocolMenu protocol={protocol} name={nameOf(state, protocol)} beforeDelete={leave} />
         )
       }
-      footer={<Button title="Save protocol" kind="primary" onPress={submit} />}
+      footer={
+        <>
+          {first ? <FooterNote text={`Next: ${first}`} /> : null}
+          <Button title="Save protocol" kind="primary" onPress={submit} />
+        </>
+      }
     >
       <Card>
         <FormField
@@ -60,17 +69,22 @@ function ProtocolEditor({ protocol }) {
           withAbout
           form={form}
           name="peptideId"
-          dosePart={form.watch('part')}
-          onChange={(next, previous) => previous && form.setValues(doseEntry(null))}
+          dosePart={values.part}
+          onChange={onPeptide}
         />
-        <DoseFields form={form} peptide={state.peptides.get(form.watch('peptideId'))} />
-        <FormField
-          as={TextField}
+        <DoseFields
           form={form}
-          name="name"
-          label="Name"
-          hint="Optional. The peptide’s name if left blank."
+          peptide={state.peptides.get(values.peptideId)}
+          mix={source.mix}
+          syringe={source.syringe}
         />
+        <PlannedDraw dose={doses[0]} source={source} />
+        {source.mix?.concentration ? (
+          <Text variant="caption" tone="muted">
+            {`Drawn from your vial: ${vialOption(state, source.vial, now).label}`}
+          </Text>
+        ) : null}
+        <StepFields form={form} source={source} doses={doses} starts={preview.stepStarts} />
       </Card>
       <Card title="Schedule">
         <PatternFields form={form} />
@@ -83,6 +97,18 @@ function ProtocolEditor({ protocol }) {
           label="End date"
           optional
           hint="Optional. This day is included."
+        />
+      </Card>
+      <CourseFields form={form} />
+      <SyringeMates form={form} state={state} id={protocol?.id} />
+      <NextDoses preview={preview} status={protocol?.status} />
+      <Card>
+        <FormField
+          as={TextField}
+          form={form}
+          name="name"
+          label="Name"
+          hint="Optional. The peptide’s name if left blank."
         />
       </Card>
     </Screen>

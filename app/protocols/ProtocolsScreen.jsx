@@ -1,11 +1,12 @@
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
+import { protocolsInOrder } from '@/src/lib/protocols/describe';
+import { activeProtocols } from '@/src/lib/schedule/protocols';
 import { ProtocolCard } from './components/ProtocolCard';
-
-const ORDER = ['active', 'paused', 'ended'];
 
 export function ProtocolsScreen({ navigation }) {
   const state = useData();
@@ -17,7 +18,7 @@ export function ProtocolsScreen({ navigation }) {
       title="Protocols"
       action={protocols.size ? <Button label="Create protocol" kind="primary" {...create} /> : null}
       list={{
-        data: ORDER.flatMap((status) => protocols.where('status', status)),
+        data: protocolsInOrder(state),
         renderItem: ({ item }) => <ProtocolCard protocol={item} state={state} now={now} />,
         ListEmptyComponent: (
           <EmptyState
@@ -28,6 +29,8 @@ export function ProtocolsScreen({ navigation }) {
           />
         ),
       }}
-    />
+    >
+      {activeProtocols(state).length ? <PermissionNotice compact /> : null}
+    </Screen>
   );
 }

@@ -8,8 +8,18 @@ import {
 } from '@/src/store/actions/protocols';
 
 const TOGGLES = {
-  active: { title: 'Pause', icon: 'pause-circle-outline', action: pauseProtocol },
-  paused: { title: 'Resume', icon: 'play-circle-outline', action: resumeProtocol },
+  active: {
+    title: 'Pause',
+    icon: 'pause-circle-outline',
+    action: pauseProtocol,
+    done: 'Protocol paused',
+  },
+  paused: {
+    title: 'Resume',
+    icon: 'play-circle-outline',
+    action: resumeProtocol,
+    done: 'Protocol resumed',
+  },
 };
 
 /** A protocol's `toggle` (Pause or Resume), `end` and `remove`, as menu actions where they apply. */
@@ -25,19 +35,19 @@ export function useProtocolActions({ id, status }, { beforeDelete } = {}) {
     });
 
   async function end() {
-    if (await agrees('End', 'Its reminders stop for good. Its history stays.'))
-      await act(endProtocol, { id });
+    if (await agrees('End', 'Its reminders stop. Its history stays, and you can run it again.'))
+      await act(endProtocol, { id }, { done: 'Protocol ended' });
   }
 
   async function remove() {
     if (!(await agrees('Delete', 'Its doses stay in your history.'))) return;
     beforeDelete?.();
-    await act(deleteProtocol, { id });
+    await act(deleteProtocol, { id }, { done: 'Protocol deleted' });
   }
 
-  const { action, ...toggle } = TOGGLES[status] ?? {};
+  const { action, done, ...toggle } = TOGGLES[status] ?? {};
   return {
-    toggle: action && { ...toggle, onPress: () => act(action, { id }) },
+    toggle: action && { ...toggle, onPress: () => act(action, { id }, { done }) },
     end: action && { title: 'End', icon: 'stop-circle-outline', onPress: end },
     remove: { title: 'Delete', icon: 'trash-outline', tone: 'alarm', onPress: remove },
   };

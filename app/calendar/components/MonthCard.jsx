@@ -6,14 +6,14 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { firstOf, monthGrid, nextMonth, previousMonth } from '@/src/lib/schedule/month';
-import { monthOf } from '@/src/lib/time/days';
+import { dayOf, monthOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 import { MonthGrid } from './MonthGrid';
 
 // Below this width, seven days of 44 pt fit only if the card takes up the screen's margins.
 const NARROW = 360;
 
-export function MonthCard({ state, selected, today, onSelect }) {
+export function MonthCard({ state, selected, now, onSelect }) {
   const [turnedTo, setTurnedTo] = useState(null);
   const month = turnedTo ?? monthOf(selected);
   const narrow = useWindowDimensions().width < NARROW;
@@ -37,9 +37,9 @@ export function MonthCard({ state, selected, today, onSelect }) {
         />
       </Row>
       <MonthGrid
-        weeks={monthGrid(state, month)}
+        weeks={monthGrid(state, month, now)}
         selected={selected}
-        today={today}
+        today={dayOf(now)}
         onSelect={onSelect}
       />
     </Card>

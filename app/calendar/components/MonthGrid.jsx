@@ -6,7 +6,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
-import { WEEKDAYS } from '@/src/lib/schedule/days';
+import { weekdayOptions } from '@/src/lib/schedule/patterns';
 import { dayOfMonth } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
 
@@ -39,7 +39,7 @@ export function MonthGrid({ weeks, selected, today, onSelect }) {
   return (
     <View>
       <View style={styles.week}>
-        {WEEKDAYS.map(({ label }) => (
+        {weekdayOptions().map(({ label }) => (
           <Text key={label} variant="caption" tone="muted" centred style={styles.cell}>
             {label}
           </Text>

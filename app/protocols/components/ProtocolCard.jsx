@@ -6,9 +6,8 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { writeBlendBreakdown } from '@/src/lib/draw/describe-dose';
-import { writeNext, writeProtocolDose, writeScheduleAndDates } from '@/src/lib/schedule/describe';
-import { doseOf, nameOf } from '@/src/lib/schedule/protocols';
-import { capitalise, factLine } from '@/src/lib/words';
+import { describeProtocol, hasEarlierDays } from '@/src/lib/protocols/describe';
+import { capitalise } from '@/src/lib/words';
 import { useProtocolActions } from '../useProtocolActions';
 
 const TONES = { active: 'good', paused: 'caution', ended: 'muted' };
@@ -16,14 +15,31 @@ const TONES = { active: 'good', paused: 'caution', ended: 'muted' };
 export function ProtocolCard({ protocol, state, now }) {
   const navigation = useNavigation();
   const { toggle, end, remove } = useProtocolActions(protocol);
-  const peptide = state.peptides.get(protocol.peptideId);
-  const name = nameOf(state, protocol);
-  const next = writeNext(state, protocol, now);
-  const about = peptide.libraryEntryId && {
-    title: `About ${peptide.name}`,
-    icon: 'book-outline',
-    onPress: () => navigation.navigate('LibraryEntry', { entryId: peptide.libraryEntryId }),
-  };
+  const { id: protocolId, status } = protocol;
+  const { name, dose, peptide, amount, next, stage, schedule, syringe } = describeProtocol(
+    state,
+    protocol,
+    now,
+  );
+  const opening = (title, icon, route, params) => ({
+    title,
+    icon,
+    onPress: () => navigation.navigate(route, params),
+  });
+  const copy = (title) => opening(title, 'copy-outline', 'ProtocolEditor', { copyOf: protocolId });
+  const main = toggle ?? copy('Run again');
+  const more = [
+    toggle && copy('Duplicate'),
+    hasEarlierDays(protocol) &&
+      opening('Fill in earlier doses', 'calendar-outline', 'EarlierDoses', { protocolId }),
+    peptide.libraryEntryId &&
+      opening(`About ${peptide.name}`, 'book-outline', 'LibraryEntry', {
+        entryId: peptide.libraryEntryId,
+      }),
+    end,
+    remove,
+  ];
+  const details = [writeBlendBreakdown(dose, peptide), schedule, syringe].filter(Boolean);
 
   return (
     <Card testID="protocol-card">
@@ -32,27 +48,27 @@ export function ProtocolCard({ protocol, state, now }) {
           <Text variant="heading" level={2} grow>
             {name}
           </Text>
-          <Pill text={capitalise(protocol.status)} tone={TONES[protocol.status]} />
+          <Pill text={capitalise(status)} tone={TONES[status]} />
         </Row>
-        <Text>
-          {factLine(
-            writeProtocolDose(state, protocol),
-            writeBlendBreakdown(doseOf(protocol), peptide),
-          )}
+        <Text variant="subtitle" tone={status === 'active' ? 'accent' : 'muted'}>
+          {amount}
         </Text>
-        <Text variant="caption" tone="muted">
-          {writeScheduleAndDates(protocol)}
-        </Text>
-        {next ? <Text variant="captionStrong">{next}</Text> : null}
+        {next ? <Text variant="strong">{next}</Text> : null}
+        {stage ? <Text>{stage}</Text> : null}
+        {details.map((line) => (
+          <Text key={line} variant="caption" tone="muted">
+            {line}
+          </Text>
+        ))}
       </Column>
       <Row nowrap>
         <Button
           title="Edit"
           grow
-          onPress={() => navigation.navigate('ProtocolEditor', { protocolId: protocol.id })}
+          onPress={() => navigation.navigate('ProtocolEditor', { protocolId })}
         />
-        {toggle ? <Button title={toggle.title} grow onPress={toggle.onPress} /> : null}
-        <MenuButton title={name} actions={[about, end, remove]} />
+        <Button title={main.title} grow onPress={main.onPress} />
+        <MenuButton title={name} actions={more} />
       </Row>
     </Card>
   );

@@ -2,9 +2,6 @@ import { dayOfMonth } from '../time/days';
 
 export const OUTCOME = { none: '-', kept: 'k', pending: 'p', missed: 'm' };
 
-const HAS_PENDING = '+';
-const isPending = ({ status }) => status === 'pending';
-
 const WORST_LAST = [OUTCOME.none, OUTCOME.kept, OUTCOME.pending, OUTCOME.missed];
 
 /** One letter for each day of a month of reminders, so that a streak never reads the reminders. */
@@ -14,19 +11,11 @@ export function dayOutcomes(reminders) {
     const index = dayOfMonth(date) - 1;
     ranks[index] = Math.max(ranks[index], WORST_LAST.indexOf(OUTCOME[status] ?? OUTCOME.kept));
   }
-  return (
-    ranks.map((rank) => WORST_LAST[rank]).join('') + (reminders.some(isPending) ? HAS_PENDING : '')
-  );
+  return ranks.map((rank) => WORST_LAST[rank]).join('');
 }
 
 /** [how many are settled, how many of those were taken] */
 export const countOutcomes = (reminders) => [
-  reminders.filter((reminder) => !isPending(reminder)).length,
+  reminders.filter(({ status }) => status !== 'pending').length,
   reminders.filter(({ status }) => status === 'completed').length,
 ];
-
-export const pendingReminders = ({ reminders }) =>
-  reminders.newest(Infinity, {
-    inPage: ({ summary }) => summary.endsWith(HAS_PENDING),
-    matches: isPending,
-  });

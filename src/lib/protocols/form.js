@@ -1,99 +1,85 @@
-import { array, lazy, mixed, object } from 'yup';
-import { doseEntry } from '../doses/form';
-import { dayInput, fail, numberInput, peptideIdInput, textInput, timeInput } from '../forms/inputs';
+import { array, lazy, object } from 'yup';
+import { readDose } from '../draw/dose-entry';
+import { doseInput } from '../draw/inputs';
+import { dayInput, numberInput, peptideIdInput, textInput } from '../forms/inputs';
 import { MAX_NAME_LENGTH } from '../limits';
 import { toExactText } from '../numbers/exact';
-import { FIELDS } from '../numbers/fields';
-import { entryOf } from '../numbers/read';
-import { dayOf, isDay } from '../time/days';
-import { tidyTime } from '../time/typed';
-import { writeFullDay } from '../time/write';
-import { doseOf } from '../schedule/protocols';
+import { scheduleInput, scheduleShape } from './schedule-form';
 
-export const MAX_TIMES = 12;
+/* The protocol editor's checks. Their context is the `source` that the doses are drawn with. */
 
-const days = (label) => ({ label, whole: true, range: [1, 365] });
-export const SCHEDULE_FIELDS = {
-  cycleOnDays: days('Days on'),
-  cycleOffDays: days('Days off'),
-  everyNDays: days('Days between doses'),
+export const MAX_STEPS = 24;
+
+const weeks = (label) => ({ label, whole: true, range: [1, 52] });
+export const COURSE_FIELDS = { weeksOn: weeks('Weeks on'), weeksOff: weeks('Weeks off') };
+export const STEP_LENGTH = {
+  label: 'Step length',
+  units: ['weeks', 'days'],
+  whole: true,
+  range: [1, 999],
 };
+
+const aDose = (label) => doseInput(({ options }) => options.context.source, { label });
 
 const baseSchema = object({
   name: textInput('The name', MAX_NAME_LENGTH),
   peptideId: peptideIdInput,
-  dose: numberInput(FIELDS.dose),
-  times: array(object({ time: timeInput('The time').transform(tidyTime) })),
+  dose: aDose('Dose'),
+  // Each holds a later step's dose, and the length of the step before it.
+  laterSteps: array(object({ after: numberInput(STEP_LENGTH), dose: aDose('Step dose') })),
   startDate: dayInput('The start'),
   endDate: dayInput('The end', { optional: true }).test(
     'order',
     'The end is before the start.',
     (end, { parent }) => !end || end >= parent.startDate,
   ),
+}).test('one-meaning', (values, context) => {
+  const parts = new Set(dosesIn(values, context.options.context.source).map((dose) => dose?.part));
+  parts.delete(undefined);
+  const message = 'Units and mL are of the whole blend. Give every step in the same way.';
+  return parts.size < 2 || context.createError({ path: 'dose', message });
 });
 
-const countInput = (name) => ({ [name]: numberInput(SCHEDULE_FIELDS[name]) });
+const COURSE_WEEKS = { none: [], once: ['weeksOn'], repeating: ['weeksOn', 'weeksOff'] };
 
-/** The dates that were added, and the one that is picked but not added yet. */
-export const allDates = ({ added, picked }) =>
-  [...new Set(isDay(picked) ? [...added, picked] : added)].sort();
+export const courseWeeksOf = (values) => COURSE_WEEKS[values.course];
 
-const datesInput = mixed()
-  .transform((dates) => (Array.isArray(dates) ? dates : allDates(dates)))
-  .test((dates, context) => {
-    const { startDate, endDate } = context.parent;
-    const stray = (date, where) => fail(context, `${writeFullDay(date)} is ${where} date.`);
-    if (!dates.length) return fail(context, 'Add at least one date.');
-    if (dates[0] < startDate) return stray(dates[0], 'before the start');
-    return !endDate || dates.at(-1) <= endDate || stray(dates.at(-1), 'after the end');
-  });
+export const protocolSchema = lazy((values) =>
+  baseSchema.shape({
+    ...scheduleShape(values),
+    ...Object.fromEntries(
+      courseWeeksOf(values).map((name) => [name, numberInput(COURSE_FIELDS[name])]),
+    ),
+  }),
+);
 
-const PARAMETERS = {
-  daily: {},
-  weekly: { weekdays: array().min(1, 'Choose at least one weekday.') },
-  cycling: { ...countInput('cycleOnDays'), ...countInput('cycleOffDays') },
-  interval: countInput('everyNDays'),
-  dates: { customDates: datesInput },
-};
+/** The dose of each step in the form, or null where it cannot be read. */
+export const dosesIn = ({ dose, part, laterSteps }, source) =>
+  [dose, ...laterSteps.map((step) => step.dose)].map(
+    (entry) => readDose(entry, { ...source, part }).dose,
+  );
 
-const kindOf = ({ scheduleType, customBy }) =>
-  scheduleType === 'custom' ? customBy : scheduleType;
+const daysIn = ({ value, unit }) => value.valueOf() * (unit === 'weeks' ? 7 : 1);
 
-export const protocolSchema = lazy((values) => baseSchema.shape(PARAMETERS[kindOf(values)]));
-
-export const protocolValues = ({ settings, peptides }, protocol, now) => ({
-  ...doseEntry(protocol && doseOf(protocol)),
-  // A name that only repeats the peptide's stays blank, so that it follows a change of peptide.
-  name: !protocol || protocol.name === peptides.get(protocol.peptideId).name ? '' : protocol.name,
-  peptideId: protocol?.peptideId ?? null,
-  scheduleType: protocol?.scheduleType ?? 'daily',
-  customBy: protocol?.customDates.length ? 'dates' : 'interval',
-  weekdays: protocol?.weekdays ?? [],
-  customDates: { added: protocol?.customDates ?? [], picked: '' },
-  ...Object.fromEntries(
-    Object.keys(SCHEDULE_FIELDS).map((name) => [name, entryOf(protocol?.[name] || null)]),
-  ),
-  times: (protocol?.times ?? [settings.usualTime]).map((time) => ({ time })),
-  startDate: protocol?.startDate ?? dayOf(now),
-  endDate: protocol?.endDate ?? '',
-});
-
-export function protocolInput(values) {
-  const { name, peptideId, dose, part, scheduleType, startDate, endDate } = values;
-  const parameters = Object.keys(PARAMETERS[kindOf(values)]).map((key) => [
-    key,
-    key in SCHEDULE_FIELDS ? values[key].value.valueOf() : values[key],
-  ]);
+/** What `saveProtocol` takes, from checked values. */
+export function protocolInput(values, source) {
+  const { name, peptideId, startDate, endDate, sharesWith } = values;
+  const doses = dosesIn(values, source);
+  const [first, ...later] = doses.map(({ amount, unit }) => ({ dose: toExactText(amount), unit }));
+  const course = courseWeeksOf(values).map((key) => [key, values[key].value.valueOf()]);
   return {
     name,
     peptideId,
-    part,
-    scheduleType,
+    ...first,
+    part: doses[0].part,
+    laterSteps: later.map((step, index) => ({
+      ...step,
+      afterDays: daysIn(values.laterSteps[index].after),
+    })),
+    ...scheduleInput(values),
+    course: course.length ? Object.fromEntries(course) : null,
     startDate,
-    dose: toExactText(dose.value),
-    unit: dose.unit,
     endDate: endDate || null,
-    times: [...new Set(values.times.map(({ time }) => time))].sort(),
-    ...Object.fromEntries(parameters),
+    sharesWith,
   };
 }

@@ -1,84 +1,88 @@
-import { pendingReminders } from '../progress/outcomes';
-import { addDays, dayOf, HOUR } from '../time/days';
-import { firstDayFrom, slotsOn } from './days';
-import { activeProtocols } from './protocols';
+import { addDays, DAY, dayOf, HOUR } from '../time/days';
+import { slotsFrom, slotsOn } from './days';
+import { longestGap } from './gaps';
+import { isPending, pendingReminders } from './pending';
+import { activeProtocols, currentPhase, doseFor, doseOn } from './protocols';
 
-/** How far a dose may lie from its reminder, and so how long a reminder takes to be missed. */
+/** How long after its time a reminder is missed. */
 export const GRACE = 12 * HOUR;
-export const DAYS_AHEAD = 14;
+export const LAST_DAY = '9999-12-31';
 
-const MISSED_SHOWN_DAYS = 7;
+const DAYS_AHEAD = { least: 14, most: 183 };
 
 export const byDueTime = (a, b) => a.dueAt - b.dueAt;
 
-/** What these protocols will give on a day that is beyond their stored reminders. */
-export const unstoredOn = (protocols, day) =>
-  protocols.flatMap((protocol) =>
-    protocol.plannedThrough && day > protocol.plannedThrough ? slotsOn(protocol, day) : [],
-  );
+/**
+ * The last day that a protocol's reminders are stored for. A dose can complete a reminder from half
+ * a gap before it, so a protocol with gaps of over four weeks looks further ahead.
+ */
+export function horizonOf(protocol, now) {
+  const halfGap = Math.ceil(longestGap(currentPhase(protocol)) / DAY / 2);
+  return addDays(dayOf(now), Math.min(Math.max(DAYS_AHEAD.least, halfGap), DAYS_AHEAD.most));
+}
+
+/** What these protocols still have to give on a day, besides that day's `stored` reminders. */
+export const unstoredOn = (protocols, { day, stored }, now) =>
+  protocols
+    .flatMap((protocol) => slotsOn(protocol, day))
+    .filter(
+      ({ protocolId, time, dueAt }) =>
+        dueAt > now && !stored.some((each) => each.protocolId === protocolId && each.time === time),
+    );
 
 /** A day's stored reminders and, beyond those stored, what the schedules will give. */
-export const agendaOn = (state, day) =>
-  [...state.reminders.between(day, day), ...unstoredOn(activeProtocols(state), day)].sort(
-    byDueTime,
-  );
-
-export const remindersOn = ({ reminders }, protocolId, day) =>
-  reminders.between(day, day).filter((each) => each.protocolId === protocolId);
+export function agendaOn(state, day, now) {
+  const stored = state.reminders.between(day, day);
+  return [...stored, ...unstoredOn(activeProtocols(state), { day, stored }, now)].sort(byDueTime);
+}
 
 /** The stored reminder for one of a protocol's times on a day, if there is one. */
-export const reminderAt = (state, { protocolId, date, time }) =>
-  remindersOn(state, protocolId, date).find((each) => each.time === time);
+export const reminderAt = ({ reminders }, { protocolId, date, time }) =>
+  reminders
+    .between(date, date)
+    .find((each) => each.protocolId === protocolId && each.time === time);
 
-/** Every dose still to take, soonest first, for as many days as asked. */
-export function* dosesAhead(state, now, days) {
-  const protocols = activeProtocols(state);
-  if (!protocols.length) return;
-  const pending = pendingReminders(state).reverse();
-  const today = dayOf(now);
-  for (let offset = -1; offset <= days; offset++) {
-    const day = addDays(today, offset);
-    const stored = pending.filter(({ date }) => date === day);
-    yield* [...stored, ...unstoredOn(protocols, day)].sort(byDueTime);
+const withDose = (state, reminder) => ({ ...reminder, dose: doseFor(state, reminder) });
+
+/** Every reminder still to answer, each with its `dose`, soonest first, for as many days as asked. */
+export function* dosesAhead(state, now, days, peptideId) {
+  const protocols = activeProtocols(state, peptideId);
+  const [first, last] = [-1, days].map((offset) => addDays(dayOf(now), offset));
+  const storedByDay = new Map();
+  for (const reminder of state.reminders.between(first, last)) {
+    storedByDay.set(reminder.date, [...(storedByDay.get(reminder.date) ?? []), reminder]);
+  }
+  // A protocol that ended yesterday can still have a reminder pending.
+  const end = protocols.length ? last : dayOf(now);
+  for (let day = first; day <= end; day = addDays(day, 1)) {
+    const stored = storedByDay.get(day) ?? [];
+    yield* [...stored.filter(isPending), ...unstoredOn(protocols, { day, stored }, now)]
+      .map((reminder) => withDose(state, reminder))
+      .filter(({ dose }) => dose && (!peptideId || dose.peptideId === peptideId))
+      .sort(byDueTime);
   }
 }
 
-/** The soonest dose that any of these protocols has still to give, or null. */
+function nextUnstored(state, protocol) {
+  const last = state.reminders.latest('protocolId', protocol.id);
+  const [slot] = slotsFrom(protocol, last ? addDays(last.date, 1) : currentPhase(protocol).from);
+  return slot ? { ...slot, dose: doseOn(protocol, slot.date) } : [];
+}
+
+/** The soonest reminder that any of these protocols has still to give, with its `dose`, or null. */
 export function nextDose(state, protocols) {
-  const pending = pendingReminders(state);
+  const pending = pendingReminders(state).sort(byDueTime);
   const doses = protocols.flatMap((protocol) => {
-    const { id, plannedThrough } = protocol;
-    const stored = pending.filter(({ protocolId }) => protocolId === id);
-    if (stored.length || !plannedThrough) return stored;
-    const day = firstDayFrom(protocol, addDays(plannedThrough, 1));
-    return day ? slotsOn(protocol, day) : [];
+    const stored = pending.find(({ protocolId }) => protocolId === protocol.id);
+    if (stored) return withDose(state, stored);
+    return protocol.status === 'active' ? nextUnstored(state, protocol) : [];
   });
   return doses.sort(byDueTime)[0] ?? null;
 }
 
-/** Today's reminders, after any of yesterday's that can still be taken. */
-export function todaysReminders(state, now) {
-  const today = dayOf(now);
-  return state.reminders
-    .between(addDays(today, -1), today)
-    .filter(
-      ({ date, status, protocolId, doseLogId }) =>
-        (protocolId || doseLogId) && (date === today || status === 'pending'),
-    )
+export const looseEnds = () => [];
+export const todaysReminders = (state, now) =>
+  state.reminders
+    .between(addDays(dayOf(now), -1), dayOf(now))
+    .filter((each) => each.protocolId && (each.date === dayOf(now) || isPending(each)))
     .sort(byDueTime);
-}
-
-/**
- * Doses missed in the last week that nothing has overtaken: their protocol has had no reminder
- * since, today included, and their peptide no dose. The calendar keeps all the others.
- */
-export function looseEnds(state, now) {
-  const today = dayOf(now);
-  const recent = state.reminders.between(addDays(today, -MISSED_SHOWN_DAYS), today).sort(byDueTime);
-  return activeProtocols(state).flatMap(({ id, peptideId, resumedAt }) => {
-    const last = recent.findLast(({ protocolId }) => protocolId === id);
-    if (last?.status !== 'missed' || last.date === today || last.dueAt < resumedAt) return [];
-    const since = state.doseLogs.between(last.dueAt - GRACE, now + HOUR);
-    return since.some((log) => log.peptideId === peptideId) ? [] : last;
-  });
-}

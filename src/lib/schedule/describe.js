@@ -1,35 +1,36 @@
 import { writeNamedDose } from '../draw/describe-dose';
-import { writeFullDay, writeNearDay } from '../time/write';
-import { factLine } from '../words';
-import { nextDose } from './agenda';
-import { dueTimeOf, writeSchedule } from './days';
-import { doseOf, nameOf } from './protocols';
+import { writeTyped } from '../numbers/write';
+import { DAY, HOUR, MINUTE } from '../time/days';
+import { writeNearDay } from '../time/write';
+import { dueTimeOf } from './days';
+import { doseFor, doseOf, nameOf } from './protocols';
 
 /** "yesterday at 08:00". */
 export const writeDue = (reminder, now) =>
   `${writeNearDay(reminder.date, now)} at ${dueTimeOf(reminder)}`;
 
+/** A length of time in round words: "90 minutes", "13 hours" or "7 days". */
+export function writeSpan(span) {
+  if (span < MINUTE) return 'less than a minute';
+  if (span < 2 * HOUR && span !== HOUR) return writeTyped(Math.floor(span / MINUTE), 'minutes');
+  if (span < 2 * DAY) return writeTyped(Math.round(span / HOUR), 'hours');
+  return writeTyped(Math.round(span / DAY), 'days');
+}
+
+/** "BPC-157 · 250 mcg", or null where the dose is not known. */
+export function writeReminderDose(state, reminder) {
+  const dose = doseFor(state, reminder);
+  return dose && writeNamedDose(dose, state.peptides.get(dose.peptideId));
+}
+
+/** A reminder goes by its protocol's name, unless it was for a peptide that this no longer has. */
+export function nameReminder(state, reminder) {
+  const protocol = state.protocols.get(reminder.protocolId);
+  const { peptideId } = state.doseLogs.get(reminder.doseLogId) ?? doseFor(state, reminder) ?? {};
+  if (protocol && (peptideId ?? protocol.peptideId) === protocol.peptideId)
+    return nameOf(state, protocol);
+  return state.peptides.get(peptideId)?.name ?? 'Deleted protocol';
+}
+
 export const writeProtocolDose = ({ peptides }, protocol) =>
   writeNamedDose(doseOf(protocol), peptides.get(protocol.peptideId));
-
-/** A reminder goes by its protocol's name, unless its dose was of a peptide that this no longer has. */
-export function nameReminder(state, { protocolId, doseLogId }) {
-  const protocol = state.protocols.get(protocolId);
-  const log = state.doseLogs.get(doseLogId);
-  if (log && log.peptideId !== protocol?.peptideId) return state.peptides.get(log.peptideId).name;
-  return protocol ? nameOf(state, protocol) : 'Deleted protocol';
-}
-
-export const writeScheduleAndDates = (protocol) =>
-  factLine(
-    writeSchedule(protocol),
-    `from ${writeFullDay(protocol.startDate)}`,
-    protocol.endDate && `to ${writeFullDay(protocol.endDate)}`,
-  );
-
-/** What comes next in a protocol that is active. */
-export function writeNext(state, protocol, now) {
-  if (protocol.status !== 'active') return null;
-  const next = nextDose(state, [protocol]);
-  return next ? `Next: ${writeDue(next, now)}` : 'No doses left on this schedule';
-}

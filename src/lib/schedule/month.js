@@ -1,5 +1,7 @@
 import { addDays, daysBetween, instantOf, monthOf, weekdayOf } from '../time/days';
+import { weekdaysInOrder } from '../time/habits';
 import { unstoredOn } from './agenda';
+import { isPending } from './pending';
 import { activeProtocols } from './protocols';
 
 /** A month is "YYYY-MM". */
@@ -10,31 +12,39 @@ export const previousMonth = (month) => monthOf(addDays(firstOf(month), -1));
 export const dosesOn = (state, day) =>
   state.doseLogs.between(instantOf(day), instantOf(addDays(day, 1)) - 1);
 
-/** A dose has a dot of its own only where no reminder of its protocol speaks for that day. */
-function statusesOf(reminders, doses) {
-  const unscheduled = doses.some(
-    ({ protocolId }) => !protocolId || reminders.every((each) => each.protocolId !== protocolId),
-  );
-  const statuses = reminders.map(({ status }) => status);
-  return [...new Set(unscheduled ? ['completed', ...statuses] : statuses)];
+/** A reminder's status as it is shown, where a pending one whose time has come is "due". */
+export const shownStatus = (reminder, now) =>
+  isPending(reminder) && reminder.dueAt <= now ? 'due' : reminder.status;
+
+/** The ids of the doses that completed a reminder of this month or the two beside it. */
+function answeringDoses({ reminders }, month) {
+  const near = [previousMonth(month), month, nextMonth(month)].flatMap((m) => reminders.page(m));
+  return new Set(near.map(({ doseLogId }) => doseLogId));
 }
 
-/** A month's weeks from Monday, each of seven {day, statuses}, or null outside the month. */
-export function monthGrid(state, month) {
+/**
+ * A month's weeks, each of seven {day, statuses}, or null outside the month. A dose that completed
+ * a reminder is ticked on that reminder's day alone, and any other dose on its own day.
+ */
+export function monthGrid(state, month, now) {
   const [first, after] = [firstOf(month), firstOf(nextMonth(month))];
   const protocols = activeProtocols(state);
-  const stored = state.reminders.page(month);
-  const doses = state.doseLogs.between(instantOf(first), instantOf(after) - 1);
+  const reminders = state.reminders.page(month);
+  const answering = answeringDoses(state, month);
+  const extras = state.doseLogs
+    .between(instantOf(first), instantOf(after) - 1)
+    .filter(({ id }) => !answering.has(id));
 
-  const cells = Array((weekdayOf(first) + 6) % 7).fill(null);
+  const cells = Array(weekdaysInOrder().indexOf(weekdayOf(first))).fill(null);
   for (let index = 0; index < daysBetween(first, after); index++) {
     const day = addDays(first, index);
     const [start, end] = [instantOf(day), instantOf(addDays(day, 1))];
-    const statuses = statusesOf(
-      [...stored.filter(({ date }) => date === day), ...unstoredOn(protocols, day)],
-      doses.filter(({ takenAt }) => takenAt >= start && takenAt < end),
+    const stored = reminders.filter(({ date }) => date === day);
+    const statuses = [...stored, ...unstoredOn(protocols, { day, stored }, now)].map((each) =>
+      shownStatus(each, now),
     );
-    cells.push({ day, statuses });
+    const hasExtra = extras.some(({ takenAt }) => takenAt >= start && takenAt < end);
+    cells.push({ day, statuses: [...new Set(hasExtra ? ['completed', ...statuses] : statuses)] });
   }
   return Array.from({ length: Math.ceil(cells.length / 7) }, (_, week) =>
     Array.from({ length: 7 }, (__, weekday) => cells[week * 7 + weekday] ?? null),

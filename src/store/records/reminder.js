@@ -1,10 +1,26 @@
-import { countOutcomes, dayOutcomes } from '@/src/lib/progress/outcomes';
+import { countOutcomes } from '@/src/lib/progress/outcomes';
+import { summariseMonth } from '@/src/lib/schedule/pending';
 import { dayOf, monthOf, timeOf } from '@/src/lib/time/days';
+import { blendPart, demandPart, doseUnit } from './common';
 import { table } from './declare';
-import { day, idIn, implied, instant, name, oneOf, optional, text, time, usually } from './kinds';
+import {
+  day,
+  dayCount,
+  demand,
+  positive,
+  idIn,
+  implied,
+  instant,
+  name,
+  oneOf,
+  optional,
+  text,
+  time,
+  usually,
+} from './kinds';
 
 /** A file may give only the instant, and the day and time are then those of this time zone. */
-function withWallClock(reminder, { find }) {
+export function withWallClock(reminder, { find }) {
   if (reminder.date && reminder.time) return reminder;
   const time = timeOf(reminder.dueAt);
   // Planned in another time zone, it would come due at the wrong hour. Upkeep plans it anew.
@@ -16,7 +32,7 @@ function withWallClock(reminder, { find }) {
 export const reminders = table({
   orderBy: 'date',
   pageOf: monthOf,
-  summarise: dayOutcomes,
+  summarise: summariseMonth,
   tally: countOutcomes,
   fields: {
     id: name,
@@ -26,7 +42,18 @@ export const reminders = table({
     protocolId: optional(idIn('protocols')),
     doseLogId: optional(idIn('doseLogs')),
     status: usually(oneOf('pending', 'completed', 'skipped', 'missed'), 'completed'),
+    phase: optional(dayCount(0), 0),
+    snoozedUntil: optional(instant),
+    // These hold its dose once its protocol is deleted or has another peptide.
+    peptideId: optional(idIn('peptides')),
+    amount: optional(positive),
+    unit: optional(doseUnit),
+    part: blendPart,
   },
+  check: ({ peptideId, amount, unit }) =>
+    demand(!peptideId || (amount && unit), 'names a peptide but no dose'),
+  checkLinks: (reminder, find) =>
+    reminder.peptideId && demandPart(find('peptides', reminder.peptideId), reminder),
   file: {
     fields: { notificationId: optional(text) },
     // A scheduled notification belongs to one phone.

@@ -6,28 +6,35 @@ import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
-import { MAX_TIMES } from '@/src/lib/protocols/form';
-import { tidyTime, timeMask } from '@/src/lib/time/typed';
+import { MAX_TIMES } from '@/src/lib/protocols/schedule-form';
+import { habits } from '@/src/lib/time/habits';
+import { rewriteTime, timeMask } from '@/src/lib/time/typed';
+
+const LONGEST_TYPED_TIME = 12;
 
 function TimeField({ value, onChange, ...props }) {
+  const { uses24Hours } = habits();
   return (
     <TextField
       {...props}
       as={MaskInput}
       mask={timeMask}
-      inputMode="numeric"
+      // A number pad has no way to type "pm".
+      inputMode={uses24Hours ? 'numeric' : 'text'}
+      autoCorrect={false}
       enterKeyHint="done"
-      placeholder="HH:mm"
-      maxLength={5}
+      placeholder={uses24Hours ? 'HH:mm' : '8:00 PM'}
+      maxLength={LONGEST_TYPED_TIME}
       value={value}
       onChange={(masked) => onChange(masked)}
-      onBlur={() => onChange(tidyTime(value))}
+      onBlur={() => onChange(rewriteTime(value))}
     />
   );
 }
 
 export function TimeFields({ form }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'times' });
+  const hint = habits().uses24Hours ? '24-hour clock: 8 pm is 20:00.' : 'With AM or PM.';
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -38,7 +45,7 @@ export function TimeFields({ form }) {
               form={form}
               name={`times.${index}.time`}
               label={`Time ${index + 1}`}
-              hint={index === fields.length - 1 && '24-hour clock: 8 pm is 20:00.'}
+              hint={index === fields.length - 1 && hint}
             />
           </Column>
           {fields.length > 1 ? (

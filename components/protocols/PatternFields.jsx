@@ -6,8 +6,8 @@ import { Row } from '@/components/ui/layout';
 import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
-import { WEEKDAYS } from '@/src/lib/schedule/days';
-import { allDates, SCHEDULE_FIELDS } from '@/src/lib/protocols/form';
+import { allDates, SCHEDULE_FIELDS } from '@/src/lib/protocols/schedule-form';
+import { weekdayOptions } from '@/src/lib/schedule/patterns';
 import { isDay } from '@/src/lib/time/days';
 import { writeFullDay } from '@/src/lib/time/write';
 import { capitalise } from '@/src/lib/words';
@@ -23,7 +23,7 @@ const CUSTOM = [
 
 const Weekdays = ({ value, onChange, error }) => (
   <Field label="Weekdays" error={error}>
-    <Chips label="Weekdays" options={WEEKDAYS} value={value} onChange={onChange} multiple />
+    <Chips label="Weekdays" options={weekdayOptions()} value={value} onChange={onChange} multiple />
   </Field>
 );
 

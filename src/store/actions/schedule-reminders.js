@@ -1,0 +1,82 @@
+import { withPhase } from '@/src/lib/protocols/phases';
+import { GRACE, horizonOf } from '@/src/lib/schedule/agenda';
+import { isPlanned, isWithinDates, lapses, slotKey, slotsBetween } from '@/src/lib/schedule/days';
+import { pendingReminders } from '@/src/lib/schedule/pending';
+import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
+import { addDays, dayOf, instantOf } from '@/src/lib/time/days';
+import { newId } from '../ids';
+import { withPlan } from './phases';
+
+/* Brings the stored reminders in line with the protocols as they stand. */
+
+// A clock that is decades ahead must not fill the storage with missed reminders.
+const LONGEST_ABSENCE_DAYS = 366;
+
+const NO_DOSE_OF_ITS_OWN = { peptideId: null, amount: null, unit: null, part: null };
+
+const latest = (...days) => days.sort().at(-1);
+
+/** A protocol that was restored with no reminders starts as a new one does. */
+export function withPhaseStarted(state, protocol, now) {
+  const phase = currentPhase(protocol);
+  if (phase.from || protocol.status !== 'active') return state;
+  return withPlan(state, withPhase(state, protocol, phase, { idleSince: 0 }, now));
+}
+
+/** The day from which a protocol may lack reminders: yesterday, or earlier after an absence. */
+function firstDayToFill({ reminders }, protocol, now) {
+  const yesterday = addDays(dayOf(now), -1);
+  const { from, firstSlots } = currentPhase(protocol);
+  const limit = latest(firstSlots?.[0]?.date ?? from, addDays(yesterday, -LONGEST_ABSENCE_DAYS));
+  // The first look nearly always finds one, and so reads no older page.
+  for (const first of [latest(limit, addDays(yesterday, -7)), limit]) {
+    const last = reminders.between(first, yesterday).findLast((r) => r.protocolId === protocol.id);
+    if (last) return last.date;
+  }
+  return limit;
+}
+
+/** Stores the reminders that a protocol's phase gives, as far as its horizon. */
+export function withRemindersStored(state, protocol, now) {
+  if (!isRunning(protocol) || !currentPhase(protocol).from) return state;
+  const first = firstDayToFill(state, protocol, now);
+  if (protocol.ranOut && !isWithinDates(protocol, first)) return state;
+  const last = horizonOf(protocol, now);
+  const stored = state.reminders.between(first, last).filter((r) => r.protocolId === protocol.id);
+  const keys = new Set(stored.map(slotKey));
+  const add = slotsBetween(protocol, first, last)
+    .filter((slot) => !keys.has(slotKey(slot)))
+    .filter((slot) => now - slot.dueAt < GRACE || !lapses(protocol, slot))
+    .map((slot) => ({ ...slot, id: newId() }));
+  return { ...state, reminders: state.reminders.change({ add }) };
+}
+
+/** What a pending reminder has become by now. Null if it is no longer wanted. */
+function aged(stored, protocol, now) {
+  const dueAt = instantOf(stored.date, stored.time);
+  const reminder = dueAt === stored.dueAt ? stored : { ...stored, dueAt };
+  const phase = protocol && protocol.phases.length - 1;
+  if (now - dueAt >= GRACE) {
+    const wasOnlyOffered = reminder.phase === phase && lapses(protocol, reminder);
+    return wasOnlyOffered ? null : { ...reminder, status: 'missed', snoozedUntil: null };
+  }
+  if (!protocol || !isRunning(protocol)) return null;
+  if (isPlanned(protocol, reminder)) {
+    return reminder.phase === phase ? reminder : { ...reminder, ...NO_DOSE_OF_ITS_OWN, phase };
+  }
+  // Deleting a dose reopens its reminder, which a later phase had left room for.
+  const wasLeftRoomFor = reminder.phase <= phase && reminder.date < currentPhase(protocol).from;
+  return wasLeftRoomFor && isWithinDates(protocol, reminder.date) ? reminder : null;
+}
+
+/** Moves pending reminders to local time and to the current phase, and closes the old ones. */
+export function withPendingAged(state, now) {
+  const [remove, add] = [[], []];
+  for (const stored of pendingReminders(state)) {
+    const reminder = aged(stored, state.protocols.get(stored.protocolId), now);
+    if (reminder === stored) continue;
+    remove.push(stored);
+    if (reminder) add.push(reminder);
+  }
+  return { ...state, reminders: state.reminders.change({ remove, add }) };
+}
