@@ -1,29 +1,23 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
-import { useAct, useData, useStore } from '@/context/data';
+import { useEffect } from 'react';
+import { useAct, useData } from '@/context/data';
 import { discardExports } from '@/src/services/files';
-import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { updateSettings } from '@/src/store/actions/settings';
 import { Navigator } from './navigation/Navigator';
 import { NoticeScreen } from './onboarding/NoticeScreen';
 import { PermissionScreen } from './onboarding/PermissionScreen';
+import { Recovery } from './recovery/Recovery';
+import { useOpenStore } from './recovery/useOpenStore';
 import { useOffline } from './useOffline';
 import { useUpkeep } from './useUpkeep';
 
 /** Opens the saved data, then shows onboarding or the app. */
 export function Startup({ fontsSettled }) {
-  const store = useStore();
   const accepted = useData((state) => Boolean(state.settings.disclaimerAcceptedAt));
   const mustAsk = useData((state) => state.settings.mustAskForReminders);
   const act = useAct();
-  const [opened, setOpened] = useState(false);
-  const [failure, setFailure] = useState(null);
+  const { opened, failure, retry } = useOpenStore();
   const ready = opened && fontsSettled;
-
-  useEffect(() => {
-    store.open().then(() => setOpened(true), setFailure);
-    return onOtherTabWrite(() => store.refresh().catch(setFailure));
-  }, [store]);
 
   useEffect(() => {
     if (ready) hideSplash();
@@ -31,9 +25,10 @@ export function Startup({ fontsSettled }) {
 
   useEffect(discardExports, []);
   useUpkeep(opened);
-  useOffline({ ready, hasData: accepted });
+  // The worker also runs after a failure, since the cure for data from a newer version is an update.
+  useOffline({ ready: ready || Boolean(failure), hasData: accepted });
 
-  if (failure) throw failure;
+  if (failure) return <Recovery error={failure} onRetry={retry} />;
   if (!ready) return null;
   if (!accepted) return <NoticeScreen />;
   if (!mustAsk) return <Navigator />;

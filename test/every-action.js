@@ -5,10 +5,13 @@ import { adoptPeptide } from '@/src/store/actions/peptides';
 import * as protocols from '@/src/store/actions/protocols';
 import { skipReminder } from '@/src/store/actions/reminders';
 import { acceptNotice } from '@/src/store/actions/settings';
+import * as contents from '@/src/store/actions/vial-contents';
+import { editVial } from '@/src/store/actions/vial-edit';
 import * as vials from '@/src/store/actions/vials';
 import { rateToday, saveCheckIn } from '@/src/store/actions/wellness';
 import { readBackup } from '@/src/store/backup/read';
 import backupFile from '@/src/store/released/backup-v1.json';
+import { agreeing } from './agreeing';
 import { START } from './tracker';
 
 /** Gives a tracker something for every action to work on. */
@@ -28,19 +31,19 @@ export async function furnish(tracker) {
   const { log } = await tracker.log('1 mg', { vialId });
   const undo = tracker.lastUndo;
   const { vialId: sealedId } = await tracker.run(vials.restockVial, { vialId, count: 1 });
-  const topUp = await tracker.run(vials.topUpVial, { vialId: otherId, addedMl: '1' });
+  const topUp = await tracker.run(agreeing(contents.topUpVial), { vialId: otherId, addedMl: '1' });
   return { vialId, otherId, sealedId, topUp, log, undo, peptideId, protocolId, schedule };
 }
 
 const onVial =
   (action, input) =>
   (tracker, { vialId, peptideId }) =>
-    tracker.run(action, { vialId, peptideId, unit: 'mg', ...input });
+    tracker.run(agreeing(action), { vialId, peptideId, unit: 'mg', ...input });
 
 const onProtocol =
   (action, input) =>
   (tracker, { protocolId, schedule }) =>
-    tracker.run(action, { ...schedule, id: protocolId, ...input });
+    tracker.run(agreeing(action), { ...schedule, id: protocolId, ...input });
 
 export const EVERY_ACTION = {
   'edit a protocol': onProtocol(protocols.saveProtocol, { times: ['21:00'] }),
@@ -57,16 +60,13 @@ export const EVERY_ACTION = {
   'add a vial': (tracker) => tracker.vial('2 mg'),
   'restock a vial': onVial(vials.restockVial, { count: 3 }),
   'start a vial': (tracker, { sealedId }) =>
-    tracker.run(vials.startVial, { vialId: sealedId, mix: { concentration: '5' } }),
-  'save a mix': onVial(vials.saveMix, {
-    answers: { concentration: true },
-    mix: { concentration: '5' },
-  }),
-  'top up a vial': onVial(vials.topUpVial, { addedMl: '1' }),
+    tracker.run(agreeing(vials.startVial), { vialId: sealedId, opening: { concentration: '5' } }),
+  'change an opening': onVial(vials.saveOpening, { opening: { concentration: '5' } }),
+  'top up a vial': onVial(contents.topUpVial, { addedMl: '1' }),
   'remove a top-up': (tracker, { topUp }) =>
-    tracker.run(vials.removeTopUp, { ...topUp, answers: { 'remove-top-up': true } }),
-  'correct a vial': onVial(vials.correctVial, { left: '0' }),
-  'edit a vial': onVial(vials.editVial, { total: '6', answers: { concentration: true } }),
+    tracker.run(contents.removeTopUp, { ...topUp, answers: { 'remove-top-up': true } }),
+  'correct a vial': onVial(contents.correctVial, { left: '0' }),
+  'edit a vial': onVial(editVial, { total: '6' }),
   'discard a vial': onVial(vials.discardVial),
   'delete a vial': onVial(vials.deleteVial),
   'log the last dose in a vial': (tracker, { vialId }) =>

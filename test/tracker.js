@@ -7,15 +7,16 @@ import { saveDose } from '@/src/store/actions/doses';
 import { savePeptide } from '@/src/store/actions/peptides';
 import { undoChange } from '@/src/store/actions/undo';
 import { addVials } from '@/src/store/actions/vials';
-import { TABLES } from '@/src/store/schema';
+import { byTable } from '@/src/store/schema';
 import { createStore } from '@/src/store/store';
+import { agreeing } from './agreeing';
 import { memoryStorage } from './memory-storage';
 
 export const START = Date.parse('2027-01-06T09:00:00Z');
 
 /** A state as plain data, for comparing two. When it was last exported is no part of its data. */
 export const contentsOf = (state) => ({
-  ...Object.fromEntries(Object.keys(TABLES).map((name) => [name, state[name].all()])),
+  ...byTable((name) => state[name].all()),
   settings: { ...state.settings, lastExportedAt: null },
 });
 
@@ -58,16 +59,21 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
       (await store.run(savePeptide, { name, parts })).peptideId,
 
     /** A vial such as "5 mg", in use in `diluentMl` unless that is null. */
-    async vial(label, { diluentMl = '2', peptideId, mix, ...fields } = {}) {
+    async vial(label, { diluentMl = '2', peptideId, mix, opening, ...fields } = {}) {
       const [total, unit] = label.split(' ');
       const input = {
         peptideId: peptideId ?? tracker.state.peptides.all()[0]?.id ?? (await tracker.peptide()),
         total,
         unit,
-        mix: diluentMl && { diluentMl, concentration: exact(total).div(diluentMl), ...mix },
+        opening: diluentMl && {
+          diluentMl,
+          concentration: exact(total).div(diluentMl),
+          ...mix,
+          ...opening,
+        },
         ...fields,
       };
-      return (await run(addVials, input)).vialId;
+      return (await run(agreeing(addVials), input)).vialId;
     },
 
     /** Logs a dose such as "250 mcg". It agrees to a repeat unless `answers` say otherwise. */

@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { StoreContext } from '@/context/data';
 import { telemetry } from '@/src/services/telemetry';
-import { ErrorScreen } from './ErrorScreen';
+import { Recovery } from './Recovery';
 
 export class ErrorBoundary extends Component {
   static contextType = StoreContext;
@@ -19,6 +19,6 @@ export class ErrorBoundary extends Component {
   render() {
     const { error } = this.state;
     if (!error) return this.props.children;
-    return <ErrorScreen error={error} onRetry={() => this.setState({ error: null })} />;
+    return <Recovery error={error} onRetry={() => this.setState({ error: null })} />;
   }
 }

@@ -1,7 +1,9 @@
-/** Saved data that is damaged, or that a newer version wrote. It is never overwritten. */
-export class UnreadableData extends Error {
-  constructor(message = 'Some of the saved data is damaged and cannot be read.') {
-    super(message);
+/** Saved data that this version cannot use as it lies. It is never overwritten unasked. */
+export class UnreadableData extends Error {}
+
+export class DamagedData extends UnreadableData {
+  constructor() {
+    super('Some of the saved data is damaged and cannot be read.');
   }
 }
 
@@ -11,12 +13,21 @@ export class NewerData extends UnreadableData {
   }
 }
 
+export const isStorageFull = ({ name, message }) => /quota|full|space/i.test(`${name} ${message}`);
+
+function remedyFor(cause, replacesAll) {
+  if (!isStorageFull(cause)) return 'The device could not write to its storage. Try again.';
+  // A browser's limit is its own, so freeing space on the device would not help.
+  if (cause.name !== 'QuotaExceededError') {
+    return 'The device’s storage is full. Free some space on it, then try again.';
+  }
+  return replacesAll
+    ? 'The storage for this app is full: it cannot hold the old and the new records at once. In Settings, export a copy, delete all local data, then restore.'
+    : 'The storage for this app is full. Export a copy in Settings, then delete some old doses to make room.';
+}
+
 export class FailedSave extends Error {
-  constructor(cause) {
-    const full = /quota|full|space/i.test(`${cause.name} ${cause.message}`);
-    const reason = full
-      ? 'The storage for this app is full. Free some space, then try again.'
-      : 'The device could not write to its storage. Try again.';
-    super(`${reason} Your earlier data is safe.`, { cause });
+  constructor(cause, { replacesAll = false } = {}) {
+    super(`${remedyFor(cause, replacesAll)} Your earlier data is safe.`, { cause });
   }
 }

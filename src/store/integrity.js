@@ -1,10 +1,10 @@
-import { Refusal } from '@/src/lib/refusal';
-import { demand, Misfit, within } from './records/kinds';
-import { byTable, REFERENCES, SETTINGS, TABLE_NAMES, TABLES } from './schema';
+import { demand, within } from './records/kinds';
+import { byTable, REFERENCES, TABLE_NAMES, TABLES } from './schema';
 
 // Here `tables` holds a plain list of records under the name of each table.
 
-function finderIn(tables) {
+/** Gives `find(table, id)`. */
+export function finderIn(tables) {
   const indexes = {};
   return (name, id) => (indexes[name] ??= new Map(tables[name].map((r) => [r.id, r]))).get(id);
 }
@@ -45,28 +45,5 @@ export function checkTables(tables) {
       TABLES[name].check(record);
       TABLES[name].checkLinks(record, find);
     });
-  }
-}
-
-function writtenRecords(before, after) {
-  return after.names
-    .filter((name) => after.pages.get(name) !== before.pages.get(name))
-    .flatMap((name) => {
-      const earlier = new Set(before.page(name));
-      return after.page(name).filter((record) => !earlier.has(record));
-    });
-}
-
-/** Refuses a change that would leave the store holding what a restore refuses. */
-export function checkChanges(before, after) {
-  try {
-    if (after.settings !== before.settings) within('settings', SETTINGS.check, after.settings);
-    for (const name of TABLE_NAMES.filter((each) => after[each] !== before[each])) {
-      for (const record of writtenRecords(before[name], after[name])) {
-        within(name, TABLES[name].check, record);
-      }
-    }
-  } catch (error) {
-    throw error instanceof Misfit ? new Refusal(`This cannot be saved: ${error.cause}.`) : error;
   }
 }

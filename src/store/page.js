@@ -1,40 +1,45 @@
-import { NewerData, UnreadableData } from './errors';
+import { isIntact, seal, unseal } from './disk/checksum';
+import { DamagedData, NewerData } from './errors';
 
 const isDefault = (value, fallback) =>
   value === fallback || (Array.isArray(fallback) && value.length === 0);
 
-/** The names of the columns in use, then a row for each record, less any defaults at its end. */
-function encode(records, columns) {
-  const uses = (name) => records.filter((each) => !isDefault(each[name], columns[name])).length;
-  const counts = Object.keys(columns).map((name) => [name, uses(name)]);
-  const names = counts
-    .filter(([, count]) => count)
-    .sort((a, b) => b[1] - a[1])
-    .map(([name]) => name);
-  const rows = records.map((record) => {
-    const last = names.findLastIndex((name) => !isDefault(record[name], columns[name]));
-    return names.slice(0, last + 1).map((name) => record[name]);
-  });
-  return JSON.stringify([names, ...rows]);
-}
-
-function parseRows(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new UnreadableData();
+/** The columns that some record uses, the most used first, so that rows can end early. */
+function columnsInUse(records, columns) {
+  const uses = {};
+  for (const name in columns) {
+    uses[name] = 0;
+    for (const record of records) if (!isDefault(record[name], columns[name])) uses[name]++;
   }
+  return Object.keys(uses)
+    .filter((name) => uses[name])
+    .sort((a, b) => uses[b] - uses[a]);
 }
 
-function decode(text, columns) {
-  const [names, ...rows] = parseRows(text);
-  // Saving this page again would drop the columns that this version does not know.
-  if (names.some((name) => !(name in columns))) throw new NewerData();
+/** The names of the columns, then a row for each record, less any defaults at its end. */
+function encode(records, columns) {
+  const names = columnsInUse(records, columns);
+  const rows = records.map((record) => {
+    const row = names.map((name) => record[name]);
+    while (isDefault(row.at(-1), columns[names[row.length - 1]])) row.pop();
+    return row;
+  });
+  return seal([names, ...rows]);
+}
+
+export function recordsFromRows(rows, names, columns) {
   return rows.map((row) => {
     const record = { ...columns };
     for (let index = 0; index < row.length; index++) record[names[index]] = row[index];
     return record;
   });
+}
+
+function decode(text, columns) {
+  const [names, ...rows] = unseal(text);
+  // Saving this page again would drop the columns that this version does not know.
+  if (names.some((name) => !(name in columns))) throw new NewerData();
+  return recordsFromRows(rows, names, columns);
 }
 
 /**
@@ -46,8 +51,8 @@ export class Page {
     this.schema = schema;
     this.decoded = records;
     this.encoded = text;
-    this.count = count ?? records.length;
-    this.summary = records ? schema.summarise?.(records) : summary;
+    this.count = count ?? this.records.length;
+    this.summary = summary ?? schema.summarise?.(this.records);
     this.tallied = tally;
     this.mentions = null;
   }
@@ -60,9 +65,12 @@ export class Page {
     return (this.encoded ??= encode(this.decoded, this.schema.columns));
   }
 
-  /** Worked out from the records where the root has none saved. */
   get tally() {
     return (this.tallied ??= this.schema.tally?.(this.records));
+  }
+
+  verify() {
+    if (!this.decoded && !isIntact(this.encoded)) throw new DamagedData();
   }
 
   /** False only when no record can hold this value. It never decodes the page. */

@@ -1,13 +1,11 @@
-import { FailedSave, UnreadableData } from './errors';
-import { checkChanges } from './integrity';
-import {
-  blankSnapshot,
-  KEY_PREFIX,
-  planCommit,
-  readSnapshot,
-  revisionOfKey,
-  ROOT_KEY,
-} from './snapshot';
+import { parseKey, RESERVE_KEY, ROOT_KEY } from './disk/keys';
+import { blankSnapshot, planCommit, readSnapshot } from './disk/snapshot';
+import { ownKeys, tidy, writeCommit } from './disk/write';
+import { DamagedData } from './errors';
+import { planRepair } from './rescue/repair';
+import { salvage } from './rescue/salvage';
+import { FORMAT_VERSION, TABLE_NAMES } from './schema';
+import { checkChanges } from './write-checks';
 
 const ignore = () => {};
 
@@ -16,7 +14,8 @@ const ignore = () => {};
  * does, or false without running it if another browser tab is writing that revision.
  */
 export function createStore({ storage, claimRevision, clock = () => Date.now() }) {
-  let current = blankSnapshot();
+  // No text in storage equals this one, so nothing is written before storage has been read.
+  let current = { ...blankSnapshot(), rootText: undefined };
   let queue = Promise.resolve();
   const listeners = new Set();
 
@@ -31,14 +30,26 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     listeners.forEach((listener) => listener());
   }
 
-  const ownKeys = async () => (await storage.getAllKeys()).filter((k) => k.startsWith(KEY_PREFIX));
   const readRoot = async () => (await storage.getItem(ROOT_KEY)) ?? null;
+
+  async function dump() {
+    const keys = (await ownKeys(storage)).filter((key) => key !== RESERVE_KEY);
+    return Object.fromEntries(await storage.multiGet(keys));
+  }
+
+  async function load(rootText) {
+    if (rootText !== null) return readSnapshot(storage, rootText);
+    // Only the very first commit can leave pages without a root.
+    const keys = await ownKeys(storage);
+    if (keys.some((key) => parseKey(key)?.revision > 1)) throw new DamagedData();
+    return blankSnapshot();
+  }
 
   async function refresh() {
     const rootText = await readRoot();
     if (rootText === current.rootText) return;
     try {
-      show(rootText === null ? blankSnapshot() : await readSnapshot(storage, rootText));
+      show(await load(rootText));
     } catch (error) {
       // Another tab may have replaced the pages in the middle of the read.
       if ((await readRoot()) === rootText) throw error;
@@ -46,32 +57,15 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     }
   }
 
-  /** Removes pages that the root no longer lists, or that an interrupted commit left behind. */
-  async function sweep(upToRevision) {
-    const keys = await ownKeys();
-    if (keys.length === current.pageKeys.length + 1 && current.rootText) return;
-    const live = new Set(current.pageKeys);
-    const dead = keys.filter((k) => !live.has(k) && revisionOfKey(k) <= upToRevision);
-    if (dead.length) await storage.multiRemove(dead);
-  }
-
   /** Answers false, having written nothing, if another tab has saved since `before` was read. */
-  async function write(before, { after, writes }) {
-    if ((await readRoot()) !== before.rootText) return false;
-    // The outcome stands whether or not this works: the next commit or start sweeps again.
-    const tidy = () => sweep(after.root.revision).catch(ignore);
-    try {
-      if (writes.length) await storage.multiSet(writes);
-      await storage.setItem(ROOT_KEY, after.rootText);
-      show(after);
-      await tidy();
-    } catch (error) {
-      // Storage has the last word on whether the root landed, and so on which pages are dead.
-      await refresh().then(tidy, ignore);
-      if (current.rootText !== after.rootText) throw new FailedSave(error);
-    }
-    return true;
-  }
+  const write = (before, plan) =>
+    claimRevision(plan.after.root.revision, async () => {
+      if ((await readRoot()) !== before.rootText) return false;
+      await writeCommit(storage, before, plan);
+      show(plan.after);
+      await tidy(storage, plan.after);
+      return true;
+    });
 
   async function commit(action, input) {
     await refresh();
@@ -82,18 +76,23 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
 
     const state = { ...before.state, ...changes };
     checkChanges(before.state, state);
-    const plan = planCommit(before, state);
-    const committed = await claimRevision(plan.after.root.revision, () => write(before, plan));
-    if (!committed) return commit(action, input);
-    return { result, undo: { before: before.state, after: plan.after.state } };
+    if (!(await write(before, planCommit(before, state)))) return commit(action, input);
+    return { result, undo: { before: before.state, after: state } };
   }
 
   async function open() {
     await refresh();
-    // Only the very first commit can leave pages without a root.
-    const rootLost = !current.rootText && (await ownKeys()).some((k) => revisionOfKey(k) > 1);
-    if (rootLost) throw new UnreadableData();
-    inTurn(() => sweep(current.root.revision)).catch(ignore);
+    // If an upgrade cannot be written now, the old store is still whole and the next commit tries.
+    const settle = () =>
+      current.root.version === FORMAT_VERSION
+        ? tidy(storage, current)
+        : write(current, planCommit(current, current.state));
+    inTurn(settle).catch(ignore);
+  }
+
+  async function repair() {
+    const { before, plan } = planRepair(await dump());
+    if (!(await write(before, plan))) await repair();
   }
 
   return {
@@ -112,7 +111,19 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    /** Everything in storage exactly as it lies, for when it cannot be read. */
-    dump: async () => Object.fromEntries(await storage.multiGet(await ownKeys())),
+    /**
+     * Fails with DamagedData if any page fails its checksum. A page is also checked before its first
+     * use, so this can wait until the first screen has drawn.
+     */
+    async verify() {
+      for (const name of TABLE_NAMES) current.state[name].pages.forEach((page) => page.verify());
+    },
+    /** What `repair` would give up. It changes nothing. */
+    findLosses: () => inTurn(async () => salvage(await dump()).losses),
+    /** Sets what is damaged aside, and carries on with the rest. */
+    repair: () => inTurn(repair),
+    hasSetAside: () => Boolean(current.root.setAside?.length),
+    /** Everything in storage exactly as it lies, for the rescue file. */
+    dump: () => inTurn(dump),
   };
 }

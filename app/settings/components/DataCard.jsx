@@ -2,14 +2,17 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useData } from '@/context/data';
+import { useData, useStore } from '@/context/data';
 import { useExportBackup } from '@/components/backup/useExportBackup';
+import { EXPORT_AS_IT_IS, useExportAsItIs } from '@/hooks/useExportAsItIs';
 import { useNow } from '@/hooks/useNow';
 import { describeLastExport } from '@/src/lib/backup/last-export';
 import { useDataActions } from '../useDataActions';
 
 export function DataCard() {
   const state = useData();
+  const store = useStore();
+  const exportAsItIs = useExportAsItIs();
   const now = useNow();
   const exportBackup = useExportBackup();
   const { restoreData, deleteData } = useDataActions();
@@ -28,6 +31,12 @@ export function DataCard() {
         onPress={exportBackup}
       />
       <Button title="Restore from JSON" icon="folder-open-outline" onPress={restoreData} />
+      {store.hasSetAside() ? (
+        <>
+          <Text tone="muted">Some damaged data was set aside. Only this export includes it.</Text>
+          <Button title={EXPORT_AS_IT_IS} icon="medkit-outline" onPress={exportAsItIs} />
+        </>
+      ) : null}
       <Button
         title="Delete all local data"
         icon="trash-outline"

@@ -2,19 +2,14 @@ import { writeTyped } from '@/src/lib/numbers/write';
 import { dayOf } from '@/src/lib/time/days';
 import { writeFullDay } from '@/src/lib/time/write';
 import { listOf } from '@/src/lib/words';
+import { NOUNS, writeLoss } from '../rescue/describe';
 
-const NOUNS = {
-  doseLogs: 'doses',
-  vials: 'vials',
-  protocols: 'protocols',
-  wellnessEntries: 'check-ins',
-};
+const COUNTED = ['doseLogs', 'vials', 'protocols', 'wellnessEntries'];
 
 /** What a backup holds, for the question before a restore. */
 export function describeBackup(backup) {
-  const counts = Object.entries(NOUNS).map(([table, noun]) =>
-    writeTyped(backup[table].length, noun),
-  );
+  const counts = COUNTED.map((table) => writeTyped(backup[table].length, NOUNS[table]));
   const made = backup.exportedAt ? ` from ${writeFullDay(dayOf(backup.exportedAt))}` : '';
-  return `This backup${made} holds ${listOf(counts)}.`;
+  const lost = backup.losses.map(writeLoss).join('; ');
+  return `This backup${made} holds ${listOf(counts)}.${lost && ` Damaged and left out: ${lost}.`}`;
 }

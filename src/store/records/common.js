@@ -1,5 +1,5 @@
 import { BLEND_PARTS } from '@/src/lib/limits';
-import { lacksPart } from '@/src/lib/peptides/catalogue';
+import { lacksPart } from '@/src/lib/peptides/blends';
 import { SITES } from '@/src/lib/sites/rotation';
 import { monthOf } from '@/src/lib/time/days';
 import { demand, oneOf, optional, usually, whole } from './kinds';

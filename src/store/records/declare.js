@@ -1,10 +1,18 @@
 import { toNumber } from '@/src/lib/numbers/exact';
 import { checkObject, demand, isExactText, textOfNumber, within } from './kinds';
+import { isLongAmount, shorten } from './long-amounts';
 
 const same = (value) => value;
 
-// The number has the last word, so that a figure changed by hand is not silently ignored.
-const refines = (exactText, number) => isExactText(exactText) && toNumber(exactText) === number;
+/** The exact text for a number in a file. It is null if that number has been changed by hand. */
+function refine(exactText, number) {
+  if (!isLongAmount(exactText)) {
+    return isExactText(exactText) && toNumber(exactText) === number ? exactText : null;
+  }
+  // Version 1 wrote null or 0 for a fraction whose parts were too long for a float.
+  const short = shorten(exactText);
+  return !number || Math.abs(toNumber(short) / number - 1) < 1e-12 ? short : null;
+}
 
 /**
  * The kind of an object with these `fields`. An amount that no JSON number holds, such as 10/3, is
@@ -23,18 +31,20 @@ export function record(fields) {
     checkObject(source);
     const result = {};
     for (const [key, field] of entries) {
-      const isRefined = field.isAmount && refines(source.exact?.[key], source[key]);
-      const value = within(key, field.read, source[key]);
-      if (value !== undefined) result[key] = isRefined ? source.exact[key] : value;
+      const refined = field.isAmount && source.exact && refine(source.exact[key], source[key]);
+      const value = refined
+        ? within(key, field.check, refined)
+        : within(key, field.read, source[key]);
+      if (value !== undefined) result[key] = value;
     }
     return result;
   }
 
-  function write(source) {
+  function write(source, now) {
     const result = {};
     for (const [key, field] of entries) {
       const value = source[key];
-      result[key] = value == null ? value : field.write(value);
+      result[key] = value == null ? value : field.write(value, now);
       if (field.isAmount && value != null && textOfNumber(result[key]) !== value) {
         result.exact = { ...result.exact, [key]: value };
       }
@@ -50,7 +60,7 @@ function fileKind(fields, { omit = [], fields: own = {}, read = same, write = sa
   const kind = record({ ...Object.fromEntries(shared), ...own });
   return {
     read: (value) => read(kind.read(value)),
-    write: (value) => kind.write(write(value)),
+    write: (value, now) => kind.write(write(value, now)),
   };
 }
 
@@ -65,7 +75,7 @@ function fileKind(fields, { omit = [], fields: own = {}, read = same, write = sa
  * - `check(record)`: rules between fields. `checkLinks(record, find)` is for rules between
  *   records, where `find(table, id)` gives one. Both complain with `demand`.
  * - `file`: where the backup differs. It can `omit` fields and have `fields` of its own, which
- *   `write(record)` fills and `read(record)` turns back.
+ *   `write(record, now)` fills and `read(record)` turns back.
  * - `upgrade(record, {tables, find})`: runs on each record of a version 1 store and of every backup
  *   file, after `file.read`. A field that the source lacks is undefined. It answers the record as
  *   the app holds it now, or null to drop it. The other tables are seen as they came.

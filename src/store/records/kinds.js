@@ -124,7 +124,7 @@ export const list = (item) => ({
   item,
   check: each(item.check),
   read: each(item.read),
-  write: (values) => values.map(item.write),
+  write: (values, now) => values.map((value) => item.write(value, now)),
 });
 
 export const checkObject = insistOn(

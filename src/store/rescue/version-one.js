@@ -1,7 +1,5 @@
-import { upgradeTables } from './integrity';
-import { TABLES } from './schema';
-import { buildState } from './state';
-import { Table } from './table';
+import { recordsFromRows } from '../page';
+import { isLongAmount, shorten } from '../records/long-amounts';
 
 // Version 1 saved rows in this order of columns, less any of these defaults at their end.
 const COLUMNS = {
@@ -98,20 +96,26 @@ const COLUMNS = {
   },
 };
 
-function recordsOf(table, pages = new Map()) {
-  const names = Object.keys(COLUMNS[table]);
-  return [...pages.values()].flatMap((page) =>
-    JSON.parse(page.text).map((row) => ({
-      ...COLUMNS[table],
-      ...Object.fromEntries(row.map((value, index) => [names[index], value])),
-    })),
+// Only these fields hold what the user typed, which stays as it is even if it reads as a number.
+const TYPED_TEXT = ['name', 'note', 'tag'];
+
+function withShortAmounts(value, key) {
+  if (Array.isArray(value)) return value.map((item) => withShortAmounts(item, key));
+  if (isLongAmount(value) && !TYPED_TEXT.includes(key)) return shorten(value);
+  if (!value || typeof value !== 'object') return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([name, inner]) => [name, withShortAmounts(inner, name)]),
   );
 }
 
-/** The state in a version 1 store, given its pages by table. */
-export function readVersionOne(settings, pages) {
-  const tables = upgradeTables(
-    Object.fromEntries(Object.keys(TABLES).map((name) => [name, recordsOf(name, pages[name])])),
-  );
-  return buildState(settings, (name, schema) => new Table(schema).change({ add: tables[name] }));
+/** The records on a page of version 1, not yet upgraded. Undefined if the page is damaged. */
+export function versionOneRecords(table, text) {
+  try {
+    const rows = JSON.parse(text);
+    if (!rows.length || !rows.every(Array.isArray)) return undefined;
+    const records = recordsFromRows(rows, Object.keys(COLUMNS[table]), COLUMNS[table]);
+    return /\d{20}/.test(text) ? withShortAmounts(records) : records;
+  } catch {
+    return undefined;
+  }
 }

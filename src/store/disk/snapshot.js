@@ -1,0 +1,97 @@
+import { DamagedData } from '../errors';
+import { Page } from '../page';
+import { salvage } from '../rescue/salvage';
+import { FORMAT_VERSION, TABLE_NAMES, TABLES } from '../schema';
+import { buildState, emptyState, isBlank } from '../state';
+import { Table } from '../table';
+import { isIntact, seal } from './checksum';
+import { layOut, ROOT_KEY } from './keys';
+import { decodeRoot, encodeRoot, pageKeysOf, SPARE } from './root';
+
+/*
+ * A snapshot is a state and how it lies in storage: {state, root, rootText, pageKeys}. A changed
+ * page is written under a new key, so writing the root is the one moment at which a commit takes
+ * effect.
+ */
+
+export const blankSnapshot = () => ({
+  state: emptyState(),
+  root: { version: FORMAT_VERSION, revision: 0, tables: {} },
+  rootText: null,
+  pageKeys: [],
+});
+
+/** `values` are the [key, value] pairs of the pages, in the order of the root. */
+function currentState(root, values) {
+  const tables = {};
+  let next = 0;
+  for (const table in root.tables) {
+    tables[table] = new Map();
+    for (const name in root.tables[table]) {
+      const [, pieces, length, count, summary, tally] = root.tables[table][name];
+      let text = '';
+      for (let piece = 0; piece < pieces; piece++) text += values[next++][1];
+      if (text.length !== length || (table === SPARE && !isIntact(text))) throw new DamagedData();
+      if (table === SPARE) continue;
+      tables[table].set(name, new Page(TABLES[table], { text, count, summary, tally }));
+    }
+  }
+  return buildState(root.settings, (table, schema) => new Table(schema, tables[table]));
+}
+
+// An older store is read record by record and upgraded, just as a damaged one is.
+function upgradedState(rootText, values) {
+  const { state, isWhole } = salvage({ ...Object.fromEntries(values), [ROOT_KEY]: rootText });
+  if (!isWhole) throw new DamagedData();
+  return state;
+}
+
+export async function readSnapshot(storage, rootText) {
+  const root = decodeRoot(rootText);
+  if (!root) throw new DamagedData();
+  const pageKeys = pageKeysOf(root);
+  const values = await storage.multiGet(pageKeys);
+  const state =
+    root.version === FORMAT_VERSION ? currentState(root, values) : upgradedState(rootText, values);
+  return { state, root, rootText, pageKeys };
+}
+
+/** The snapshot that follows, and the pages to write before its root. */
+export function planCommit(before, state) {
+  const revision = before.root.revision + 1;
+  const isCurrent = before.root.version === FORMAT_VERSION;
+  const tables = isCurrent ? { ...before.root.tables } : {};
+  const writes = [];
+
+  function place(table, name, text, ...facts) {
+    const { entry, pairs } = layOut(table, name, revision, text);
+    writes.push(...pairs);
+    return [...entry, ...facts];
+  }
+
+  for (const table of TABLE_NAMES) {
+    if (isCurrent && state[table] === before.state[table]) continue;
+    const entries = (tables[table] = { ...tables[table] });
+    for (const [name, page] of before.state[table].pages) {
+      if (state[table].pages.get(name) !== page) delete entries[name];
+    }
+    for (const [name, page] of state[table].pages) {
+      const facts = page.summary ? [page.count, page.summary, page.tally] : [page.count];
+      entries[name] ??= place(table, name, page.text, ...facts);
+    }
+  }
+
+  // Every other record needs its peptide, and only the root has the settings, so both are kept twice.
+  const { settings, peptides } = state;
+  const isSpareStale = settings !== before.state.settings || peptides !== before.state.peptides;
+  const isErased = isBlank(state);
+  if (isErased) delete tables[SPARE];
+  else if (isSpareStale || !tables[SPARE]) {
+    tables[SPARE] = { all: place(SPARE, 'all', seal({ settings, peptides: peptides.all() })) };
+  }
+
+  const setAside = isErased ? undefined : before.root.setAside;
+  const root = { version: FORMAT_VERSION, revision, settings, tables, setAside };
+  const after = { state, root, rootText: encodeRoot(root), pageKeys: pageKeysOf(root) };
+  return { after, writes };
+}

@@ -1,0 +1,43 @@
+import { layOut, parseKey, ROOT_KEY } from '../disk/keys';
+import { planCommit } from '../disk/snapshot';
+import { byTable, FORMAT_VERSION } from '../schema';
+import { salvage } from './salvage';
+
+const entryOf = ({ entry: [revision, pieces], page }) => [
+  revision,
+  pieces,
+  page.text.length,
+  page.count,
+  ...(page.summary ? [page.summary, page.tally] : []),
+];
+
+/**
+ * The commit that carries on with what `salvage` can read. Whole pages stay where they are, and so
+ * do damaged ones: the new root lists those as set aside, which keeps them from being swept up.
+ */
+export function planRepair(values) {
+  const { state, stored, root, pages } = salvage(values);
+  const rootText = values[ROOT_KEY] ?? null;
+  const pageKeys = Object.keys(values).filter(parseKey);
+  const revision = Math.max(root?.revision ?? 0, ...pageKeys.map((key) => parseKey(key).revision));
+
+  const keysWhere = (test) => new Set(pages.filter(test).flatMap(({ keys }) => keys));
+  const [damaged, whole] = [keysWhere((p) => p.isDamaged), keysWhere((p) => !p.isDamaged)];
+  // With no root to tell a dead page from a live one, whatever was not used is kept too.
+  const isKept = (key) =>
+    root ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
+  const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
+  const setAside = [...pageKeys.filter(isKept), ...rootCopy.map(([key]) => key)];
+
+  const tables = byTable((table) => {
+    const intact = pages.filter((found) => found.table === table && found.page);
+    return Object.fromEntries(intact.map((found) => [found.name, entryOf(found)]));
+  });
+  const before = {
+    state: stored,
+    rootText,
+    root: { version: FORMAT_VERSION, revision, tables, setAside },
+  };
+  const { after, writes } = planCommit(before, state);
+  return { before, plan: { after, writes: [...rootCopy, ...writes] } };
+}

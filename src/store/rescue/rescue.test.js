@@ -1,0 +1,228 @@
+import { DAY } from '@/src/lib/time/days';
+import { EVERY_ACTION, furnish } from '@/test/every-action';
+import { memoryStorage } from '@/test/memory-storage';
+import { contentsOf, openTracker, START } from '@/test/tracker';
+import { claimRevision } from '@/src/services/other-tabs';
+import { restoreBackup } from '../actions/all-data';
+import { updateSettings } from '../actions/settings';
+import { describeBackup } from '../backup/describe';
+import { readBackup } from '../backup/read';
+import { writeBackup } from '../backup/write';
+import { seal } from '../disk/checksum';
+import { parseKey, RESERVE_KEY, ROOT_KEY } from '../disk/keys';
+import { encodeRoot } from '../disk/root';
+import { DamagedData, FailedSave, NewerData } from '../errors';
+import releasedValues from '../released/store-v1.json';
+import { REFERENCES, TABLE_NAMES } from '../schema';
+import { createStore } from '../store';
+import { writeLoss } from './describe';
+
+let origin;
+
+beforeAll(async () => {
+  origin = await openTracker();
+  await origin.run(updateSettings, { disclaimerAcceptedAt: START, weightUnit: 'lb' });
+  const furniture = await furnish(origin);
+  for (const name of ['check in', 'rate the day', 'discard a vial']) {
+    await EVERY_ACTION[name](origin, furniture);
+  }
+});
+
+const storeOn = (values, options) =>
+  createStore({
+    storage: memoryStorage({ values, ...options }),
+    claimRevision,
+    clock: () => START,
+  });
+
+async function start(values) {
+  const store = storeOn(values);
+  await store.open();
+  await store.verify();
+  return store.getState();
+}
+
+const keyWith = (values, part) => [...values.keys()].find((key) => key.includes(part));
+
+function damaged(part, damage) {
+  const values = origin.storage.onDisk();
+  const key = keyWith(values, part);
+  if (damage) values.set(key, damage(values.get(key)));
+  else values.delete(key);
+  return values;
+}
+
+const nextDigit = (digit) => (Number(digit) + 1) % 10;
+
+const DAMAGE = {
+  removed: null,
+  'cut short': (text) => text.slice(0, 30),
+  'overwritten with noise': (text) => '?'.repeat(text.length),
+  'changed in its first digit': (text) => text.replace(/\d/, nextDigit),
+  'changed in its last digit': (text) => text.replace(/\d(?=\D*$)/, nextDigit),
+};
+
+/** What a state holds without the page that has this key, and with no link into that page. */
+function contentsWithout(state, key) {
+  const contents = contentsOf(state);
+  const { table, name } = parseKey(key) ?? {};
+  if (!TABLE_NAMES.includes(table) || table === 'peptides') return contents;
+  const lost = new Set(state[table].page(name).map(({ id }) => id));
+  contents[table] = contents[table].filter(({ id }) => !lost.has(id));
+  for (const [from, column] of REFERENCES.filter(([, , target]) => target === table)) {
+    contents[from] = contents[from].map((r) =>
+      lost.has(r[column]) ? { ...r, [column]: null } : r,
+    );
+  }
+  return contents;
+}
+
+test.each(Object.keys(DAMAGE))(
+  'any one stored value %s costs only its own records',
+  async (how) => {
+    const keys = [...origin.storage.values.keys()].filter((key) => key !== RESERVE_KEY);
+    expect(new Set(keys.map((key) => parseKey(key)?.table)).size).toBe(TABLE_NAMES.length + 2);
+    for (const key of keys) {
+      const values = damaged(key, DAMAGE[how]);
+      const asFound = new Map(values);
+      await expect(start(values)).rejects.toThrow(DamagedData);
+
+      const store = storeOn(values);
+      const rescueFile = JSON.stringify(await store.dump());
+      expect(values).toEqual(asFound);
+      await store.repair();
+
+      const expected = contentsWithout(origin.state, key);
+      const state = await start(values);
+      expect(contentsOf(state)).toEqual(expected);
+      if (asFound.has(key)) expect([...values.values()]).toContain(asFound.get(key));
+      for (const file of [rescueFile, writeBackup(state, START)]) {
+        const fresh = await openTracker();
+        await fresh.run(restoreBackup, readBackup(file));
+        expect(contentsOf(fresh.state)).toEqual(expected);
+      }
+    }
+  },
+);
+
+test.each([
+  ['doseLogs/2026-10', ['1 dose from October 2026']],
+  ['vials/open', ['2 vials, sealed or in use']],
+  ['vials/2027', ['1 vial, empty or discarded, from 2027']],
+  ['wellnessEntries/2026', ['1 check-in from 2026']],
+  ['peptides', []],
+  ['root', []],
+])('the loss of %s is told as %j', async (part, told) => {
+  expect((await storeOn(damaged(part)).findLosses()).map(writeLoss)).toEqual(told);
+});
+
+test('a rescue file says what it lacks before it is restored', () => {
+  const file = JSON.stringify(Object.fromEntries(damaged('doseLogs/2026-10')));
+  expect(describeBackup(readBackup(file))).toContain('left out: 1 dose from October 2026.');
+});
+
+test('a changed digit in a dose is neither exported nor written over', async () => {
+  const values = damaged('doseLogs/2027-01', (text) => text.replace('"1"', '"7"'));
+  const asFound = new Map(values);
+  const tracker = await openTracker({ storage: memoryStorage({ values }) });
+  expect(() => writeBackup(tracker.state, START)).toThrow(DamagedData);
+  const peptideId = tracker.state.peptides.all()[0].id;
+  await expect(tracker.log('1 mg', { peptideId })).rejects.toThrow(DamagedData);
+  expect(values).toEqual(asFound);
+});
+
+test('with both copies of the peptides gone, their records stay under a stand-in', async () => {
+  const values = damaged('peptides');
+  values.delete(keyWith(values, 'spare'));
+  await storeOn(values).repair();
+  const { peptides, ...rest } = contentsOf(await start(values));
+  expect(peptides.map(({ name }) => name)).toEqual(['Unknown peptide 1']);
+  expect(contentsOf(origin.state)).toMatchObject(rest);
+});
+
+test('a rebuilt root takes the newest whole revision of each page', async () => {
+  const tracker = await openTracker({
+    storage: memoryStorage({ values: origin.storage.onDisk() }),
+  });
+  const stale = tracker.storage.onDisk();
+  await tracker.log('1 mg', {
+    peptideId: tracker.state.peptides.all()[0].id,
+    takenAt: START - DAY,
+  });
+  const values = new Map([...stale, ...tracker.storage.values, ['tracker/vials/open/0@99', '[']]);
+  values.delete(ROOT_KEY);
+  await storeOn(values).repair();
+  expect(contentsOf(await start(values))).toEqual(contentsOf(tracker.state));
+});
+
+test('what is set aside outlasts later saves and a restore, and goes with Delete all', async () => {
+  const values = damaged('doseLogs/2026-10', () => 'noise');
+  await storeOn(values).repair();
+  const tracker = await openTracker({ storage: memoryStorage({ values }) });
+  await EVERY_ACTION['restore a backup'](tracker);
+  expect(tracker.store.hasSetAside()).toBe(true);
+  expect(Object.values(await tracker.store.dump())).toContain('noise');
+  await EVERY_ACTION['delete everything'](tracker);
+  expect([...values.keys()]).toEqual([ROOT_KEY]);
+});
+
+test('a repair that dies at any write can be made again', async () => {
+  for (let failing = 0, isDone = false; !isDone; failing++) {
+    const values = damaged('root', () => 'noise');
+    let writes = 0;
+    const beforeWrite = () => {
+      if (writes++ >= failing) throw new Error('Disk error');
+    };
+    const error = await storeOn(values, { beforeWrite })
+      .repair()
+      .catch((failure) => failure);
+    isDone = !(error instanceof FailedSave);
+    if (!isDone) await storeOn(values).repair();
+    expect(contentsOf(await start(values))).toEqual(contentsOf(origin.state));
+  }
+});
+
+const rootWith = (change) => (text) => {
+  const { checksum, ...root } = JSON.parse(text);
+  return encodeRoot({ ...root, ...change(root) });
+};
+
+test.each([
+  ['a later format', 'root', () => '{"version":99}'],
+  ['an unknown table', 'root', rootWith(({ tables }) => ({ tables: { ...tables, pens: {} } }))],
+  ['an unknown setting', 'root', rootWith(({ settings }) => ({ settings: { ...settings, a: 1 } }))],
+  [
+    'an unknown column',
+    'doseLogs',
+    () =>
+      seal([
+        ['id', 'pen'],
+        ['a', 'b'],
+      ]),
+  ],
+])('data with %s is never repaired or written over', async (_, part, change) => {
+  const values = damaged(part, change);
+  const asFound = new Map(values);
+  await expect(start(values)).rejects.toThrow();
+  await expect(storeOn(values).repair()).rejects.toThrow(NewerData);
+  expect(values).toEqual(asFound);
+});
+
+test('each value of a version 1 store can be lost, and the other records stay', async () => {
+  const PROTOCOL_OF_A_PART = 'o70ohjvxq';
+  const released = () => new Map(Object.entries(releasedValues));
+  const idsIn = (state) => TABLE_NAMES.flatMap((name) => state[name].all().map(({ id }) => id));
+  const everyId = idsIn(await start(released()));
+  for (const [key, text] of released()) {
+    const values = released().set(key, text.slice(0, -9));
+    await expect(start(values)).rejects.toThrow(DamagedData);
+    await storeOn(values).repair();
+    const lost = key === ROOT_KEY ? [] : JSON.parse(text).map(([id]) => id);
+    if (key.includes('peptides')) lost.push(PROTOCOL_OF_A_PART);
+    const kept = idsIn(await start(values));
+    expect([key, everyId.filter((id) => !lost.includes(id) && !kept.includes(id))]).toEqual([
+      key,
+      [],
+    ]);
+  }
+});
