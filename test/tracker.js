@@ -1,4 +1,3 @@
-import { reviewDose } from '@/src/lib/doses/review';
 import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { Question } from '@/src/lib/questions';
 import { amountLeft } from '@/src/lib/vials/ledger';
@@ -26,6 +25,14 @@ export const questionIn = (save) =>
     () => undefined,
     (error) => (error instanceof Question ? error : Promise.reject(error)),
   );
+
+const agreedFor = ({ peptideId }) => ({
+  repeat: true,
+  [`too-soon:${peptideId}`]: true,
+  'unlike-last': true,
+  'iu-or-units': 'iu',
+  'before-opening': true,
+});
 
 /** A real store on storage in memory, with a clock that the test moves and a user's shorthand. */
 export async function openTracker({ storage = memoryStorage(), now = START, ...options } = {}) {
@@ -76,17 +83,18 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
       return (await run(agreeing(addVials), input)).vialId;
     },
 
-    /** Logs a dose such as "250 mcg". It agrees to a repeat unless `answers` say otherwise. */
-    log: (text, fields) => run(saveDose, { answers: { repeat: true }, ...doseOf(text, fields) }),
+    /** Logs a dose such as "250 mcg". It agrees to an odd time or amount unless given `answers`. */
+    log(text, fields) {
+      const dose = doseOf(text, fields);
+      return run(saveDose, { answers: agreedFor(dose), ...dose });
+    },
     edit: (log, fields) =>
       run(saveDose, {
         ...log,
         isEdit: true,
-        answers: { repeat: true, 'over-vial': true },
+        answers: { ...agreedFor({ ...log, ...fields }), 'over-vial': true, 'over-next': true },
         ...fields,
       }),
-    review: (text, fields) =>
-      reviewDose(tracker.state, { takenAt: clock.now, ...doseOf(text, fields) }, clock.now),
 
     /** Such as "4.75 mg in_use". */
     stock(vialId) {
