@@ -1,21 +1,38 @@
 import { screenOfRecord } from '@/components/screenOfRecord';
-import { restockInput, restockSchema, restockValues } from '@/src/lib/vials/form';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { useAct } from '@/context/data';
+import { useScreenForm } from '@/hooks/useScreenForm';
+import { writeDone, writeProduct } from '@/src/lib/vials/describe';
+import { purchaseInput, restockSchema, restockValues } from '@/src/lib/vials/forms/purchase';
 import { restockVial } from '@/src/store/actions/vials';
-import { RestockFields } from './components/RestockFields';
-import { VialTaskScreen } from './components/VialTaskScreen';
+import { CountField, PurchaseFields } from './components/PurchaseFields';
+import { SaveFooter } from './components/SaveFooter';
+import { VialHeading } from './components/vialTask';
 
-const RESTOCK = {
-  title: 'Restock',
-  button: 'Add sealed vials',
-  done: 'Restocked',
-  schema: restockSchema,
-  values: restockValues,
-  action: restockVial,
-  input: restockInput,
-};
+function RestockForm({ vial, navigation }) {
+  const act = useAct();
+  const { form, submit } = useScreenForm({
+    schema: restockSchema,
+    defaultValues: restockValues(vial),
+    // Wherever this was opened from, the new vials are in Inventory.
+    exit: () => navigation.popTo('Tabs', { screen: 'Inventory' }),
+    async save(values) {
+      const done = ({ count }) => writeDone(count, 'added');
+      return (await act(restockVial, { ...purchaseInput(values), vialId: vial.id }, { done })).ok;
+    },
+  });
+  return (
+    <Screen title="Restock" footer={<SaveFooter title="Add sealed vials" onPress={submit} />}>
+      <Card>
+        <VialHeading vial={vial} detail={writeProduct(vial)} />
+        <CountField form={form} />
+      </Card>
+      <Card>
+        <PurchaseFields form={form} />
+      </Card>
+    </Screen>
+  );
+}
 
-export const RestockScreen = screenOfRecord('vial', 'vials', ({ vial }) => (
-  <VialTaskScreen vial={vial} task={RESTOCK}>
-    {(form) => <RestockFields form={form} />}
-  </VialTaskScreen>
-));
+export const RestockScreen = screenOfRecord('vial', 'vials', RestockForm);

@@ -1,95 +1,148 @@
+import { FirstRunSteps } from '@/components/first-run/FirstRunSteps';
+import { useFirstRun } from '@/components/first-run/useFirstRun';
+import { DiluentField, FormChoice, LabelFields } from '@/components/labels/LabelFields';
+import { LabelSummary } from '@/components/labels/LabelSummary';
+import { useLabel } from '@/components/labels/useLabel';
 import { PeptidePicker } from '@/components/peptides/PeptidePicker';
 import { screenOfRecord } from '@/components/screenOfRecord';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FormField } from '@/components/ui/FormField';
-import { NumberField } from '@/components/ui/NumberField';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { useAct, useStore } from '@/context/data';
-import { useToast } from '@/context/toast';
+import { useAct, useData, useStore } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { fill } from '@/hooks/useSchemaForm';
 import { useScreenForm } from '@/hooks/useScreenForm';
-import { FIELDS } from '@/src/lib/numbers/fields';
 import { dayOf } from '@/src/lib/time/days';
-import { blendAmount, vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
-import { addVials, editVial } from '@/src/store/actions/vials';
-import { MixFields } from './components/MixFields';
-import { RestockFields } from './components/RestockFields';
+import { writeDone } from '@/src/lib/vials/describe';
+import { figuresOf, previewNewUnits } from '@/src/lib/vials/forms/opening';
+import {
+  amountFor,
+  describeTopUps,
+  lowStockField,
+  vialInput,
+  vialSchema,
+  vialValues,
+} from '@/src/lib/vials/forms/vial';
+import { lastOpened } from '@/src/lib/vials/next-vial';
+import { syringeOf } from '@/src/lib/vials/opening';
+import { editVial } from '@/src/store/actions/vial-edit';
+import { addVials } from '@/src/store/actions/vials';
+import {
+  DRAWING_FIELDS,
+  DrawingFields,
+  OpenedOn,
+  OptionalNumber,
+  UseBy,
+} from './components/OpeningFields';
+import { CountField, PURCHASE_FIELDS, PurchaseFields } from './components/PurchaseFields';
+import { SaveFooter } from './components/SaveFooter';
 
-function Extras({ form, inUse }) {
-  const { lowStock, iuPerMg, deadSpace } = form.formState.errors;
-  const extra = (name, hint) => (
-    <FormField as={NumberField} form={form} name={name} field={FIELDS[name]} hint={hint} optional />
-  );
+const MORE_FIELDS = [...PURCHASE_FIELDS, ...DRAWING_FIELDS, 'note', 'lowStock'];
+
+function More({ form, syringe }) {
+  const values = form.watch();
+  const { entry, units } = lowStockField(values);
+  const hasStatedStrength = values.form === 'powder' && Boolean(values.labelConcentration.text);
   return (
     <Disclosure
       title="More"
-      summary="low-stock alert, IU per mg"
-      forceOpen={Boolean(lowStock || iuPerMg || deadSpace)}
+      summary="expiry, source, lot, price, note"
+      forceOpen={hasStatedStrength || MORE_FIELDS.some((name) => form.formState.errors[name])}
     >
-      {extra('lowStock', '20% of the vial unless you set it.')}
-      {extra('iuPerMg', 'From the label. It lets an IU dose come off a vial labelled in mg.')}
-      {inUse ? extra('deadSpace', 'Lost in the syringe, and deducted with each dose.') : null}
+      <PurchaseFields form={form} />
+      <FormField as={TextField} form={form} name="note" label="Note" multiline />
+      <OptionalNumber
+        form={form}
+        name="lowStock"
+        value={entry}
+        units={units}
+        hint="20% of the vial unless you set it."
+      />
+      <DrawingFields form={form} syringe={syringe} />
     </Disclosure>
   );
 }
 
-function VialForm({ vial }) {
+function VialForm({ vial, route }) {
   const act = useAct();
-  const toast = useToast();
   const now = useNow();
   const store = useStore();
-
-  async function save(values) {
-    const input = { ...vialInput(values), vialId: vial?.id };
-    const { ok } = await act(vial ? editVial : addVials, input);
-    if (ok) toast({ text: 'Vial saved' });
-    return ok;
-  }
+  const state = useData();
+  const { isFirstRun, exit } = useFirstRun();
+  const start = { form: route.params?.form === 'liquid' ? 'liquid' : 'powder', isOpen: isFirstRun };
 
   const { form, submit } = useScreenForm({
     schema: vialSchema,
-    defaultValues: vialValues(vial, now),
+    defaultValues: vialValues(vial, now, vial ? null : start),
     context: { vial, today: dayOf(now) },
-    save,
+    exit,
+    async save(values) {
+      const done = ({ count }) => writeDone(count, 'saved');
+      return (await act(vial ? editVial : addVials, vialInput(values, vial), { form, done })).ok;
+    },
   });
-  const { amount, inUse, printedExpiry } = form.watch();
+  const label = useLabel(form);
+  const { peptideId, amount, isOpen, printedExpiry } = label.values;
+  const syringe = syringeOf(state, label.values);
+  const isMixed = isOpen && label.values.form === 'powder';
+  const topUps = describeTopUps(vial);
 
-  function fillBlendAmount(peptideId) {
-    const entry = blendAmount(store.getState().peptides.get(peptideId));
-    if (entry && !amount.text) fill(form, { amount: entry });
-  }
+  const followPeptide = (id) =>
+    fill(form, { amount: amountFor(store.getState().peptides.get(id), amount) });
+
+  const summary = (
+    <LabelSummary
+      {...label}
+      figures={figuresOf(label.values)}
+      vial={vial ?? (peptideId && lastOpened(state, peptideId))}
+      syringe={syringe}
+    />
+  );
 
   return (
     <Screen
       title={vial ? 'Edit vial' : 'Add vial'}
-      footer={<Button title="Save vial" kind="primary" onPress={submit} />}
+      footer={
+        <SaveFooter
+          title="Save vial"
+          warning={vial ? null : previewNewUnits(state, peptideId, label.values)}
+          onPress={submit}
+        />
+      }
     >
+      {isFirstRun ? <FirstRunSteps current="vial" /> : null}
+      {topUps ? <Notice text={topUps} /> : null}
       <Card>
-        <FormField as={PeptidePicker} form={form} name="peptideId" onChange={fillBlendAmount} />
-        <FormField as={NumberField} form={form} name="amount" field={FIELDS.vialAmount} />
-        <RestockFields form={form} withCount={!vial} />
+        <FormChoice {...label} />
+        <FormField
+          as={PeptidePicker}
+          form={form}
+          name="peptideId"
+          startsOpen={isFirstRun}
+          onChange={followPeptide}
+        />
+        <LabelFields {...label} />
+        {isMixed ? null : summary}
       </Card>
-      {!vial || inUse ? (
+      {!vial || isOpen ? (
         <Card>
           {vial ? null : (
-            <FormField
-              as={Toggle}
-              form={form}
-              name="inUse"
-              label="Already mixed or opened"
-              detail="One vial starts in use. Any others stay sealed."
-            />
+            <>
+              <CountField form={form} />
+              <FormField as={Toggle} form={form} name="isOpen" label="One is open now" />
+            </>
           )}
-          {inUse ? (
-            <MixFields form={form} vial={vial} amount={amount} printedExpiry={printedExpiry} />
-          ) : null}
+          {isMixed ? <DiluentField {...label} optional /> : null}
+          {isMixed ? summary : null}
+          {isOpen ? <UseBy form={form} printedExpiry={printedExpiry} /> : null}
+          {isOpen ? <OpenedOn form={form} /> : null}
         </Card>
       ) : null}
-      <Extras form={form} inUse={inUse} />
+      <More form={form} syringe={syringe} />
     </Screen>
   );
 }

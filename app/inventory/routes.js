@@ -1,4 +1,6 @@
-import { CorrectAmountScreen } from './CorrectAmountScreen';
+import { CorrectAmountScreen, LostLiquidScreen } from './AmountScreens';
+import { FinishedVialsScreen } from './FinishedVialsScreen';
+import { NeedsScreen } from './NeedsScreen';
 import { RestockScreen } from './RestockScreen';
 import { StartVialScreen } from './StartVialScreen';
 import { VialFormScreen } from './VialFormScreen';
@@ -10,4 +12,7 @@ export const routes = {
   StartVial: { screen: StartVialScreen, path: 'vials/:vialId/start' },
   Restock: { screen: RestockScreen, path: 'vials/:vialId/restock' },
   CorrectAmount: { screen: CorrectAmountScreen, path: 'vials/:vialId/correct' },
+  LostLiquid: { screen: LostLiquidScreen, path: 'vials/:vialId/lost' },
+  FinishedVials: { screen: FinishedVialsScreen, path: 'finished-vials' },
+  Needs: { screen: NeedsScreen, path: 'needs' },
 };

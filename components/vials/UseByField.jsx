@@ -1,54 +1,59 @@
-import { Field } from '@/components/ui/Field';
-import { Column } from '@/components/ui/layout';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/layout';
 import { MomentField } from '@/components/ui/MomentField';
-import { NumberField } from '@/components/ui/NumberField';
-import { Segmented } from '@/components/ui/Segmented';
+import { NumberBox, NumberProblem, useNumberEntry } from '@/components/ui/NumberField';
+import { Text } from '@/components/ui/Text';
 import { FIELDS } from '@/src/lib/numbers/fields';
-import { writeFullDay } from '@/src/lib/time/write';
-import { earlierDay } from '@/src/lib/vials/stock';
-import { readUseBy } from '@/src/lib/vials/use-by';
+import { describeUseBy, readUseBy } from '@/src/lib/vials/use-by';
 
-const WAYS = [
-  { value: 'days', label: 'Number of days' },
-  { value: 'date', label: 'Date' },
-];
+const LEAST_DIGITS = 4;
 
-function hintFor(day, printedExpiry) {
-  const expiry = earlierDay(day, printedExpiry);
-  if (!day) return 'Optional. Labels run from immediate use to weeks, so the app proposes none.';
-  return `Use by ${writeFullDay(expiry)}${expiry === day ? '' : ', the printed expiry'}.`;
+function WithinDays({ value, onChange }) {
+  const entry = useNumberEntry({ field: FIELDS.useWithin, value, onChange, optional: true });
+  return (
+    <>
+      <Row nowrap>
+        <Text variant="strong" grow>
+          {entry.label}
+        </Text>
+        <NumberBox entry={entry} leastDigits={LEAST_DIGITS} style={styles.days} />
+        <Text tone="muted">days</Text>
+      </Row>
+      <NumberProblem entry={entry} />
+    </>
+  );
 }
 
 /** The label's use-by after mixing. Start `value` with entryOfUseBy; read it with readUseBy. */
 export function UseByField({ value, onChange, mixedOn, printedExpiry }) {
   const { day, error } = readUseBy(value, mixedOn);
-  const shared = { optional: true, hint: hintFor(day, printedExpiry) };
+  const isInDays = value.given === 'days';
   return (
-    <Column gap="sm">
-      <Field label="Use-by on the label">
-        <Segmented
-          label="Use-by given as"
-          options={WAYS}
-          value={value.given}
-          onChange={(given) => onChange({ ...value, given })}
-        />
-      </Field>
-      {value.given === 'days' ? (
-        <NumberField
-          {...shared}
-          field={FIELDS.useWithin}
-          value={value.days}
-          onChange={(days) => onChange({ ...value, days })}
-        />
+    <Column gap="xs">
+      {isInDays ? (
+        <WithinDays value={value.days} onChange={(days) => onChange({ ...value, days })} />
       ) : (
         <MomentField
-          {...shared}
+          optional
           label="Use-by date"
           value={value.day}
           error={error}
           onChange={(picked) => onChange({ ...value, day: picked })}
         />
       )}
+      <Row nowrap>
+        <Text variant="caption" tone="muted" grow style={styles.hint}>
+          {describeUseBy(day, printedExpiry)}
+        </Text>
+        <Button
+          kind="quiet"
+          title={isInDays ? 'Give a date' : 'Give days'}
+          onPress={() => onChange({ ...value, given: isInDays ? 'date' : 'days' })}
+        />
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ days: { flexGrow: 0 }, hint: { flexBasis: 0 } });

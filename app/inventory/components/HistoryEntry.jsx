@@ -1,27 +1,41 @@
 import { DoseRow } from '@/components/doses/DoseRow';
 import { CardRow } from '@/components/ui/CardRow';
 import { useAct } from '@/context/data';
-import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
+import { writeDerived } from '@/src/lib/numbers/write';
 import { writeMoment } from '@/src/lib/time/write';
 import { capitalise } from '@/src/lib/words';
-import { removeTopUp } from '@/src/store/actions/vials';
+import { removeLoss, removeTopUp } from '@/src/store/actions/vial-contents';
 
-function TopUpRow({ topUp, vial, detail }) {
+const EVENTS = {
+  corrections: {
+    icon: 'options-outline',
+    write: ({ left }, { unit }) => `Corrected to ${writeDerived(left, unit)}`,
+  },
+  topUps: {
+    icon: 'water-outline',
+    write: ({ addedMl }) => `Topped up with ${writeDerived(addedMl, 'mL')}`,
+    remove: removeTopUp,
+    done: 'Top-up removed',
+  },
+  losses: {
+    icon: 'remove-circle-outline',
+    write: ({ amount }, { unit }) => `Lost ${writeDerived(amount, unit)}`,
+    remove: removeLoss,
+    done: 'Loss removed',
+  },
+};
+
+/** A dose, correction, top-up or loss in the history of a vial. The last two can be taken back. */
+export function HistoryEntry({ entry: { kind, at, draw, event }, vial, now }) {
   const act = useAct();
-
-  const remove = () => act(removeTopUp, { vialId: vial.id, order: topUp.order });
-
-  const title = `Topped up with ${writeDerived(topUp.addedMl, 'mL')}`;
-  return <CardRow icon="water-outline" title={title} detail={detail} onPress={remove} />;
-}
-
-/** A dose, top-up or correction in the history of a vial. */
-export function HistoryEntry({ entry, vial, now }) {
-  if (entry.kind === 'draws') return <DoseRow log={entry.draw.log} vial={vial} now={now} />;
-  const detail = capitalise(writeMoment(entry.at, now));
-  if (entry.kind === 'topUps') {
-    return <TopUpRow topUp={entry.event} vial={vial} detail={detail} />;
-  }
-  const title = `Corrected to ${writeTyped(entry.event.left, vial.unit)}`;
-  return <CardRow icon="options-outline" title={title} detail={detail} />;
+  if (draw) return <DoseRow log={draw.log} vial={vial} now={now} />;
+  const { icon, write, remove, done } = EVENTS[kind];
+  return (
+    <CardRow
+      icon={icon}
+      title={write(event, vial)}
+      detail={capitalise(writeMoment(at, now))}
+      onPress={remove && (() => act(remove, { vialId: vial.id, order: event.order }, { done }))}
+    />
+  );
 }

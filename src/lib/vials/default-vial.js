@@ -1,5 +1,6 @@
 import { withdrawal } from '../draw/amounts';
 import { DAY, dayOf } from '../time/days';
+import { precedes } from './events';
 import { amountBefore, amountLeft, drawsFrom, drawsOf } from './ledger';
 import { mixForDose } from './mix';
 import { firstToExpire, isExpiredOn, isOpen, vialsInUse } from './stock';
@@ -61,7 +62,7 @@ export const lastDrawnFirst = (vials, lastId) => [
  */
 export function defaultVial(state, { peptideId, dose, takenAt: typedAt, edited }, now) {
   const takenAt = typedAt ?? now;
-  const isPast = takenAt < now;
+  const isPast = precedes(takenAt, now);
   const { vials, lastId } = isPast
     ? inUseThen(state, { peptideId, takenAt })
     : { vials: vialsInUse(state, peptideId), lastId: lastVialOf(state, peptideId)?.id };

@@ -11,7 +11,7 @@ const eventsOf = (vial) =>
   EVENT_LISTS.flatMap((list) => vial[list]).sort((a, b) => a.order - b.order);
 
 /** Whether a dose came before an instant. A typed time has no seconds, so its own minute is after. */
-const precedes = (takenAt, instant) =>
+export const precedes = (takenAt, instant) =>
   takenAt === startOfMinute(takenAt) ? takenAt + MINUTE <= instant : takenAt < instant;
 
 /** A covered draw stays before its event only until it is moved to a later minute. */
@@ -33,7 +33,7 @@ export function nextEvent(vial, draws, now) {
   return { order: (last?.order ?? 0) + 1, ...placedAt(at, draws) };
 }
 
-export const hasFutureEvent = (vial, now) => eventsOf(vial).some(({ at }) => at > now);
+export const hasFutureEvent = (vial, now) => eventsOf(vial).some(({ at }) => precedes(now, at));
 
 /**
  * An event has happened once it is saved, so one dated after `now` was saved under a wrong clock.
@@ -43,9 +43,11 @@ export function withEventsPast(vial, draws, now, fallback = now) {
   const moved = new Map();
   let previous = vial.createdAt;
   for (const event of eventsOf(vial)) {
-    if (event.at > now) {
+    if (precedes(now, event.at)) {
       const earlier = draws.filter((draw) => isBefore(draw, event));
-      const known = [previous, ...earlier.map(({ takenAt }) => takenAt)].filter((at) => at <= now);
+      const known = [previous, ...earlier.map(({ takenAt }) => takenAt)].filter(
+        (at) => !precedes(now, at),
+      );
       moved.set(event, {
         ...event,
         ...placedAt(known.length ? latestOf(known) : fallback, earlier),

@@ -14,10 +14,14 @@ const WHOLE = exact(1);
 /** A peptide's scheduled doses as {dose, day}, soonest first. An overdue one counts as today's. */
 export function* scheduledDoses(state, peptideId, now, days) {
   const today = dayOf(now);
-  for (const { protocolId, date } of dosesAhead(state, now, days)) {
+  for (const { protocolId, date, time } of dosesAhead(state, now, days)) {
     const protocol = state.protocols.get(protocolId);
     if (protocol?.peptideId !== peptideId) continue;
-    yield { dose: doseOf(protocol), day: date < today ? today : date };
+    yield {
+      dose: doseOf(protocol),
+      day: date < today ? today : date,
+      injection: `${protocolId} ${date} ${time}`,
+    };
   }
 }
 
@@ -28,6 +32,8 @@ export function* scheduledDoses(state, peptideId, now, days) {
 export class Shelf {
   /** The sealed vials that the doses so far have started, each as it was opened. */
   started = [];
+
+  drawnIds = new Set();
 
   /** `restock(last)` may give a sealed vial to start once there is no other. */
   constructor(state, peptideId, { restock } = {}) {
@@ -80,6 +86,7 @@ export class Shelf {
       vial.left = vial.left.sub(taken);
       owed = owed.mul(cost.sub(taken)).div(cost);
       this.lastDrawnId = vial.id;
+      this.drawnIds.add(vial.id);
     }
     return true;
   }

@@ -31,9 +31,17 @@ export const sealedGroups = (vials) =>
     batchOf,
   );
 
-/** A sealed vial with all that are like it. Any other vial stands alone. */
+/** A sealed vial and then all that are like it. Any other vial stands alone. */
 export function groupOf({ vials }, vial) {
   if (vial.state !== 'on_hand') return [vial];
   const batch = batchOf(vial);
-  return vials.page('open').filter((each) => each.state === 'on_hand' && batchOf(each) === batch);
+  const isLike = (each) =>
+    each.state === 'on_hand' && each.id !== vial.id && batchOf(each) === batch;
+  return [vial, ...vials.page('open').filter(isLike)];
 }
+
+/** Open vials as the rows of a list: each in use by itself, then the groups of sealed ones. */
+export const shelfRows = (vials) => [
+  ...vials.filter(({ state }) => state === 'in_use').map((vial) => [vial]),
+  ...sealedGroups(vials),
+];

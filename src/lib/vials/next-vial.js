@@ -1,13 +1,13 @@
+import { withdrawal } from '../draw/amounts';
 import { concentrationOf, strengthOf, writeStrength } from '../draw/concentration';
 import { writeTyped } from '../numbers/write';
+import { usualDose } from '../schedule/usual-dose';
 import { dayOf } from '../time/days';
 import { lastVialOf } from './default-vial';
 import { productOf } from './groups';
+import { mixOf } from './mix';
 import { describeNewUnits, firstConcentration, opened } from './opening';
-import { isExpiredOn, vialsInUse, vialsOf } from './stock';
-
-const wasOpened = (vial) =>
-  vial.state !== 'on_hand' && Boolean(vial.reconstitutedAt || vial.diluentMl);
+import { isExpiredOn, vialsInUse, vialsOf, wasOpened } from './stock';
 
 /** The vial whose opening is offered again: the one last drawn from, or else the newest opened. */
 export function lastOpened(state, peptideId) {
@@ -33,7 +33,7 @@ export const openingLike = (vial, last) => ({
   ...(vial.form === 'powder' && powderLike(vial, last)),
   useWithinDays: last?.form === vial.form ? last.useWithinDays : null,
   syringeId: last?.syringeId ?? vial.syringeId,
-  deadSpaceMl: last ? last.deadSpaceMl : vial.deadSpaceMl,
+  deadSpaceMl: last?.deadSpaceMl ?? vial.deadSpaceMl,
   iuPerMg: vial.iuPerMg ?? (last && productOf(last) === productOf(vial) ? last.iuPerMg : null),
 });
 
@@ -53,6 +53,15 @@ export function nextVial(state, peptideId, now) {
   const [vial] = inStartingOrder(sealed, last);
   const opening = openingLike(vial, last);
   return { vial, opening, isReady: Boolean(opening.concentration ?? vial.concentration) };
+}
+
+/** The vial in use that a new one would replace: it is expired, or holds less than a usual dose. */
+export function spentVial(state, peptideId, now) {
+  const dose = usualDose(state, peptideId);
+  return vialsInUse(state, peptideId).find((vial) => {
+    const mix = mixOf(vial, state.peptides.get(peptideId));
+    return isExpiredOn(vial, dayOf(now)) || (dose && withdrawal(dose, mix)?.cost.gt(mix.left));
+  });
 }
 
 /** The figures that starting a vial would save, and how they move the user's mark. */

@@ -11,6 +11,13 @@ const LOW_STOCK_SHARE = '0.2';
 export const defaultThreshold = (total) => exact(total).mul(LOW_STOCK_SHARE);
 
 export const isOpen = (vial) => vial.state === 'in_use' || vial.state === 'on_hand';
+/** Whether a vial has been mixed or opened, also if it was discarded since. */
+export const wasOpened = (vial) =>
+  vial.state === 'discarded'
+    ? Boolean(vial.reconstitutedAt || (vial.form === 'powder' && vial.concentration)) ||
+      amountLeft(vial).lt(exact(vial.total))
+    : vial.state !== 'on_hand';
+
 export const canCorrect = (vial) => vial.state === 'in_use' || vial.state === 'empty';
 export const shareLeft = (vial) => amountLeft(vial).div(exact(vial.total)).valueOf();
 

@@ -3,7 +3,9 @@ import { fail } from '../forms/inputs';
 import { FIELDS } from '../numbers/fields';
 import { entryOf, readNumber } from '../numbers/read';
 import { addDays, isDay } from '../time/days';
+import { writeFullDay } from '../time/write';
 import { labelUseBy } from './opening';
+import { earlierDay } from './stock';
 
 const BLANK = { day: null, withinDays: null };
 
@@ -28,7 +30,13 @@ export function readUseBy({ given, day, days }, mixedOn) {
   return { ...BLANK, day };
 }
 
-/** A use-by field as a mix saves it. */
+export function describeUseBy(day, printedExpiry) {
+  if (!day) return 'Optional. Copy it from the label or leaflet.';
+  const expiry = earlierDay(day, printedExpiry);
+  return `Use by ${writeFullDay(expiry)}${expiry === day ? '' : ', the printed expiry'}.`;
+}
+
+/** A use-by field as an opening holds it. */
 export function savedUseBy(entry, mixedOn) {
   const { day, withinDays } = readUseBy(entry, mixedOn);
   return { useBy: day, useWithinDays: withinDays };

@@ -67,7 +67,7 @@ export function correctVial(state, { vialId, left }, now) {
 }
 
 /** Takes off an `amount` that was spilt or wasted. It comes off as a dose does, and is no dose. */
-export function loseLiquid(state, { vialId, amount }, now) {
+export function loseLiquid(state, { vialId, lost: amount }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(!canCorrect(vial), NOT_IN_USE);
   refuseIf(exact(amount).lte(0), 'What was lost must be more than 0.', { field: 'lost' });

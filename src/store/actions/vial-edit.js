@@ -7,6 +7,7 @@ import { drawsFrom, withBalance } from '@/src/lib/vials/ledger';
 import { mixForDose } from '@/src/lib/vials/mix';
 import { firstConcentration, labelUseBy, opened } from '@/src/lib/vials/opening';
 import { editQuestions } from '@/src/lib/vials/questions';
+import { wasOpened } from '@/src/lib/vials/stock';
 import { replayTopUps, reworkTopUps } from '@/src/lib/vials/top-ups';
 import { changeDoses } from './vial-draws';
 import { vialsMeant, vialWithId, withoutVial } from './vial-rows';
@@ -55,9 +56,7 @@ function relabelled(vial, input, draws, now) {
   const details = detailsOf({ syringeId, deadSpaceMl, source, lot, price, note, ...input }, label);
   const changed = { ...resized, ...label, ...details };
   const sealed = withBalance(changed, exact(changed.balance));
-  if (vial.state === 'on_hand' || (!opening && !vial.reconstitutedAt && !vial.concentration)) {
-    return sealed;
-  }
+  if (!wasOpened(vial)) return sealed;
   const asBefore = label.form === 'powder' && {
     diluentMl,
     statedUnit,

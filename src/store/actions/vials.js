@@ -4,10 +4,11 @@ import { ask } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { dayOf } from '@/src/lib/time/days';
 import { detailsOf, labelOf, settleLabel } from '@/src/lib/vials/label';
-import { amountLeft, drawsFrom, withBalance } from '@/src/lib/vials/ledger';
+import { drawsFrom, withBalance } from '@/src/lib/vials/ledger';
 import { lastOpened } from '@/src/lib/vials/next-vial';
 import { firstConcentration, opened } from '@/src/lib/vials/opening';
 import { DELETE_QUESTION, strengthQuestion, unitsChangeQuestion } from '@/src/lib/vials/questions';
+import { wasOpened } from '@/src/lib/vials/stock';
 import { newId } from '../ids';
 import { TABLES } from '../schema';
 import { topUpVial as topUp } from './vial-contents';
@@ -55,10 +56,12 @@ export function restockVial(state, { vialId, count, lot, printedExpiry, ...input
   return added(state, sealedVials({ ...label, ...details }, count, now));
 }
 
-/** Opens a vial or changes its opening, once any figure that looks wrong has been asked about. */
-function reopened(state, vial, { opening, answers }, now) {
-  const asGiven = opened(vial, opening, now);
-  const isSealed = vial.state === 'on_hand';
+/**
+ * Opens a vial or changes its opening, once any figure that looks wrong has been asked about. The
+ * `label` of a sealed vial can be mended as it is opened.
+ */
+function reopened(state, vial, { label: givenLabel, opening, answers }, now) {
+  const asGiven = opened({ ...vial, ...givenLabel }, opening, now);
   const { concentration, diluentMl, statedUnit, statedPerMl } = asGiven;
   const { label, opening: meant } = settleLabel(
     answers,
@@ -66,16 +69,17 @@ function reopened(state, vial, { opening, answers }, now) {
     vial,
     lastOpened(state, vial.peptideId),
   );
-  const isRelabelled = label.unit !== vial.unit || label.total !== vial.total;
+  const isSealed = vial.state === 'on_hand';
+  const isResized = label.unit !== vial.unit || label.total !== vial.total;
   refuseIf(
-    isRelabelled && !isSealed,
+    isResized && !isSealed,
     `This vial is labelled ${writeTyped(vial.total, vial.unit)}. To change that, edit the vial.`,
   );
-  const relabelled = isRelabelled && {
+  const resized = isResized && {
     ...detailsOf({ ...vial, lowStockThreshold: null }, label),
     balance: label.total,
   };
-  const next = opened({ ...vial, ...relabelled, ...label }, { ...opening, ...meant }, now);
+  const next = opened({ ...vial, ...resized, ...label }, { ...opening, ...meant }, now);
   ask(answers, isSealed ? unitsChangeQuestion(state, next) : strengthQuestion(vial, next));
   return next;
 }
@@ -91,7 +95,7 @@ export function saveOpening(state, { vialId, unit, total, ...input }, now) {
     `This mix is for ${writeTyped(total ?? 0, unit)}, and the vial is labelled ${label}.`,
   );
   const { form = vial.form } = input;
-  return replaceVial(state, vial, reopened(state, { ...vial, form }, input, now));
+  return replaceVial(state, vial, reopened(state, vial, { ...input, label: { form } }, now));
 }
 
 export const saveMix = (state, { mix, answers, ...input }, now) =>
@@ -104,10 +108,10 @@ export const saveMix = (state, { mix, answers, ...input }, now) =>
 const discarded = (now) => ({ state: 'discarded', discardedOn: dayOf(now) });
 
 /** Starts a sealed vial, and discards in the same step the one with `discardId` that it replaces. */
-export function startVial(state, { vialId, discardId, mix, opening = mix, answers }, now) {
+export function startVial(state, { vialId, discardId, mix, opening = mix, ...input }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'on_hand', 'This vial is no longer sealed.');
-  const started = replaceVial(state, vial, reopened(state, vial, { opening, answers }, now));
+  const started = replaceVial(state, vial, reopened(state, vial, { ...input, opening }, now));
   const old = discardId ? vialWithId(state, discardId) : [];
   return { ...started, vials: started.vials.update(old, discarded(now)) };
 }
@@ -123,9 +127,7 @@ export function discardVial(state, { vialId, answers }, now) {
 /** Puts a discarded vial back in stock. */
 export function keepVial(state, { vialId }) {
   const vial = vialWithId(state, vialId);
-  const isMixed = vial.form === 'powder' && vial.concentration;
-  const wasOpened = vial.reconstitutedAt || isMixed || amountLeft(vial).lt(exact(vial.total));
-  const kept = { ...vial, state: wasOpened ? 'in_use' : 'on_hand', discardedOn: null };
+  const kept = { ...vial, state: wasOpened(vial) ? 'in_use' : 'on_hand', discardedOn: null };
   return replaceVial(state, vial, withBalance(kept, exact(vial.balance)));
 }
 

@@ -1,6 +1,6 @@
 import { toExactText } from '@/src/lib/numbers/exact';
 import { DAY, HOUR } from '@/src/lib/time/days';
-import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/form';
+import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/forms/vial';
 import { stockNotices } from '@/src/lib/vials/notices';
 import { writeOutlook } from '@/src/lib/vials/outlook';
 import { sealedVialsToStart, stockTotals } from '@/src/lib/vials/stock';
