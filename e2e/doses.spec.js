@@ -3,15 +3,19 @@ import {
   addBlend,
   addVial,
   button,
+  chooseSite,
   correctAmount,
   expect,
   expectLeft,
   logDose,
+  logRow,
   momentInput,
   onboard,
+  openAt,
   openTab,
   pickPeptide,
   radio,
+  saveProtocol,
   shown,
   test,
   textbox,
@@ -39,13 +43,13 @@ test('a new user mixes a vial, logs a dose and sees what is left, also after a r
   await expect(textbox(page, 'Dose')).toHaveValue('');
   await textbox(page, 'Dose').fill('250');
   await expect(shown(page, 'draw-units')).toHaveText('10 units');
-  await page.getByTestId('site-thigh-R').click();
+  await chooseSite(page, 'thigh-R');
   await button(page, 'Save dose').click();
 
   await openTab(page, 'Inventory');
   await expect(shown(page, 'vial-left')).toHaveText('4.75 mg');
   await page.reload();
-  await expect(shown(page, 'vial-card')).toContainText('4.75 mgof 5 mg19 doses left at 250 mcg');
+  await expect(shown(page, 'vial-left')).toHaveText('4.75 mg');
   await page.goto('/history');
   await expect(shown(page, 'dose-row')).toContainText('Right thigh');
 });
@@ -57,10 +61,12 @@ test.describe('with a vial in use', () => {
   });
 
   test('check 8: a site used a day ago is red, and choosing it warns', async ({ page }) => {
-    await logDose(page, '250', { siteId: 'abd-L-upper', date: '2027-01-05' });
-    await page.goto('/log');
-    await expect(words(page, 'Suggested next: Right upper abdomen')).toBeVisible();
+    await logDose(page, '250', { siteId: 'abd-L-upper' });
+    await openAt(page, '2027-01-07T09:00:00Z', '/log');
+    await expect(logRow(page, 'Site')).toContainText('Right upper abdomen · suggested');
+    await expect(logRow(page, 'Site')).toContainText('Last used: left upper abdomen');
     await expect(shown(page, 'warning-same-site')).toHaveCount(0);
+    await logRow(page, 'Site').click();
     await expect(page.getByTestId('zone-abd-L-upper')).toHaveAttribute(
       'fill',
       palettes.light.alarmFill,
@@ -129,6 +135,7 @@ test.describe('with a vial in use', () => {
   test('bad input names its cause and keeps the form, and leaving asks', async ({ page }) => {
     await page.goto('/log');
     await textbox(page, 'Dose').fill('1,000');
+    await logRow(page, 'When').click();
     await momentInput(page, 'Date').fill('2027-01-07');
     await button(page, 'Save dose').click();
     await expect(page.getByRole('alert')).toHaveText([
@@ -152,17 +159,14 @@ test.describe('with a vial in use', () => {
   });
 
   test('choosing a protocol fills in its peptide and dose', async ({ page }) => {
-    await logDose(page, '250');
     await page.goto('/edit-protocol');
-    await pickPeptide(page, 'Semaglutide');
-    await textbox(page, 'Dose').fill('0.5 mg');
-    await button(page, 'Save protocol').click();
-    await expect(toast(page)).toHaveText('Protocol saved');
+    await saveProtocol(page, 'Semaglutide', '0.5 mg');
     await page.goto('/log');
+    await pickPeptide(page, 'BPC-157');
     await textbox(page, 'Dose').fill('');
     await button(page, 'Save dose').click();
     await expect(page.getByRole('alert')).toHaveText('Dose is needed.');
-    await button(page, 'Protocol: None chosen').click();
+    await logRow(page, 'Protocol').click();
     await page.getByRole('radio', { name: /^Semaglutide/ }).click();
     await expect(button(page, 'Peptide: Semaglutide')).toBeVisible();
     await expect(textbox(page, 'Dose')).toHaveValue('0.5');
@@ -198,8 +202,9 @@ test.describe('with a vial in use', () => {
     await page.goto('/log');
     await textbox(page, 'Dose').fill('500');
     await button(page, 'Save dose').click();
-    await expect(page.getByRole('alert')).toContainText('choose the vial');
-    await button(page, 'Vial: Choose').click();
+    await expect(page.getByRole('dialog')).toContainText('Which vial?');
+    await button(page, 'Cancel').click();
+    await logRow(page, 'Vial').click();
     await page.getByRole('radio', { name: /5,000 mcg\/mL/ }).click();
     await expect(shown(page, 'draw-units')).toHaveText('10 units');
   });

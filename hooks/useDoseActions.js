@@ -1,35 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCountOnOffer } from '@/components/reminders/useCountOnOffer';
 import { useAct } from '@/context/data';
-import { writeDose } from '@/src/lib/draw/describe-dose';
-import { writeLeft, writeVialStrength } from '@/src/lib/vials/describe';
-import { factLine } from '@/src/lib/words';
+import { describeDeleted, describeSaved } from '@/src/lib/doses/describe';
 import { thud } from '@/src/services/haptics';
 import { showAlert } from '@/src/services/push/alerts';
-import { deleteDose, saveDose } from '@/src/store/actions/doses';
+import { deleteDose, saveInjection } from '@/src/store/actions/doses';
 
-const describeOutcome = (outcome, { log, vial, remixed }) =>
-  factLine(
-    outcome,
-    vial && (log.deducted ? `${writeLeft(vial)} left` : 'not deducted'),
-    remixed && `the topped-up vial is now ${writeVialStrength(remixed)}`,
-  );
-
-const describeSaved = (result) =>
-  describeOutcome(`Saved ${writeDose(result.log, result.peptide)}`, result);
-
-/** Saving and deleting a dose. `save` answers whether it did. */
+/** Saving and deleting an injection. Each answers whether it did. */
 export function useDoseActions() {
   const act = useAct();
+  const navigation = useNavigation();
+  const offerCountOn = useCountOnOffer();
 
-  async function save(draft) {
-    const { ok, result } = await act(saveDose, draft, { done: describeSaved });
-    if (!ok) return false;
+  async function save(injection, options) {
+    const { result } = await act(saveInjection, injection, { done: describeSaved, ...options });
+    if (result?.startVial) navigation.navigate('StartVial', result.startVial);
+    if (!result?.logs) return false;
     thud();
-    if (result.alert) showAlert(result.alert);
+    for (const alert of result.alerts) showAlert(alert);
+    if (result.isNew) offerCountOn(result.logs);
     return true;
   }
 
-  const remove = (id) =>
-    act(deleteDose, { id }, { done: (result) => describeOutcome('Dose deleted', result) });
+  async function remove(id) {
+    const { ok, result } = await act(deleteDose, { id }, { done: describeDeleted });
+    for (const alert of result?.alerts ?? []) showAlert(alert);
+    return ok;
+  }
 
   return { save, remove };
 }

@@ -23,6 +23,7 @@ beforeEach(async () => {
 test('a new user mixes a vial, logs a dose and sees what is left, also after a restart', async () => {
   await type('Dose', '250');
   expect(screen.getByTestId('draw-units')).toHaveTextContent('10 units');
+  await press(/^Site/);
   await press(/^Right thigh/);
   await press('Save dose');
   await press('Inventory', 'tab');
@@ -52,6 +53,7 @@ test('a save that is refused says so above the keyboard', async () => {
 test('a dose is backdated with the system’s date picker', async () => {
   const picked = new Date(2020, 6, 2, 12);
   await type('Dose', '250');
+  await press(/^When/);
   await press(/^Date:/);
   if (Platform.OS === 'android') {
     await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, picked));
@@ -61,5 +63,5 @@ test('a dose is backdated with the system’s date picker', async () => {
   }
   await press('Save dose');
   await press('History');
-  expect(screen.getByTestId('dose-row')).toHaveTextContent(/Thu 2 Jul 2020/);
+  expect(screen.getByTestId('history-day')).toHaveTextContent(/Thu 2 Jul 2020/);
 });

@@ -1,31 +1,56 @@
-import { DoseRow } from '@/components/doses/DoseRow';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { useNow } from '@/hooks/useNow';
+import { byDay, findDoses, loggedPeptides, wordsOf } from '@/src/lib/history/search';
+import { HistoryDay } from './components/HistoryDay';
+import { HistoryFilters } from './components/HistoryFilters';
+
+const EVERYTHING = { peptideId: null, query: '' };
 
 export function HistoryScreen({ navigation }) {
-  const doseLogs = useData((state) => state.doseLogs);
+  const state = useData();
   const now = useNow();
-  const logs = useGrowingList((count) => doseLogs.newest(count));
+  const [filter, setFilter] = useState(EVERYTHING);
+  // A search can read years of notes, which must not hold up the typing.
+  const { peptideId, query } = useDeferredValue(filter);
+  const words = wordsOf(query);
+  const peptides = useMemo(() => loggedPeptides(state), [state]);
+  const logs = useGrowingList((count) => findDoses(state.doseLogs, { peptideId, words }, count));
+
+  const empty = peptides.length ? (
+    <EmptyState
+      icon="search-outline"
+      title="No dose matches"
+      text="The search looks in the notes of your doses."
+      action={{ title: 'Show all doses', onPress: () => setFilter(EVERYTHING) }}
+    />
+  ) : (
+    <EmptyState
+      icon="time-outline"
+      title="No doses yet"
+      text="Every dose you log is listed here, newest first."
+      action={{ title: 'Log a dose', onPress: () => navigation.navigate('Log') }}
+    />
+  );
+
   return (
     <Screen
       title="History"
       list={{
         ...logs,
-        renderItem: ({ item }) => <DoseRow log={item} now={now} />,
-        ListEmptyComponent: (
-          <EmptyState
-            icon="time-outline"
-            title="No doses yet"
-            text="Every dose you log is listed here, newest first."
-            action={{ title: 'Log a dose', onPress: () => navigation.navigate('Log') }}
-          />
-        ),
+        data: byDay(logs.data),
+        initialNumToRender: 4,
+        renderItem: ({ item }) => <HistoryDay day={item} sought={words[0]} now={now} />,
+        ListEmptyComponent: empty,
       }}
     >
+      {peptides.length ? (
+        <HistoryFilters peptides={peptides} value={filter} onChange={setFilter} />
+      ) : null}
       <LoggedIuNote logs={logs.data} />
     </Screen>
   );

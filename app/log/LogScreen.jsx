@@ -1,74 +1,88 @@
 import { useState } from 'react';
-import { DoseFields } from '@/components/doses/DoseFields';
+import { DoseStep } from '@/components/first-run/DoseStep';
+import { useFirstRun } from '@/components/first-run/useFirstRun';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/FormField';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
-import { useData } from '@/context/data';
+import { useAct, useData, useStore } from '@/context/data';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { useNow } from '@/hooks/useNow';
 import { useScreenForm } from '@/hooks/useScreenForm';
-import { doseSchema, draftOf, editValues, newValues } from '@/src/lib/doses/form';
-import { reviewDose } from '@/src/lib/doses/review';
-import { DrawPreview } from './components/DrawPreview';
-import { ReminderField } from './components/ReminderField';
-import { SiteCard } from './components/SiteCard';
-import { SourceFields } from './components/SourceFields';
-import { WhenField } from './components/WhenField';
+import { hasProtocolChoice } from '@/src/lib/doses/form/choices';
+import { readForm } from '@/src/lib/doses/form/read';
+import { injectionSchema } from '@/src/lib/doses/form/schema';
+import { editValues, newValues } from '@/src/lib/doses/form/values';
+import { rememberSyringe } from '@/src/store/actions/settings';
+import { DoseCard } from './components/DoseCard';
+import { InjectionPreview } from './components/InjectionPreview';
+import { NoteRow } from './components/NoteRow';
+import { ProtocolRow } from './components/ProtocolRow';
+import { SaveFooter } from './components/SaveFooter';
+import { SiteRow } from './components/SiteRow';
+import { VialRow } from './components/VialRow';
+import { WhenRow } from './components/WhenRow';
+import { doseSlots } from './dose-slots';
 
-function LogForm({ dose: edited, navigation, route }) {
-  const given = route.params ?? {};
+function LogForm({ dose: edited, route }) {
   const state = useData();
+  const store = useStore();
   const now = useNow();
+  const act = useAct();
   const doses = useDoseActions();
+  const { isFirstRun, exit } = useFirstRun();
   const [defaultValues] = useState(() =>
-    edited ? editValues(state, edited) : newValues(state, given, now),
+    edited ? editValues(state, edited) : newValues(state, route.params ?? {}, now),
   );
-  const [nextDraw, ...laterDraws] = given.laterDraws ?? [];
 
-  // Draws that share a syringe share its site and time.
-  function openNextDraw() {
-    const { siteId, when } = form.getValues();
-    navigation.replace('Log', { ...nextDraw, siteId, when, laterDraws });
-  }
-
+  const readNow = () => readForm(store.getState(), form.getValues(), edited, now);
+  const sourceOf = (key) =>
+    readNow().sources[form.getValues('doses').findIndex((dose) => dose.key === key)];
   const { form, submit, leave } = useScreenForm({
-    schema: doseSchema,
+    schema: injectionSchema,
     defaultValues,
-    context: { now },
-    save: () => doses.save(draftOf(form.getValues(), { given, edited })),
-    exit: nextDraw && openNextDraw,
+    context: { now, sourceOf },
+    save: () => doses.save(readNow().injection, { form }),
+    exit,
   });
 
-  const draft = draftOf(form.watch(), { given, edited });
-  const peptide = state.peptides.get(draft.peptideId);
-  const review = peptide && reviewDose(state, { ...draft, takenAt: draft.takenAt ?? now }, now);
+  const { review, ...read } = readForm(state, form.watch(), edited, now);
+  const slots = doseSlots(form, read);
+  const only = slots.length === 1 ? slots[0] : null;
+
+  function chooseSyringe(syringeId) {
+    form.setValue('syringeId', syringeId, { shouldDirty: Boolean(edited) });
+    if (!edited) act(rememberSyringe, { syringeId, vialId: only?.reviewed?.vial?.id });
+  }
 
   function remove() {
     leave();
     return doses.remove(edited.id);
   }
 
+  const preview = <InjectionPreview review={review} onSyringe={chooseSyringe} />;
   return (
     <Screen
       title={edited ? 'Edit dose' : 'Log Dose'}
-      overline={nextDraw && `Then ${laterDraws.length + 1} more from this syringe`}
       action={edited && <Button title="Delete dose" kind="danger" onPress={remove} />}
-      footer={<Button title="Save dose" kind="primary" onPress={submit} />}
+      footer={<SaveFooter slots={slots} review={review} onSave={submit} />}
     >
-      <Card>
-        <SourceFields form={form} state={state} draft={draft} given={given} now={now} />
-        <DoseFields form={form} peptide={peptide} />
-        {review ? <DrawPreview form={form} review={review} /> : null}
-      </Card>
-      <SiteCard form={form} warnings={review?.warnings} />
-      <Card>
-        <WhenField form={form} now={now} />
-        {review ? <ReminderField form={form} review={review} /> : null}
-        <FormField as={TextField} form={form} name="note" label="Note" multiline />
-      </Card>
+      {isFirstRun ? <DoseStep /> : null}
+      {only ? null : <InjectionPreview review={review} onSyringe={chooseSyringe} asCard />}
+      {slots.map((slot) => (
+        <DoseCard key={slot.values.key} slot={slot} now={now}>
+          {only ? preview : <VialRow slot={slot} />}
+        </DoseCard>
+      ))}
+      <RowGroup>
+        {only?.reviewed ? <VialRow slot={only} /> : null}
+        {only && hasProtocolChoice(state, only.values) ? (
+          <ProtocolRow slot={only} review={review} />
+        ) : null}
+        <WhenRow form={form} review={review} now={now} />
+        <SiteRow form={form} review={review} isEdit={Boolean(edited)} />
+        <NoteRow form={form} />
+      </RowGroup>
     </Screen>
   );
 }

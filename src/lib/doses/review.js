@@ -1,151 +1,122 @@
-import { writeConcentration } from '../draw/concentration';
-import { planDraw } from '../draw/plan';
-import { describeChangeSince } from '../draw/units-change';
 import { syringeById } from '../draw/syringes';
-import { exact } from '../numbers/exact';
-import { writeDerived } from '../numbers/write';
-import { goAhead } from '../questions';
-import { completedBy, reminderFor } from '../schedule/matching';
-import { hadOtherDose } from '../schedule/protocols';
-import { recentUseOf, siteById } from '../sites/rotation';
-import { DAY, dayOf, HOUR } from '../time/days';
-import { writeMoment } from '../time/write';
-import { writeExpiry, writeMixed } from '../vials/describe';
-import { countsAgainst } from '../vials/ledger';
-import { isExpired, openVials, vialsInUse } from '../vials/stock';
-import { writeDose } from '../draw/describe-dose';
-import { lastDose, lastDraw } from '../history/last-dose';
-import { differsFromCalculated, sourceOf } from './source';
+import { exact, exactOrNull } from '../numbers/exact';
+import { reminderFor } from '../schedule/matching';
+import { siteById, siteNote } from '../sites/rotation';
+import { defaultVial } from '../vials/default-vial';
+import { drawsFor, planDraws } from './draws';
+import { differsFromFigures, sourceOf } from './source';
+import { warningsAbout } from './warnings';
 
-const EARLY_REACH = 3 * DAY;
+/*
+ * An injection is {doses, siteId, takenAt, note, syringeId}; a null `takenAt` means now. Each of its
+ * doses is a draft: {peptideId, amount, unit, part}, and optionally
+ * - `vialId`, null for no vial. Left out, the dose takes the default one.
+ * - `secondVialId`, for what the first vial cannot give, or for a stated `secondAmount`.
+ * - `reminderId`, null for an extra dose. Left out, the schedule decides.
+ * - `protocolId`, a typed `iuPerMg`, and the `figures` that a calculator worked with.
+ * - `isEdit`, if it replaces the saved dose with its `id`.
+ */
 
-function whyNoVial(open, takenAt) {
-  const inUse = open.filter(({ state }) => state === 'in_use');
-  if (!inUse.length) return 'No sealed vial has been started';
-  const areExpired = inUse.every((vial) => isExpired(vial, takenAt));
-  return areExpired ? 'The vial in use has expired and is not chosen' : 'No vial is chosen';
+function chooseVial({ state, draft, edited, now }) {
+  if (draft.vialId !== undefined) return { vial: state.vials.get(draft.vialId), mustChoose: false };
+  const { peptideId, takenAt, figures } = draft;
+  const dose = draft.amount ? draft : undefined;
+  const { vial, mustChoose } = defaultVial(state, { peptideId, dose, takenAt, edited }, now);
+  // A vial whose mix is not the calculator's is never assumed.
+  return differsFromFigures(vial, figures)
+    ? { vial: null, mustChoose: true }
+    : { vial, mustChoose };
 }
 
-// Each check answers with a message, or with nothing where all is well.
-const WARNINGS = {
-  'not-deducted': ({ draft, vial, plan }) =>
-    vial &&
+/** A draft with the records that it concerns, its `vial`, and the `mix` that it draws on. */
+export function locateDose(state, draft, now) {
+  const peptide = state.peptides.get(draft.peptideId);
+  const edited = draft.isEdit ? state.doseLogs.get(draft.id) : null;
+  const context = { state, now, draft, peptide, edited };
+  const { vial, mustChoose } = chooseVial(context);
+  return { ...context, vial, mustChoose, mix: sourceOf(context, vial) };
+}
+
+function secondSource(dose) {
+  const vial = dose.state.vials.get(dose.draft.secondVialId);
+  return vial && vial !== dose.vial ? { vial, mix: sourceOf(dose, vial) } : null;
+}
+
+/** The syringe of an injection's located doses, unless the user has picked one. */
+export function syringeFor({ settings }, doses, pickedId) {
+  const drawn = doses.find(
+    ({ edited, vial }) => edited?.volumeMl && edited.vialId === (vial?.id ?? null),
+  );
+  if (drawn && !pickedId) return syringeById(drawn.edited.syringeId);
+  const ofVial = doses.find(({ vial }) => vial?.syringeId)?.vial.syringeId;
+  return syringeById(pickedId ?? ofVial ?? settings.syringeId);
+}
+
+/** Whether a draft leaves a saved dose's amount and source as they were. */
+function isSameDraw({ draft, edited, vial }) {
+  const isSame = (name) => (edited[name] ?? null) === (draft[name] ?? null);
+  const typed = exactOrNull(draft.iuPerMg);
+  return Boolean(
+    edited &&
     draft.amount &&
-    !plan &&
-    `This dose is not deducted: it is in ${draft.unit} and the vial is in ${vial.unit}. Enter the IU per mg from the label to deduct it.`,
-
-  'no-vial': ({ state, draft, vial, edited }) => {
-    if (vial || edited || draft.vialUndecided) return null;
-    const open = openVials(state).filter(({ peptideId }) => peptideId === draft.peptideId);
-    return open.length > 0 && `${whyNoVial(open, draft.takenAt)}, so nothing comes off your stock.`;
-  },
-
-  'other-mix': ({ draft, vial }) =>
-    differsFromCalculated(vial, draft) &&
-    `The calculator used ${writeConcentration(draft.concentration, draft.mixUnit)}. This draw is for the vial, at ${writeConcentration(vial.concentration, vial.unit)}.`,
-
-  expired: ({ draft, vial, now }) =>
-    vial && isExpired(vial, draft.takenAt) && `This vial ${writeExpiry(vial, now)}.`,
-
-  discarded: ({ vial, edited }) =>
-    vial?.state === 'discarded' && edited?.vialId !== vial.id && 'This vial was discarded.',
-
-  'before-mixing': ({ draft, vial, now }) =>
-    vial?.reconstitutedAt > dayOf(draft.takenAt) &&
-    `This vial was ${writeMixed(vial, now)}, after this dose. Check the vial and the date.`,
-
-  'before-correction': ({ draft, vial }) =>
-    vial &&
-    !countsAgainst(vial, draft) &&
-    'You corrected this vial’s amount after this time, so what is left stays as you set it.',
-
-  'units-changed': ({ state, draft, edited, mix, syringe, plan }) => {
-    const last = !edited && plan && lastDraw(state, draft.peptideId);
-    return describeChangeSince(last, { dose: draft, mix, parts: mix.parts, syringe });
-  },
-
-  'dose-changed': ({ state, draft }) =>
-    !draft.amount &&
-    hadOtherDose(state.protocols.get(draft.protocolId), draft.takenAt) &&
-    'This protocol’s dose was changed after this time. Enter the dose that you took.',
-
-  // A weekly dose taken a day early leaves its reminder open, which invites a second.
-  'recent-extra': ({ state, draft, edited, peptide, now }) => {
-    const protocol = !edited && state.protocols.get(reminderFor(state, draft)?.protocolId);
-    const last = protocol && lastDose(state, draft.peptideId);
-    if (!last || last.takenAt < protocol.createdAt) return null;
-    const gap = draft.takenAt - last.takenAt;
-    if (gap < HOUR || gap > EARLY_REACH || completedBy(state, last)) return null;
-    return `You logged ${writeDose(last, peptide)} ${writeMoment(last.takenAt, now)}, as an extra dose. If it was this one, open it in History and choose the reminder it completes.`;
-  },
-
-  'same-site': ({ state, draft, now }) => {
-    const use = recentUseOf(state, draft);
-    return (
-      use &&
-      `${siteById(draft.siteId).label} was used ${writeMoment(use.takenAt, now)}, within 72 hours of this dose. Rotation gives a site time to rest.`
-    );
-  },
-};
-
-const QUESTIONS = {
-  'over-vial': ({ state, draft, vial, edited, mix, plan }) => {
-    if (!vial || !plan || plan.cost.lte(mix.left) || !countsAgainst(vial, draft)) return null;
-    const settled = edited?.vialId === vial.id && plan.cost.equals(exact(edited.deducted ?? 0));
-    const [cost, left] = [plan.cost, mix.left].map((amount) => writeDerived(amount, vial.unit));
-    const hasOther = vialsInUse(state, vial.peptideId).some(({ id }) => id !== vial.id);
-    const hint = hasOther
-      ? ' If you drew it from your other vial, cancel and choose that one.'
-      : '';
-    return (
-      !settled && {
-        title: 'More than is left',
-        message: `This dose takes ${cost} and the vial has ${left} left. Logging it leaves the vial empty.${hint}`,
-      }
-    );
-  },
-
-  repeat: ({ state, draft, edited, peptide, now }) => {
-    if (edited?.takenAt === draft.takenAt && edited.peptideId === draft.peptideId) return null;
-    const other = state.doseLogs
-      .between(draft.takenAt - HOUR + 1, draft.takenAt + HOUR - 1)
-      .findLast((log) => log.peptideId === draft.peptideId && log.id !== draft.id);
-    return (
-      other && {
-        title: 'A second dose within an hour',
-        message: `You logged ${peptide.name}, ${writeDose(other, peptide)}, ${writeMoment(other.takenAt, now)}. Log this one as well?`,
-      }
-    );
-  },
-};
-
-const findings = (checks, context) =>
-  Object.entries(checks).flatMap(([code, check]) => {
-    const found = check(context);
-    if (!found) return [];
-    return typeof found === 'string' ? { code, message: found } : { code, ...found };
-  });
+    ['peptideId', 'unit', 'part', 'secondVialId'].every(isSame) &&
+    edited.vialId === (vial?.id ?? null) &&
+    exact(edited.amount).equals(exact(draft.amount)) &&
+    (!typed || (edited.iuPerMg && typed.equals(exact(edited.iuPerMg)))),
+  );
+}
 
 /**
- * What saving a dose would do: its `plan` (null while it has no amount, or cannot meet its vial's
- * unit), `warnings` that never block, and `questions` that the user must answer first.
- * A draft has a log's fields, and `isEdit` if it replaces the saved log with its id.
+ * What saving an injection would record. Each of its `doses` gains its `reminder` and the `plans`
+ * of its draws; `levelsMl` are the marks to pull to. Warnings never block. A dose may still lack
+ * its amount, as it does in a form.
  */
-export function reviewDose(state, draft, now) {
-  const peptide = state.peptides.get(draft.peptideId);
-  const vial = state.vials.get(draft.vialId);
-  const edited = draft.isEdit ? state.doseLogs.get(draft.id) : null;
-  const mix = sourceOf({ draft, edited, vial, peptide });
-  const syringe = syringeById(draft.syringeId ?? vial?.syringeId ?? state.settings.syringeId);
-  const plan = draft.amount ? planDraw({ dose: draft, mix, syringe }) : null;
+export function reviewInjection(state, injection, now) {
+  const { siteId = null, syringeId } = injection;
+  const takenAt = injection.takenAt ?? now;
+  const located = injection.doses.map((draft) =>
+    locateDose(state, { part: null, ...draft, takenAt }, now),
+  );
+  const syringe = syringeFor(state, located, syringeId);
+  const draws = located.map((dose) =>
+    dose.draft.amount ? drawsFor(dose, secondSource(dose)) : [],
+  );
+  const { plans, levelsMl, warnings } = planDraws(draws.flat(), syringe);
 
-  const context = { state, draft, now, peptide, vial, edited, mix, syringe, plan };
+  const waiting = [...plans];
+  const claimed = new Set();
+  const doses = located.map((dose, index) => {
+    const own = waiting.splice(0, draws[index].length);
+    const due = reminderFor(state, dose.draft);
+    const reminder = claimed.has(due?.id) ? null : due;
+    claimed.add(due?.id);
+    return {
+      ...dose,
+      syringe,
+      reminder,
+      plans: own,
+      plan: own[0] ?? null,
+      secondVial: state.vials.get(draws[index][1]?.vialId),
+      isSameDraw: isSameDraw(dose),
+    };
+  });
+  const ownIds = [...injection.doses.map(({ id }) => id), ...(injection.removedIds ?? [])];
   return {
-    ...context,
-    warnings: [...(plan?.warnings ?? []), ...findings(WARNINGS, context)],
-    questions: findings(QUESTIONS, context).map((question) => ({
-      ...question,
-      choices: goAhead('Log anyway'),
-    })),
+    state,
+    injection,
+    takenAt,
+    ownIds,
+    doses,
+    syringe,
+    plans: levelsMl.length ? plans : [],
+    levelsMl,
+    warnings: [...warnings, ...doses.flatMap((dose) => warningsAbout(dose, doses.length > 1))],
+    site: siteById(siteId) ?? null,
+    siteNote: siteNote(state, { siteId, takenAt, ownIds }, now),
   };
+}
+
+export function reviewDose(state, draft, now) {
+  const { doses, warnings } = reviewInjection(state, { doses: [draft], ...draft }, now);
+  return { ...doses[0], warnings };
 }

@@ -1,18 +1,14 @@
-import { exact, exactOrNull } from '../numbers/exact';
-import { countsAgainst, withoutDose } from '../vials/ledger';
-import { concentrationAt, mixOf, sameStrength } from '../vials/mix';
-import { stockUnit, withdrawal } from '../draw/amounts';
+import { crossesIu, stockUnit, withdrawal } from '../draw/amounts';
+import { injectionOf, splitByVial, totalVolumeOf } from '../history/injections';
+import { exact, exactOrNull, sum, ZERO } from '../numbers/exact';
+import { dayOf } from '../time/days';
+import { mixForDose } from '../vials/mix';
 
-function vialMix(vial, peptide, draft, edited) {
-  const mix = mixOf(edited ? withoutDose(vial, edited) : vial, peptide);
-  const known = countsAgainst(vial, draft) ? null : { left: mix.total };
-  return { ...mix, concentration: concentrationAt(vial, draft.takenAt), ...known };
-}
-
-// With no vial, a dose can still come with the figures of a calculator.
-const looseMix = (peptide, draft, edited) => ({
-  unit: draft.mixUnit ?? stockUnit((edited?.volumeMl ? edited : draft).unit),
-  concentration: exactOrNull(draft.concentration),
+// With no vial, a dose can still come with the `figures` of a calculator.
+const looseMix = (peptide, { unit, figures }, drawn) => ({
+  unit: figures?.mixUnit ?? stockUnit(drawn?.volumeMl ? drawn.unit : unit),
+  concentration: exactOrNull(figures?.concentration),
+  statedUnit: figures?.statedUnit ?? null,
   total: null,
   left: null,
   iuPerMg: null,
@@ -20,23 +16,62 @@ const looseMix = (peptide, draft, edited) => ({
   parts: peptide.parts,
 });
 
-/** The mix as it was when a log was drawn, whatever has happened to its vial since. */
-function asDrawn(mix, log) {
-  const amount = withdrawal(log, { ...mix, iuPerMg: log.iuPerMg })?.amount;
-  if (!amount || !log.volumeMl) return mix;
-  const concentration = amount.div(exact(log.volumeMl));
-  const lost = exact(log.deducted ?? amount).sub(amount);
-  return { ...mix, concentration, deadSpaceMl: lost.div(concentration) };
+/** The mix as it was when a saved dose was `drawn`, whatever has happened to its vial since. */
+function asDrawn(state, mix, drawn) {
+  const then = { ...mix, iuPerMg: exactOrNull(drawn.iuPerMg) };
+  const amount = withdrawal(drawn, then)?.amount;
+  // A dose that was never deducted must not start to be because its vial has learnt its IU per mg.
+  if (!amount) return drawn.deducted ? mix : then;
+  if (!drawn.volumeMl) return { ...mix, iuPerMg: then.iuPerMg ?? mix.iuPerMg };
+  const syringeMl = sum(injectionOf(state, drawn).map((log) => totalVolumeOf(log) ?? ZERO));
+  // Its draw bore a share of the syringe's dead space, by volume.
+  const lostShare = exact(drawn.deducted ?? amount)
+    .div(amount)
+    .sub(1);
+  return {
+    ...mix,
+    iuPerMg: then.iuPerMg ?? mix.iuPerMg,
+    concentration: amount.div(exact(drawn.volumeMl)),
+    deadSpaceMl: lostShare.mul(syringeMl),
+  };
 }
 
-/** The mix that a draft of a dose is drawn from. `edited` is the saved log that it replaces. */
-export function sourceOf({ draft, edited, vial, peptide }) {
-  const mix = vial ? vialMix(vial, peptide, draft, edited) : looseMix(peptide, draft, edited);
-  const sameSource = edited?.vialId === draft.vialId && edited.peptideId === draft.peptideId;
-  const source = sameSource ? asDrawn(mix, edited) : mix;
-  return { ...source, iuPerMg: exactOrNull(draft.iuPerMg) ?? source.iuPerMg };
+/**
+ * The mix that a dose draws from a vial, or from none. An IU per mg typed with the dose fills a
+ * gap, or mends the value that it was saved with; otherwise the vial's own stands.
+ */
+export function sourceOf({ state, draft, edited, peptide, now }, vial) {
+  const drawn =
+    edited?.peptideId === draft.peptideId &&
+    splitByVial(edited).find(({ vialId }) => vialId === (vial?.id ?? null));
+  const typed = exactOrNull(draft.iuPerMg);
+  const mix = vial
+    ? mixForDose(state, vial, { id: draft.id, takenAt: draft.takenAt, edited }, now)
+    : looseMix(peptide, draft, drawn);
+  if (!drawn) return { ...mix, iuPerMg: mix.iuPerMg ?? typed };
+  const source = asDrawn(state, mix, drawn);
+  return { ...source, iuPerMg: typed ?? source.iuPerMg };
 }
 
-export const differsFromCalculated = (vial, { concentration, mixUnit }) =>
-  Boolean(vial?.concentration && concentration) &&
-  !sameStrength(vial, { unit: mixUnit, concentration });
+/** Whether a calculator's figures are for another mix, or another size of vial, than this one. */
+export function differsFromFigures(vial, figures) {
+  if (!vial?.concentration || !figures?.concentration) return false;
+  const differs = (name) => figures[name] && !exact(figures[name]).equals(exact(vial[name]));
+  return vial.unit !== figures.mixUnit || differs('concentration') || differs('total');
+}
+
+/** Whether a dose needs an IU per mg that only the user can give, or was saved with one. */
+export const takesIuPerMg = ({ draft, edited, vial, mix }) =>
+  crossesIu(draft.unit, mix.unit) && (!vial?.iuPerMg || edited?.vialId === vial.id);
+
+/** The params that open the start form for a dose's sealed vial, with any mix from a calculator. */
+export function startParams({ draft: { figures, takenAt }, now }, sealed) {
+  const { sealedVialId, diluentMl, concentration, statedUnit, syringeId, deadSpaceMl } =
+    figures ?? {};
+  return {
+    vialId: sealedVialId ?? sealed.id,
+    ...(figures && { diluentMl, syringeId, deadSpaceMl }),
+    ...(statedUnit && { concentration, statedUnit }),
+    ...(dayOf(takenAt) < dayOf(now) && { mixedOn: dayOf(takenAt) }),
+  };
+}

@@ -1,5 +1,6 @@
 import sites from '@/src/data/sites.json';
 import { DAY } from '../time/days';
+import { writeMoment } from '../time/write';
 
 export const SITES = sites;
 
@@ -8,17 +9,30 @@ const FULL_REST = 7 * DAY;
 
 export const siteById = (id) => SITES.find((site) => site.id === id);
 
-const lastUsedAt = (state, siteId) => state.doseLogs.latest('siteId', siteId)?.takenAt ?? null;
+/** The site of the last dose that has one. An imported dose may not. */
+export const lastUsedSite = (state) =>
+  siteById(state.doseLogs.newest(1, { matches: (log) => log.siteId })[0]?.siteId) ?? null;
 
-export const lastUsedSite = (state) => siteById(state.doseLogs.newest(1)[0]?.siteId) ?? null;
+function suggestibleSites({ settings }) {
+  const allowed = SITES.filter((site) => !settings.excludedSiteIds.includes(site.id));
+  return allowed.length ? allowed : SITES;
+}
+
+// Every card on Today asks for the same order, and a table never changes.
+const lastUses = new WeakMap();
+
+function lastUseBySite({ doseLogs }) {
+  if (!lastUses.has(doseLogs)) {
+    const entries = SITES.map(({ id }) => [id, doseLogs.latest('siteId', id)?.takenAt ?? null]);
+    lastUses.set(doseLogs, Object.fromEntries(entries));
+  }
+  return lastUses.get(doseLogs);
+}
 
 /** The sites that may be suggested, the longest rested first. Never used counts as longest. */
 function sitesByRest(state) {
-  const allowed = SITES.filter((site) => !state.settings.excludedSiteIds.includes(site.id));
-  return (allowed.length ? allowed : SITES)
-    .map((site) => ({ site, at: lastUsedAt(state, site.id) ?? 0 }))
-    .sort((a, b) => a.at - b.at)
-    .map(({ site }) => site);
+  const usedAt = lastUseBySite(state);
+  return [...suggestibleSites(state)].sort((a, b) => usedAt[a.id] - usedAt[b.id]);
 }
 
 /** The site for the next injection, or for the one after `ahead` others that are waiting. */
@@ -27,11 +41,29 @@ export function suggestedSite(state, ahead = 0) {
   return rested[ahead % rested.length];
 }
 
-/** Another injection at this dose's site within 72 hours of it, before or after. */
-export const recentUseOf = (state, { id, siteId, takenAt }) =>
-  state.doseLogs
+/**
+ * What to say where a site is chosen, if another injection went there within 72 hours, before or
+ * after. `ownIds` are the doses of this injection. Someone who injects often has no rested site
+ * to move to, so the sites that the app would suggest get a quiet line and not a daily warning.
+ */
+export function siteNote(state, { siteId, takenAt, ownIds = [] }, now) {
+  const recent = state.doseLogs
     .between(takenAt - REST + 1, takenAt + REST - 1)
-    .findLast((log) => log.siteId === siteId && log.id !== id);
+    .filter((log) => log.siteId && !ownIds.includes(log.id));
+  const use = recent.findLast((log) => log.siteId === siteId);
+  if (!use) return null;
+  const isRecent = ({ id }) => recent.some((log) => log.siteId === id);
+  const rested = sitesByRest(state);
+  // Several doses can be waiting at once, and each is suggested the next site in this order.
+  const isSuggestion = rested.slice(0, Math.ceil(rested.length / 2)).includes(siteById(siteId));
+  if (isSuggestion && rested.every(isRecent)) {
+    return { tone: 'muted', message: 'Every site was used in the last 72 hours.' };
+  }
+  return {
+    tone: 'caution',
+    message: `${siteById(siteId).label} was used ${writeMoment(use.takenAt, now)}, within 72 hours of this dose.`,
+  };
+}
 
 function zoneAfter(rest) {
   const daysAgo = Math.max(0, Math.floor(rest / DAY));
@@ -46,7 +78,7 @@ const UNUSED = { recency: 'unused', daysAgo: null, description: 'never used' };
 export const siteZones = (state, now) =>
   Object.fromEntries(
     SITES.map(({ id }) => {
-      const at = lastUsedAt(state, id);
+      const at = lastUseBySite(state)[id];
       return [id, at === null ? UNUSED : zoneAfter(now - at)];
     }),
   );

@@ -1,139 +1,97 @@
-import { lowStockAlert } from '@/src/lib/alerts/vials';
-import { syringeById } from '@/src/lib/draw/syringes';
-import { FUTURE_TIME } from '@/src/lib/doses/form';
-import { reviewDose } from '@/src/lib/doses/review';
-import { exact, toExactText } from '@/src/lib/numbers/exact';
-import { ask } from '@/src/lib/questions';
-import { existing, refuseIf } from '@/src/lib/refusal';
-import { completedBy, reminderFor } from '@/src/lib/schedule/matching';
-import { siteById } from '@/src/lib/sites/rotation';
-import { amountLeft, withBalance, withDose, withoutDose } from '@/src/lib/vials/ledger';
-import { isLow } from '@/src/lib/vials/stock';
-import { reworkTopUps } from '@/src/lib/vials/top-ups';
+import { withLikeDosesMerged } from '@/src/lib/doses/merge';
+import { rowsOf } from '@/src/lib/doses/rows';
+import { injectionOf, splitByVial } from '@/src/lib/history/injections';
+import { existing } from '@/src/lib/refusal';
+import { completedBy } from '@/src/lib/schedule/matching';
 import { newId } from '../ids';
-import { checkDoseAmount, checkDosePart, checkReminderFree } from './checks';
+import { checkInjection } from './checks';
+import { settleInjection } from './injection-steps';
 import { upToDate } from './upkeep';
+import { changeDoses } from './vial-draws';
 
-/** A vial once the log `before` has become `after`, and `doseLogs` are the logs that result. */
-function vialAfterSwap(state, vial, { before, after, doseLogs }) {
-  const refunded = before ? withoutDose(vial, before) : vial;
-  let next = after ? withDose(refunded, after) : refunded;
-  // A restored vial can have more to give back than it holds.
-  if (exact(next.balance).gt(0)) next = withBalance(next, amountLeft(next));
-  if (!vial.topUps.length) return next;
-  return reworkTopUps(
-    { vial, logs: state.doseLogs.where('vialId', vial.id) },
-    { vial: next, logs: doseLogs.where('vialId', vial.id) },
-  );
-}
+const vialIdsOf = (logs) => [...new Set(logs.flatMap(splitByVial).map(({ vialId }) => vialId))];
 
-/** Sets a reminder's status and dose, unless it is gone or another dose has completed it. */
-function setReminder({ reminders }, { id, status, doseLogId }) {
-  const reminder = reminders.get(id);
-  return reminder && !reminder.doseLogId
-    ? reminders.update(reminder, { status, doseLogId })
-    : reminders;
-}
-
-/** Replaces one log with another, either of which may be null. Vials follow; a reminder reopens. */
-function swapLog(state, before, after) {
-  const doseLogs = state.doseLogs.change({
-    remove: before ? [before] : [],
-    add: after ? [after] : [],
-  });
-  const touched = [...new Set([before?.vialId, after?.vialId])]
-    .map((id) => state.vials.get(id))
-    .filter(Boolean);
-  return {
-    ...state,
-    doseLogs,
-    vials: state.vials.change({
-      remove: touched,
-      add: touched.map((vial) => vialAfterSwap(state, vial, { before, after, doseLogs })),
-    }),
-    reminders: state.reminders.update(completedBy(state, before) ?? [], {
-      status: 'pending',
-      doseLogId: null,
-    }),
-  };
-}
-
-/** The first of these logs' vials whose concentration differs in the `next` state, as it now is. */
-const remixedVial = (state, next, logs) =>
-  logs
-    .map((log) => next.vials.get(log?.vialId))
+/** Replaces the `before` rows with the `after` ones. Their vials follow, and reminders reopen. */
+function replaceRows(state, before, after, now) {
+  const { doseLogs, vials, alerts } = changeDoses(state, { remove: before, add: after }, now);
+  const reopened = before.map((log) => completedBy(state, log)).filter(Boolean);
+  const reminders = state.reminders.update(reopened, { status: 'pending', doseLogId: null });
+  // A dose before a top-up changes how much was diluted.
+  const remixed = vialIdsOf([...after, ...before])
+    .map((id) => vials.get(id))
     .find((vial) => vial && vial.concentration !== state.vials.get(vial.id).concentration);
+  return { next: { ...state, doseLogs, vials, reminders }, alerts, remixed };
+}
 
-/** An IU-per-mg value typed with a dose is the vial's from then on, and so is a fix of that value. */
-function iuPerMgAfter({ vial, edited }, log) {
+function completeReminder(state, { reminder }, log) {
+  if (!reminder) return state;
+  const fields = { status: 'completed', doseLogId: log.id };
+  return { ...state, reminders: state.reminders.update(state.reminders.get(reminder.id), fields) };
+}
+
+/** An IU per mg typed with a dose is the vial's from then on, and so is a fix of that value. */
+function keepIuPerMg(state, { draft, edited }, log) {
+  const vial = draft.iuPerMg && state.vials.get(log.vialId);
+  if (!vial || !log.iuPerMg || vial.iuPerMg === log.iuPerMg) return state;
   const mendsIt = edited?.vialId === vial.id && edited.iuPerMg === vial.iuPerMg;
-  return (mendsIt ? log.iuPerMg : null) ?? vial.iuPerMg ?? log.iuPerMg;
+  if (vial.iuPerMg && !mendsIt) return state;
+  return { ...state, vials: state.vials.update(vial, { iuPerMg: log.iuPerMg }) };
 }
 
-function check(state, draft, now) {
-  checkDosePart(existing(state.peptides.get(draft.peptideId), 'peptide'), draft);
-  if (draft.isEdit) existing(state.doseLogs.get(draft.id), 'dose');
-  if (draft.protocolId) existing(state.protocols.get(draft.protocolId), 'protocol');
-  checkDoseAmount(draft.amount);
-  refuseIf(draft.takenAt > now, FUTURE_TIME);
-  refuseIf(!siteById(draft.siteId), 'Choose an injection site.');
-  const answered = state.reminders.get(draft.reminderId);
-  if (answered) checkReminderFree(answered, draft.id);
-  if (!draft.vialId) return;
-  const vial = existing(state.vials.get(draft.vialId), 'vial');
-  refuseIf(vial.peptideId !== draft.peptideId, 'That vial holds another peptide.');
+/** The saved rows that an injection replaces, with any that its edit has taken out. */
+function rowsReplacedBy(state, doses) {
+  const edited = doses.find(({ isEdit }) => isEdit);
+  return edited ? injectionOf(state, state.doseLogs.get(edited.id)) : [];
 }
 
-function logOf({ draft, vial, mix, plan, syringe }) {
-  const involvesIu = draft.unit === 'IU' || mix.unit === 'IU';
-  const usualSyringe = !plan?.volumeMl || syringe === syringeById(null);
-  return {
-    ...draft,
-    amount: toExactText(draft.amount),
-    deducted: toExactText(vial && plan?.cost),
-    volumeMl: toExactText(plan?.volumeMl),
-    syringeId: usualSyringe ? null : syringe.id,
-    iuPerMg: involvesIu ? toExactText(mix.iuPerMg) : null,
-  };
+function resultOf(state, logs, rest) {
+  const vials = vialIdsOf(logs).map((id) => state.vials.get(id));
+  const peptides = logs.map(({ peptideId }) => state.peptides.get(peptideId));
+  return { logs, log: logs[0], peptides, vial: vials.at(-1), ...rest };
 }
 
-/** Logs a dose, or with `isEdit` replaces one. */
-export function saveDose(state, { answers, ...input }, now) {
-  const draft = { vialId: null, part: null, ...input };
-  draft.id ??= newId();
-  draft.takenAt ??= now;
-  check(state, draft, now);
+/** Logs an injection of one dose or several, or replaces a saved one. See `reviewInjection`. */
+export function saveInjection(state, { answers, ...input }, now) {
+  checkInjection(state, input, now);
+  const before = rowsReplacedBy(state, input.doses);
+  const doses = withLikeDosesMerged(input.doses);
+  const removedIds = before.map(({ id }) => id).filter((id) => doses.every((d) => d.id !== id));
 
-  const review = reviewDose(state, draft, now);
-  for (const question of review.questions) ask(answers, question);
+  const review = settleInjection(state, { ...input, doses, removedIds }, answers, now);
+  if (review.startVial) return { result: review };
 
-  const reminder = reminderFor(state, draft);
-  // A reminder outlives its protocol.
-  const protocolId = state.protocols.get(reminder?.protocolId)?.id ?? draft.protocolId;
-  const log = { ...logOf(review), protocolId };
-  const next = swapLog(state, review.edited, log);
-  if (reminder)
-    next.reminders = setReminder(next, { id: reminder.id, status: 'completed', doseLogId: log.id });
-
-  const vial = next.vials.get(log.vialId);
-  const turnedLow = Boolean(log.deducted) && isLow(vial) && !vial.alerted.includes('low');
-  if (vial) {
-    const iuPerMg = iuPerMgAfter(review, log);
-    next.vials = next.vials.update(vial, {
-      iuPerMg,
-      alerted: turnedLow ? [...vial.alerted, 'low'] : vial.alerted,
-    });
-  }
-  const alert = turnedLow ? lowStockAlert(next, vial) : null;
-  const remixed = remixedVial(state, next, [log, review.edited]);
-  const result = { log, peptide: review.peptide, vial, remixed, alert };
-  return { ...upToDate(next, now), result };
+  const logs = rowsOf(review, newId);
+  const { next, alerts, remixed } = replaceRows(review.state, before, logs, now);
+  const followed = review.doses.reduce(
+    (each, dose, index) =>
+      keepIuPerMg(completeReminder(each, dose, logs[index]), dose, logs[index]),
+    next,
+  );
+  const result = resultOf(followed, logs, { alerts, remixed, isNew: !before.length });
+  return { ...upToDate(followed, now), result };
 }
 
+const asDraft = (state, log) => ({
+  ...log,
+  isEdit: true,
+  secondAmount: null,
+  reminderId: completedBy(state, log)?.id ?? null,
+});
+
+/** Saves one dose, given with its site, time and note. An edit keeps the rest of its injection. */
+export function saveDose(state, { siteId, takenAt, note, syringeId, answers, ...dose }, now) {
+  const saved = dose.isEdit
+    ? injectionOf(state, existing(state.doseLogs.get(dose.id), 'dose'))
+    : [dose];
+  const doses = saved.map((log) => (log.id === dose.id ? dose : asDraft(state, log)));
+  const changes = saveInjection(state, { doses, siteId, takenAt, note, syringeId, answers }, now);
+  const log = changes.result.logs?.[doses.indexOf(dose)];
+  return { ...changes, result: { ...changes.result, log } };
+}
+
+/** Deletes a dose, with the others that were in its syringe. */
 export function deleteDose(state, { id }, now) {
-  const log = existing(state.doseLogs.get(id), 'dose');
-  const next = swapLog(state, log, null);
-  const remixed = remixedVial(state, next, [log]);
-  const result = { log, vial: next.vials.get(log.vialId), remixed };
-  return { ...upToDate(next, now), result };
+  const logs = injectionOf(state, existing(state.doseLogs.get(id), 'dose'));
+  const { next, alerts, remixed } = replaceRows(state, logs, [], now);
+  return { ...upToDate(next, now), result: resultOf(next, logs, { alerts, remixed }) };
 }

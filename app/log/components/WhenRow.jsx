@@ -1,17 +1,24 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FieldError } from '@/components/ui/Field';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { MomentField } from '@/components/ui/MomentField';
-import { whenOf } from '@/src/lib/doses/form';
+import { OpenRow } from '@/components/ui/OpenRow';
+import { describeWhen } from '@/src/lib/doses/form/describe';
+import { whenOf } from '@/src/lib/doses/form/values';
 
 /** The date and time of a dose, which keep up with the clock until the user sets them. */
-export function WhenField({ form, now }) {
+export function WhenRow({ form, review, now }) {
   const { field, fieldState } = useController({ control: form.control, name: 'when' });
   const { error } = fieldState;
   const when = field.value ?? whenOf(now);
   return (
-    <Column gap="xs">
+    <OpenRow
+      icon="time-outline"
+      title="When"
+      detail={describeWhen(field.value, review, now)}
+      forceOpen={Boolean(error)}
+    >
       <Row>
         <MomentField
           label="Date"
@@ -28,8 +35,8 @@ export function WhenField({ form, now }) {
         />
       </Row>
       <FieldError message={(error?.day ?? error?.time ?? error)?.message} />
-    </Column>
+    </OpenRow>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 130 } });

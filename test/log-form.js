@@ -1,0 +1,30 @@
+import { saveInjection } from '@/src/store/actions/doses';
+import { readForm } from '@/src/lib/doses/form/read';
+import { editValues, newValues } from '@/src/lib/doses/form/values';
+
+/** Log Dose without its screen, opened with route `params` or on a saved dose. */
+export function openLog(tracker, { edited, ...params } = {}) {
+  const { clock } = tracker;
+  const form = {
+    values: edited
+      ? editValues(tracker.state, edited)
+      : newValues(tracker.state, params, clock.now),
+    read: () => readForm(tracker.state, form.values, edited, clock.now),
+    /** The first dose's values, and its review. */
+    get entry() {
+      return form.values.doses[0];
+    },
+    get dose() {
+      return form.read().reviewed[0];
+    },
+    set(fields) {
+      form.values = { ...form.values, ...fields };
+      return form;
+    },
+    change: (next) => form.set({ doses: [next(form.entry), ...form.values.doses.slice(1)] }),
+    type: (text, more) =>
+      form.change((entry) => ({ ...entry, dose: { text, unit: entry.dose.unit, ...more } })),
+    save: (answers) => tracker.run(saveInjection, { ...form.read().injection, answers }),
+  };
+  return form;
+}
