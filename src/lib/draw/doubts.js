@@ -16,6 +16,7 @@ const LEAST_MG_PER_ML = exact('0.1');
 const MOST_MG_PER_ML = exact(600);
 const LEAST_POWDER_MG = exact('0.05');
 const MOST_POWDER_MG = exact(2000);
+const LEAST_SHARE_OF_LARGEST_PART = exact('0.01');
 const LABEL_TOLERANCE = exact('0.25');
 
 export const confirming = (label) => ({ value: true, label });
@@ -78,8 +79,18 @@ function whichUnit({ code, why, write, unit, units, figuresIn }) {
 const swapsFor = (unit, isTooSmall) =>
   isTooSmall === (unit === 'mcg') ? [OTHER_MASS_UNIT[unit]] : [];
 
-function powderDoubt({ amount, unit, name, mayBeIu, figuresIn }) {
-  const isTooSmall = amount?.lt(LEAST_POWDER_MG);
+/** A part in mcg beside one a hundred times its size was probably meant in mg too. */
+const isDwarfed = ({ amount, unit }, parts) =>
+  unit === 'mcg' &&
+  parts.some(
+    (other) =>
+      other.amount?.lte(MOST_POWDER_MG) &&
+      amount?.lt(other.amount.mul(LEAST_SHARE_OF_LARGEST_PART)),
+  );
+
+function powderDoubt(content, contents) {
+  const { amount, unit, name, mayBeIu, figuresIn } = content;
+  const isTooSmall = amount?.lt(LEAST_POWDER_MG) || isDwarfed(content, contents);
   if (!isTooSmall && !amount?.gt(MOST_POWDER_MG)) return null;
   return whichUnit({
     code: `amount:${name ?? ''}:${toExactText(amount)}`,
@@ -104,7 +115,7 @@ function powderDoubts(figures) {
       figuresIn: (to) => withAmountIn(figures, to),
     },
   ];
-  return contents.map(powderDoubt).filter(Boolean);
+  return contents.map((content) => powderDoubt(content, contents)).filter(Boolean);
 }
 
 function strengthDoubt(figures) {
