@@ -1,7 +1,9 @@
 import { refuseIf } from '@/src/lib/refusal';
+import { isAnswered } from '@/src/lib/schedule/pending';
+import { drawsOf } from '@/src/lib/vials/ledger';
 import { recountVial } from '@/src/lib/vials/recount';
 import { isSameValue, rowChanges } from '../row-changes';
-import { REFERENCES, TABLE_NAMES } from '../schema';
+import { byTable, REFERENCES, TABLE_NAMES } from '../schema';
 import { upToDate } from './upkeep';
 
 const OVERTAKEN = 'This cannot be undone, because a later change depends on it.';
@@ -18,8 +20,11 @@ const AS_CHOSEN = {
     ...vial,
     state: vial.state === 'empty' ? 'in_use' : vial.state,
   }),
-  protocols: ({ plannedThrough, ...protocol }) => protocol,
-  reminders: ({ dueAt, ...reminder }) => ({
+  protocols: ({ ranOut, ...protocol }) => ({
+    ...protocol,
+    status: ranOut ? (protocol.pausedAt ? 'paused' : 'active') : protocol.status,
+  }),
+  reminders: ({ dueAt, snoozedUntil, ...reminder }) => ({
     ...reminder,
     status: reminder.status === 'missed' ? 'pending' : reminder.status,
   }),
@@ -61,24 +66,27 @@ function revertTable(name, state, undo) {
   return state[name].change({ remove, add });
 }
 
-const isUnanswered = (table, { status }) =>
-  table === 'reminders' && (status === 'pending' || status === 'missed');
+/** Reminders made since from a plan that is now undone go. Upkeep makes the earlier plan's. */
+function withoutLaterReminders(state, reverted, undo) {
+  const replanned = rowChanges(undo.before.protocols, undo.after.protocols);
+  const remove = [...rowChanges(undo.after.reminders, state.reminders).values()]
+    .filter(({ before, after }) => !before && replanned.has(after.protocolId))
+    .map(({ after }) => after);
+  refuseIf(remove.some(isAnswered), OVERTAKEN);
+  return { ...reverted, reminders: reverted.reminders.change({ remove }) };
+}
 
-/** Drops the reminders that upkeep made for a protocol that is now gone, and refuses other loose links. */
-function withLinksKept(state, reverted) {
-  const next = { ...reverted };
+/** Refuses to remove a row that a later one points to, or to bring one back that points nowhere. */
+function checkLinks(state, reverted) {
+  const changed = byTable((name) => [...rowChanges(state[name], reverted[name]).values()]);
   for (const [table, column, target] of REFERENCES) {
-    const changed = (name) => [...rowChanges(state[name], reverted[name]).values()];
-    const gone = changed(target).filter(({ after }) => !after);
-    const targets = new Set(changed(table).map(({ after }) => after?.[column]));
-    const missing = [...targets].filter((id) => id && !reverted[target].get(id));
-    const loose = [...gone.map(({ before }) => before.id), ...missing].flatMap((id) =>
-      next[table].where(column, id),
+    const gone = new Set(
+      changed[target].filter(({ after }) => !after).map(({ before }) => before.id),
     );
-    refuseIf(!loose.every((row) => isUnanswered(table, row)), OVERTAKEN);
-    next[table] = next[table].change({ remove: loose });
+    const wanted = new Set(changed[table].map(({ after }) => after?.[column]).filter(Boolean));
+    const isLeftLoose = gone.size > 0 && reverted[table].all().some((row) => gone.has(row[column]));
+    refuseIf(isLeftLoose || [...wanted].some((id) => !reverted[target].get(id)), OVERTAKEN);
   }
-  return next;
 }
 
 /** Vials that both the undone action and a later one touched are counted again from their history. */
@@ -87,7 +95,11 @@ function withVialsRecounted(state, reverted, undo) {
   const doses = [...rowChanges(state.doseLogs, reverted.doseLogs).values()];
   const ids = new Set([
     ...rowChanges(undo.before.vials, undo.after.vials).keys(),
-    ...doses.flatMap(({ before, after }) => [before?.vialId, after?.vialId]),
+    ...doses
+      .flatMap(({ before, after }) => [before, after])
+      .filter(Boolean)
+      .flatMap(drawsOf)
+      .map(({ vialId }) => vialId),
   ]);
   const remove = [...ids]
     .filter((id) => since.has(id) || state.doseLogs !== undo.after.doseLogs)
@@ -110,5 +122,7 @@ export function undoChange(state, undo, now) {
   };
   const isLatest = UNDONE_TABLES.every((name) => state[name] === undo.after[name]);
   if (isLatest) return upToDate(reverted, now);
-  return upToDate(withVialsRecounted(state, withLinksKept(state, reverted), undo), now);
+  const merged = withoutLaterReminders(state, reverted, undo);
+  checkLinks(state, merged);
+  return upToDate(withVialsRecounted(state, merged, undo), now);
 }
