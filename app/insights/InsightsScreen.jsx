@@ -61,6 +61,11 @@ export function InsightsScreen({ navigation, route }) {
           title="All check-ins"
           onPress={() => navigation.navigate('CheckIns')}
         />
+        <OpenRow
+          icon="print-outline"
+          title="Summary for a clinician"
+          onPress={() => navigation.navigate('Summary')}
+        />
       </RowGroup>
     </Screen>
   );
