@@ -156,7 +156,8 @@ test('a symptom that was unticked stays gone when the weight’s unit changes', 
 
 test('a symptom of the user’s own is charted by its dose, moved and deleted', async ({ page }) => {
   await onboard(page);
-  await logDose(page, '0.25 mg', { peptide: 'Semaglutide', date: '2027-01-02' });
+  await addVial(page, { peptide: 'Semaglutide' });
+  await logDose(page, '0.25 mg', { date: '2027-01-02' });
   await page.goto('/check-in');
   await button(page, 'Add your own').click();
   await textbox(page, 'Symptom').fill('hiccups');

@@ -5,9 +5,10 @@ import {
   expectAccessible,
   momentInput,
   onboard,
+  pickPeptide,
   radio,
+  saveProtocol,
   test,
-  textbox,
   toast,
   words,
 } from './support';
@@ -75,11 +76,7 @@ test('a bare sheet asks what it cannot tell, and its columns can be corrected', 
   await button(page, 'how much: Left out').click();
   await radio(page, 'Dose').click();
 
-  await button(page, 'Peptide: Choose').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Retatrutide/ })
-    .click();
+  await pickPeptide(page, 'Retatrutide');
   await radio(page, 'mg').click();
   await radio(page, 'lb').click();
   await expect(button(page, 'Add to my records')).toBeDisabled();
@@ -98,20 +95,22 @@ test('a file that is no table is refused with its cause', async ({ page }) => {
 
 test('a protocol that began earlier offers its past dates to tick', async ({ page }) => {
   await onboard(page, '/edit-protocol');
-  await button(page, 'Peptide: Choose').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^KPV/ }).click();
-  await textbox(page, 'Dose').fill('200 mcg');
-  await momentInput(page, 'Start date').fill('2027-01-02');
-  await button(page, 'Save protocol').click();
+  await saveProtocol(page, 'KPV', '200 mcg', () =>
+    momentInput(page, 'Start date').fill('2027-01-02'),
+  );
+  async function openList() {
+    await button(page, 'More for KPV').click();
+    await button(page, 'Fill in earlier doses').click();
+  }
   await page.goto('/protocols');
-  await button(page, 'Fill in earlier doses').click();
+  await openList();
 
   await button(page, 'Tick all').click();
   await page.getByRole('checkbox', { name: /^Sun 3 Jan/ }).click();
   await expectAccessible(page);
   await button(page, 'Add 3 doses').click();
   await expect(toast(page)).toContainText('Added 3 doses');
-  await button(page, 'Fill in earlier doses').click();
+  await openList();
   await expect(page.getByRole('checkbox')).toHaveText([/Sun 3 Jan/]);
 });
 

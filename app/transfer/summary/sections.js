@@ -39,7 +39,7 @@ export function dosesSection({ peptides, unnamed }) {
     'Doses',
     table(['Peptide', 'Taken', ...Object.values(OUTCOMES)], rows),
     aside(
-      `Taken counts every dose recorded. The other columns count only doses that had a reminder. Late is ${GRACE / HOUR} hours or more after it.`,
+      `Taken counts every dose recorded. The other columns count only doses that had a reminder. Late is on a later day, and at least ${GRACE / HOUR} hours after it.`,
     ),
   );
 }

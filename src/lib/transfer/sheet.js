@@ -34,14 +34,22 @@ function findHeadings(text) {
   return best;
 }
 
+/** A column's first few cells, passing over placeholders unless it has nothing else. */
+function samplesOf(rows, index) {
+  const samples = [];
+  let placeholder;
+  for (let at = 0; at < rows.length && samples.length < SAMPLES; at++) {
+    const cell = rows[at].cells[index]?.trim() ?? '';
+    if (isEmpty(cell)) placeholder ||= cell;
+    else samples.push(cell);
+  }
+  return !samples.length && placeholder ? [placeholder] : samples;
+}
+
 function columnsOf(headings, rows) {
   refuseIf(headings.length > MAX_COLUMNS, `It has over ${MAX_COLUMNS} columns.`);
   return headings.map((cell, index) => {
-    const samples = [];
-    for (let at = 0; at < rows.length && samples.length < SAMPLES; at++) {
-      const sample = rows[at].cells[index] ?? '';
-      if (!isEmpty(sample)) samples.push(sample.trim());
-    }
+    const samples = samplesOf(rows, index);
     const heading = cell.replace(/\s+/g, ' ').trim();
     return { heading: heading || `Column ${index + 1}`, ...readHeading(heading), samples };
   });

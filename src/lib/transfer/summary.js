@@ -1,6 +1,6 @@
 import { writeDose } from '../draw/describe-dose';
 import { periodBetween } from '../insights/period';
-import { GRACE } from '../schedule/agenda';
+import { daysOff } from '../schedule/completion';
 import { doseFor } from '../schedule/protocols';
 import { dayOf } from '../time/days';
 import { sizeOf } from './additions';
@@ -72,9 +72,9 @@ function outcomesOf(state, { first, last }, logs) {
     .between(first, last)
     .filter(({ status }) => status !== 'pending')
     .map((reminder) => {
-      const { status, doseLogId, dueAt } = reminder;
+      const { status, doseLogId } = reminder;
       const log = logsById.get(doseLogId) ?? state.doseLogs.get(doseLogId);
-      const taken = log?.takenAt - dueAt >= GRACE ? 'late' : 'onTime';
+      const taken = log && daysOff(reminder, log.takenAt) > 0 ? 'late' : 'onTime';
       return {
         reminder,
         log,
