@@ -1,1 +1,5 @@
-export const routes = {};
+import { FirstReminderScreen } from './FirstReminderScreen';
+
+export const routes = {
+  FirstReminder: { screen: FirstReminderScreen, path: 'first-reminder' },
+};

@@ -1,33 +1,33 @@
+import { ExportOffer } from '@/components/backup/ExportOffer';
 import { Screen } from '@/components/ui/Screen';
-import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
-import { currentStreak } from '@/src/lib/progress/streaks';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
-import { DueList } from './components/DueList';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { Menu, Streak } from './components/HeaderActions';
 import { QuickCheck } from './components/QuickCheck';
-import { Shortcuts } from './components/Shortcuts';
-import { StockNotices } from './components/StockNotices';
+import { Sections } from './components/Sections';
 
+// The parts that follow the saved data do so themselves, so that a Done leaves the frame alone.
 export function TodayScreen() {
   const now = useNow();
-  const state = useData();
+  const day = dayOf(now);
   return (
     <Screen
       title="Today"
-      overline={writeDayAs(dayOf(now), 'EEEE d MMMM')}
+      overline={writeDayAs(day, 'EEEE d MMMM')}
       action={
         <>
-          {state.reminders.size ? <Streak days={currentStreak(state)} /> : null}
+          <Streak />
           <Menu />
         </>
       }
     >
-      <StockNotices />
-      <DueList state={state} now={now} />
-      <Shortcuts />
-      <QuickCheck day={dayOf(now)} />
+      <DoubleTapGuard>
+        <Sections now={now} />
+      </DoubleTapGuard>
+      <QuickCheck day={day} />
+      <ExportOffer />
     </Screen>
   );
 }

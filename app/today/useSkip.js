@@ -1,8 +1,9 @@
 import { useAct } from '@/context/data';
 import { skipReminder } from '@/src/store/actions/reminders';
 
-/** Gives `skip(reminder)`, which records a skip and offers Undo. */
+/** Gives `skip(reminders)`, which records a skip of them all and offers Undo. */
 export function useSkip() {
   const act = useAct();
-  return (reminder) => act(skipReminder, reminder, { done: 'Skipped' });
+  return (reminders) =>
+    act(skipReminder, { ids: reminders.map(({ id }) => id) }, { done: 'Skipped' });
 }

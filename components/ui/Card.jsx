@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function Card({ title, action, style, children, ...props }) {
   const styles = useStyles();
   const heading = title ? (
-    <Text variant="heading" level={2} style={styles.title}>
+    <Text variant="heading" level={2} style={action && styles.titleBesideAction}>
       {title}
     </Text>
   ) : null;
@@ -37,5 +37,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: `0 4px 14px ${palette.shadow}`,
   },
-  title: { flexShrink: 1 },
+  titleBesideAction: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 }));

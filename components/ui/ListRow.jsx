@@ -5,11 +5,11 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A line of a list: a title, a `detail` under it, and `children` at its end. */
-export function ListRow({ title, detail, icon, tone, style, children, ...props }) {
+export function ListRow({ title, detail, icon, tone, iconTone = tone, style, children, ...props }) {
   const Box = props.onPress ? Tappable : View;
   return (
     <Box style={[styles.row, style]} {...props}>
-      {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : null}
+      {icon ? <Icon name={icon} tone={iconTone ?? 'accent'} /> : null}
       <View style={styles.words}>
         <Text variant="strong" tone={tone}>
           {title}

@@ -1,4 +1,5 @@
 export { expectAccessible } from './accessibility';
+export { inspect } from './inspect';
 export { onboard } from './onboard';
 export { expect, test } from './test';
 export * from './controls';

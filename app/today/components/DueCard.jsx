@@ -1,106 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { DrawWarnings } from '@/components/draw/DrawWarnings';
-import { IuNote } from '@/components/draw/IuNote';
-import { NearestMarks } from '@/components/draw/NearestMarks';
+import { StepNotice } from '@/components/reminders/StepNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
-import { useDoseActions } from '@/hooks/useDoseActions';
-import { nameScale, writeDraw } from '@/src/lib/draw/syringes';
-import { writeBlendBreakdown, writeNamedDose } from '@/src/lib/draw/describe-dose';
-import { draftOf, newValues } from '@/src/lib/doses/form';
-import { reviewDose } from '@/src/lib/doses/review';
-import { writeDerived } from '@/src/lib/numbers/write';
-import { dueTimeOf } from '@/src/lib/schedule/days';
-import { siteById, suggestedSite } from '@/src/lib/sites/rotation';
-import { dayOf } from '@/src/lib/time/days';
-import { writeNearDay } from '@/src/lib/time/write';
-import { writeLeft, writeMixed } from '@/src/lib/vials/describe';
+import { space } from '@/constants/tokens';
+import { useAct } from '@/context/data';
+import { writeNamedDose } from '@/src/lib/draw/describe-dose';
+import { writeStage } from '@/src/lib/schedule/stages';
+import { writeTimeAt } from '@/src/lib/time/write';
+import { describeLastDoses, writeWhen } from '@/src/lib/today/describe';
 import { capitalise, factLine } from '@/src/lib/words';
-import { useSkip } from '../useSkip';
+import { snoozeReminder } from '@/src/store/actions/reminders';
+import { DoseSources } from './DoseSources';
+import { DueDraw } from './DueDraw';
+import { SiteAndLast } from './SiteAndLast';
 
-/**
- * A due dose, showing exactly what Done will record. Its `place` among the cards gives it a site of
- * its own, which stays as shown when the others are done.
- */
-export function DueCard({ reminder, state, now, place, held, onAnswer }) {
+const describeSnooze = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
+
+/** The dose to take now, showing exactly what Done will record. */
+export function DueCard({ due, reminder, state, now, answers, onSite }) {
   const navigation = useNavigation();
-  const doses = useDoseActions();
-  const skip = useSkip();
-  const given = { reminderId: reminder.id, takenNow: true, siteId: suggestedSite(state, place).id };
-  const draft = { ...draftOf(newValues(state, given, now), { given }), takenAt: null };
-  const { peptide, vial, plan, syringe, warnings } = reviewDose(
-    state,
-    { ...draft, takenAt: now },
-    now,
-  );
-  const time = dueTimeOf(reminder);
-  const day = reminder.date === dayOf(now) ? '' : `${writeNearDay(reminder.date, now)} `;
-  const subject = `${peptide.name} ${day}at ${time}`;
-  const source = vial
-    ? factLine(`${writeLeft(vial)} in the vial`, writeMixed(vial, now))
-    : 'no vial';
-  const openForm = () => navigation.navigate('Log', given);
-
-  function done() {
-    if (draft.vialUndecided) return openForm();
-    onAnswer();
-    return doses.save(draft);
-  }
-
-  function skipIt() {
-    onAnswer();
-    return skip(reminder);
-  }
-
+  const act = useAct();
+  const { doses } = due;
+  const isShared = doses.length > 1;
+  const when = capitalise(writeWhen(reminder.dueAt, now));
   return (
-    <Card testID="due-card">
-      <Column gap="xs">
-        <Row spread>
-          <Text variant="heading" level={2} grow>
-            {writeNamedDose(draft, peptide)}
-          </Text>
-          <Pill text={capitalise(day + time)} />
-        </Row>
-        {plan?.volumeMl ? (
-          <Row baseline>
-            <Text variant="figure">{writeDraw(plan.volumeMl, syringe)}</Text>
-            <Text
-              variant="caption"
-              tone="muted"
-            >{`${writeDerived(plan.volumeMl, 'mL')} on ${nameScale(syringe)}`}</Text>
-          </Row>
-        ) : null}
-        <Text variant="caption" tone="muted">
-          {factLine(
-            siteById(draft.siteId).label,
-            draft.vialUndecided ? 'choose a vial' : source,
-            writeBlendBreakdown(draft, peptide),
-          )}
-        </Text>
-      </Column>
-      {plan?.volumeMl ? (
-        <>
-          <NearestMarks plan={plan} />
-          <IuNote units={[draft.unit, plan.mix.unit]} syringe={syringe} />
-        </>
-      ) : null}
-      <DrawWarnings warnings={warnings} />
-      <Row>
+    <Card
+      testID="due-card"
+      title={isShared ? 'In one syringe' : writeNamedDose(doses[0].draft, doses[0].peptide)}
+      action={<Pill text={factLine(when, !isShared && writeStage(state, reminder))} />}
+      style={styles.card}
+    >
+      <DueDraw due={due} />
+      <DoseSources doses={doses} state={state} now={now} />
+      {doses.map((dose) => (
+        <StepNotice key={dose.reminder.id} reminder={dose.reminder} state={state} />
+      ))}
+      <DrawWarnings warnings={due.warnings} />
+      {doses
+        .filter(({ sealed }) => sealed)
+        .map(({ sealed, peptide }) => (
+          <Button
+            key={sealed.id}
+            icon="flask-outline"
+            title={isShared ? `Start the next ${peptide.name} vial` : 'Start the next vial'}
+            onPress={() => navigation.navigate('StartVial', { vialId: sealed.id })}
+          />
+        ))}
+      <SiteAndLast
+        site={due.site}
+        note={due.siteNote}
+        last={describeLastDoses(
+          state,
+          doses.map(({ peptide }) => peptide),
+          now,
+        )}
+        onSite={onSite}
+      />
+      {answers}
+      {reminder.status === 'pending' && reminder.dueAt <= now ? (
         <Button
-          title="Done"
-          label={`Done: ${subject}`}
-          icon="checkmark"
-          kind="primary"
-          grow
-          disabled={held}
-          onPress={done}
+          title="Remind me later"
+          kind="quiet"
+          style={styles.snooze}
+          onPress={() => act(snoozeReminder, { id: reminder.id }, { done: describeSnooze })}
         />
-        <Button title="Skip" label={`Skip ${subject}`} grow disabled={held} onPress={skipIt} />
-        <Button title="Log" label={`Log ${subject}`} grow onPress={openForm} />
-      </Row>
+      ) : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  // Its touch target is taller than its words, and can use the card's own padding.
+  snooze: { marginTop: -space.xs, marginBottom: -space.md },
+});

@@ -4,7 +4,9 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { useData } from '@/context/data';
 import { writeTyped } from '@/src/lib/numbers/write';
+import { currentStreak } from '@/src/lib/progress/streaks';
 
 const MENU = [
   ['Calendar', 'calendar-outline', 'Calendar'],
@@ -25,10 +27,13 @@ export const Menu = memo(function Menu() {
   return <MenuButton round title="Menu" label="Menu" actions={actions} />;
 });
 
-export const Streak = memo(function Streak({ days }) {
+export const Streak = memo(function Streak() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const days = useData((state) => (state.reminders.size ? currentStreak(state) : null));
+  if (days === null) return null;
   const label = `${writeTyped(days)}-day streak`;
-  const text = useIsNarrow() ? writeTyped(days) : label;
+  const text = isNarrow ? writeTyped(days) : label;
   return (
     <Tappable aria-label={label} onPress={() => navigation.navigate('Achievements')}>
       <Pill icon="flame" text={text} />

@@ -1,32 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@/components/ui/Notice';
-import { useData } from '@/context/data';
-import { useNow } from '@/hooks/useNow';
-import { stockNotices } from '@/src/lib/vials/notices';
 
-const MOST_SHOWN = 2;
+export const MOST_NOTICES = 2;
 
-export function StockNotices() {
+/** Low, expiry and reorder notices. Past two, all but the first fold into one line. */
+export function StockNotices({ notices }) {
   const navigation = useNavigation();
-  const notices = stockNotices(useData(), useNow());
-  const shown = notices.length > MOST_SHOWN ? notices.slice(0, 1) : notices;
+  const shown = notices.length > MOST_NOTICES ? notices.slice(0, 1) : notices;
   const rest = notices.length - shown.length;
+  const open = (vialId) =>
+    vialId ? navigation.navigate('Vial', { vialId }) : navigation.navigate('Inventory');
   return (
     <>
-      {shown.map(({ vialId, tone, text }) => (
+      {shown.map(({ key, vialId, tone, text }) => (
         <Notice
-          key={text}
+          key={key}
           testID="stock-notice"
           tone={tone}
           text={text}
-          onPress={() => navigation.navigate('Vial', { vialId })}
+          onPress={() => open(vialId)}
         />
       ))}
       {rest ? (
-        <Notice
-          text={`${rest} more alerts about your vials`}
-          onPress={() => navigation.navigate('Inventory')}
-        />
+        <Notice text={`${rest} more notices about your stock`} onPress={() => open()} />
       ) : null}
     </>
   );

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { dueInjection } from '@/src/lib/doses/due';
+import { suggestedSite } from '@/src/lib/sites/rotation';
+import { writeMoment } from '@/src/lib/time/write';
+import { listOf } from '@/src/lib/words';
+import { Answers } from './Answers';
+import { DueCard } from './DueCard';
+import { LaterRow } from './LaterRow';
+
+/**
+ * A dose that waits for an answer, as a card or, while it is `later`, as a row that opens into one.
+ * Its `place` in the queue gives it a site of its own, which stays when the others are done.
+ */
+export function WaitingDose({ reminders, place, later, state, now }) {
+  const [chosenSiteId, setChosenSiteId] = useState(null);
+  const [opened, setOpened] = useState(false);
+  const siteId = chosenSiteId ?? suggestedSite(state, place).id;
+  const due = dueInjection(state, reminders, { siteId }, now);
+  const names = listOf(due.doses.map(({ peptide }) => peptide.name));
+  const isRow = later && !opened;
+  const answers = (
+    <Answers
+      reminders={reminders}
+      injection={due.injection}
+      subject={`${names} ${writeMoment(reminders[0].dueAt, now)}`}
+      quiet={isRow}
+    />
+  );
+  const shown = { due, reminder: reminders[0], now, answers };
+  return isRow ? (
+    <LaterRow {...shown} onOpen={() => setOpened(true)} />
+  ) : (
+    <DueCard {...shown} state={state} onSite={setChosenSiteId} />
+  );
+}

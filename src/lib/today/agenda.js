@@ -1,0 +1,43 @@
+import { missedToShow, todaysGroups } from '../schedule/due';
+import { addDays, dayOf, HOUR, instantOf } from '../time/days';
+
+/** A dose gets its large card this long before it is due. */
+const NEAR = 2 * HOUR;
+
+export const isSnoozed = ({ snoozedUntil }, now) => snoozedUntil > now;
+
+/** Today's doses as injections, newest first, with any earlier one that completed a reminder of today. */
+function takenInjections({ doseLogs }, reminders, now) {
+  const today = dayOf(now);
+  const logs = doseLogs.between(instantOf(today), instantOf(addDays(today, 1)) - 1);
+  const early = reminders
+    .filter(({ doseLogId }) => doseLogId && logs.every(({ id }) => id !== doseLogId))
+    .map(({ doseLogId }) => doseLogs.get(doseLogId));
+  const injections = new Map();
+  for (const log of [...early, ...logs]) {
+    const key = log.injectionId ?? log.id;
+    injections.set(key, [...(injections.get(key) ?? []), log]);
+  }
+  return [...injections.values()].reverse();
+}
+
+/**
+ * The day's doses by how much they ask of the user. Each one that is `due`, `later` or `missed` is
+ * {reminders, place}: those that share a syringe, and its place in the queue for a rested site.
+ */
+export function todaysAgenda(state, now) {
+  const groups = todaysGroups(state, now);
+  const withStatus = (wanted) => groups.filter(([{ status }]) => status === wanted);
+  const pending = withStatus('pending');
+  const missed = [...missedToShow(state, now).map((one) => [one]), ...withStatus('missed')];
+  const waiting = [...pending, ...missed].map((reminders, place) => ({ reminders, place }));
+  const isDue = ({ reminders: [first] }) => first.dueAt - now <= NEAR && !isSnoozed(first, now);
+  const open = waiting.slice(0, pending.length);
+  return {
+    due: open.filter(isDue),
+    later: open.filter((entry) => !isDue(entry)),
+    missed: waiting.slice(pending.length),
+    skipped: withStatus('skipped').flat(),
+    taken: takenInjections(state, groups.flat(), now),
+  };
+}
