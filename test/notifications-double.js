@@ -15,6 +15,9 @@ const fresh = () => ({
   scheduled: new Map(),
   /** The ids that will really fire. A force stop on Android empties this, but not `scheduled`. */
   alarms: new Set(),
+  /** Android's "Alarms & reminders", as the user leaves it when its screen is opened. */
+  allowsExact: true,
+  intents: [],
   shown: [],
   refused: [],
   lastResponse: null,
@@ -93,5 +96,15 @@ export const notificationsDouble = {
   getLastNotificationResponse: () => system.lastResponse,
   clearLastNotificationResponse() {
     system.lastResponse = null;
+  },
+};
+
+/** Android answers the exact-alarm screen with success only if it was opened for one package. */
+export const intentLauncherDouble = {
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  ResultCode: { Success: -1, Canceled: 0 },
+  async startActivityAsync(action, { data } = {}) {
+    system.intents.push({ action, data });
+    return { resultCode: data && system.allowsExact ? -1 : 0 };
   },
 };

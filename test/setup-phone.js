@@ -15,6 +15,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-notifications', () => require('./notifications-double').notificationsDouble);
+jest.mock('expo-intent-launcher', () => require('./notifications-double').intentLauncherDouble);
+jest.mock('expo-application', () => ({ applicationId: 'app.peptideusagetracker' }));
 
 beforeEach(() => {
   require('./notifications-double').resetSystem();

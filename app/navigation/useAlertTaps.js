@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAct, useStore } from '@/context/data';
 import { reminderAt } from '@/src/lib/schedule/agenda';
+import { writeTimeAt } from '@/src/lib/time/write';
 import { pushService } from '@/src/services/push/service';
+import { snoozeReminder } from '@/src/store/actions/reminders';
 import { upkeep } from '@/src/store/actions/upkeep';
 
-/** Opens the dose, vial, stock or post that a tapped notification is about. */
+/** Opens the dose, vial, stock or post that a tapped notification is about. It logs nothing. */
 export function useAlertTaps() {
   const navigation = useNavigation();
   const store = useStore();
@@ -14,18 +16,21 @@ export function useAlertTaps() {
   useEffect(() => {
     const openTab = (screen) => navigation.popTo('Tabs', { screen });
 
-    function openDose(place) {
+    function answerDose(place, snooze) {
       const reminder = reminderAt(store.getState(), place);
       if (!reminder) return openTab('Today');
-      const { id, doseLogId } = reminder;
+      const { id, doseLogId, status } = reminder;
+      const done = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
+      // A dose that can no longer be put off opens instead, which shows what became of it.
+      if (snooze && status === 'pending') return act(snoozeReminder, { id }, { done });
       return navigation.push('Log', doseLogId ? { doseId: doseLogId } : { reminderId: id });
     }
 
-    return pushService.onOpen(async ({ postId, vialId, peptideId, ...place }) => {
+    return pushService.onOpen(async ({ postId, vialId, peptideId, ...place }, { snooze }) => {
       if (postId) return navigation.push('Post', { postId });
       // After days away, the alert's reminder may not have been planned yet.
       await act(upkeep);
-      if (place.date) return openDose(place);
+      if (place.date) return answerDose(place, snooze);
       if (vialId && store.getState().vials.get(vialId)) return navigation.push('Vial', { vialId });
       return vialId || peptideId ? openTab('Inventory') : undefined;
     });
