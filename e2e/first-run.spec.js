@@ -109,6 +109,17 @@ test('a dose that is not taken yet gets a reminder, and nothing is logged', asyn
   await expect(shown(page, 'last-dose')).toHaveText('Last: none yet');
 });
 
+test('another schedule opens the editor on the dose that was logged', async ({ page }) => {
+  await onboard(page);
+  await savePowder(page);
+  await logDose(page, '250');
+  await startingWith(page, 'Another schedule').click();
+  await button(page, 'Save protocol').waitFor();
+  await expect(textbox(page, 'Dose')).toHaveValue('250');
+  await button(page, 'Save protocol').click();
+  await expect(shown(page, 'next-dose')).toContainText('Tomorrow');
+});
+
 test('it keeps the checks of the ordinary forms', async ({ page }) => {
   await onboard(page);
   await savePowder(page);

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_WIDTH = 360;
+const SMALL_PHONE = 360;
 
-/** Whether a line holds few words, because the phone is small or its text is large. */
-export function useIsNarrow() {
+/** Whether a line holds fewer words than one `least` points wide does at the usual text size. */
+export function useIsNarrow(least = SMALL_PHONE) {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WIDTH;
+  return width / fontScale < least;
 }

@@ -20,6 +20,8 @@ export const SCREENS = {
   Library: ['Menu', 'Library'],
   'Library entry': ['Menu', 'Library', /^BPC-157/],
   Settings: ['Menu', 'Settings'],
+  Import: ['Menu', 'Settings', /^Import from CSV/],
+  Summary: ['Menu', 'Settings', /^Summary for a clinician/],
 };
 
 const vialMenu = (action) => ['Inventory', /^More for/, action];
@@ -36,6 +38,7 @@ export const SCREENS_OF_RECORDS = {
   'What I need': ['Inventory', /^What do I need/],
   Restock: ['Inventory', 'Restock'],
   'Start using': ['Inventory', 'Start using'],
+  'Check-ins': ['Insights', /^All check-ins/],
   'Edit dose': ['History', /250 mcg/],
 };
 

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { fits, nameScale } from '@/src/lib/draw/syringes';
 import { writeDerived } from '@/src/lib/numbers/write';
-import { writeLevels } from '@/src/lib/today/describe';
+import { writeMarks } from '@/src/lib/today/describe';
 
 // A draw a little off a mark is an everyday dose, and two boxes each time would go unread.
 const isFarFromMarks = ({ warnings }) => warnings.some(({ code }) => code === 'off-mark');
@@ -24,7 +24,7 @@ export function DueDraw({ due: { levelsMl, syringe, plans } }) {
           tone={fits(totalMl, syringe) ? 'accent' : 'alarm'}
           style={styles.figure}
         >
-          {writeLevels(levelsMl, syringe)}
+          {writeMarks(levelsMl, syringe)}
         </Text>
         <Text variant="caption" tone="muted" style={styles.figure}>
           {syringe.scale ? `${writeDerived(totalMl, 'mL')} ${scale}` : scale}

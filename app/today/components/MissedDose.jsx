@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ReminderRow } from '@/components/reminders/ReminderRow';
+import { CardRow } from '@/components/ui/CardRow';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,12 +30,12 @@ export function MissedDose(props) {
   };
   return (
     <>
-      <ReminderRow
-        reminder={reminder}
-        state={state}
-        now={now}
+      <CardRow
+        testID="reminder-row"
+        icon="close-circle"
+        iconTone="alarmFill"
         title={title}
-        detail={`Was due ${due}. Tap to record what happened.`}
+        detail={`Missed ${due}. Tap to record what happened.`}
         onPress={() => setAsking(true)}
       />
       {asking ? (

@@ -15,9 +15,11 @@ import { supplyOf } from '@/src/lib/vials/supply';
 import { DayStrip } from './DayStrip';
 import { StockLine } from './StockLine';
 
+const TWO_COLUMNS = 310;
+
 function Side({ testID, label, headline, lines = [], tone, children }) {
   return (
-    <View testID={testID} style={styles.side}>
+    <View testID={testID} style={!useIsNarrow(TWO_COLUMNS) && styles.half}>
       <Text variant="captionStrong" tone="muted">
         {label}
       </Text>
@@ -61,16 +63,17 @@ function NoNextDose({ outlook: { peptide, isPaused }, state }) {
 export function OutlookCard({ outlook, soonest, state, now }) {
   const { peptide, last, next } = outlook;
   const stage = next && writeStage(state, next);
+  const isStacked = useIsNarrow(TWO_COLUMNS);
   const supply = supplyOf(state, peptide.id, now);
   return (
     <Card testID="outlook" title={peptide.name} action={stage ? <Pill text={stage} /> : null}>
-      <View style={styles.sides}>
+      <View style={[styles.sides, !isStacked && styles.abreast]}>
         <Side
           testID="last-dose"
           label="Last dose"
           {...(last ? describeLastDose(outlook, now) : { headline: 'None yet' })}
         />
-        <Divider upright />
+        <Divider upright={!isStacked} />
         {next ? (
           <Side
             testID="next-dose"
@@ -94,7 +97,8 @@ export function OutlookCard({ outlook, soonest, state, now }) {
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: space.md },
-  side: { flex: 1 },
+  sides: { gap: space.md },
+  abreast: { flexDirection: 'row' },
+  half: { flex: 1 },
   link: { justifyContent: 'flex-start', paddingHorizontal: 0 },
 });

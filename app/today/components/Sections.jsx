@@ -2,10 +2,11 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useData } from '@/context/data';
 import { todaysAgenda } from '@/src/lib/today/agenda';
 import { firstRunStep } from '@/src/lib/today/first-run';
-import { sectionsAboveShortcuts } from '@/src/lib/today/fold';
+import { sectionsThatFit } from '@/src/lib/today/fold';
 import { newBadges } from '@/src/lib/today/new-badges';
 import { peptideOutlooks } from '@/src/lib/today/outlook';
 import { stockNotices } from '@/src/lib/vials/notices';
+import { useRowsAboveShortcuts } from '../useRowsAboveShortcuts';
 import { BadgeNews } from './BadgeNews';
 import { ImportRow } from './ImportRow';
 import { MissedDose } from './MissedDose';
@@ -17,8 +18,8 @@ import { MOST_NOTICES, StockNotices } from './StockNotices';
 import { TakenRow } from './TakenRow';
 import { WaitingDose } from './WaitingDose';
 
-// Roughly how tall each part is, in rows.
-const HEIGHTS = { due: 6, start: 4, outlook: 4, stock: 3, later: 1.5, row: 1 };
+// Roughly how tall each part is, in rows. A due card is allowed room for a warning or a notice.
+const HEIGHTS = { due: 5.5, start: 4, outlook: 3.5, stock: 4, later: 1.5, row: 1 };
 
 const section = (height, parts) => ({ height: height * parts.length, parts });
 
@@ -72,7 +73,8 @@ function sectionsOf(state, now) {
 /** The day's sections, with the shortcuts after as many of them as leaves "Log a dose" in view. */
 export function Sections({ now }) {
   const sections = sectionsOf(useData(), now);
-  const above = sectionsAboveShortcuts(sections.map(({ height }) => height));
+  const heights = sections.map(({ height }) => height);
+  const above = sectionsThatFit(heights, useRowsAboveShortcuts());
   const parts = sections.map((one) => one.parts);
   parts.splice(above, 0, [<Shortcuts key="shortcuts" />]);
   return parts.flat();

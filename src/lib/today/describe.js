@@ -1,9 +1,9 @@
+import { writeLevels } from '../doses/describe';
 import { dueInjection } from '../doses/due';
 import { writeDose, writeNamedDose } from '../draw/describe-dose';
-import { onScale, syringeById, writeDraw } from '../draw/syringes';
+import { syringeById, writeDraw } from '../draw/syringes';
 import { totalVolumeOf } from '../history/injections';
 import { lastDose } from '../history/last-dose';
-import { writeDerived } from '../numbers/write';
 import { siteById, suggestedSite } from '../sites/rotation';
 import { dayOf } from '../time/days';
 import { writeDaysAway, writeMoment, writeNearDay, writeTimeAt } from '../time/write';
@@ -17,16 +17,15 @@ export const writeWhen = (instant, now) =>
   dayOf(instant) === dayOf(now) ? writeTimeAt(instant) : writeMoment(instant, now);
 
 /** The marks to pull to: "10 units", or for several draws "10, then 18 units". */
-export const writeLevels = (levelsMl, syringe) =>
-  [
-    ...levelsMl.slice(0, -1).map((level) => writeDerived(onScale(level, syringe))),
-    writeDraw(levelsMl.at(-1), syringe),
-  ].join(', then ');
+export const writeMarks = (levelsMl, syringe) =>
+  levelsMl.length > 1
+    ? `${writeLevels(levelsMl, syringe)} ${syringe.unit}`
+    : writeDraw(levelsMl[0], syringe);
 
 /** "10 units, U-100". Null where the volume is not known. */
-export const writeLevelsOnScale = (levelsMl, syringe) =>
+export const writeMarksOnScale = (levelsMl, syringe) =>
   levelsMl.length
-    ? [writeLevels(levelsMl, syringe), syringe.scale].filter(Boolean).join(', ')
+    ? [writeMarks(levelsMl, syringe), syringe.scale].filter(Boolean).join(', ')
     : null;
 
 /** When each of these peptides was last taken, as one line if they were all taken together. */
@@ -79,7 +78,7 @@ export function describeNextDose(state, { next, peptide }, { withSite }, now) {
   const site = suggestedSite(state);
   const { doses, levelsMl, syringe } = dueInjection(state, [next], { siteId: site.id }, now);
   const [{ vial, sealed }] = doses;
-  const draw = vial && !sealed && levelsMl.length > 0 && writeLevels(levelsMl, syringe);
+  const draw = vial && !sealed && levelsMl.length > 0 && writeMarks(levelsMl, syringe);
   return describeDoseAt(
     { dose: next.dose, peptide, at: next.dueAt, draw, site: withSite ? site : null },
     now,
