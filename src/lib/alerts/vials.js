@@ -42,7 +42,7 @@ export const expiryInstants = (vial) =>
     .map((daysBefore) => expiryInstant(vial, daysBefore))
     .filter((at) => !vial.alerted.includes(dayOf(at)));
 
-export const scheduledExpiryAlerts = (state, vials) =>
+const scheduledExpiryAlerts = (state, vials) =>
   expiryBatches(vials).flatMap((batch) =>
     expiryInstants(batch[0]).map((at) => ({ at, ...expiryAlert(state, batch, at) })),
   );
@@ -68,7 +68,7 @@ function describeSpares(state, vial, now) {
   return spares.length ? `You still have ${listOf(spares)}.` : 'You have no other.';
 }
 
-export function lowStockAlert(state, vial, now = vial.createdAt) {
+export function lowStockAlert(state, vial, now) {
   const isEmpty = vial.state === 'empty';
   const left = state.settings.detailedNotifications ? `: ${writeLeft(vial)} left` : '';
   const news = isEmpty ? 'is empty' : `is running low${left}`;

@@ -39,9 +39,6 @@ export function writeExpiry(vial, now, count = 1) {
   return `${isExpired(vial, now) ? 'expired' : verb} ${writeDay(vial.expiresAt, now)}`;
 }
 
-export const writeVialDates = (vial, now) =>
-  factLine(writeMixed(vial, now), writeExpiry(vial, now));
-
 /** The saved figures, beside the concentration, that change what a dose takes. */
 export const writeVialSettings = ({ iuPerMg, deadSpaceMl }) =>
   factLine(iuPerMg && `${writeTyped(iuPerMg)} IU per mg`, writeDeadSpace(deadSpaceMl));

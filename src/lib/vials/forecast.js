@@ -1,7 +1,6 @@
 import { withdrawal } from '../draw/amounts';
 import { exact } from '../numbers/exact';
 import { dosesAhead } from '../schedule/agenda';
-import { doseOf } from '../schedule/protocols';
 import { dayOf, instantOf } from '../time/days';
 import { lastDrawnFirst, lastVialOf } from './default-vial';
 import { mixOf } from './mix';
@@ -11,17 +10,11 @@ import { firstToExpire, isExpiredOn, vialsOf } from './stock';
 
 const WHOLE = exact(1);
 
-/** A peptide's scheduled doses as {dose, day}, soonest first. An overdue one counts as today's. */
+/** A peptide's scheduled doses as {dose, day, reminder}. An overdue one counts as today's. */
 export function* scheduledDoses(state, peptideId, now, days) {
   const today = dayOf(now);
-  for (const { protocolId, date, time } of dosesAhead(state, now, days)) {
-    const protocol = state.protocols.get(protocolId);
-    if (protocol?.peptideId !== peptideId) continue;
-    yield {
-      dose: doseOf(protocol),
-      day: date < today ? today : date,
-      injection: `${protocolId} ${date} ${time}`,
-    };
+  for (const reminder of dosesAhead(state, now, days, peptideId)) {
+    yield { dose: reminder.dose, day: reminder.date < today ? today : reminder.date, reminder };
   }
 }
 

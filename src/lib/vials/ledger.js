@@ -77,6 +77,3 @@ export function amountBefore(vial, draws, event) {
 }
 
 export const unexplained = (vial, draws) => exact(vial.balance).sub(balanceByHistory(vial, draws));
-
-export const withDose = (vial, log) => withDraws(vial, { added: drawsOf(log) });
-export const withoutDose = (vial, log) => withDraws(vial, { removed: drawsOf(log) });

@@ -42,7 +42,4 @@ export function mixForDose(state, stored, { id, takenAt, edited }, now) {
   };
 }
 
-export const concentrationAt = (vial, takenAt) =>
-  exactOrNull(vial.topUps.find((t) => isBefore({ takenAt }, t))?.from ?? vial.concentration);
-
 export const sameStrength = (a, b) => a.unit === b.unit && a.concentration === b.concentration;

@@ -41,6 +41,10 @@ function totalsOf(doses, { parts }) {
   });
 }
 
+/** Equal for the reminders that are drawn into one syringe. */
+const injectionOf = ({ protocols }, { protocolId, dueAt }) =>
+  `${protocols.get(protocolId)?.sharedSyringe ?? protocolId} ${dueAt}`;
+
 function needOf(state, peptide, doses) {
   const sample = vialsOf(state, peptide.id, 'on_hand')[0];
   const restock = (last) => (last ?? sample) && toBuy(last ?? sample, shelf.started.length);
@@ -57,7 +61,6 @@ function needOf(state, peptide, doses) {
     peptide,
     doses: doses.length,
     totals: totalsOf(doses, peptide),
-    syringe,
     isKnown,
     open: drawnIds.size - started.filter(({ id }) => drawnIds.has(id)).length,
     sealed: started.filter(({ isToBuy }) => !isToBuy),
@@ -65,7 +68,7 @@ function needOf(state, peptide, doses) {
     shortDay,
     diluentMl: sum(powders.map(({ diluentMl }) => diluentMl ?? 0)),
     unmixed: powders.filter(({ diluentMl }) => !diluentMl).length,
-    injections: doses.map(({ injection }) => ({ injection, syringe })),
+    injections: doses.map(({ reminder }) => ({ injection: injectionOf(state, reminder), syringe })),
   };
 }
 

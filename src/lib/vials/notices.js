@@ -1,20 +1,16 @@
-import { sum } from '../numbers/exact';
-import { writeDerived, writeTyped } from '../numbers/write';
+import { writeTyped } from '../numbers/write';
 import { lastDose } from '../history/last-dose';
 import { addDays, DAY, dayOf } from '../time/days';
-import { writeExpiry } from './describe';
+import { writeExpiry, writeLeft } from './describe';
 import { describeReach } from './describe-supply';
 import { groupBy } from './groups';
-import { amountLeft } from './ledger';
 import { EXPIRY_NOTICE_DAYS, isExpired } from './stock';
 import { supplies } from './supply';
 
 const RUN_OUT_NOTICE = 7 * DAY;
 
 function describeLow({ peptide, vials, doses }) {
-  const left = doses
-    ? writeTyped(doses, 'doses')
-    : writeDerived(sum(vials.map(amountLeft)), vials[0].unit);
+  const left = doses ? writeTyped(doses, 'doses') : writeLeft(vials[0]);
   return `${peptide.name} is low: ${left} left`;
 }
 

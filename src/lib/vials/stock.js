@@ -1,9 +1,6 @@
-import { exact, sum } from '../numbers/exact';
+import { exact } from '../numbers/exact';
 import { dayOf, daysBetween } from '../time/days';
-import { amountLeft, isLow } from './ledger';
-import { sameStrength } from './mix';
-
-export { isLow };
+import { amountLeft } from './ledger';
 
 export const EXPIRY_NOTICE_DAYS = 7;
 const LOW_STOCK_SHARE = '0.2';
@@ -56,35 +53,3 @@ export const finishedVials = ({ vials }, count) =>
 export const countFinishedVials = ({ vials }) => vials.size - vials.page('open').length;
 
 export const vialsInUse = (state, peptideId) => vialsOf(state, peptideId, 'in_use');
-
-/** The vial that a dose comes from unless the user says otherwise, or that they `mustChoose`. */
-export function defaultVial(state, peptideId, instant) {
-  const inUse = vialsInUse(state, peptideId);
-  const mustChoose = inUse.some((vial) => !sameStrength(vial, inUse[0]));
-  const vial = mustChoose ? null : inUse.find((candidate) => !isExpired(candidate, instant));
-  return { vial: vial ?? null, mustChoose };
-}
-
-/** The sealed vials to offer, one of each size, once every vial in use is low or expired. */
-export function sealedVialsToStart(state, peptideId, instant) {
-  const usable = openVials(state).filter(
-    (vial) => vial.peptideId === peptideId && !isExpired(vial, instant),
-  );
-  if (usable.some((vial) => vial.state === 'in_use' && !isLow(vial))) return [];
-  const sealed = usable.filter((vial) => vial.state === 'on_hand');
-  return sealed.filter(
-    (vial) => vial === sealed.find(({ total, unit }) => total === vial.total && unit === vial.unit),
-  );
-}
-
-/** What is on hand of each peptide, as {peptide, unit, amount, count}. IU is never added to mg. */
-export function stockTotals(state) {
-  const open = openVials(state);
-  return state.peptides.all().flatMap((peptide) =>
-    ['mg', 'IU'].flatMap((unit) => {
-      const vials = open.filter((vial) => vial.peptideId === peptide.id && vial.unit === unit);
-      const amount = sum(vials.map(amountLeft));
-      return vials.length ? { peptide, unit, amount, count: vials.length } : [];
-    }),
-  );
-}

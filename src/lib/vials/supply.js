@@ -71,7 +71,7 @@ function workOutSupply(state, peptide, held, now) {
     ...(ahead ?? { doses: usualDosesIn(state, peptide, lots, now), lastDay: null, shortDay: null }),
     reorderDay,
     mustReorder: reorderDay !== null && reorderDay <= today,
-    isLow: vials.length > 0 && vials.every((vial) => vial.state === 'in_use' && isLow(vial)),
+    isLow: vials.length === 1 && inUse.length === 1 && isLow(inUse[0]),
   };
   const needsCare = supply.mustReorder || (supply.isLow && !ahead);
   return {

@@ -5,7 +5,7 @@ import { amountBefore } from './ledger';
 // Saved amounts are rounded once they grow long, so two workings of one figure can differ this much.
 const ROUNDING = exact('0.000000000001');
 
-const agree = (a, b) => exact(a).div(exact(b)).sub(1).abs().lte(ROUNDING);
+export const agree = (a, b) => exact(a).div(exact(b)).sub(1).abs().lte(ROUNDING);
 
 /** The vial with each top-up worked out again, from its `draws` and the concentration at `first`. */
 export function replayTopUps(vial, draws, first = vial.topUps[0].from) {
@@ -29,8 +29,8 @@ const isWorkedOut = (vial, draws) =>
  * the concentration. Each argument is {vial, draws}. One that the user stated since then stands.
  */
 export function reworkTopUps(before, after) {
-  if (!isWorkedOut(before.vial, before.draws ?? before.logs)) return after.vial;
-  const reworked = replayTopUps(after.vial, after.draws ?? after.logs);
+  if (!isWorkedOut(before.vial, before.draws)) return after.vial;
+  const reworked = replayTopUps(after.vial, after.draws);
   const isUnmoved =
     agree(reworked.concentration, after.vial.concentration) &&
     reworked.topUps.every(({ from }, index) => agree(from, after.vial.topUps[index].from));

@@ -37,14 +37,24 @@ function expiryNews(state, earlier, now) {
   });
 }
 
+const hasGrown = ({ amounts }, earlier) =>
+  amounts.some(({ amount, unit }) =>
+    amount.gt(earlier?.amounts.find((each) => each.unit === unit)?.amount ?? 0),
+  );
+
 /** A reorder that time alone brought had its alert scheduled, so that one is only noted. */
 function reorderNews(state, before, now) {
   return supplies(state, now).flatMap((supply) => {
     const [at, vials] = [reorderInstant(supply), reorderWitnesses(supply)];
-    if (at > now + REORDER_RENEWED_BEYOND) return { vials, unmark: 'reorder' };
-    if (at > now || isReorderSpent(supply)) return [];
-    const wasDue = reorderInstant(supplyOf(before, supply.peptide.id, now)) <= now;
-    return { vials, mark: 'reorder', alert: !wasDue && reorderAlert(state, supply, now) };
+    const earlier = () => supplyOf(before, supply.peptide.id, now);
+    if (isReorderSpent(supply)) {
+      const isRenewed =
+        at > now + REORDER_RENEWED_BEYOND || (at > now && hasGrown(supply, earlier()));
+      return isRenewed ? { vials, unmark: 'reorder' } : [];
+    }
+    if (at > now) return [];
+    const isNews = reorderInstant(earlier()) > now;
+    return { vials, mark: 'reorder', alert: isNews && reorderAlert(state, supply, now) };
   });
 }
 

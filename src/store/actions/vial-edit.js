@@ -79,8 +79,8 @@ function withDosesDeducted(state, vial, draws, now) {
 }
 
 /** Mends what the label says, on one vial or on all the sealed ones like it. */
-export function editVial(state, { vialId, mix, opening = mix, ...given }, now) {
-  const input = { ...given, opening };
+export function editVial(state, input, now) {
+  const { vialId } = input;
   const vial = vialWithId(state, vialId);
   existing(state.peptides.get(input.peptideId), 'peptide');
   const draws = drawsFrom(state, vialId);

@@ -32,19 +32,17 @@ const added = (state, vials) => ({
 });
 
 /** Adds `count` sealed vials. With an `opening`, the first of them is already in use. */
-export function addVials(state, { mix, opening: given = mix, ...input }, now) {
+export function addVials(state, input, now) {
   const { peptideId, count = 1, answers } = input;
   existing(state.peptides.get(peptideId), 'peptide');
   refuseIf(exact(input.total).lte(0), 'The vial amount must be more than 0.');
   const last = lastOpened(state, peptideId);
-  const { label, opening } = mix
-    ? { label: labelOf(input), opening: mix }
-    : settleLabel(answers, { ...input, opening: given }, last);
+  const { label, opening } = settleLabel(answers, input, last);
   const { deadSpaceMl, syringeId, iuPerMg = input.iuPerMg, price = input.price } = opening ?? {};
   const details = detailsOf({ deadSpaceMl, syringeId, ...input, iuPerMg, price }, label);
   const vials = sealedVials({ ...label, ...details }, count, now);
   if (opening) vials[0] = opened(vials[0], opening, now);
-  if (opening && !mix) ask(answers, unitsChangeQuestion(state, vials[0]));
+  if (opening) ask(answers, unitsChangeQuestion(state, vials[0]));
   return added(state, vials);
 }
 
@@ -98,20 +96,13 @@ export function saveOpening(state, { vialId, unit, total, ...input }, now) {
   return replaceVial(state, vial, reopened(state, vial, { ...input, label: { form } }, now));
 }
 
-export const saveMix = (state, { mix, answers, ...input }, now) =>
-  saveOpening(
-    state,
-    { ...input, opening: mix, answers: { 'units-change': true, ...answers } },
-    now,
-  );
-
 const discarded = (now) => ({ state: 'discarded', discardedOn: dayOf(now) });
 
 /** Starts a sealed vial, and discards in the same step the one with `discardId` that it replaces. */
-export function startVial(state, { vialId, discardId, mix, opening = mix, ...input }, now) {
+export function startVial(state, { vialId, discardId, ...input }, now) {
   const vial = vialWithId(state, vialId);
   refuseIf(vial.state !== 'on_hand', 'This vial is no longer sealed.');
-  const started = replaceVial(state, vial, reopened(state, vial, { ...input, opening }, now));
+  const started = replaceVial(state, vial, reopened(state, vial, input, now));
   const old = discardId ? vialWithId(state, discardId) : [];
   return { ...started, vials: started.vials.update(old, discarded(now)) };
 }
@@ -143,8 +134,7 @@ export function deleteVial(state, { vialId, answers }) {
   };
 }
 
-export { editVial } from './vial-edit';
-export { correctVial, removeTopUp } from './vial-contents';
+export { correctVial } from './vial-contents';
 
 export function topUpVial(state, input, now) {
   try {

@@ -1,295 +1,235 @@
-import { toExactText } from '@/src/lib/numbers/exact';
-import { DAY, HOUR } from '@/src/lib/time/days';
-import { vialInput, vialSchema, vialValues } from '@/src/lib/vials/forms/vial';
-import { stockNotices } from '@/src/lib/vials/notices';
-import { writeOutlook } from '@/src/lib/vials/outlook';
-import { sealedVialsToStart, stockTotals } from '@/src/lib/vials/stock';
-import { questionIn, openTracker, START } from '@/test/tracker';
-import { saveProtocol } from './protocols';
+import { instantOf } from '@/src/lib/time/days';
+import { describeOpening, nextVial } from '@/src/lib/vials/next-vial';
+import { startInput, startSchema, startValues } from '@/src/lib/vials/forms/opening';
+import { shelfRows } from '@/src/lib/vials/groups';
+import { vialOption, writeVialName } from '@/src/lib/vials/names';
+import { openVials } from '@/src/lib/vials/stock';
+import { agreeing } from '@/test/agreeing';
+import { contentsOf, openTracker, questionIn, START } from '@/test/tracker';
+import { correctVial, loseLiquid, topUpVial } from './vial-contents';
+import { editVial } from './vial-edit';
 import {
-  correctVial,
+  addVials,
   deleteVial,
   discardVial,
-  editVial,
   keepVial,
-  removeTopUp,
   restockVial,
-  saveMix,
+  saveOpening,
   startVial,
-  topUpVial,
 } from './vials';
 
-let tracker;
+let tracker, peptideId;
 beforeEach(async () => {
   tracker = await openTracker();
+  peptideId = await tracker.peptide();
 });
 
 const vialOf = (vialId) => tracker.state.vials.get(vialId);
-const notices = () => stockNotices(tracker.state, tracker.clock.now).map(({ text }) => text);
-
-async function editThroughForm(vialId, typed) {
-  const vial = vialOf(vialId);
-  const context = { vial, today: '2027-01-06' };
-  const values = await vialSchema.validate({ ...vialValues(vial, START), ...typed }, { context });
-  return tracker.run(editVial, {
-    ...vialInput(values),
-    vialId,
-    answers: { concentration: true, 'iu-per-mg': true, 'dead-space': true },
-  });
-}
+const sealed = (label, fields) => tracker.vial(label, { diluentMl: null, ...fields });
+const next = () => nextVial(tracker.state, peptideId, tracker.clock.now);
+const IN_3_ML = { diluentMl: '3', concentration: '5/3' };
+const LIQUID = { form: 'liquid', concentration: '10', statedUnit: 'mg' };
 
 test('starting a vial proposes no use-by date, and never passes the printed expiry', async () => {
-  const start = async (printedExpiry, expiresAt) => {
-    const vialId = await tracker.vial('5 mg', { diluentMl: null, printedExpiry });
-    await tracker.run(saveMix, {
-      answers: { concentration: true },
-      vialId,
-      unit: 'mg',
-      mix: { concentration: '2.5', useBy: expiresAt },
-    });
-    return vialOf(vialId);
+  const expiryOf = async (printedExpiry, useBy) => {
+    const vialId = await sealed('5 mg', { printedExpiry });
+    await tracker.run(startVial, { vialId, opening: { ...IN_3_ML, useBy } });
+    return vialOf(vialId).expiresAt;
   };
-  expect(await start(null, null)).toMatchObject({ state: 'in_use', expiresAt: null });
-  expect((await start('2027-01-20', '2027-02-03')).expiresAt).toBe('2027-01-20');
-  expect((await start('2028-01-01', '2027-02-03')).expiresAt).toBe('2027-02-03');
+  expect(await expiryOf(null, null)).toBeNull();
+  expect(await expiryOf('2027-01-20', '2027-02-03')).toBe('2027-01-20');
+  expect(await expiryOf('2028-01-01', '2027-02-03')).toBe('2027-02-03');
 });
 
-test('a mix goes only on a vial of its amount, and leaves what is left alone', async () => {
+test('an opening goes only on a vial of its amount, asks, and leaves what is left', async () => {
   const vialId = await tracker.vial('5 mg');
   await tracker.log('1 mg', { vialId });
-  const mix = { concentration: '5' };
-  await expect(
-    tracker.run(saveMix, {
-      answers: { concentration: true },
-      vialId,
-      unit: 'mg',
-      total: '10',
-      mix,
-    }),
-  ).rejects.toThrow('labelled 5 mg');
-  await tracker.run(saveMix, {
-    answers: { concentration: true },
-    vialId,
-    unit: 'mg',
-    total: '5',
-    mix,
+  const input = { vialId, unit: 'mg', total: '5', opening: IN_3_ML };
+  await expect(tracker.run(saveOpening, { ...input, total: '10' })).rejects.toThrow('5 mg');
+  expect((await questionIn(tracker.run(saveOpening, input))).code).toBe('concentration');
+  await tracker.run(agreeing(saveOpening), input);
+  expect(tracker.stock(vialId)).toBe('4 mg in_use');
+});
+
+describe('the next vial', () => {
+  const usual = { useWithinDays: 28, syringeId: 'u40-1ml', deadSpaceMl: '0.002' };
+
+  test('is offered with the last one’s opening, and starts only once', async () => {
+    await tracker.vial('5 mg', { diluentMl: '2.5', opening: usual });
+    await sealed('10 mg');
+    const vialId = await sealed('5 mg');
+    tracker.clock.now = instantOf('2027-01-20');
+    const start = { vialId: next().vial.id, opening: next().opening };
+    await tracker.run(startVial, start);
+    expect(vialOf(vialId)).toMatchObject({
+      ...usual,
+      concentration: '2',
+      reconstitutedAt: '2027-01-20',
+      expiresAt: '2027-02-17',
+    });
+    await expect(tracker.run(startVial, start)).rejects.toThrow('no longer sealed');
   });
-  expect(tracker.stock(vialId)).toBe('4 mg in_use');
+
+  test('never takes over a top-up, a use-by date, or another size’s stated strength', async () => {
+    const opening = { concentration: '2.4', statedUnit: 'mg', useBy: '2027-02-01' };
+    const vialId = await tracker.vial('5 mg', { opening });
+    await tracker.run(agreeing(topUpVial), { vialId, addedMl: '0.5' });
+    await sealed('10 mg');
+    expect(describeOpening(tracker.state, next(), START)).toBe(
+      'A sealed 10 mg vial with 2 mL of diluent.',
+    );
+    expect(next().opening.concentration.valueOf()).toBe(5);
+    await sealed('5 mg');
+    expect(next().opening).toMatchObject({ concentration: '2.4', useWithinDays: null });
+  });
+
+  test('is not an expired one, and a first powder needs its diluent', async () => {
+    await sealed('5 mg', { printedExpiry: '2027-01-05' });
+    expect(next()).toBeNull();
+    await sealed('5 mg');
+    expect(next().isReady).toBe(false);
+    await sealed('20 mg', { ...LIQUID, printedExpiry: '2027-06-01' });
+    expect(next()).toMatchObject({ isReady: true, vial: { form: 'liquid' } });
+  });
+
+  test('says how it moves the mark before it is saved, by every route', async () => {
+    await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
+    const vialId = await sealed('5 mg');
+    const input = { vialId, peptideId, unit: 'mg', total: '5', opening: IN_3_ML };
+    for (const action of [startVial, saveOpening, addVials]) {
+      const { message } = await questionIn(tracker.run(action, input));
+      expect(message).toBe('250 mcg is now 15 units. It was 10.');
+    }
+    const same = { vialId, opening: next().opening };
+    expect(await questionIn(tracker.run(startVial, same))).toBeUndefined();
+  });
+
+  async function startThroughForm(vialId, given, typed) {
+    const vial = vialOf(vialId);
+    const values = { ...startValues(tracker.state, vial, given, START), ...typed };
+    const checked = await startSchema.validate(values, { context: { vial, today: '2027-01-06' } });
+    await tracker.run(startVial, { vialId, ...startInput(checked) });
+    return vialOf(vialId);
+  }
+
+  test('takes a calculator’s diluent over the last one’s', async () => {
+    await tracker.vial('5 mg');
+    const started = await startThroughForm(await sealed('5 mg'), { diluentMl: '1.25' });
+    expect(started).toMatchObject({ diluentMl: '1.25', concentration: '4', statedUnit: null });
+  });
+
+  test('that was saved as a powder can be started as the liquid it is', async () => {
+    const typed = {
+      form: 'liquid',
+      strength: { text: '10', unit: 'mg' },
+      liquid: { text: '2', unit: 'mL' },
+    };
+    const started = await startThroughForm(await sealed('10 mg'), {}, typed);
+    expect(started).toMatchObject({ ...LIQUID, total: '20', balance: '20', diluentMl: null });
+    expect(started.lowStockThreshold).toBe('4');
+  });
 });
 
-test('restocking adds sealed vials, and totals never add IU to mg', async () => {
-  const vialId = await tracker.vial('5 mg');
-  await tracker.log('250 mcg', { vialId });
-  await tracker.run(restockVial, { vialId, count: 2 });
-  await tracker.vial('30 IU');
-  const totals = stockTotals(tracker.state).map((t) => [toExactText(t.amount), t.unit, t.count]);
-  expect(totals).toEqual([
-    ['14.75', 'mg', 3],
-    ['30', 'IU', 1],
+describe('a figure that looks wrong', () => {
+  const huge = () => ({ peptideId, unit: 'mg', total: '5000' });
+
+  test('is asked about, and saved as it was meant', async () => {
+    const input = { ...huge(), opening: { diluentMl: '2', concentration: '2500' } };
+    const { code } = await questionIn(tracker.run(addVials, input));
+    const { vialId } = await tracker.run(addVials, { ...input, answers: { [code]: 'mcg' } });
+    expect(vialOf(vialId)).toMatchObject({ total: '5', balance: '5', concentration: '2.5' });
+  });
+
+  test('is not asked about again once that vial is saved with it', async () => {
+    const { vialId } = await tracker.run(agreeing(addVials), huge());
+    const start = { vialId, opening: { diluentMl: '50', concentration: '100' } };
+    expect(await questionIn(tracker.run(editVial, { ...huge(), vialId }))).toBeUndefined();
+    expect(await questionIn(tracker.run(startVial, start))).toBeUndefined();
+    expect(await questionIn(tracker.run(restockVial, { vialId, count: 1 }))).toBeUndefined();
+  });
+});
+
+test('restock keeps the label, source and price, and never the lot, expiry or note', async () => {
+  const purchase = { source: 'Corner pharmacy', price: '40', lot: 'A1', note: 'Cloudy' };
+  const old = await sealed('20 mg', { ...LIQUID, ...purchase, printedExpiry: '2027-06-01' });
+  await tracker.run(startVial, { vialId: old, opening: {} });
+  await tracker.run(agreeing(topUpVial), { vialId: old, addedMl: '1' });
+  const { vialId } = await tracker.run(restockVial, { vialId: old, count: 2 });
+  expect(vialOf(vialId)).toMatchObject({
+    ...LIQUID,
+    ...purchase,
+    state: 'on_hand',
+    lot: '',
+    note: '',
+    expiresAt: null,
+    topUps: [],
+  });
+});
+
+test('three kits of ten are one row, and another lot is another', async () => {
+  for (let kit = 0; kit < 3; kit++) await sealed('5 mg', { count: 10, lot: '2611' });
+  await sealed('5 mg', { lot: '2612' });
+  await tracker.vial('5 mg');
+  expect(shelfRows(openVials(tracker.state)).map(({ length }) => length)).toEqual([1, 30, 1]);
+});
+
+test('discarding or deleting a sealed vial asks how many of its kind', async () => {
+  const vialId = await sealed('5 mg', { count: 3 });
+  const { code, choices } = await questionIn(tracker.run(discardVial, { vialId }));
+  expect(choices.map(({ label }) => label)).toEqual(['Discard one', 'Discard all 3']);
+  await tracker.run(discardVial, { vialId, answers: { [code]: 1 } });
+  await tracker.run(deleteVial, { vialId: next().vial.id, answers: { [code]: 2 } });
+  expect(tracker.state.vials.all()).toMatchObject([{ id: vialId, state: 'discarded' }]);
+});
+
+test('vials that look alike keep distinct names, also once one is finished', async () => {
+  const first = await tracker.vial('5 mg', { count: 2 });
+  const name = (vialId) => writeVialName(tracker.state, vialOf(vialId), START);
+  expect(name(first)).toBe('5 mg, mixed 6 Jan');
+  const { vial, opening } = next();
+  await tracker.run(startVial, { vialId: vial.id, opening });
+  await tracker.run(discardVial, { vialId: first });
+  expect([first, vial.id].map(name)).toEqual([
+    '5 mg, mixed 6 Jan, no. 1',
+    '5 mg, mixed 6 Jan, no. 2',
   ]);
+  await tracker.vial('10 mg', { lot: 'A' });
+  const other = await tracker.vial('10 mg', { lot: 'B' });
+  expect(name(other)).toBe('10 mg, mixed 6 Jan, lot B');
+  expect(vialOption(tracker.state, vialOf(other), START).detail).toContain('lot B');
 });
 
-test('discarding keeps the history and can be undone; deleting keeps the logs', async () => {
-  const vialId = await tracker.vial('5 mg');
-  await tracker.log('1 mg', { vialId });
-  await tracker.run(discardVial, { vialId });
-  expect(stockTotals(tracker.state)).toEqual([]);
-  await tracker.run(keepVial, { vialId });
-  expect(tracker.stock(vialId)).toBe('4 mg in_use');
-  await tracker.run(deleteVial, { vialId });
+test('a discarded vial goes back as it was, and a deleted one leaves its doses', async () => {
+  const [used, liquid] = [await tracker.vial('5 mg'), await sealed('20 mg', LIQUID)];
+  await tracker.log('1 mg', { vialId: used });
+  for (const vialId of [used, liquid]) {
+    const before = vialOf(vialId);
+    await tracker.run(discardVial, { vialId });
+    await tracker.run(keepVial, { vialId });
+    expect(vialOf(vialId)).toEqual(before);
+  }
+  await tracker.run(agreeing(deleteVial), { vialId: used });
   expect(tracker.state.doseLogs.all()).toMatchObject([{ vialId: null, volumeMl: '0.4' }]);
 });
 
-test('a corrected label moves what is left, the concentration and the default threshold', async () => {
-  const vialId = await tracker.vial('5 mg');
-  await tracker.log('1 mg', { vialId });
-  await editThroughForm(vialId, { amount: { text: '10', unit: 'mg' } });
-  expect(vialOf(vialId)).toMatchObject({
-    balance: '9',
-    concentration: '5',
-    lowStockThreshold: '2',
-  });
-});
-
-test('an edit that leaves the mix alone changes nothing else, even after a top-up', async () => {
-  const vialId = await tracker.vial('10 mg', { diluentMl: '3', mix: { useBy: '2027-02-01' } });
-  await tracker.run(topUpVial, { vialId, addedMl: '0.7' });
-  const before = vialOf(vialId);
-  await editThroughForm(vialId, { lowStock: { text: '500', unit: 'mcg' } });
-  expect(vialOf(vialId)).toEqual({ ...before, lowStockThreshold: '0.5' });
-});
-
-test('a mended diluent or label keeps the top-up, and asks with the true concentration', async () => {
-  const vialId = await tracker.vial('5 mg');
-  await tracker.log('2.5 mg', { vialId });
-  tracker.clock.now += HOUR;
-  await tracker.run(topUpVial, { vialId, addedMl: '1' });
-  const input = { ...vialOf(vialId), vialId, mix: { diluentMl: '3', concentration: '5/3' } };
-  expect((await questionIn(tracker.run(editVial, input))).message).toContain(
-    '1,250 mcg/mL and would become 1,000 mcg/mL',
-  );
-  expect(vialOf(vialId).concentration).toBe('1.25');
-  await editThroughForm(vialId, { diluent: { text: '3', unit: 'mL' } });
-  expect(vialOf(vialId).concentration).toBe('1');
-  // 7.5 mg at 10/3 mg/mL is 2.25 mL, and 3.25 mL after the top-up.
-  await editThroughForm(vialId, { amount: { text: '10', unit: 'mg' } });
-  expect(vialOf(vialId).concentration).toBe('30/13');
-});
-
-describe('the use-by on the label', () => {
-  const within28Days = { useBy: { given: 'days', days: { text: '28', unit: 'days' } } };
-
-  test('returns when the printed expiry that cut it short is mended', async () => {
-    const vialId = await tracker.vial('5 mg', { printedExpiry: '2027-01-20' });
-    await editThroughForm(vialId, within28Days);
-    expect(vialOf(vialId).expiresAt).toBe('2027-01-20');
-    await editThroughForm(vialId, { printedExpiry: '2028-01-20' });
-    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
-  });
-
-  test('follows a mended day of mixing if it is a number of days, and not if a date', async () => {
-    const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-02-03' } });
-    await editThroughForm(vialId, { mixedOn: '2027-01-05' });
-    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
-    await editThroughForm(vialId, within28Days);
-    await editThroughForm(vialId, { mixedOn: '2027-01-01' });
-    expect(vialOf(vialId).expiresAt).toBe('2027-01-29');
-  });
-
-  test('survives an edit of a vial that was stored with only its expiry', async () => {
-    const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-02-03' } });
-    await tracker.run(({ vials }) => ({ vials: vials.update(vialOf(vialId), { useBy: null }) }));
-    await editThroughForm(vialId, { printedExpiry: '2028-01-20' });
-    expect(vialOf(vialId).expiresAt).toBe('2027-02-03');
-  });
-});
-
-describe('removing a top-up', () => {
-  function topUp(vialId, addedMl) {
-    tracker.clock.now += HOUR;
-    return tracker.run(topUpVial, { vialId, addedMl });
-  }
-
-  test('leaves the others, and at last the vial as it was', async () => {
-    const vialId = await tracker.vial('5 mg');
-    const before = vialOf(vialId);
-    const [first, second] = [await topUp(vialId, '10'), await topUp(vialId, '0.5')];
-    await tracker.run(removeTopUp, { ...first, answers: { 'remove-top-up': true } });
-    expect(vialOf(vialId).concentration).toBe('2');
-    await tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } });
-    expect(vialOf(vialId)).toEqual(before);
-    await expect(
-      tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } }),
-    ).rejects.toThrow('no longer exists');
-  });
-
-  test('keeps a concentration that was stated since', async () => {
-    const vialId = await tracker.vial('5 mg');
-    const first = await topUp(vialId, '1');
-    await tracker.run(saveMix, {
-      answers: { concentration: true },
-      vialId,
-      unit: 'mg',
-      mix: { concentration: '5' },
-    });
-    const second = await topUp(vialId, '1');
-    await tracker.run(removeTopUp, { ...first, answers: { 'remove-top-up': true } });
-    expect(vialOf(vialId).concentration).toBe('2.5');
-    await tracker.run(removeTopUp, { ...second, answers: { 'remove-top-up': true } });
-    expect(vialOf(vialId).concentration).toBe('5');
-  });
-});
-
-test('an edit asks before it changes IU per mg, or a dead space that doses were charged', async () => {
-  const vialId = await tracker.vial('5 mg', { iuPerMg: '3', mix: { deadSpaceMl: '0.84' } });
-  const ask = async (changes) =>
-    (await questionIn(tracker.run(editVial, { ...vialOf(vialId), vialId, ...changes })))?.message;
-  expect(await ask({ iuPerMg: '30' })).toContain('It is 3 and would become 30.');
-  await tracker.log('1 mg', { vialId });
-  expect(await ask({ mix: { deadSpaceMl: '0.084' } })).toContain('use Correct amount');
-  expect(await ask({})).toBeUndefined();
-});
-
-test('a restocked vial has the same dead space and syringe, and starts only once', async () => {
-  const like = { deadSpaceMl: '0.084', syringeId: 'u40-1ml' };
-  const first = await tracker.vial('5 mg', { mix: like });
-  const { vialId } = await tracker.run(restockVial, { vialId: first, count: 1 });
-  const start = () => tracker.run(startVial, { vialId, mix: { concentration: '5' } });
-  await start();
-  expect(vialOf(vialId)).toMatchObject({ ...like, state: 'in_use', concentration: '5' });
-  await expect(start()).rejects.toThrow('no longer sealed');
-});
-
-describe('the outlook on 1 mg a day', () => {
-  async function outlooks(vialIds, schedule) {
-    await tracker.run(saveProtocol, {
-      peptideId: vialOf(vialIds[0]).peptideId,
-      dose: '1',
-      unit: 'mg',
-      scheduleType: 'daily',
-      times: ['09:00'],
-      startDate: '2027-01-06',
-      ...schedule,
-    });
-    return vialIds.map((id) => writeOutlook(tracker.state, vialOf(id), START).split(' · ')[1]);
-  }
-  const expiring = (label, expiresAt, diluentMl) =>
-    tracker.vial(label, { diluentMl, mix: { useBy: expiresAt } });
-
-  test('uses the vials in turn, whatever their concentration', async () => {
-    const vialIds = [
-      await expiring('5 mg', '2027-01-07'),
-      await expiring('2.5 mg', '2027-01-20', '3'),
-      await expiring('3 mg', null),
-    ];
-    expect(await outlooks(vialIds)).toEqual([
-      '3 mg left when it expires',
-      'runs out Sat 9 Jan',
-      'runs out Tue 12 Jan',
-    ]);
-  });
-
-  test('holds when the protocol ends first', async () => {
-    const vialIds = [await expiring('3 mg', '2027-01-20'), await expiring('5 mg', '2027-01-30')];
-    expect(await outlooks(vialIds, { endDate: '2027-01-09' })).toEqual([
-      'runs out Fri 8 Jan',
-      '4 mg left when it expires',
-    ]);
-  });
-});
-
 test.each([
-  [{ lowStock: { text: '6', unit: 'mg' } }, 'more than the vial’s 5 mg'],
-  [{ labelConcentration: { text: '5', unit: 'IU/mL' } }, 'labelled in mg'],
-  [{ mixedOn: '2027-01-07' }, 'future'],
-  [{ useBy: { given: 'date', day: '2027-01-05' } }, 'before the day it was mixed'],
-])('the vial form refuses %j', async (typed, cause) => {
-  await expect(editThroughForm(await tracker.vial('5 mg'), typed)).rejects.toThrow(cause);
-});
-
-test('one sealed vial of each size is offered, and none while one in use is not low', async () => {
-  for (const label of ['5 mg', '10 mg', '5 mg']) await tracker.vial(label, { diluentMl: null });
-  const [{ id }] = tracker.state.peptides.all();
-  const offered = () => sealedVialsToStart(tracker.state, id, START).map(({ total }) => total);
-  expect(offered()).toEqual(['5', '10']);
-  await tracker.vial('5 mg');
-  expect(offered()).toEqual([]);
-});
-
-test('a correction cannot pass the label', async () => {
-  const vialId = await tracker.vial('5 mg');
-  await expect(tracker.run(correctVial, { vialId, left: '5.1' })).rejects.toThrow('0 to 5 mg');
-});
-
-test('the banner tells of low stock, running out and expiry', async () => {
-  const vialId = await tracker.vial('5 mg', { mix: { useBy: '2027-01-14' } });
-  expect(notices()).toEqual([]);
-  tracker.clock.now += DAY;
-  expect(notices()).toEqual(['A vial of Sample A expires 14 Jan']);
-  for (let dose = 0; dose < 4; dose++) await tracker.log('1 mg', { vialId });
-  expect(notices()).toContain('Sample A is low: 1 dose left');
-  await tracker.log('1 mg', { vialId });
-  expect(notices()).toEqual(['Sample A has run out']);
-  await tracker.log('1 mg', { peptideId: vialOf(vialId).peptideId });
-  expect(notices()).toEqual(['Sample A has run out']);
+  ['add', addVials, { total: '2' }],
+  ['restock', restockVial, { count: 3 }],
+  ['start', startVial, { opening: IN_3_ML, isSealed: true }],
+  ['change the opening', saveOpening, { opening: IN_3_ML }],
+  ['edit', editVial, { total: '6', lot: 'A1' }],
+  ['top up', topUpVial, { addedMl: '1' }],
+  ['correct', correctVial, { left: '0' }],
+  ['lose liquid', loseLiquid, { lost: '0.5' }],
+  ['discard', discardVial, {}],
+  ['delete', deleteVial, {}],
+])('“%s” can be undone', async (name, action, { isSealed, ...input }) => {
+  const [inUse, spare] = [await tracker.vial('5 mg'), await sealed('5 mg')];
+  await tracker.log('1 mg', { vialId: inUse });
+  const before = contentsOf(tracker.state);
+  const vialId = isSealed ? spare : inUse;
+  await tracker.run(agreeing(action), { vialId, peptideId, unit: 'mg', ...input });
+  expect(contentsOf(tracker.state)).not.toEqual(before);
+  await tracker.undo();
+  expect(contentsOf(tracker.state)).toEqual(before);
 });

@@ -3,6 +3,7 @@ import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { EVENT_LISTS } from '@/src/lib/vials/events';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { defaultThreshold } from '@/src/lib/vials/stock';
+import { agree } from '@/src/lib/vials/top-ups';
 import { utcMonthOf } from './common';
 import { record, table } from './declare';
 import {
@@ -60,6 +61,10 @@ function toFile(vial) {
   };
 }
 
+/** Scaling can round a long fraction, so the file also has it as saved. The named figure rules. */
+const concentrationIn = ({ concentration }, named) =>
+  concentration && agree(concentration, named) ? concentration : toExactText(named);
+
 function fromFile(vial) {
   const unit = vial.totalIu && !vial.totalMg ? 'IU' : 'mg';
   const keys = UNITS[unit];
@@ -77,7 +82,7 @@ function fromFile(vial) {
     total,
     balance: balanceAgrees ? vial.balance : left,
     lowStockThreshold: vial[keys.low] ?? toExactText(defaultThreshold(total)),
-    concentration: strength && toExactText(exact(strength).div(keys.scale)),
+    concentration: strength && concentrationIn(vial, exact(strength).div(keys.scale)),
     printedExpiry: vial.printedExpiry === undefined ? sealedExpiry : vial.printedExpiry,
   };
 }
@@ -160,7 +165,7 @@ export const vials = table({
     alerted: optional(list(text), []),
   },
   file: {
-    omit: ['unit', 'total', 'lowStockThreshold', 'concentration'],
+    omit: ['unit', 'total', 'lowStockThreshold'],
     fields: { ...amountFields(UNITS.mg), ...amountFields(UNITS.IU) },
     read: fromFile,
     write: toFile,
