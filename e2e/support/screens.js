@@ -20,8 +20,12 @@ export const SCREENS = {
   Library: ['Menu', 'Library'],
   'Library entry': ['Menu', 'Library', /^BPC-157/],
   Settings: ['Menu', 'Settings'],
-  Import: ['Menu', 'Settings', /^Import from CSV/],
   Summary: ['Menu', 'Settings', /^Summary for a clinician/],
+};
+
+/** Today leads to these only until there is a first vial. */
+export const SCREENS_OF_FIRST_RUN = {
+  Import: [/^Coming from another app/],
 };
 
 const vialMenu = (action) => ['Inventory', /^More for/, action];
