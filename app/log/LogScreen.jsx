@@ -14,6 +14,7 @@ import { readForm } from '@/src/lib/doses/form/read';
 import { injectionSchema } from '@/src/lib/doses/form/schema';
 import { editValues, newValues } from '@/src/lib/doses/form/values';
 import { rememberSyringe } from '@/src/store/actions/settings';
+import { AboutButton } from './components/AboutButton';
 import { DoseCard } from './components/DoseCard';
 import { InjectionPreview } from './components/InjectionPreview';
 import { NoteRow } from './components/NoteRow';
@@ -64,7 +65,13 @@ function LogForm({ dose: edited, route }) {
   return (
     <Screen
       title={edited ? 'Edit dose' : 'Log Dose'}
-      action={edited && <Button title="Delete dose" kind="danger" onPress={remove} />}
+      action={
+        edited ? (
+          <Button title="Delete dose" kind="danger" onPress={remove} />
+        ) : (
+          <AboutButton peptide={only?.reviewed?.peptide} />
+        )
+      }
       footer={<SaveFooter slots={slots} review={review} onSave={submit} />}
     >
       {isFirstRun ? <DoseStep /> : null}

@@ -36,7 +36,7 @@ export function DoseCard({ slot, now, children }) {
       }
     >
       <PeptidePicker
-        withAbout={!number}
+        bare
         value={values.peptideId}
         dosePart={values.part}
         error={form.getFieldState(`${path}peptideId`, form.formState).error?.message}

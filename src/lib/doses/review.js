@@ -115,8 +115,3 @@ export function reviewInjection(state, injection, now) {
     siteNote: siteNote(state, { siteId, takenAt, ownIds }, now),
   };
 }
-
-export function reviewDose(state, draft, now) {
-  const { doses, warnings } = reviewInjection(state, { doses: [draft], ...draft }, now);
-  return { ...doses[0], warnings };
-}

@@ -9,10 +9,6 @@ const FULL_REST = 7 * DAY;
 
 export const siteById = (id) => SITES.find((site) => site.id === id);
 
-/** The site of the last dose that has one. An imported dose may not. */
-export const lastUsedSite = (state) =>
-  siteById(state.doseLogs.newest(1, { matches: (log) => log.siteId })[0]?.siteId) ?? null;
-
 function suggestibleSites({ settings }) {
   const allowed = SITES.filter((site) => !settings.excludedSiteIds.includes(site.id));
   return allowed.length ? allowed : SITES;
@@ -27,6 +23,13 @@ function lastUseBySite({ doseLogs }) {
     lastUses.set(doseLogs, Object.fromEntries(entries));
   }
   return lastUses.get(doseLogs);
+}
+
+/** The site of the last dose that has one. An imported dose may not. */
+export function lastUsedSite(state) {
+  const usedAt = lastUseBySite(state);
+  const used = SITES.filter(({ id }) => usedAt[id] !== null);
+  return used.sort((a, b) => usedAt[a.id] - usedAt[b.id]).at(-1) ?? null;
 }
 
 /** The sites that may be suggested, the longest rested first. Never used counts as longest. */

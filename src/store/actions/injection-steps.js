@@ -63,7 +63,9 @@ function beforeOpening(dose, turn) {
 function startNext(dose, turn, fieldsFor, { state = dose.state, allowsNone } = {}) {
   const { draft, peptide, now } = dose;
   const next = nextVial(state, draft.peptideId, now);
-  const input = { vialId: next.vial.id, opening: next.opening, answers: { 'units-change': true } };
+  // The question below says how the mark moves, so starting the vial need not ask it too.
+  const answers = { ...turn.answers, 'units-change': true };
+  const input = { vialId: next.vial.id, opening: next.opening, answers };
   const isReady = next.isReady && !draft.figures;
   const started =
     isReady &&
@@ -142,6 +144,7 @@ export function settleInjection(state, injection, answers, now) {
       const codeFor = (code) => (index ? `${code}:${index + 1}` : code);
       const revised = step(review.doses[index], {
         index,
+        answers,
         isDone: injection.isDone,
         ask: (question) => ask(answers, question && { ...question, code: codeFor(question.code) }),
         answerTo: (code) => answers?.[codeFor(code)],

@@ -123,6 +123,11 @@ describe('the vial', () => {
     expect([form.dose.vial.id, ...codes(form)]).toEqual([second, 'before-mixing']);
   });
 
+  test('follows an amount that is typed in units too', async () => {
+    const { log } = await open().type('36 units').save();
+    expect(log).toMatchObject({ vialId: second, amount: '900' });
+  });
+
   test('can be finished with the rest from the next, and then nothing is asked', async () => {
     const form = open().type('900');
     const { fields } = vialChoices(form.dose).find(({ label }) => label.startsWith('Finish'));

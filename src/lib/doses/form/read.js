@@ -29,6 +29,22 @@ const sourceFields = (values, takenAt) => ({
   part: values.part,
 });
 
+const isInUnits = ({ dose }) => isVolume(readNumber(dose, FIELDS.doseOrDraw).unit);
+
+/**
+ * The vials that units or mL are read through. The default vial follows the amount, and the amount
+ * follows the vial, so it is looked for once without the amount and then again with it.
+ */
+function locateVolumes(state, { entries, drafts, syringeId, at }, now) {
+  const locate = (draft) => locateDose(state, { ...draft, takenAt: at }, now);
+  const first = drafts.map(locate);
+  const syringe = syringeFor(state, first, syringeId);
+  return drafts.map((draft, index) => {
+    const { dose: entry, part } = entries[index];
+    return locate({ ...draft, ...readDose(entry, { mix: first[index].mix, syringe, part }).dose });
+  });
+}
+
 /**
  * What a form's raw values stand for: the `injection` to save, and its `review`. For each dose of
  * the form, `reviewed` has its review (none until it has a peptide), and `sources` the mix and
@@ -37,29 +53,24 @@ const sourceFields = (values, takenAt) => ({
 export function readForm(state, values, edited, now) {
   const { siteId, syringeId } = values;
   const takenAt = takenAtOf(values.when, edited);
-  const named = values.doses.filter(({ peptideId }) => state.peptides.get(peptideId));
-  const drafts = named.map((dose) => sourceFields(dose, takenAt));
-
-  // The default vial follows the amount, so units are read through the vial found without one.
-  const hasVolume = named.some(({ dose }) => isVolume(readNumber(dose, FIELDS.doseOrDraw).unit));
-  const located = hasVolume
-    ? drafts.map((draft) => locateDose(state, { ...draft, takenAt: takenAt ?? now }, now))
+  const entries = values.doses.filter(({ peptideId }) => state.peptides.get(peptideId));
+  const drafts = entries.map((entry) => sourceFields(entry, takenAt));
+  const located = entries.some(isInUnits)
+    ? locateVolumes(state, { entries, drafts, syringeId, at: takenAt ?? now }, now)
     : [];
   const syringe = syringeFor(state, located, syringeId);
-  const doses = drafts.map((draft, index) => {
-    const { dose: entry, part } = named[index];
-    const { dose, unit } = readDose(entry, { mix: located[index]?.mix, syringe, part });
+
+  const doses = entries.map((entry, index) => {
+    const { mix, vial } = located[index] ?? {};
+    const { dose, unit } = readDose(entry.dose, { mix, syringe, part: entry.part });
+    if (!isVolume(unit)) return { ...drafts[index], unit, ...dose };
     // Units were read through this vial, so the save may not move on to another unasked.
-    const pinned = dose?.derived && located[index].vial && { vialId: located[index].vial.id };
-    return { ...draft, ...(!isVolume(unit) && { unit }), ...dose, ...pinned };
+    return { ...drafts[index], ...dose, ...(vial && { vialId: vial.id }) };
   });
 
   const injection = { doses, siteId, takenAt, note: values.note.trim(), syringeId };
   const review = reviewInjection(state, injection, now);
-  const reviewed = values.doses.map((dose) => review.doses[named.indexOf(dose)]);
-  const sources = values.doses.map((dose, index) => ({
-    mix: (located[named.indexOf(dose)] ?? reviewed[index])?.mix ?? null,
-    syringe: hasVolume ? syringe : review.syringe,
-  }));
+  const reviewed = values.doses.map((entry) => review.doses[entries.indexOf(entry)]);
+  const sources = reviewed.map((dose) => ({ mix: dose?.mix ?? null, syringe: review.syringe }));
   return { injection, review, reviewed, sources };
 }
