@@ -77,7 +77,7 @@ test('a dose from two vials shows both marks before it is saved, and is one dose
   await expect(shown(page, 'draw-units')).toHaveText('18 units');
   await logRow(page, 'Vial').click();
   await page.getByRole('radio', { name: /^Finish one vial/ }).click();
-  await expect(shown(page, 'draw-levels')).toHaveText('20, then 28');
+  await expect(shown(page, 'draw-levels')).toHaveText('20, then 28 units');
   await expect(words(page, 'Then to 28 units: 400 mcg from the next vial')).toBeVisible();
   await button(page, 'Save dose').click();
   await expect(toast(page)).toContainText('Saved 900 mcg · 4.6 mg left');

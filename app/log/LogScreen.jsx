@@ -3,6 +3,7 @@ import { DoseStep } from '@/components/first-run/DoseStep';
 import { useFirstRun } from '@/components/first-run/useFirstRun';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useAct, useData, useStore } from '@/context/data';
@@ -75,7 +76,7 @@ function LogForm({ dose: edited, route }) {
       footer={<SaveFooter slots={slots} review={review} onSave={submit} />}
     >
       {isFirstRun ? <DoseStep /> : null}
-      {only ? null : <InjectionPreview review={review} onSyringe={chooseSyringe} asCard />}
+      {!only && review.plans.length > 1 ? <Card>{preview}</Card> : null}
       {slots.map((slot) => (
         <DoseCard key={slot.values.key} slot={slot} now={now}>
           {only ? preview : <VialRow slot={slot} />}
@@ -83,12 +84,12 @@ function LogForm({ dose: edited, route }) {
       ))}
       <RowGroup>
         {only?.reviewed ? <VialRow slot={only} /> : null}
-        {only && hasProtocolChoice(state, only.values) ? (
-          <ProtocolRow slot={only} review={review} />
-        ) : null}
         <WhenRow form={form} review={review} now={now} />
         <SiteRow form={form} review={review} isEdit={Boolean(edited)} />
         <NoteRow form={form} />
+        {only && hasProtocolChoice(state, only.values) ? (
+          <ProtocolRow slot={only} review={review} />
+        ) : null}
       </RowGroup>
     </Screen>
   );

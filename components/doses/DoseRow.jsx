@@ -17,7 +17,10 @@ export const DoseRow = memo(function DoseRow({ log, vial, inDay, sought, now }) 
   const navigation = useNavigation();
   const state = useData();
   const when = inDay ? writeTimeAt(log.takenAt) : capitalise(writeMoment(log.takenAt, now));
-  const lines = [...describeLog(state, log, { when, vial }, now), shortenNote(log.note, sought)];
+  const lines = [
+    ...describeLog(state, log, { when, vial }, now),
+    shortenNote(log.note, { word: sought }),
+  ];
   const Row = inDay ? OpenRow : CardRow;
   return (
     <Row

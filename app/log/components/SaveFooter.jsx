@@ -4,9 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { OptionSheet } from '@/components/ui/Select';
 import { space } from '@/constants/tokens';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
 import { completionChoices, describeCompletion } from '@/src/lib/schedule/completion';
+import { factLine } from '@/src/lib/words';
 
 const ALARMING = ['unit-slip', 'over-vial'];
 
@@ -22,7 +24,7 @@ function Completion({ slot: { number, reviewed, change } }) {
     <>
       <FooterNote
         testID="completion"
-        text={number ? `${peptide.name}: ${text}` : text}
+        text={number ? factLine(peptide.name, text) : text}
         action={{ title: 'Change', label, onPress: () => setOpen(true) }}
       />
       {open ? (
@@ -56,34 +58,34 @@ function Warning({ warning: { code, message, fix }, slot }) {
   );
 }
 
-/** Save, under every warning and what the dose completes, so that none can be off screen. */
-export function SaveFooter({ slots, review, onSave }) {
+/** Save, under the warnings and what the dose completes, so that none is a screen away. */
+export function SaveFooter({ slots, review: { warnings }, onSave }) {
+  const isTyping = useKeyboardHeight() > 0;
   return (
     <>
-      {review.warnings.length ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.warnings}
-          contentContainerStyle={styles.list}
-        >
-          {review.warnings.map((warning) => (
-            <Warning key={warning.message} warning={warning} slot={slots[0]} />
-          ))}
-        </ScrollView>
-      ) : null}
-      {slots
-        .filter(({ reviewed }) => reviewed)
-        .map((slot) => (
-          <Completion key={slot.values.key} slot={slot} />
+      <ScrollView
+        tabIndex={warnings.length ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.notes, isTyping && styles.overKeyboard]}
+        contentContainerStyle={styles.list}
+      >
+        {warnings.map((warning) => (
+          <Warning key={warning.message} warning={warning} slot={slots[0]} />
         ))}
+        {slots
+          .filter(({ reviewed }) => reviewed)
+          .map((slot) => (
+            <Completion key={slot.values.key} slot={slot} />
+          ))}
+      </ScrollView>
       <Button title="Save dose" kind="primary" onPress={onSave} />
     </>
   );
 }
 
+// The likeliest cause comes first. A long list scrolls, so that the dose's field stays in view.
 const styles = StyleSheet.create({
-  // The likeliest cause comes first. A long list scrolls, to leave the field in view over a keyboard.
-  warnings: { flexGrow: 0, maxHeight: 156 },
-  list: { gap: space.sm },
+  notes: { flexGrow: 0, maxHeight: 220 },
+  overKeyboard: { maxHeight: 96 },
+  list: { gap: space.xs },
 });

@@ -29,9 +29,12 @@ export function describeSaved(result) {
 export const describeDeleted = (result) =>
   describeOutcome(result.logs.length > 1 ? 'Doses deleted' : 'Dose deleted', result);
 
-/** "10, then 18": the running marks of one syringe, without their unit. */
+/** The marks to pull to: "10 units", or for several draws "10, then 18 units". */
 export const writeLevels = (levelsMl, syringe) =>
-  levelsMl.map((level) => writeDerived(onScale(level, syringe))).join(', then ');
+  [
+    ...levelsMl.slice(0, -1).map((level) => writeDerived(onScale(level, syringe))),
+    writeDraw(levelsMl.at(-1), syringe),
+  ].join(', then ');
 
 /** A line for each draw of a reviewed injection: where to pull to, and what that adds. */
 export function describePulls({ doses, syringe }) {

@@ -9,15 +9,15 @@ export const folded = (text) =>
     .toLowerCase();
 
 /** A note on one line, cut short if it is long. With a `word`, the part that holds it is kept. */
-export function shortenNote(note, word = '') {
+export function shortenNote(note, { word = '', length = SHORT_LENGTH } = {}) {
   const line = note.trim().replace(/\s+/g, ' ');
   // By character, since half of an emoji is not text.
   const characters = [...line];
-  if (characters.length <= SHORT_LENGTH) return line;
+  if (characters.length <= length) return line;
   const plain = folded(line);
   const found = [...plain.slice(0, Math.max(0, plain.indexOf(folded(word))))].length;
-  const start = found + word.length > SHORT_LENGTH ? found - LEAD_IN : 0;
-  const end = start + SHORT_LENGTH;
+  const start = found + word.length > length ? found - LEAD_IN : 0;
+  const end = start + length;
   const shown = characters.slice(start, end).join('').trim();
   return `${start ? '…' : ''}${shown}${end < characters.length ? '…' : ''}`;
 }

@@ -48,5 +48,7 @@ test('doses are grouped by the local day', () => {
 test('a long note is cut between characters, around the word that was sought', () => {
   expect(shortenNote('Short\nnote')).toBe('Short note');
   expect(shortenNote('🙂'.repeat(200))).toBe(`${'🙂'.repeat(90)}…`);
-  expect(shortenNote(`${'word '.repeat(60)}Bruise`, 'bruise')).toMatch(/^…(word ){4}Bruise$/);
+  expect(shortenNote(`${'word '.repeat(60)}Bruise`, { word: 'bruise' })).toMatch(
+    /^…(word ){4}Bruise$/,
+  );
 });
