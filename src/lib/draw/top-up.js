@@ -5,6 +5,7 @@ import { writeStrength } from './concentration';
 import { confirming, isTooWeak } from './doubts';
 
 export const USUAL_VIAL_CAPACITY_ML = exact(3);
+const LEAST_LIQUID_ML = exact('0.02');
 
 const liquidAfter = ({ left, concentration }, addedMl) => left.div(concentration).add(addedMl);
 
@@ -46,6 +47,19 @@ function weakDoubt({ mix, addedMl }) {
     title: 'Check the figures',
     message: `Adding ${writeDerived(addedMl, 'mL')} makes ${writeStrength(after)}, far weaker than most vials. Is that right?`,
     choices: [confirming(`Yes, ${writeStrength(after)}`)],
+  };
+}
+
+/** For figures that were typed: an amount left and a concentration that make next to no liquid. */
+export function dregsDoubt({ left, concentration }) {
+  const liquidMl = left && concentration && left.div(concentration);
+  if (!liquidMl?.lt(LEAST_LIQUID_ML)) return null;
+  const liquid = writeDerived(liquidMl, 'mL');
+  return {
+    code: `dregs:${toExactText(liquidMl)}`,
+    title: 'Check the figures',
+    message: `That is only ${liquid} of liquid. Check the units of the amount left and the concentration.`,
+    choices: [confirming(`Yes, ${liquid} is left`)],
   };
 }
 

@@ -5,6 +5,7 @@ import { planDraw } from '../../draw/plan';
 import {
   concentrationAfterTopUp,
   diluentToReach,
+  dregsDoubt,
   topUpDoubts,
   USUAL_VIAL_CAPACITY_ML,
 } from '../../draw/top-up';
@@ -69,7 +70,9 @@ function readBefore(reader, form, stockedMix, iuPerMg) {
 
 function doubtAboutAdding(form, mix, addedMl) {
   const capacityMl = exact(form.capacityMl ?? USUAL_VIAL_CAPACITY_ML);
-  const open = topUpDoubts({ mix, addedMl, capacityMl }).find(({ code }) => !form.confirmed[code]);
+  const open = [!mix.total && dregsDoubt(mix), ...topUpDoubts({ mix, addedMl, capacityMl })].find(
+    (doubt) => doubt && !form.confirmed[doubt.code],
+  );
   return askedInPlace(open ?? null, form);
 }
 
