@@ -10,6 +10,7 @@ import { CombinedResult } from './components/CombinedResult';
 import { Divider } from '@/components/ui/Divider';
 import { withDoseIn } from './components/DoseFields';
 import { DrawModes } from './components/DrawModes';
+import { LastCombination } from './components/LastCombination';
 import { LogButton } from './components/LogButton';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
@@ -38,6 +39,9 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
     <>
       <Card>
         <DrawModes mode={mode} onMode={onMode} />
+        {draws.every((draw) => draw === BLANK_DRAW) ? (
+          <LastCombination vials={vials} onTake={replace} />
+        ) : null}
         {draws.map((draw, index) => (
           <Fragment key={index}>
             <CombinedDrawFields

@@ -33,6 +33,8 @@ export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
   const afterSaving = (peptideId) => (editing.id ? setEditing(null) : pick(peptideId));
 
   function afterRemoving() {
+    // The sheet would cover the toast that offers Undo.
+    setOpen(false);
     setEditing(null);
     if (editing.id === value) onChange(null);
   }

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { button, radio, shown, textbox } from './controls';
+import { pickPeptide } from './peptides';
 
 export const press = (page, name) => button(page, name).click();
 export const choose = (page, name) => radio(page, name).click();
@@ -39,4 +40,13 @@ export async function typeBlend(page) {
   await type(page, { 'Part 1 name': 'Alpha', 'Part 2 name': 'Beta', 'Part 3 name': 'Gamma' });
   await choose(page, 'Beta');
   await type(page, { Diluent: '3', Dose: '500' });
+}
+
+/** Saves the calculator's mix as a new vial, with these texts typed into the sheet. */
+export async function saveAsNewVial(page, peptide, texts = {}) {
+  await press(page, 'Save to vial');
+  await pickPeptide(page, peptide);
+  await type(page, texts);
+  await press(page, 'Save vial');
+  await expect(shown(page, 'linked-vial')).toContainText(peptide);
 }

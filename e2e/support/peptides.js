@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import { button, textbox } from './controls';
 
-export async function pickPeptide(page, name) {
-  await page.getByRole('button', { name: /^Peptide:/ }).click();
+/** `field` matches the name of the picker, where a form has several. */
+export async function pickPeptide(page, name, field = /^Peptide:/) {
+  await page.getByRole('button', { name: field }).first().click();
   await textbox(page, 'Search peptides').fill(name);
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
   await expect(button(page, `Peptide: ${name}`)).toBeVisible();

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { saveDose } from '@/src/store/actions/doses';
 import { addVials } from '@/src/store/actions/vials';
 import { openTracker, questionIn } from '@/test/tracker';
+import { reviewInjection } from '../doses/review';
 import { convert } from '../draw/amounts';
 import { labelValues, readLabel } from '../draw/label';
 import { syringeById } from '../draw/syringes';
@@ -151,8 +152,10 @@ describe('a swap of mg and mcg in any one field is told, and the right entry pas
     const { value, unit } = readNumber(dose, FIELDS.dose);
     const [{ id: vialId }] = tracker.state.vials.all();
     const amount = toExactText(value);
-    if (tracker.review(`${amount} ${unit}`, { vialId }).warnings.length) return 'dose';
     const log = { peptideId, vialId, amount, unit, part: null, siteId: 'thigh-L' };
+    const { now } = tracker.clock;
+    if (reviewInjection(tracker.state, { doses: [log], takenAt: now }, now).warnings.length)
+      return 'dose';
     return (await questionIn(tracker.run(saveDose, log))) ? 'dose' : null;
   }
 

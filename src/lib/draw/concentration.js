@@ -34,5 +34,3 @@ export function writeStrength(mix) {
   const unit = concentrationUnit(mix);
   return writerFor(mix)(convert(mix.concentration, mix.unit, unit), `${unit}/mL`);
 }
-
-export const writeConcentration = (concentration, unit) => writeStrength({ concentration, unit });

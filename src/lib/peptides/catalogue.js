@@ -22,5 +22,3 @@ export function findPeptides(state, query) {
   ];
   return search(choices, query, ['name', 'aliases']);
 }
-
-export { lacksPart } from './blends';
