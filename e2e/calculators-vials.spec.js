@@ -230,7 +230,7 @@ test('a mix typed afresh keeps the dead space of the vial that it is saved to', 
 }) => {
   await addVial(page);
   await vialMenu(page, 'Edit');
-  await press(page, /^More\s+low/);
+  await press(page, /^More\s+expiry/);
   await type(page, { 'Dead space': '0.05' });
   await press(page, 'Save vial');
   await expect(toast(page)).toContainText('Vial saved');

@@ -126,7 +126,7 @@ test.describe('reconstitution', () => {
     await press(page, 'Add another dose');
     await press(page, 'Add another dose');
     await type(page, { 'Dose 2': '5', 'Dose 3': '7.5' });
-    await unitChoice(page, 'dose', 'mg').click();
+    await unitChoice(page, 'dose', 'mg').first().click();
     await expect(unitChoice(page, 'dose 3', 'mg')).toBeChecked();
     const first = page.getByTestId('diluent-option').first();
     await expect(first).toContainText(/^1.2 mL.*30 units/);

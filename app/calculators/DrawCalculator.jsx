@@ -30,7 +30,7 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
     <>
       <Card>
         <DrawModes mode={mode} onMode={onMode} />
-        <LinkedVial saved={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
+        <LinkedVial stocked={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
         {isBackwards ? (
           <DrawField field={FIELDS.draw} value={form.draw} onChange={(draw) => change({ draw })} />
         ) : (

@@ -67,7 +67,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
     <>
       <Card style={styles.fields}>
         <LinkedVial
-          saved={stocked}
+          stocked={stocked}
           form={form}
           blankForm={BLANK_RECONSTITUTION}
           replace={replace}

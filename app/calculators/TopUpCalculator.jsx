@@ -42,7 +42,7 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
           </Text>
           <Button title="Mix a new one" kind="quiet" onPress={() => onMode('mix')} />
         </Row>
-        <LinkedVial saved={stocked} form={form} blankForm={BLANK_TOP_UP} replace={replace} />
+        <LinkedVial stocked={stocked} form={form} blankForm={BLANK_TOP_UP} replace={replace} />
         {stocked ? null : (
           <>
             <AmountField

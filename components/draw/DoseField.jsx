@@ -7,7 +7,7 @@ import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
 
 const describeSaving = (dose) =>
-  `Saved as ${writeGivenDose(dose)}. A vial of another strength changes the draw, never the dose.`;
+  `Saved as ${writeGivenDose(dose)}, whatever a later vial’s strength.`;
 
 /** A dose as an amount, or in units or mL of what this `syringe` draws from this `mix`. */
 export function DoseField({

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -10,15 +10,19 @@ import { writeDerived, writeTyped } from '@/src/lib/numbers/write';
 import { IuNote } from './IuNote';
 import { SyringePicker } from './SyringePicker';
 
-/** A plan's draw in brief, or nothing where it has no volume. `onSyringe(id)` offers a change. */
+/**
+ * A plan's draw in brief, or nothing where it has no volume. `onSyringe(id)` offers a change. The
+ * marks around it are given only where the nearest is far off, so that an ordinary dose stays quiet.
+ */
 export function DrawPreview({ plan, onSyringe }) {
   if (!plan?.volumeMl) return null;
-  const { dose, mix, syringe, volumeMl } = plan;
+  const { dose, mix, syringe, volumeMl, warnings } = plan;
   const write = dose.derived ? writeTyped : writeDerived;
   return (
     <Column gap="xs">
-      <Row baseline aria-live="polite">
+      <Row style={styles.figures}>
         <Text
+          aria-live="polite"
           testID={syringe.scale ? 'draw-units' : 'draw-volume'}
           variant="display"
           tone={fits(volumeMl, syringe) ? 'accent' : 'alarm'}
@@ -26,28 +30,30 @@ export function DrawPreview({ plan, onSyringe }) {
         >
           {writeDraw(volumeMl, syringe, write)}
         </Text>
-        <Text variant="caption" tone="muted" style={styles.figure}>
-          <Text testID="draw-dose" variant="strong">
-            {writeGivenDose(dose)}
+        <View style={styles.figure}>
+          <Text aria-live="polite" variant="caption" tone="muted">
+            <Text testID="draw-dose" variant="strong">
+              {writeGivenDose(dose)}
+            </Text>
+            {syringe.scale ? (
+              <>
+                {' · '}
+                <Text testID="draw-volume" variant="caption" tone="muted">
+                  {write(volumeMl, 'mL')}
+                </Text>
+                {onSyringe ? null : `, ${syringe.scale}`}
+              </>
+            ) : null}
           </Text>
-          {syringe.scale ? (
-            <>
-              {' · '}
-              <Text testID="draw-volume" variant="caption" tone="muted">
-                {write(volumeMl, 'mL')}
-              </Text>
-              {`, ${syringe.scale}`}
-            </>
+          {onSyringe ? (
+            <View style={styles.picker}>
+              <SyringePicker value={syringe.id} onChange={onSyringe} />
+            </View>
           ) : null}
-        </Text>
+        </View>
       </Row>
       <SyringeDrawing syringe={syringe} levelsMl={[volumeMl]} />
-      {onSyringe ? (
-        <Row style={styles.picker}>
-          <SyringePicker value={syringe.id} onChange={onSyringe} />
-        </Row>
-      ) : null}
-      {plan.marks.length ? (
+      {warnings.some(({ code }) => code === 'off-mark') ? (
         <Text testID="nearest-marks" variant="caption" tone="muted">
           {describeMarks(plan)}
         </Text>
@@ -58,6 +64,7 @@ export function DrawPreview({ plan, onSyringe }) {
 }
 
 const styles = StyleSheet.create({
+  figures: { columnGap: space.md, rowGap: 0 },
   figure: { maxWidth: '100%' },
   // The picker's touch target is taller than its pill, and need not push the form down.
   picker: { marginVertical: -space.sm },

@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-
-const ALARMING = ['unit-slip', 'over-vial'];
+import { warningTone } from '@/src/lib/draw/warnings';
 
 /** `onFix({unit})` is called when the user takes an offered change of the dose's unit. */
 export function DrawWarnings({ warnings, onFix }) {
@@ -10,7 +9,7 @@ export function DrawWarnings({ warnings, onFix }) {
       key={code}
       testID={`warning-${code}`}
       aria-live="polite"
-      tone={ALARMING.includes(code) ? 'alarm' : 'caution'}
+      tone={warningTone(code)}
       text={message}
     >
       {onFix && fix ? <Button title={fix.label} onPress={() => onFix(fix)} /> : null}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 
@@ -10,8 +11,11 @@ export function AboutPeptide({ peptide }) {
         title={`About ${peptide.name}`}
         icon="book-outline"
         kind="quiet"
+        style={styles.link}
         onPress={() => navigation.navigate('LibraryEntry', { entryId: peptide.libraryEntryId })}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { maxWidth: '100%' } });

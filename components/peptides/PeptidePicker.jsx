@@ -10,11 +10,11 @@ import { PeptideSearch } from './PeptideSearch';
 /**
  * Picks one of the user's peptides, a bundled one or a new custom one. `value` is its id, and
  * `dosePart` the part of it that the form's dose is of, if any. `onChange` is given null if the user
- * removes the custom peptide that was chosen.
+ * removes the custom peptide that was chosen. A `bare` picker shows no label above it.
  */
-export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
+export function PeptidePicker({ value, onChange, error, withAbout, dosePart, startsOpen, bare }) {
   const peptide = useData((state) => state.peptides.get(value));
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(Boolean(startsOpen));
   const [editing, setEditing] = useState(null);
   const editor = useRef(null);
 
@@ -40,7 +40,7 @@ export function PeptidePicker({ value, onChange, error, withAbout, dosePart }) {
   }
 
   return (
-    <Field label="Peptide" error={error}>
+    <Field label={bare ? null : 'Peptide'} error={error}>
       <PickerBox
         label="Peptide"
         text={peptide?.name}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
@@ -10,6 +10,7 @@ import { replaceAt } from '@/src/lib/lists';
 import { Divider } from '@/components/ui/Divider';
 
 export const BlendFields = memo(function BlendFields({ parts, change }) {
+  const isLarge = useWindowDimensions().fontScale > 1;
   const changePart = (index, changes) =>
     change({ parts: replaceAt(parts, index, { ...parts[index], ...changes }) });
 
@@ -17,7 +18,7 @@ export const BlendFields = memo(function BlendFields({ parts, change }) {
     <>
       {parts.map((part, index) => (
         <Row key={index} style={styles.part}>
-          <Column style={styles.name}>
+          <Column style={[styles.name, isLarge && styles.whole]}>
             <TextField
               label={`Part ${index + 1} name`}
               placeholder="Optional"
@@ -26,7 +27,7 @@ export const BlendFields = memo(function BlendFields({ parts, change }) {
               onChange={(name) => changePart(index, { name })}
             />
           </Column>
-          <Column style={styles.amount}>
+          <Column style={[styles.amount, isLarge && styles.whole]}>
             <AmountField
               field={partField(index)}
               usualUnit="mg"
@@ -63,4 +64,6 @@ const styles = StyleSheet.create({
   part: { alignItems: 'flex-start' },
   name: { flexGrow: 1, flexBasis: 84 },
   amount: { flexGrow: 1, flexBasis: 196 },
+  // Large text leaves no room for a name beside an amount.
+  whole: { flexBasis: '100%' },
 });

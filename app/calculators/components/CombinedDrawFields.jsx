@@ -46,7 +46,7 @@ export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
           />
         ) : null}
       </Row>
-      <LinkedVial saved={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
+      <LinkedVial stocked={stocked} form={form} blankForm={BLANK_DRAW} replace={replace} />
       <DoseFields
         label={fields.doseOrDraw.label}
         form={form}

@@ -80,3 +80,7 @@ export function warningsFor(draw) {
     return warning ? [{ code, ...warning }] : [];
   });
 }
+
+/** The status tone of a warning with this code. */
+export const warningTone = (code) =>
+  ['unit-slip', 'over-vial'].includes(code) ? 'alarm' : 'caution';
