@@ -1,6 +1,12 @@
 import { exact, roundToSignificant, toExactText } from '../numbers/exact';
 import { SEVERITIES } from '../wellness/fields';
 
+const LONGEST_QUOTE = 40;
+
+/** A cell as a message shows it. */
+export const quoted = (text) =>
+  `“${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}”`;
+
 /* How our own files spell what a plain cell cannot hold. Each writer is beside its reader. */
 
 export const WHOLE_BLEND = 'the whole blend';

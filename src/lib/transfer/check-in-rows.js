@@ -3,8 +3,7 @@ import { toExactText } from '../numbers/exact';
 import { refuseIf } from '../refusal';
 import { RATINGS, SCORES, SLEEP, WEIGHT } from '../wellness/fields';
 import { toKg } from '../wellness/weight';
-import { readSymptomsCell } from './cells';
-import { quoted } from './row-reader';
+import { quoted, readSymptomsCell } from './cells';
 
 const WEIGHT_UNIT = { code: 'weight-unit', title: 'What unit are the weights in?' };
 

@@ -94,6 +94,7 @@ export const ROLES = {
 /** A heading as its plain `words`, and the `unit` that it ends with, if any. */
 export function readHeading(heading) {
   const words = heading
+    .normalize('NFKC')
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
     .toLowerCase()
     .split(/[\s_\-–.,:?*()[\]]+/)

@@ -5,10 +5,9 @@ import { unitNamed } from '../numbers/unit-names';
 import { writeTyped } from '../numbers/write';
 import { indexOfPart, isSameBlend, sameName } from '../peptides/blends';
 import { refuseIf } from '../refusal';
-import { exactAmount, readPartsCell, WHOLE_BLEND } from './cells';
+import { exactAmount, quoted, readPartsCell, WHOLE_BLEND } from './cells';
 import { yesOrNo } from './columns';
 import { knownPeptides, newPeptide, peptideFinder } from './peptide-names';
-import { quoted } from './row-reader';
 import { siteNamed } from './site-names';
 
 export const LEAVE_OUT = 'leave-out';

@@ -1,4 +1,4 @@
-import { dayOf, instantOf, isDay, isTime, MINUTE } from '../time/days';
+import { DAY, dayOf, instantOf, isDay, isTime, MINUTE } from '../time/days';
 import { tidyTime } from '../time/typed';
 
 /* Dates and times as other apps and spreadsheets spell them. */
@@ -55,6 +55,16 @@ export function splitDate(cell) {
   return date && { ...date, clock };
 }
 
+// A spreadsheet counts days from 30 December 1899.
+const SERIAL_OF_1970 = 25_569;
+
+/** A date that a spreadsheet saved as a bare count of days, spelt out. Any other cell stays. */
+export function spellSerial(cell) {
+  if (!/^4\d{4}([.,]\d+)?$/.test(cell)) return cell;
+  const seconds = Math.round(((cell.replace(',', '.') - SERIAL_OF_1970) * DAY) / 1000);
+  return new Date(seconds * 1000).toISOString().slice(0, 19);
+}
+
 export const dayIn = (date, order) => dayFrom(date.parts, date.order ?? order);
 
 function orderInHeading(heading) {
@@ -66,8 +76,8 @@ function orderInHeading(heading) {
  * The orders that a column's dates of three bare numbers may be in. An order is ruled out only
  * where another reads every date that it does, and more.
  */
-export function possibleOrders(cells, heading) {
-  const dates = [...new Set(cells)].map(splitDate).filter((date) => date && !date.order);
+export function possibleOrders(allDates, heading) {
+  const dates = allDates.filter(({ order }) => !order);
   const variety = (place) => new Set(dates.map(({ parts }) => parts[place])).size;
   const mayLeadWithYear =
     dates.every(({ parts }) => parts[2].length <= 2) && variety(0) < variety(2);

@@ -30,7 +30,9 @@ test.each([
   [['04/04/2026'], 'Date', ['dayFirst']],
   [['26-10-05', '26-10-12'], 'Date', ['dayFirst', 'yearFirst']],
 ])('%j under %s may be %j', (cells, heading, expected) => {
-  expect(possibleOrders(cells, heading).orders.map(({ value }) => value)).toEqual(expected);
+  expect(possibleOrders(cells.map(splitDate), heading).orders.map(({ value }) => value)).toEqual(
+    expected,
+  );
 });
 
 test.each([

@@ -2,17 +2,12 @@ import { toExactText } from '../numbers/exact';
 import { readNumber } from '../numbers/read';
 import { unitNamed } from '../numbers/unit-names';
 import { Refusal, refuseIf } from '../refusal';
-import { dayOf } from '../time/days';
-import { writeFullDay } from '../time/write';
 import { listOf } from '../words';
-import { dayIn, momentOf, offsetIn, possibleOrders, readClock, splitDate } from './moments';
+import { quoted } from './cells';
+import { momentReader } from './row-moments';
 import { isEmpty } from './sheet';
 
 const UNSTATED = 'unstated';
-const LONGEST_QUOTE = 40;
-
-export const quoted = (text) =>
-  `“${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}”`;
 
 /**
  * Reads the cells of a sheet's rows. A `row` here is its cells by role. What cannot be read throws
@@ -22,8 +17,6 @@ export const quoted = (text) =>
 export function rowReader({ sheet, match, answers, now }) {
   const questions = new Map();
   const columnOf = (role) => sheet.columns[match[role]];
-  const dateCells = sheet.rows.map(({ cells }) => cells[match.date] ?? '');
-  const { orders, example } = possibleOrders(dateCells, columnOf('date').heading);
 
   /** A question is {code, title, choices}. One with no choices asks for a peptide. */
   function need(question) {
@@ -35,45 +28,10 @@ export function rowReader({ sheet, match, answers, now }) {
     return answer ?? question.choices?.[0].value;
   }
 
-  const orderQuestion = example && {
-    code: 'date-order',
-    title: `Which date is ${example.parts.join('/')}?`,
-    choices: orders.map(({ value, label }) => {
-      const day = dayIn(example, value);
-      return { value, label: day ? `${label}: ${writeFullDay(day)}` : label };
-    }),
-  };
-
   const text = (row, role) => (isEmpty(row[role] ?? '') ? '' : row[role].trim());
 
-  function clockOf(row, date) {
-    const cell = text(row, 'time');
-    const stated = cell ? (splitDate(cell)?.clock ?? cell) : '';
-    // A date column with a zone is the whole moment, and one without may end in a mere 00:00.
-    const source = !stated || offsetIn(date.clock) !== null ? date.clock : stated;
-    if (!source) return null;
-    const clock = readClock(source);
-    refuseIf(!clock, `${quoted(source)} is not a time of day.`);
-    const isInUtc = ['date', 'time'].some((role) => /\butc\b/.test(columnOf(role)?.words));
-    return {
-      ...clock,
-      offset: clock.offset ?? offsetIn(text(row, 'offset')) ?? (isInUtc ? 0 : null),
-    };
-  }
-
-  /** The row's {day, at, written}. `at` is null with no time, and `written` holds in any zone. */
-  function moment(row) {
-    const cell = text(row, 'date');
-    refuseIf(!cell, `${quoted(columnOf('date').heading)} is blank.`);
-    const date = splitDate(cell);
-    const order = date && (date.order ?? (orderQuestion ? need(orderQuestion) : orders[0].value));
-    const day = date && dayIn(date, order);
-    refuseIf(!day, `${quoted(cell)} is not a date with a day, month and year.`);
-    const clock = clockOf(row, date);
-    const when = clock ? momentOf(day, clock) : { day, at: null };
-    refuseIf(when.at > now || when.day > dayOf(now), `${quoted(cell)} is in the future.`);
-    return { ...when, written: `${day}T${clock?.time ?? '00:00'}:00Z` };
-  }
+  const dateCells = sheet.rows.map(({ cells }) => cells[match.date]?.trim() ?? '');
+  const moment = momentReader({ columnOf, need, text }, { dateCells, now });
 
   function settled(cell, unit, field) {
     const reading = readNumber({ text: cell, unit }, field);

@@ -106,6 +106,17 @@ describe('other apps’ layouts', () => {
   });
 });
 
+test.each([
+  ['46027', '', '08:00'],
+  ['46027.8125', '', '19:30'],
+  ['2026-01-05T00:00:00Z', '', '08:00'],
+  ['2026-01-05 00:00:00', '7:30 pm', '19:30'],
+])('the date %s beside the time %j is 5 January at %s', async (date, time, expected) => {
+  setTimeZone('America/Denver');
+  await importText(tracker, lines('Date,Time,Peptide,Dose（mg）', `${date},${time},KPV,1`));
+  expect(doseLines(tracker)).toEqual([`2026-01-05 ${expected} KPV 1 mg`]);
+});
+
 describe('what the file cannot tell', () => {
   const BARE = lines(
     'date,time,dosage,weight',
