@@ -18,12 +18,21 @@ const MARKER_WIDTH = { least: 2, most: 7 };
 const MAX_DOTS = 31;
 const DOT_RADIUS = 3;
 
-const LANE_HEIGHT = 42;
+const LANE_HEIGHT = 50;
 const BAR_STEP = 7;
+const NAME_ABOVE_FLOOR = 30;
 
 const leftMargin = (characters) => characters * CHARACTER_WIDTH + LABEL_GAP;
 
-const markWidth = (x) => Math.min(Math.max(x(DAY) - x(0), MARKER_WIDTH.least), MARKER_WIDTH.most);
+/** The room between the two closest of these instants, and the `width` that their marks get. */
+function roomFor(instants, x) {
+  let gap = Infinity;
+  for (let index = 1; index < instants.length; index++) {
+    gap = Math.min(gap, instants[index] - instants[index - 1]);
+  }
+  const room = (gap / DAY) * (x(DAY) - x(0));
+  return { room, width: Math.min(Math.max(room, MARKER_WIDTH.least), MARKER_WIDTH.most) };
+}
 
 function dateLabels(period, x) {
   const room = Math.max(2, Math.floor((x(period.to) - x(period.from)) / DATE_LABEL_WIDTH));
@@ -39,11 +48,10 @@ function valueDomain(points, fromZero) {
 const dot = (x, y, r = DOT_RADIUS) =>
   `M${x - r},${y}a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0`;
 
-/** Triangles a day wide where that can be seen. One stands for those that it would overlap. */
+/** Triangles as wide as there is room for. One stands for those that it would overlap. */
 function markerPath(markers, x, top) {
-  const dayWidth = x(DAY) - x(0);
-  const width = markWidth(x);
-  const spacing = dayWidth < MARKER_WIDTH.least ? 2 * width : 0;
+  const { room, width } = roomFor(markers, x);
+  const spacing = room < MARKER_WIDTH.least ? 2 * width : 0;
   let path = '';
   let last = -Infinity;
   for (const centre of markers.map(x)) {
@@ -78,7 +86,8 @@ export function layOut({ points, markers, period, domain, fromZero, width, heigh
 
 /** Bars as tall as their severity. Of those that would overlap, the worst stands for all. */
 function barPath(points, x, floor) {
-  const width = markWidth(x);
+  const instants = points.map(({ at }) => at);
+  const { width } = roomFor(instants, x);
   const bars = [];
   for (const { at, value } of points) {
     const last = bars.at(-1);
@@ -96,7 +105,11 @@ export function layOutLanes({ lanes, markers, period, width }) {
   const x = scaleLinear([period.from, period.to], [left, right]);
   const floors = lanes.map((lane, index) => (index + 1) * LANE_HEIGHT);
   return {
-    names: lanes.map(({ name }, index) => ({ x: 0, y: index * LANE_HEIGHT + 12, text: name })),
+    names: lanes.map(({ name }, index) => ({
+      x: 0,
+      y: floors[index] - NAME_ABOVE_FLOOR,
+      text: name,
+    })),
     bars: lanes.map(({ points }, index) => barPath(points, x, floors[index])).join(''),
     markers: markerPath(markers, x, floors.at(-1) + 6),
     grid: floors.map((floor) => `M${left},${floor}H${right}`).join(''),

@@ -26,7 +26,7 @@ export const Additions = memo(function Additions({ plan, settings }) {
     {
       name: 'days',
       items: checkIns,
-      renderItem: rowOf((checkIn) => checkInLine(checkIn, settings.weightUnit)),
+      renderItem: rowOf(checkInLine),
     },
   ].filter(({ items }) => items.length);
   return (

@@ -1,8 +1,8 @@
 import { OpenRow } from '@/components/ui/OpenRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Select } from '@/components/ui/Select';
+import { quoted } from '@/src/lib/transfer/cells';
 import { columnsLeftOut, roleOfColumn, ROLES, withRole } from '@/src/lib/transfer/columns';
-import { quoted } from '@/src/lib/transfer/row-reader';
 
 /** Says which columns are left out, and opens to let the user say what each one holds. */
 export function ColumnMatch({ sheet, match, forceOpen, onChange }) {

@@ -16,9 +16,17 @@ function textOf(value) {
 export const markup = (strings, ...values) =>
   new Markup(strings.map((piece, index) => piece + textOf(values[index])).join(''));
 
-/** The last column takes the width that the others leave. */
-export const table = (headings, rows) => markup`
+const cellsOf = (row) => row.map((cell) => markup`<td>${cell}</td>`);
+
+const rowOf = (row, note) => markup`
+  <tbody>
+    <tr>${cellsOf(row)}</tr>
+    ${note ? markup`<tr><td class="note" colspan="${row.length}">${note}</td></tr>` : null}
+  </tbody>`;
+
+/** The last column takes the width that the others leave. Each of the `notes` goes under its row. */
+export const table = (headings, rows, notes = []) => markup`
   <table>
     <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
-    <tbody>${rows.map((row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>`)}</tbody>
+    ${rows.map((row, index) => rowOf(row, notes[index]))}
   </table>`;

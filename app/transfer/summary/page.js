@@ -12,7 +12,7 @@ import {
 } from './sections';
 
 const NOTICE =
-  'The person who made this summary recorded everything in it themselves. No clinician has checked it, and it is not medical advice.';
+  'The user recorded everything here themselves. No clinician has checked it, and it is not medical advice.';
 
 // Paper is white whatever the theme, and many printers have only black.
 const STYLE = markup`
@@ -23,10 +23,12 @@ const STYLE = markup`
   p { margin: 3pt 0; overflow-wrap: anywhere; }
   .aside { color: #475569; font-size: 8.5pt; }
   .notice { margin-top: 7pt; padding: 5pt 8pt; border: 1px solid #94a3b8; border-radius: 4pt; font-size: 9pt; }
-  .together, tr { break-inside: avoid; }
+  .together, tbody { break-inside: avoid; }
   table { width: 100%; border-collapse: collapse; font-size: 9pt; }
-  th, td { padding: 2.5pt 16pt 2.5pt 0; border-bottom: 1px solid #cbd5e1; text-align: left; vertical-align: top; white-space: nowrap; }
-  th { color: #475569; border-color: #475569; }
+  th, td { padding: 2.5pt 16pt 2.5pt 0; text-align: left; vertical-align: top; white-space: nowrap; }
+  tbody { border-bottom: 1px solid #cbd5e1; }
+  th { color: #475569; border-bottom: 1px solid #475569; }
+  .note { padding-top: 0; color: #475569; font-style: italic; }
   th:last-child, td:last-child { width: 100%; padding-right: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
   .name { display: block; width: max-content; max-width: 32mm; white-space: normal; overflow-wrap: anywhere; }
   svg { display: block; width: 100%; margin-top: 4pt; fill: #475569; font-size: 11px; }

@@ -115,10 +115,10 @@ export function eventsSection({ events }) {
     log && nameCell(writeDose(log, peptide)),
     siteById(log?.siteId)?.label,
     OUTCOMES[outcome],
-    log?.note,
   ]);
+  const notes = events.map(({ log }) => log?.note);
   return section(
     'Every dose',
-    table(['When', 'Peptide', 'Amount', 'Site', 'Reminder', 'Note'], rows),
+    table(['When', 'Peptide', 'Amount', 'Site', 'Reminder'], rows, notes),
   );
 }

@@ -1,9 +1,10 @@
 import { writeNamedDose } from '../draw/describe-dose';
 import { writeTyped } from '../numbers/write';
 import { siteById } from '../sites/rotation';
-import { dayOf } from '../time/days';
-import { writeFullDay, writeTime, writeTimeAt } from '../time/write';
+import { dayOf, instantOf } from '../time/days';
+import { writeDay, writeFullDay, writeTime, writeTimeAt } from '../time/write';
 import { describeEntry } from '../wellness/describe';
+import { unitTypedIn } from '../wellness/weight';
 import { factLine, listOf } from '../words';
 
 /* What an import's preview says. */
@@ -27,8 +28,11 @@ export function writeAdditions({ doses, checkIns }) {
   return listOf(counts.filter(Boolean)) ?? null;
 }
 
+/** "7 Sep to 14 Sep 2026". */
 export const writeSpan = (first, last) =>
-  first === last ? writeFullDay(first) : `${writeFullDay(first)} to ${writeFullDay(last)}`;
+  first === last
+    ? writeFullDay(first)
+    : `${writeDay(first, instantOf(last))} to ${writeFullDay(last)}`;
 
 /** A line for each peptide among doses that are in order. */
 export function describePeptides(doses) {
@@ -55,9 +59,13 @@ export const doseLine = (dose) => ({
     .join('\n'),
 });
 
-export const checkInLine = ({ date, fields }, weightUnit) => ({
+/** A weight is shown as the file has it, so that the two can be compared. */
+export const checkInLine = ({ date, fields }) => ({
   title: writeFullDay(date),
-  detail: describeEntry({ symptoms: [], ...fields }, weightUnit),
+  detail: describeEntry(
+    { symptoms: [], ...fields },
+    fields.weightKg && unitTypedIn(fields.weightKg),
+  ),
 });
 
 /** What the user might otherwise wonder about, as sentences. */

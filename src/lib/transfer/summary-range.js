@@ -6,7 +6,7 @@ export const SUMMARY_RANGES = [
   rangeById('month'),
   rangeById('quarter'),
   { value: 'year', label: '1 year', days: 365 },
-  rangeById('all'),
+  { ...rangeById('all'), label: 'All' },
 ];
 
 function problemOf(day, latest, tooLate) {

@@ -5,11 +5,15 @@ const KG_PER = { kg: '1', lb: '0.45359237' };
 
 export const toKg = (weight, unit) => exact(weight).mul(exact(KG_PER[unit]));
 
+const inUnit = (weightKg, unit) => exact(weightKg).div(exact(KG_PER[unit]));
+
+/** The unit that a saved weight was given in. */
+export const unitTypedIn = (weightKg) => (toDecimal(inUnit(weightKg, 'lb')) === null ? 'kg' : 'lb');
+
 /** A saved weight in `unit`: as typed if it was typed in that unit, otherwise to one place. */
 export function fromKg(weightKg, unit) {
-  const inUnit = (name) => exact(weightKg).div(exact(KG_PER[name]));
-  const typedIn = toDecimal(inUnit('lb')) === null ? 'kg' : 'lb';
-  return unit === typedIn ? inUnit(unit) : inUnit(unit).round(1);
+  const weight = inUnit(weightKg, unit);
+  return unit === unitTypedIn(weightKg) ? weight : weight.round(1);
 }
 
 /** For drawing, where speed over years of entries matters more than the last digit. */
