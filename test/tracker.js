@@ -27,7 +27,6 @@ export const questionIn = (save) =>
   );
 
 const agreedFor = ({ peptideId }) => ({
-  repeat: true,
   [`too-soon:${peptideId}`]: true,
   'unlike-last': true,
   'iu-or-units': 'iu',

@@ -1,5 +1,6 @@
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { TelemetryToggles } from '@/components/TelemetryToggles';
+import { SpreadsheetCard } from '@/components/transfer/SpreadsheetCard';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
@@ -45,6 +46,7 @@ export function SettingsScreen() {
         </Field>
       </Card>
       <DataCard />
+      <SpreadsheetCard />
       <Card title="Privacy">
         <TelemetryToggles values={settings} onChange={change} />
       </Card>

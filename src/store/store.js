@@ -91,7 +91,7 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
   }
 
   async function repair() {
-    const { before, plan } = planRepair(await dump());
+    const { before, plan } = planRepair(await dump(), clock());
     if (!(await write(before, plan))) await repair();
   }
 

@@ -14,6 +14,14 @@ import { pageKeysOf } from './disk/root';
 const mockIds = { next: 0 };
 jest.mock('./ids', () => ({ newId: () => `id${mockIds.next++}` }));
 
+let origin, furniture, firstId;
+
+beforeAll(async () => {
+  origin = await openTracker();
+  furniture = await furnish(origin);
+  firstId = mockIds.next;
+});
+
 const fromThenOn = (write, failing) => write >= failing;
 const onlyThat = (write, failing) => write === failing;
 
@@ -24,10 +32,6 @@ describe.each([
   ['an iPhone’s disk refuses only', iosStorage, onlyThat],
 ])('when %s any one write', (_, storageOf, fails) => {
   test.each(Object.keys(EVERY_ACTION))('“%s” is all there or not at all', async (name) => {
-    const origin = await openTracker();
-    const furniture = await furnish(origin);
-    const firstId = mockIds.next;
-
     async function attempt(failing) {
       mockIds.next = firstId;
       let writes = 0;
@@ -75,13 +79,13 @@ test('a root that an iPhone could not write is not taken for saved, though it re
 
 describe('with a browser’s storage full to the last character', () => {
   async function fullTracker({ note = '', doses = 10 } = {}) {
-    const origin = await openTracker();
-    const vialId = await origin.vial('50 mg', { opening: { reconstitutedAt: '2026-09-01' } });
+    const user = await openTracker();
+    const vialId = await user.vial('50 mg', { opening: { reconstitutedAt: '2026-09-01' } });
     const logs = [];
     for (let ago = 40; ago < 40 + doses; ago++) {
-      logs.push((await origin.log('1 mg', { vialId, note, takenAt: START - ago * DAY })).log);
+      logs.push((await user.log('1 mg', { vialId, note, takenAt: START - ago * DAY })).log);
     }
-    const values = origin.storage.onDisk();
+    const values = user.storage.onDisk();
     const quota = [...values].flat().join('').length;
     return {
       vialId,

@@ -78,7 +78,7 @@ export class Table {
   /** Takes out the `remove` records and puts in the `add` ones, whose gaps take their defaults. */
   change({ remove = [], add = [] }) {
     if (!remove.length && !add.length) return this;
-    const { orderBy, pageOf, pick } = this.schema;
+    const { orderBy, pageOf, pick, columns } = this.schema;
     const touched = new Map();
     const recordsBeside = (record) => {
       const name = pageOf(record[orderBy], record);
@@ -88,6 +88,11 @@ export class Table {
     // Emptied, not deleted, so that a replaced record keeps its place among equals.
     for (const record of remove) recordsBeside(record).set(record.id, null);
     for (const partial of add) {
+      for (const key in partial) {
+        // Dropping the value instead would lose a forgotten field without a word.
+        if (!(key in columns))
+          throw new Error(`The field “${key}” is not declared for this table.`);
+      }
       const record = pick(partial);
       recordsBeside(record).set(record.id, record);
     }

@@ -1,6 +1,7 @@
 import { layOut, parseKey, ROOT_KEY } from '../disk/keys';
 import { planCommit } from '../disk/snapshot';
 import { byTable, FORMAT_VERSION } from '../schema';
+import { withRemindersRebuilt } from './reminders';
 import { salvage } from './salvage';
 
 const entryOf = ({ entry: [revision, pieces], page }) => [
@@ -15,8 +16,8 @@ const entryOf = ({ entry: [revision, pieces], page }) => [
  * The commit that carries on with what `salvage` can read. Whole pages stay where they are, and so
  * do damaged ones: the new root lists those as set aside, which keeps them from being swept up.
  */
-export function planRepair(values) {
-  const { state, stored, root, pages } = salvage(values);
+export function planRepair(values, now) {
+  const { state, stored, losses, root, pages } = salvage(values);
   const rootText = values[ROOT_KEY] ?? null;
   const pageKeys = Object.keys(values).filter(parseKey);
   const revision = Math.max(root?.revision ?? 0, ...pageKeys.map((key) => parseKey(key).revision));
@@ -38,6 +39,6 @@ export function planRepair(values) {
     rootText,
     root: { version: FORMAT_VERSION, revision, tables, setAside },
   };
-  const { after, writes } = planCommit(before, state);
+  const { after, writes } = planCommit(before, withRemindersRebuilt(state, losses, now));
   return { before, plan: { after, writes: [...rootCopy, ...writes] } };
 }
