@@ -10,7 +10,17 @@ import {
   textbox,
   toast,
 } from './support';
-import { choose, expectFigures, openMore, press, saveAsNewVial, type } from './support/calculators';
+import {
+  choose,
+  expectFigures,
+  openMore,
+  press,
+  saveAsNewVial,
+  type,
+  typeBlend,
+} from './support/calculators';
+
+const CARD_MARGIN = 16;
 
 test.beforeEach(({ page }) => onboard(page, '/calculators/reconstitution'));
 
@@ -142,4 +152,34 @@ test.describe('a form’s peptide picker', () => {
       await expect(button(page, 'Edit Typo')).toBeVisible();
     });
   }
+});
+
+// A browser's zoom is its large text: 390 wide at 200% lays out as 195.
+test.describe('in large text', () => {
+  test.use({ viewport: { width: 195, height: 844 } });
+
+  async function expectWhole(locator) {
+    for (const each of await locator.all()) {
+      const { x, width } = await each.boundingBox();
+      expect(x + width).toBeLessThanOrEqual(195 - CARD_MARGIN);
+    }
+  }
+
+  test('a blend’s parts wrap', async ({ page }) => {
+    await typeBlend(page);
+    await expectFigures(page, { 'draw-units': '15 units' });
+    await expectWhole(page.getByRole('textbox', { name: /^Part/ }));
+    await expectWhole(page.getByRole('radiogroup', { name: /^Unit of part/ }));
+    await expectWhole(shown(page, 'blend-delivery').getByText(/mc?g$/));
+  });
+
+  test('the link to a peptide with a long name wraps', async ({ page }) => {
+    await page.goto('/edit-protocol');
+    await press(page, /^Peptide:/);
+    await type(page, { 'Search peptides': 'Exenatide' });
+    await press(page, /^Exenatide \(immediate/);
+    const about = page.getByRole('button', { name: /^About Exenatide/ });
+    await expect(about).toBeVisible();
+    await expectWhole(about);
+  });
 });

@@ -118,7 +118,7 @@ test('a top-up can be undone, is told from the first mix, and can be removed lat
   await page.goto('/inventory');
   await vialMenu(page, 'Edit');
   await expect(words(page, 'topped up with 2 mL, and is now 1,250 mcg/mL')).toBeVisible();
-  await expect(words(page, 'Before the top-up: 2,500 mcg/mL')).toBeVisible();
+  await expect(textbox(page, 'Diluent')).toHaveValue('2');
 
   await page.goto('/inventory');
   await vialMenu(page, 'History');
@@ -220,7 +220,7 @@ test('choosing a protocol keeps a calculated dose, even one that another protoco
   await press(page, 'Draw');
   await type(page, { Dose: '500' });
   await press(page, 'Log this dose');
-  await press(page, /^Protocol:/);
+  await press(page, /^Protocol/);
   await choose(page, /^Low/);
   await expect(shown(page, 'draw-units')).toHaveText('20 units');
 });

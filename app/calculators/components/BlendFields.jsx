@@ -63,7 +63,7 @@ export const BlendFields = memo(function BlendFields({ parts, change }) {
 const styles = StyleSheet.create({
   part: { alignItems: 'flex-start' },
   name: { flexGrow: 1, flexBasis: 84 },
-  amount: { flexGrow: 1, flexBasis: 196 },
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: 196 },
   // Large text leaves no room for a name beside an amount.
   whole: { flexBasis: '100%' },
 });

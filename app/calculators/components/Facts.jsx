@@ -29,7 +29,7 @@ export function BlendDelivery({ plan }) {
         This draw delivers
       </Text>
       {blendLines(plan).map(({ name, figure }, index) => (
-        <Row key={index} spread nowrap>
+        <Row key={index} spread>
           <Text grow>{name}</Text>
           <Text variant="strong">{figure}</Text>
         </Row>

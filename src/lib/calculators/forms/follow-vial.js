@@ -23,7 +23,10 @@ const noteGone = (form, { peptide }) => ({
 function refill(form, before, after, { blankForm, fill, mixFields, keepsMix }) {
   if (after.vial.peptideId !== before.vial.peptideId) return fill(after, form);
   const [was, now] = [before, after].map((stocked) => fill({ ...stocked, usual: null }, blankForm));
-  const changed = Object.keys(now).filter((name) => !isSame(was[name], now[name]));
+  // The dose is the user's, and no change to the vial may touch it.
+  const changed = Object.keys(now).filter(
+    (name) => name !== 'dose' && !isSame(was[name], now[name]),
+  );
   const isRemixed =
     after.vial.concentration !== before.vial.concentration ||
     changed.some((name) => mixFields.includes(name));

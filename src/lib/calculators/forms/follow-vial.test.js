@@ -73,6 +73,12 @@ test('a concentration hidden behind a vial does not come back when the vial goes
   expect(solveDoseToDraw(followed, syringe).missing).toEqual(['Concentration']);
 });
 
+test('a typed dose stays when the vial’s strength comes to be stated in mg', () => {
+  const form = typedInto({ ...BLANK_DRAW, vialId: 'v' }, { dose: '300' });
+  const after = stockedVial({ concentration: '5', statedUnit: 'mg' });
+  expect(followDraw(form, before, after).dose).toEqual({ text: '300', unit: 'mcg' });
+});
+
 test('a usual dose goes when the vial turns out to hold another peptide', () => {
   const after = { ...stockedVial({ peptideId: 'other' }), usual: null };
   expect(followDraw(drawFromVial(before, BLANK_DRAW), before, after).dose.text).toBe('');
