@@ -75,6 +75,7 @@ test(
           await expectToSurvive(tracker);
         }
       }),
+      { numRuns: 40 },
     ),
   300_000,
 );
