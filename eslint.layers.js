@@ -124,6 +124,8 @@ const importRules = [
   ...layerRules,
   ...areaRules,
   ...ruleFolderRules,
+  // The one place that loads the app's own modules late.
+  { files: ['app/navigation/deferred.jsx'], rules: { 'no-restricted-syntax': 'off' } },
   // The one place that hands storage to the store.
   { files: ['app/App.jsx'], rules: restrictImports([OUTSIDE_THE_APP]) },
   within('src/{lib,store/actions}', { 'no-restricted-syntax': ['error', LATE_IMPORT, CLOCK] }),

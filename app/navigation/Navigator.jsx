@@ -8,7 +8,8 @@ import appConfig from '@/app.json';
 import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
 import { EVENTS, telemetry } from '@/src/services/telemetry';
-import { ReplyListener } from '../community/ReplyListener';
+import { TodayScreen } from '../today/TodayScreen';
+import { AfterStart, deferredScreen } from './deferred';
 import { linking } from './linking';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
@@ -25,18 +26,24 @@ const OWN_HEADERS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => appConfig.expo.name };
 
 const screensOf = (navigator, routes) =>
-  Object.entries(routes).map(([name, { screen }]) => (
-    <navigator.Screen key={name} name={name} component={screen} />
+  Object.keys(routes).map((name) => (
+    <navigator.Screen
+      key={name}
+      name={name}
+      component={name === 'Today' ? TodayScreen : deferredScreen(name)}
+    />
   ));
+const TAB_SCREENS = screensOf(Tab, TABS);
+const STACKED_SCREENS = screensOf(Stack, STACKED);
 
 function Tabs() {
   useAlertTaps();
   useSystemZone();
   return (
     <>
-      <ReplyListener />
+      <AfterStart />
       <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabDock {...props} />}>
-        {screensOf(Tab, TABS)}
+        {TAB_SCREENS}
       </Tab.Navigator>
     </>
   );
@@ -60,7 +67,7 @@ export function Navigator() {
     >
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {screensOf(Stack, STACKED)}
+        {STACKED_SCREENS}
       </Stack.Navigator>
     </NavigationContainer>
   );

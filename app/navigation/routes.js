@@ -1,42 +1,37 @@
-import { routes as achievements } from '../achievements/routes';
-import { routes as bodyMap } from '../body-map/routes';
-import { routes as calculators } from '../calculators/routes';
-import { routes as calendar } from '../calendar/routes';
-import { routes as checkIn } from '../check-in/routes';
-import { routes as community } from '../community/routes';
-import { routes as firstRun } from '../first-run/routes';
-import { routes as history } from '../history/routes';
-import { InsightsScreen } from '../insights/InsightsScreen';
-import { InventoryScreen } from '../inventory/InventoryScreen';
-import { routes as inventory } from '../inventory/routes';
-import { routes as library } from '../library/routes';
-import { routes as log } from '../log/routes';
-import { ProtocolsScreen } from '../protocols/ProtocolsScreen';
-import { routes as protocols } from '../protocols/routes';
-import { routes as settings } from '../settings/routes';
-import { TodayScreen } from '../today/TodayScreen';
-import { routes as transfer } from '../transfer/routes';
+// Each route but Today has its screen in later.js.
 
 export const TABS = {
-  Today: { screen: TodayScreen, path: 'today', icon: 'today' },
-  Protocols: { screen: ProtocolsScreen, path: 'protocols', icon: 'repeat' },
-  Inventory: { screen: InventoryScreen, path: 'inventory', icon: 'flask' },
-  Insights: { screen: InsightsScreen, path: 'insights', icon: 'stats-chart' },
+  Today: { path: 'today', icon: 'today' },
+  Protocols: { path: 'protocols', icon: 'repeat' },
+  Inventory: { path: 'inventory', icon: 'flask' },
+  Insights: { path: 'insights', icon: 'stats-chart' },
 };
 
 export const STACKED = {
-  ...achievements,
-  ...bodyMap,
-  ...calculators,
-  ...calendar,
-  ...checkIn,
-  ...community,
-  ...firstRun,
-  ...history,
-  ...inventory,
-  ...library,
-  ...log,
-  ...protocols,
-  ...settings,
-  ...transfer,
+  Achievements: { path: 'achievements' },
+  BodyMap: { path: 'body-map' },
+  Calculators: { path: 'calculators/:kind?' },
+  Calendar: { path: 'calendar' },
+  CheckIn: { path: 'check-in' },
+  CheckIns: { path: 'check-ins' },
+  Community: { path: 'community' },
+  Post: { path: 'community/posts/:postId' },
+  FirstReminder: { path: 'first-reminder' },
+  History: { path: 'history' },
+  Vial: { path: 'vials/:vialId' },
+  VialForm: { path: 'edit-vial/:vialId?' },
+  StartVial: { path: 'vials/:vialId/start' },
+  Restock: { path: 'vials/:vialId/restock' },
+  CorrectAmount: { path: 'vials/:vialId/correct' },
+  LostLiquid: { path: 'vials/:vialId/lost' },
+  FinishedVials: { path: 'finished-vials' },
+  Needs: { path: 'needs' },
+  Library: { path: 'library' },
+  LibraryEntry: { path: 'library/:entryId' },
+  Log: { path: 'log' },
+  ProtocolEditor: { path: 'edit-protocol/:protocolId?' },
+  Settings: { path: 'settings' },
+  Import: { path: 'import' },
+  EarlierDoses: { path: 'protocols/:protocolId/earlier-doses' },
+  Summary: { path: 'summary' },
 };

@@ -1,5 +1,6 @@
 const { writeOfflineWorker } = require('./offline-worker');
 const { BUILD_DIR } = require('./paths');
+const { addStartHints } = require('./quick-start');
 const { runTool } = require('./run');
 
 // The app needs nothing from Expo's servers. EXPO_OFFLINE=0 lets Expo fetch Expo Go for a simulator.
@@ -11,6 +12,7 @@ const runExpo = (args) =>
 
 async function buildWeb(args = []) {
   await runExpo(['export', '--platform', 'web', '--output-dir', BUILD_DIR, ...args]);
+  addStartHints(BUILD_DIR);
   await writeOfflineWorker(BUILD_DIR);
 }
 

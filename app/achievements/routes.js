@@ -1,5 +1,0 @@
-import { AchievementsScreen } from './AchievementsScreen';
-
-export const routes = {
-  Achievements: { screen: AchievementsScreen, path: 'achievements' },
-};

@@ -1,5 +1,0 @@
-import { CalculatorsScreen } from './CalculatorsScreen';
-
-export const routes = {
-  Calculators: { screen: CalculatorsScreen, path: 'calculators/:kind?' },
-};

@@ -1,5 +1,0 @@
-import { CalendarScreen } from './CalendarScreen';
-
-export const routes = {
-  Calendar: { screen: CalendarScreen, path: 'calendar' },
-};

@@ -1,5 +1,0 @@
-import { HistoryScreen } from './HistoryScreen';
-
-export const routes = {
-  History: { screen: HistoryScreen, path: 'history' },
-};

@@ -1,5 +1,0 @@
-import { LogScreen } from './LogScreen';
-
-export const routes = {
-  Log: { screen: LogScreen, path: 'log' },
-};

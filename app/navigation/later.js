@@ -1,0 +1,32 @@
+// Everything that Today can start without, each under its route's name. In a browser this is a
+// second script.
+export { AchievementsScreen as Achievements } from '../achievements/AchievementsScreen';
+export { BodyMapScreen as BodyMap } from '../body-map/BodyMapScreen';
+export { CalculatorsScreen as Calculators } from '../calculators/CalculatorsScreen';
+export { CalendarScreen as Calendar } from '../calendar/CalendarScreen';
+export { CheckInScreen as CheckIn } from '../check-in/CheckInScreen';
+export { CheckInsScreen as CheckIns } from '../check-in/CheckInsScreen';
+export { FeedScreen as Community } from '../community/FeedScreen';
+export { PostScreen as Post } from '../community/PostScreen';
+export { ReplyListener } from '../community/ReplyListener';
+export { FirstReminderScreen as FirstReminder } from '../first-run/FirstReminderScreen';
+export { HistoryScreen as History } from '../history/HistoryScreen';
+export { InsightsScreen as Insights } from '../insights/InsightsScreen';
+export { CorrectAmountScreen as CorrectAmount } from '../inventory/AmountScreens';
+export { FinishedVialsScreen as FinishedVials } from '../inventory/FinishedVialsScreen';
+export { InventoryScreen as Inventory } from '../inventory/InventoryScreen';
+export { LostLiquidScreen as LostLiquid } from '../inventory/AmountScreens';
+export { NeedsScreen as Needs } from '../inventory/NeedsScreen';
+export { RestockScreen as Restock } from '../inventory/RestockScreen';
+export { StartVialScreen as StartVial } from '../inventory/StartVialScreen';
+export { VialFormScreen as VialForm } from '../inventory/VialFormScreen';
+export { VialScreen as Vial } from '../inventory/VialScreen';
+export { LibraryEntryScreen as LibraryEntry } from '../library/LibraryEntryScreen';
+export { LibraryScreen as Library } from '../library/LibraryScreen';
+export { LogScreen as Log } from '../log/LogScreen';
+export { ProtocolEditorScreen as ProtocolEditor } from '../protocols/ProtocolEditorScreen';
+export { ProtocolsScreen as Protocols } from '../protocols/ProtocolsScreen';
+export { SettingsScreen as Settings } from '../settings/SettingsScreen';
+export { EarlierDosesScreen as EarlierDoses } from '../transfer/EarlierDosesScreen';
+export { ImportScreen as Import } from '../transfer/ImportScreen';
+export { SummaryScreen as Summary } from '../transfer/SummaryScreen';

@@ -1,5 +1,0 @@
-import { SettingsScreen } from './SettingsScreen';
-
-export const routes = {
-  Settings: { screen: SettingsScreen, path: 'settings' },
-};
