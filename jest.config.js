@@ -1,6 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const RULES_TESTS = ['src/lib', 'src/store', 'plugins'].map((folder) => `${folder}/**/*.test.js`);
+const RULES_TESTS = ['src/lib', 'src/store', 'plugins', 'scripts'].map(
+  (folder) => `${folder}/**/*.test.js`,
+);
 const PHONE_TESTS = ['app', 'components', 'context', 'hooks', 'src/services', 'test'].map(
   (folder) => `${folder}/**/*.test.{js,jsx}`,
 );
