@@ -11,6 +11,8 @@ import { transitionTo } from './transition';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
+const isStarted = ({ from }) => Boolean(from);
+
 const timingOf = (protocol, phase) => [
   scheduleOf(phase),
   phase.countFrom,
@@ -34,7 +36,7 @@ export function withPhase(state, protocol, phase, { old, afresh, ...change }, no
     : { from: addDays(dayOf(now), -1), firstSlots: [] };
 
   // Only the last phase gives reminders, so the others have no use for their first slots.
-  const past = (old?.phases ?? []).map(({ firstSlots, ...each }) => each);
+  const past = (old?.phases ?? []).filter(isStarted).map(({ firstSlots, ...each }) => each);
   const withStart = (start) => ({ ...protocol, phases: [...past, { ...phase, ...start }] });
   const { replaced, completed, ...start } = transitionTo(
     state,
@@ -45,6 +47,15 @@ export function withPhase(state, protocol, phase, { old, afresh, ...change }, no
   const changed = { ...withStart(start), changedAt: now };
   return { protocol: changed, replaced, completed, isNewSchedule: !keepsSchedule };
 }
+
+/** A protocol whose reminders are lost. Upkeep starts it again from now, as it does a new one. */
+export const withPhaseUnstarted = (protocol) => ({
+  ...protocol,
+  phases: [
+    ...protocol.phases.filter(isStarted),
+    { ...currentPhase(protocol), from: null, firstSlots: [] },
+  ],
+});
 
 /** The day that a peptide's last dose counts for: a dose just after midnight is the evening's. */
 function lastDoseDay(state, peptideId, now) {

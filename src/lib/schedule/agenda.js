@@ -79,10 +79,3 @@ export function nextDose(state, protocols) {
   });
   return doses.sort(byDueTime)[0] ?? null;
 }
-
-export const looseEnds = () => [];
-export const todaysReminders = (state, now) =>
-  state.reminders
-    .between(addDays(dayOf(now), -1), dayOf(now))
-    .filter((each) => each.protocolId && (each.date === dayOf(now) || isPending(each)))
-    .sort(byDueTime);

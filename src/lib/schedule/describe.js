@@ -1,13 +1,15 @@
 import { writeNamedDose } from '../draw/describe-dose';
 import { writeTyped } from '../numbers/write';
 import { DAY, HOUR, MINUTE } from '../time/days';
-import { writeNearDay } from '../time/write';
+import { writeNearDay, writeTimeAt } from '../time/write';
 import { dueTimeOf } from './days';
-import { doseFor, doseOf, nameOf } from './protocols';
+import { doseFor, nameOf } from './protocols';
 
 /** "yesterday at 08:00". */
 export const writeDue = (reminder, now) =>
   `${writeNearDay(reminder.date, now)} at ${dueTimeOf(reminder)}`;
+
+export const describeSnooze = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
 
 /** A length of time in round words: "90 minutes", "13 hours" or "7 days". */
 export function writeSpan(span) {
@@ -31,6 +33,3 @@ export function nameReminder(state, reminder) {
     return nameOf(state, protocol);
   return state.peptides.get(peptideId)?.name ?? 'Deleted protocol';
 }
-
-export const writeProtocolDose = ({ peptides }, protocol) =>
-  writeNamedDose(doseOf(protocol), peptides.get(protocol.peptideId));

@@ -95,5 +95,3 @@ export function reminderFor(state, draft) {
       : state.reminders.get(draft.reminderId);
   return reminder && isFreeFor(reminder, draft.id) ? reminder : null;
 }
-
-export const remindersNear = (state, draft) => remindersAround(state, draft);

@@ -66,7 +66,7 @@ function checkPhases({ phases }) {
 }
 
 /** A file also gives the dose and the schedule that hold when it is written, as plain fields. */
-function withCurrentPhase(protocol, now = protocol.changedAt ?? protocol.createdAt) {
+function withCurrentPhase(protocol, now) {
   const { amount: dose, unit, part } = doseOn(protocol, dayOf(now));
   const schedule = { ...UNUSED_SCHEDULE_FIELDS, ...scheduleOf(currentPhase(protocol)) };
   return { ...protocol, dose, unit, part, ...schedule };

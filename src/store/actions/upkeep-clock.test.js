@@ -1,0 +1,102 @@
+import { plannedAlerts } from '@/src/lib/alerts/plan';
+import { streaks } from '@/src/lib/progress/streaks';
+import { writeReminderDose } from '@/src/lib/schedule/describe';
+import { addDays } from '@/src/lib/time/days';
+import { at, scheduled } from '@/test/scheduled';
+import { contentsOf } from '@/test/tracker';
+import { endProtocol, pauseProtocol } from './protocols';
+
+const NOW = '2027-01-10 09:00';
+
+const missedDays = ({ state }) => state.reminders.where('status', 'missed').map(({ date }) => date);
+
+// A reminder that was planned again has a new id, which nothing refers to.
+function recordsOf({ state }) {
+  const { reminders, ...rest } = contentsOf(state);
+  return { ...rest, reminders: reminders.map(({ id, ...reminder }) => reminder) };
+}
+
+/** A daily protocol from a day until now. Every third dose was missed, as were the last two. */
+async function usedSince(start, fields) {
+  const plan = await scheduled(`${start} 07:00`, fields);
+  for (let day = start, count = 0; day < '2027-01-08'; day = addDays(day, 1), count++) {
+    await plan.goTo(`${day} 08:00`);
+    if (count % 3 !== 1) await plan.log();
+  }
+  await plan.goTo(NOW);
+  return plan;
+}
+
+describe.each([
+  ['a day ahead', '2027-01-11 09:00'],
+  ['a year ahead', '2028-01-10 09:00'],
+  ['in 2060', '2060-01-10 09:00'],
+  ['a week behind', '2027-01-03 09:00'],
+  ['a year behind', '2026-01-10 09:00'],
+])('opening once with the clock %s leaves no trace', (_, wrong) => {
+  test.each([
+    ['an active protocol', {}, null],
+    ['one with an end date ahead', { endDate: '2027-01-10' }, null],
+    ['one that has run out', { endDate: '2027-01-08' }, null],
+    ['a paused one', {}, pauseProtocol],
+    ['an ended one', {}, endProtocol],
+  ])('on %s', async (__, fields, stop) => {
+    const { tracker, id, goTo } = await usedSince('2026-12-20', fields);
+    if (stop) await tracker.run(stop, { id });
+    const [before, alerts] = [recordsOf(tracker), plannedAlerts(tracker.state, at(NOW))];
+    await goTo(wrong);
+    await goTo(NOW);
+    expect(recordsOf(tracker)).toEqual(before);
+    expect(plannedAlerts(tracker.state, at(NOW))).toEqual(alerts);
+  });
+});
+
+test('an absurd jump stores a year of reminders at most, however long the app stays open', async () => {
+  const { tracker, goTo } = await scheduled('2027-01-06 07:00', {
+    times: ['08:00', '14:00', '20:00'],
+  });
+  const stored = () => [...tracker.storage.values.values()].join('').length;
+  const before = stored();
+  for (const minute of ['00', '01', '02']) await goTo(`2060-01-06 07:${minute}`);
+  expect(stored() - before).toBeLessThan(100_000);
+});
+
+test('a real absence of eight months shows every day as missed', async () => {
+  const { tracker, goTo } = await scheduled('2027-01-06 07:00');
+  await goTo('2027-09-06 07:00');
+  expect(new Set(missedDays(tracker)).size).toBe(243);
+});
+
+describe.each(['2027-01-12 09:00', '2028-01-10 09:00'])(
+  'what was done with the clock at %s',
+  (wrong) => {
+    async function doneEarly(action) {
+      const plan = await usedSince('2027-01-01');
+      const missed = missedDays(plan.tracker);
+      await plan.goTo(wrong);
+      await action(plan);
+      await plan.goTo(NOW);
+      expect(missedDays(plan.tracker)).toEqual(missed);
+      return plan;
+    }
+
+    test('an edit holds from the moment that the clock is put right', async () => {
+      const { tracker, next, reminders } = await doneEarly(({ edit }) => edit({ dose: '500' }));
+      expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+      expect(writeReminderDose(tracker.state, reminders('2027-01-10')[0])).toContain('500 mcg');
+      expect(writeReminderDose(tracker.state, reminders('2027-01-09')[0])).toContain('250 mcg');
+    });
+
+    test('so does a pause', async () => {
+      const { next } = await doneEarly(({ tracker, id }) => tracker.run(pauseProtocol, { id }));
+      expect(next()).toEqual([]);
+    });
+
+    test('a dose leaves the days before it upcoming', async () => {
+      const { tracker, next, log } = await doneEarly((plan) => plan.log());
+      expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+      await log();
+      expect(streaks(tracker.state).current).toBeGreaterThan(0);
+    });
+  },
+);
