@@ -16,6 +16,7 @@ import {
   shown,
   test,
   textbox,
+  toast,
   words,
 } from './support';
 
@@ -216,7 +217,7 @@ test('an unnamed protocol follows its peptide, and the editor pauses and deletes
   await button(page, 'Edit').click();
   await button(page, 'More for Semaglutide').click();
   await button(page, 'Pause').click();
-  await expect(words(page, 'Paused')).toBeVisible();
+  await expect(toast(page)).toContainText('Protocol paused');
   await button(page, 'More for Semaglutide').click();
   await button(page, 'Delete').click();
   await button(page, 'Delete protocol').click();

@@ -16,7 +16,9 @@ const STATUS_ORDER = ['active', 'paused', 'ended'];
 /** Every protocol, with what is current first: the active ones by their next dose. */
 export function protocolsInOrder(state) {
   const nextAt = (protocol) => nextDose(state, [protocol])?.dueAt ?? Number.MAX_SAFE_INTEGER;
-  return STATUS_ORDER.flatMap((status) => state.protocols.where('status', status))
+  return state.protocols
+    .all()
+    .reverse()
     .map((protocol) => ({
       protocol,
       rank: STATUS_ORDER.indexOf(protocol.status),

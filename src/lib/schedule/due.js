@@ -31,10 +31,12 @@ export const syringeGroupOf = (state, reminder) =>
 /** Today's reminders by syringe, after any of yesterday's that can still be taken. */
 export function todaysGroups(state, now) {
   const today = dayOf(now);
+  // Today is drawn before upkeep has marked what was missed overnight.
+  const isStillDue = (each) => isPending(each) && now - each.dueAt < GRACE;
   const shown = state.reminders
     .between(addDays(today, -1), today)
     .filter(
-      (each) => (each.protocolId || each.doseLogId) && (each.date === today || isPending(each)),
+      (each) => (each.protocolId || each.doseLogId) && (each.date === today || isStillDue(each)),
     )
     .sort(byDueTime);
   return bySyringe(state, shown);
