@@ -6,7 +6,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { writeBlendBreakdown } from '@/src/lib/draw/describe-dose';
-import { describeProtocol, hasEarlierDays } from '@/src/lib/protocols/describe';
+import { describeProtocol, hasEarlierDays, lacksEarlierDoses } from '@/src/lib/protocols/describe';
 import { capitalise } from '@/src/lib/words';
 import { useProtocolActions } from '../useProtocolActions';
 
@@ -28,10 +28,13 @@ export function ProtocolCard({ protocol, state, now }) {
   });
   const copy = (title) => opening(title, 'copy-outline', 'ProtocolEditor', { copyOf: protocolId });
   const main = toggle ?? copy('Run again');
+  const earlier = opening('Fill in earlier doses', 'calendar-outline', 'EarlierDoses', {
+    protocolId,
+  });
+  const offersEarlier = lacksEarlierDoses(state, protocol);
   const more = [
     toggle && copy('Duplicate'),
-    hasEarlierDays(protocol) &&
-      opening('Fill in earlier doses', 'calendar-outline', 'EarlierDoses', { protocolId }),
+    hasEarlierDays(protocol) && earlier,
     peptide.libraryEntryId &&
       opening(`About ${peptide.name}`, 'book-outline', 'LibraryEntry', {
         entryId: peptide.libraryEntryId,
@@ -61,6 +64,7 @@ export function ProtocolCard({ protocol, state, now }) {
           </Text>
         ))}
       </Column>
+      {offersEarlier ? <Button kind="quiet" {...earlier} /> : null}
       <Row nowrap>
         <Button
           title="Edit"

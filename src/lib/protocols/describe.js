@@ -6,7 +6,7 @@ import { writeDue } from '../schedule/describe';
 import { writeSchedule } from '../schedule/patterns';
 import { currentPhase, doseOn, nameOf, plannedDoses, stepOn } from '../schedule/protocols';
 import { writeStageOn } from '../schedule/stages';
-import { dayOf } from '../time/days';
+import { dayOf, instantOf } from '../time/days';
 import { writeDay, writeNearDay } from '../time/write';
 import { capitalise, factLine, listOf } from '../words';
 import { syringeMates } from './syringe';
@@ -85,3 +85,11 @@ export function describeProtocol(state, protocol, now) {
 
 /** Whether it starts before the day that it was made, and so has doses that no reminder was for. */
 export const hasEarlierDays = ({ startDate, createdAt }) => startDate < dayOf(createdAt);
+
+/** Whether it has such days, and no dose of its peptide is on record for any of them. */
+export const lacksEarlierDoses = ({ doseLogs }, protocol) =>
+  hasEarlierDays(protocol) &&
+  protocol.status !== 'ended' &&
+  doseLogs
+    .between(instantOf(protocol.startDate), instantOf(dayOf(protocol.createdAt)))
+    .every(({ peptideId }) => peptideId !== protocol.peptideId);

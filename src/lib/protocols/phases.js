@@ -1,7 +1,7 @@
 import { toExactText } from '../numbers/exact';
 import { horizonOf } from '../schedule/agenda';
 import { daysOff } from '../schedule/completion';
-import { lastDayOf } from '../schedule/days';
+import { hasRunOut } from '../schedule/days';
 import { completedBy } from '../schedule/matching';
 import { scheduleOf } from '../schedule/patterns';
 import { currentPhase } from '../schedule/protocols';
@@ -83,7 +83,9 @@ function phaseFrom(state, input, old, now) {
   const phase = {
     ...schedule,
     countFrom: recountFrom || (keepsCount ? previous.countFrom : startDate),
-    steps: previous ? editedSteps(previous.steps, steps, dayOf(now)) : stepsFrom(startDate, steps),
+    steps: previous
+      ? editedSteps(previous.steps, steps, dayOf(old.pausedAt ?? now))
+      : stepsFrom(startDate, steps),
     ...(part != null && { part }),
     ...(course && { course: { weeksOn: course.weeksOn, weeksOff: course.weeksOff ?? null } }),
   };
@@ -104,8 +106,8 @@ const planOf = (protocol, phase) => [
 
 /** One that has passed its last day carries on when that day is moved on or cleared. */
 function isExtended(old, protocol, phase, now) {
-  const isOver = (lastDay) => Boolean(lastDay) && lastDay < dayOf(now);
-  return old.status === 'ended' && isOver(lastDayOf(old)) && !isOver(lastDayOf(protocol, phase));
+  const today = dayOf(now);
+  return old.status === 'ended' && hasRunOut(old, today) && !hasRunOut(protocol, today, phase);
 }
 
 /** What saving a protocol's `input` would make of it, as `withPhase` answers. It saves nothing. */

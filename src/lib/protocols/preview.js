@@ -57,6 +57,6 @@ export function previewOf(state, form, now) {
     last: describeLastDose(state, peptide, now),
     others: describeOthers(state, form.id, peptide),
     next: plan && firstDoses(state, plan, DOSES_SHOWN, now).map(line),
-    stepStarts: plan ? writeStepStarts(plan, now) : [],
+    stepStarts: plan?.protocol.status === 'active' ? writeStepStarts(plan, now) : [],
   };
 }

@@ -18,6 +18,8 @@ export function lastDayOf(protocol, phase = currentPhase(protocol)) {
   return [protocol.endDate, courseEnd].filter(Boolean).sort()[0] ?? null;
 }
 
+export const hasRunOut = (protocol, today, phase) => (lastDayOf(protocol, phase) ?? today) < today;
+
 export const isWithinDates = (protocol, day, phase) =>
   day >= protocol.startDate && day <= (lastDayOf(protocol, phase) ?? day);
 

@@ -36,7 +36,7 @@ function hasAmountOf(state, reminder, { amount, unit, part = null }) {
   return Boolean(convert(dose.amount, dose.unit, unit)?.equals(exact(amount)));
 }
 
-/** The time beyond which two of a dose's reminders no longer follow one another. */
+/** How far from a dose its reminders can be. */
 function reachOf({ protocols }, { peptideId }) {
   const phases = protocols.where('peptideId', peptideId).map(currentPhase);
   return Math.min(BREAK * Math.max(DAY, ...phases.map(longestGap)), LONGEST_REACH_DAYS * DAY);
@@ -72,12 +72,20 @@ function gapAt(state, reminder, draft) {
   return (!isAlone && usualGap(state, draft.peptideId, reminder.date)) || own || DAY;
 }
 
+function followOneAnother(state, earlier, later) {
+  const gaps = [earlier, later].map((reminder) => {
+    const protocol = state.protocols.get(reminder.protocolId);
+    return protocol ? longestGap(phaseOf(protocol, reminder)) : DAY;
+  });
+  return later.dueAt - earlier.dueAt <= BREAK * Math.max(...gaps);
+}
+
 function chooseBetween(state, draft) {
   const { earlier, later } = neighboursOf(state, draft);
   const isHeld = (span) =>
     draft.takenAt - earlier.dueAt < span * HELD_FOR[statusFor(earlier, draft)];
 
-  if (earlier && later && later.dueAt - earlier.dueAt <= reachOf(state, draft)) {
+  if (earlier && later && followOneAnother(state, earlier, later)) {
     const open = [earlier, later].filter((each) => isOpenFor(each, draft));
     const matching = open.filter((each) => hasAmountOf(state, each, draft));
     if (open.length === 2 && matching.length === 1) return matching[0];

@@ -1,6 +1,6 @@
 import { withPhase } from '@/src/lib/protocols/phases';
 import { GRACE, horizonOf, LAST_DAY } from '@/src/lib/schedule/agenda';
-import { isPlanned, lastDayOf } from '@/src/lib/schedule/days';
+import { hasRunOut, isPlanned } from '@/src/lib/schedule/days';
 import { isAnswered } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
 import { addDays, DAY, dayOf, HOUR } from '@/src/lib/time/days';
@@ -21,7 +21,7 @@ const remindersFrom = (state, protocol, day) =>
 
 /** A protocol has ended while its last day is past, and no longer than that. */
 export function withStatusByDate(state, protocol, now) {
-  const isOver = (lastDayOf(protocol) ?? LAST_DAY) < dayOf(now);
+  const isOver = hasRunOut(protocol, dayOf(now));
   const endedByUser = protocol.status === 'ended' && !protocol.ranOut;
   if (endedByUser || isOver === protocol.ranOut) return state;
   const otherwise = protocol.pausedAt ? 'paused' : 'active';

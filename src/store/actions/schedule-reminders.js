@@ -1,6 +1,13 @@
 import { withPhase } from '@/src/lib/protocols/phases';
 import { GRACE, horizonOf } from '@/src/lib/schedule/agenda';
-import { isPlanned, isWithinDates, lapses, slotKey, slotsBetween } from '@/src/lib/schedule/days';
+import {
+  hasRunOut,
+  isPlanned,
+  isWithinDates,
+  lapses,
+  slotKey,
+  slotsBetween,
+} from '@/src/lib/schedule/days';
 import { pendingReminders } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
 import { addDays, dayOf, instantOf } from '@/src/lib/time/days';
@@ -39,8 +46,9 @@ function firstDayToFill({ reminders }, protocol, now) {
 /** Stores the reminders that a protocol's phase gives, as far as its horizon. */
 export function withRemindersStored(state, protocol, now) {
   if (!isRunning(protocol) || !currentPhase(protocol).from) return state;
+  // Its last reminders were stored before it was marked as run out.
+  if (protocol.ranOut && hasRunOut(protocol, dayOf(now))) return state;
   const first = firstDayToFill(state, protocol, now);
-  if (protocol.ranOut && !isWithinDates(protocol, first)) return state;
   const last = horizonOf(protocol, now);
   const stored = state.reminders.between(first, last).filter((r) => r.protocolId === protocol.id);
   const keys = new Set(stored.map(slotKey));

@@ -17,7 +17,7 @@ function awardBadges(state, now) {
 }
 
 /** Each takes the state and one protocol as the step before left it, and gives the next state. */
-const TENDING = [withStatusByDate, withPhaseStarted, withEarlyMissesUndone, withRemindersStored];
+const TENDING = [withPhaseStarted, withEarlyMissesUndone, withRemindersStored, withStatusByDate];
 
 function tend(initial, protocol, now) {
   const state = withChangeBroughtBack(initial, protocol, now);

@@ -2,6 +2,7 @@ import { slotKey } from '@/src/lib/schedule/days';
 import { patternOf, scheduleOf } from '@/src/lib/schedule/patterns';
 import { isPending } from '@/src/lib/schedule/pending';
 import { addDays } from '@/src/lib/time/days';
+import { isSameValue } from '../row-changes';
 import { withWallClock } from './reminder';
 
 /* A protocol with one dose and one schedule, as version 1 stored it or as any backup may give it. */
@@ -53,8 +54,19 @@ function startOf(protocol, phase, reminders) {
   return { from: addDays(last.date, 1), firstSlots: [...firstSlots.values()] };
 }
 
-export function withOnePhase(protocol, source) {
-  if (protocol.phases) return protocol;
+/** Whether a file's plain dose and schedule are those of its last phase, as they were written. */
+function agreesWithPhases({ phases, ...plain }) {
+  const phase = phases.at(-1);
+  if (!phase || plain.dose === undefined) return true;
+  return (
+    isSameValue(scheduleOf(phase), scheduleOf(plain)) &&
+    phase.steps.some(({ amount, unit }) => amount === plain.dose && unit === plain.unit)
+  );
+}
+
+/** Plain fields that were changed by hand start a phase too, so that they are not ignored. */
+export function withPlainFieldsAsPhase(protocol, source) {
+  if (protocol.phases && agreesWithPhases(protocol)) return protocol;
   const { dose: amount, unit, part, startDate, endDate, status, plannedThrough } = protocol;
   const phase = {
     ...scheduleOf(protocol),
@@ -67,5 +79,5 @@ export function withOnePhase(protocol, source) {
     status === 'ended' && endDate && plannedThrough > addDays(endDate, DAYS_PLANNED_AHEAD),
   );
   const start = startOf(protocol, phase, remindersOf(protocol, source));
-  return { ...protocol, ranOut, phases: [{ ...phase, ...start }] };
+  return { ranOut, ...protocol, phases: [...(protocol.phases ?? []), { ...phase, ...start }] };
 }

@@ -1,4 +1,4 @@
-import { scheduleOf } from '@/src/lib/schedule/patterns';
+import { patternOf, scheduleOf } from '@/src/lib/schedule/patterns';
 import { currentPhase, doseOn } from '@/src/lib/schedule/protocols';
 import { dayOf } from '@/src/lib/time/days';
 import { blendPart, demandPart, doseUnit, onePage } from './common';
@@ -21,7 +21,7 @@ import {
   usually,
   whole,
 } from './kinds';
-import { withOnePhase } from './protocol-upgrade';
+import { withPlainFieldsAsPhase } from './protocol-upgrade';
 
 const SCHEDULE = {
   scheduleType: oneOf('daily', 'weekly', 'cycling', 'custom'),
@@ -55,7 +55,10 @@ const phase = record({
 
 function checkPhases({ phases }) {
   demand(phases.length, 'has no phase');
-  for (const { steps, scheduleType, cycleOnDays } of phases) {
+  for (const each of phases) {
+    const { steps, scheduleType, cycleOnDays } = each;
+    for (const field of patternOf(each).fields)
+      demand(each[field] != null, `has a phase with no ${field}`);
     demand(steps.length, 'has a phase with no dose');
     demand(scheduleType !== 'cycling' || cycleOnDays, 'cycles with no days on');
     demand(
@@ -107,5 +110,5 @@ export const protocols = table({
   check: checkPhases,
   checkLinks: (protocol, find) =>
     demandPart(find('peptides', protocol.peptideId), currentPhase(protocol)),
-  upgrade: withOnePhase,
+  upgrade: withPlainFieldsAsPhase,
 });
