@@ -41,7 +41,7 @@ export function describeLastDoses(state, peptides, now) {
 /** Where a due dose comes from. It names the vial, as two can be open at once. */
 export function describeSource(state, { vial, mustChoose, sealed }, now) {
   if (vial) return `${writeLeft(vial)} left of ${writeVialName(state, vial, now)}`;
-  if (mustChoose) return 'Done asks which vial';
+  if (mustChoose) return 'Your open vials differ in strength. Log… shows the draw from each.';
   return sealed ? 'No vial is open' : 'No vial';
 }
 
