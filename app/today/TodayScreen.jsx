@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ExportOffer } from '@/components/backup/ExportOffer';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
@@ -12,6 +13,8 @@ import { Sections } from './components/Sections';
 export function TodayScreen() {
   const now = useNow();
   const day = dayOf(now);
+  // What is at the foot waits for the first frame, which then has only the doses to draw.
+  const hasDrawn = useDeferredValue(true, false);
   return (
     <Screen
       title="Today"
@@ -26,8 +29,8 @@ export function TodayScreen() {
       <DoubleTapGuard>
         <Sections now={now} />
       </DoubleTapGuard>
-      <QuickCheck day={day} />
-      <ExportOffer />
+      {hasDrawn ? <QuickCheck day={day} /> : null}
+      {hasDrawn ? <ExportOffer /> : null}
     </Screen>
   );
 }

@@ -33,6 +33,7 @@ const vialMenu = (action) => ['Inventory', /^More for/, action];
 /** These exist once there is a protocol, a dose, a vial in use and a sealed one. */
 export const SCREENS_OF_RECORDS = {
   'Edit protocol': ['Protocols', 'Edit'],
+  'Duplicate protocol': ['Protocols', /^More for/, 'Duplicate'],
   'Finished vials': ['Inventory', /^Empty or discarded/],
   Vial: vialMenu('History'),
   'Edit vial': vialMenu('Edit'),

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { RunningMarks } from '@/components/doses/RunningMarks';
 import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { StepNotice } from '@/components/reminders/StepNotice';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +15,6 @@ import { describeLastDoses, writeWhen } from '@/src/lib/today/describe';
 import { capitalise, factLine } from '@/src/lib/words';
 import { snoozeReminder } from '@/src/store/actions/reminders';
 import { DoseSources } from './DoseSources';
-import { DueDraw } from './DueDraw';
 import { SiteAndLast } from './SiteAndLast';
 
 const describeSnooze = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
@@ -33,7 +33,7 @@ export function DueCard({ due, reminder, state, now, answers, onSite }) {
       action={<Pill text={factLine(when, !isShared && writeStage(state, reminder))} />}
       style={styles.card}
     >
-      <DueDraw due={due} />
+      <RunningMarks review={due} />
       <DoseSources doses={doses} state={state} now={now} />
       {doses.map((dose) => (
         <StepNotice key={dose.reminder.id} reminder={dose.reminder} state={state} />

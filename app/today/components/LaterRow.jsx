@@ -7,7 +7,7 @@ import { space } from '@/constants/tokens';
 import { writeNamedDose } from '@/src/lib/draw/describe-dose';
 import { writeTimeAt } from '@/src/lib/time/write';
 import { isSnoozed } from '@/src/lib/today/agenda';
-import { writeMarksOnScale, writeWhen } from '@/src/lib/today/describe';
+import { writeLevelsOnScale, writeWhen } from '@/src/lib/today/describe';
 import { capitalise, factLine } from '@/src/lib/words';
 
 /** A dose that is not near yet. It still shows all that its Done would record. */
@@ -23,7 +23,7 @@ export function LaterRow({ due, reminder, now, answers, onOpen }) {
         detail={factLine(
           capitalise(writeWhen(reminder.dueAt, now)),
           snoozed && `reminder at ${writeTimeAt(reminder.snoozedUntil)}`,
-          writeMarksOnScale(levelsMl, syringe),
+          writeLevelsOnScale(levelsMl, syringe),
           site.label.toLowerCase(),
         )}
         aria-expanded={false}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useData } from '@/context/data';
 import { todaysAgenda } from '@/src/lib/today/agenda';
@@ -24,14 +25,14 @@ const HEIGHTS = { due: 5.5, start: 4, outlook: 3.5, stock: 4, later: 1.5, row: 1
 const section = (height, parts) => ({ height: height * parts.length, parts });
 
 /** What Today lists, most pressing first. The shortcuts never split a section. */
-function sectionsOf(state, now) {
+function sectionsOf(state, now, { agenda, withOutlooks }) {
   const shown = { state, now };
-  const { due, later, missed, skipped, taken } = todaysAgenda(state, now);
+  const { due, later, missed, skipped, taken } = agenda;
   const notices = stockNotices(state, now);
   const badges = newBadges(state, now);
   const step = firstRunStep(state);
   const isStarting = step === 'vial' || step === 'dose';
-  const outlooks = due.length ? [] : peptideOutlooks(state, now);
+  const outlooks = withOutlooks ? peptideOutlooks(state, now) : [];
   const keyOf = ({ reminders }) => reminders[0].id;
 
   return [
@@ -72,7 +73,12 @@ function sectionsOf(state, now) {
 
 /** The day's sections, with the shortcuts after as many of them as leaves "Log a dose" in view. */
 export function Sections({ now }) {
-  const sections = sectionsOf(useData(), now);
+  const state = useData();
+  const agenda = todaysAgenda(state, now);
+  const isBetweenDoses = !agenda.due.length;
+  // A card for each peptide is slow to draw, so the last Done shows its own result first.
+  const withOutlooks = useDeferredValue(isBetweenDoses) && isBetweenDoses;
+  const sections = sectionsOf(state, now, { agenda, withOutlooks });
   const heights = sections.map(({ height }) => height);
   const above = sectionsThatFit(heights, useRowsAboveShortcuts());
   const parts = sections.map((one) => one.parts);

@@ -16,16 +16,10 @@ import { capitalise, factLine } from '../words';
 export const writeWhen = (instant, now) =>
   dayOf(instant) === dayOf(now) ? writeTimeAt(instant) : writeMoment(instant, now);
 
-/** The marks to pull to: "10 units", or for several draws "10, then 18 units". */
-export const writeMarks = (levelsMl, syringe) =>
-  levelsMl.length > 1
-    ? `${writeLevels(levelsMl, syringe)} ${syringe.unit}`
-    : writeDraw(levelsMl[0], syringe);
-
 /** "10 units, U-100". Null where the volume is not known. */
-export const writeMarksOnScale = (levelsMl, syringe) =>
+export const writeLevelsOnScale = (levelsMl, syringe) =>
   levelsMl.length
-    ? [writeMarks(levelsMl, syringe), syringe.scale].filter(Boolean).join(', ')
+    ? [writeLevels(levelsMl, syringe), syringe.scale].filter(Boolean).join(', ')
     : null;
 
 /** When each of these peptides was last taken, as one line if they were all taken together. */
@@ -78,7 +72,7 @@ export function describeNextDose(state, { next, peptide }, { withSite }, now) {
   const site = suggestedSite(state);
   const { doses, levelsMl, syringe } = dueInjection(state, [next], { siteId: site.id }, now);
   const [{ vial, sealed }] = doses;
-  const draw = vial && !sealed && levelsMl.length > 0 && writeMarks(levelsMl, syringe);
+  const draw = vial && !sealed && levelsMl.length > 0 && writeLevels(levelsMl, syringe);
   return describeDoseAt(
     { dose: next.dose, peptide, at: next.dueAt, draw, site: withSite ? site : null },
     now,

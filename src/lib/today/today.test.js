@@ -4,7 +4,7 @@ import { snoozeReminder } from '@/src/store/actions/reminders';
 import { pauseProtocol } from '@/src/store/actions/protocols';
 import { updateSettings } from '@/src/store/actions/settings';
 import { at, dailyUser, newUser, weeklyUser } from '@/test/today-scenes';
-import { describeLastDoses, describeNextDose, describeTaken, writeMarks } from './describe';
+import { describeLastDoses, describeNextDose, describeTaken, writeLevelsOnScale } from './describe';
 import { firstRunStep, reminderTimeFor, simpleSchedules } from './first-run';
 import { sectionsThatFit } from './fold';
 import { newBadges } from './new-badges';
@@ -85,7 +85,7 @@ test('a shared syringe has running marks, and each peptide’s last dose where t
   const { reminders } = user.agenda().later[0];
   const { levelsMl, syringe, doses } = ask(user, dueInjection, reminders, { siteId: 'thigh-L' });
   const peptides = doses.map(({ peptide }) => peptide);
-  expect(writeMarks(levelsMl, syringe)).toBe('10, then 18 units');
+  expect(writeLevelsOnScale(levelsMl, syringe)).toBe('10, then 18 units, U-100');
   expect(ask(user, describeLastDoses, peptides)).toBe('Last: yesterday, 22:04');
   await user.tracker.log('200 mcg', { peptideId: peptides[1].id, reminderId: null });
   expect(ask(user, describeLastDoses, peptides)).toBe(
