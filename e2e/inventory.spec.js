@@ -49,7 +49,7 @@ test('a liquid is typed as its label prints it, and keeps that unit', async ({ p
   await button(page, 'Start using').click();
   await expect(textbox(page, 'Strength')).toHaveValue('2.5');
   await button(page, 'Start this vial').click();
-  await expect(shown(page, 'vial-card')).toContainText(['no. 1', 'no. 2']);
+  await expect(shown(page, 'vial-card')).toContainText(['No. 1', 'No. 2']);
 });
 
 test('an amount that looks wrong is asked about once, and then remembered', async ({ page }) => {
@@ -116,7 +116,7 @@ test('like sealed vials are one row, to restock, edit and discard', async ({ pag
   await textbox(page, 'How many').fill('2');
   await momentInput(page, 'Printed expiry').fill('2027-01-11');
   await button(page, 'Add sealed vials').click();
-  await expect(sealedRow(page)).toContainText([/2 sealed.*expire 11 Jan/, '30 sealed']);
+  await expect(sealedRow(page)).toContainText([/2 sealed.*Expire 11 Jan/s, '30 sealed']);
   await openTab(page, 'Today');
   await expect(shown(page, 'stock-notice')).toContainText('2 vials of BPC-157 expire 11 Jan');
   await openTab(page, 'Inventory');

@@ -11,6 +11,8 @@ import { useAct, useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { writeDeadSpace } from '@/src/lib/draw/wording';
+import { FIELDS } from '@/src/lib/numbers/fields';
+import { readNumber } from '@/src/lib/numbers/read';
 import { dayOf } from '@/src/lib/time/days';
 import { writeExpiry, writeLeft } from '@/src/lib/vials/describe';
 import {
@@ -23,9 +25,8 @@ import {
 import { writeVialName } from '@/src/lib/vials/names';
 import { lastOpened, spentVial } from '@/src/lib/vials/next-vial';
 import { syringeOf } from '@/src/lib/vials/opening';
+import { isExpired } from '@/src/lib/vials/stock';
 import { factLine } from '@/src/lib/words';
-import { FIELDS } from '@/src/lib/numbers/fields';
-import { readNumber } from '@/src/lib/numbers/read';
 import { startVial } from '@/src/store/actions/vials';
 import { DRAWING_FIELDS, DrawingFields, OpenedOn, UseBy } from './components/OpeningFields';
 import { SaveFooter } from './components/SaveFooter';
@@ -57,7 +58,12 @@ function StartForm({ title, vial, params }) {
   const syringe = syringeOf(state, values);
   const isPowder = values.form === 'powder';
   const deadSpace = writeDeadSpace(readNumber(values.deadSpace, FIELDS.deadSpace).value);
-  const warning = previewNewUnits(state, vial.peptideId, values);
+  const warning = [
+    isExpired(vial, now) && `This vial ${writeExpiry(vial, now)}.`,
+    previewNewUnits(state, vial.peptideId, values),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   return (
     <Screen

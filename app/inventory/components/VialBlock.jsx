@@ -11,6 +11,7 @@ import {
   vialStatus,
   writeExpiry,
   writeLeft,
+  writePrice,
   writeSealed,
   writeVialFacts,
   writeVialStrength,
@@ -21,6 +22,8 @@ import { capitalise, factLine } from '@/src/lib/words';
 import { useVialActions } from '../useVialActions';
 
 const METER_TONES = { accent: 'good', muted: 'neutral', caution: 'caution', alarm: 'alarm' };
+
+const inLines = (...lines) => lines.filter(Boolean).map(capitalise).join('\n');
 
 const nameOf = (state, vial) => state.peptides.get(vial.peptideId).name;
 
@@ -36,7 +39,7 @@ export function VialBlock({ state, vial, now, mustReorder, onDeleted }) {
   const { main, more } = useVialActions(vial, { onDeleted });
   const status = vialStatus(vial, now);
   const tone = mustReorder && status.tone === 'accent' ? 'caution' : METER_TONES[status.tone];
-  const facts = factLine(writeVialFacts(vial, now), writeOrigin(state, vial));
+  const facts = inLines(writeVialFacts(vial, now), writeOrigin(state, vial));
   return (
     <Column testID="vial-card">
       <Column gap="sm">
@@ -52,7 +55,7 @@ export function VialBlock({ state, vial, now, mustReorder, onDeleted }) {
         <Meter label={`${nameOf(state, vial)} left`} share={shareLeft(vial)} tone={tone} />
         {facts ? (
           <Text variant="caption" tone="muted">
-            {capitalise(facts)}
+            {facts}
           </Text>
         ) : null}
       </Column>
@@ -70,9 +73,8 @@ export function VialBlock({ state, vial, now, mustReorder, onDeleted }) {
 export function SealedBlock({ state, group, now, onDeleted }) {
   const [vial] = group;
   const { main, more } = useVialActions(vial, { onDeleted });
-  const facts = factLine(
-    writeVialStrength(vial),
-    writeOrigin(state, vial),
+  const facts = inLines(
+    factLine(writeVialStrength(vial), writeOrigin(state, vial), writePrice(vial)),
     writeExpiry(vial, now, group.length),
   );
   return (
@@ -81,12 +83,12 @@ export function SealedBlock({ state, group, now, onDeleted }) {
         <Text variant="strong">{writeSealed(group)}</Text>
         {facts ? (
           <Text variant="caption" tone={isExpired(vial, now) ? 'alarm' : 'muted'}>
-            {capitalise(facts)}
+            {facts}
           </Text>
         ) : null}
       </Column>
-      <Row nowrap>
-        <Button {...main[0]} />
+      <Row nowrap style={styles.sealedActions}>
+        <Button grow {...main[0]} />
         <VialMenu state={state} vial={vial} now={now} actions={more} />
       </Row>
     </Row>
@@ -96,5 +98,7 @@ export function SealedBlock({ state, group, now, onDeleted }) {
 const styles = StyleSheet.create({
   // Narrow enough for three buttons in a row on a 320 pt screen.
   action: { paddingHorizontal: space.sm },
-  sealedWords: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  sealedActions: { flexGrow: 1 },
+  // The words take the spare width. On a narrow screen the buttons wrap, and take their whole line.
+  sealedWords: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
 });

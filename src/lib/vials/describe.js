@@ -65,6 +65,8 @@ export function writeProduct(vial) {
   return `${product} at ${writeVialStrength(first)}`;
 }
 
+export const writePrice = ({ price }) => price && `${writeTyped(price)} each`;
+
 /** "3 sealed × 5 mg". */
 export const writeSealed = ([vial, ...others]) =>
   `${writeTyped(others.length + 1)} sealed × ${writeTyped(vial.total, vial.unit)}`;

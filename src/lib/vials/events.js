@@ -63,7 +63,8 @@ export function withEventsPast(vial, draws, now, fallback = now) {
 export function vialHistory(vial, draws) {
   const events = eventsOf(vial);
   const kindOf = (event) => EVENT_LISTS.find((list) => vial[list].includes(event));
-  const placeOf = (draw) => events.findLastIndex((event) => !isBefore(draw, event)) + 0.5;
+  const placeOf = (draw) =>
+    [...events, null].findIndex((event) => !event || isBefore(draw, event)) - 0.5;
   return [
     ...draws.map((draw) => ({ kind: 'draws', at: draw.takenAt, place: placeOf(draw), draw })),
     ...events.map((event, place) => ({ kind: kindOf(event), at: event.at, place, event })),

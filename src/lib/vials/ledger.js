@@ -25,9 +25,9 @@ export const amountLeft = (vial) => clamp(exact(vial.balance), ZERO, exact(vial.
 
 export const isLow = (vial) => amountLeft(vial).lte(exact(vial.lowStockThreshold));
 
-/** False for a draw from before the last correction, which already counted it. */
+/** False for a draw from before a correction, which already counted it. */
 export const countsAgainst = ({ corrections }, draw) =>
-  !corrections.length || !isBefore(draw, corrections.at(-1));
+  !corrections.some((correction) => isBefore(draw, correction));
 
 function stateAt(vial, balance) {
   if (vial.state === 'discarded') return vial.state;

@@ -79,7 +79,7 @@ const writeSizes = (vials, kind) =>
 
 function describeNeed(need, now) {
   const { doses, totals, isKnown, open, sealed, short, shortDay, diluentMl, unmixed } = need;
-  const dosesLine = ['Doses', `${writeTyped(doses)}, ${listOf(totals)} in all`];
+  const dosesLine = ['Doses', `${writeTyped(doses)} (${listOf(totals)} in all)`];
   if (!isKnown) {
     const why = 'Not known: add a vial of it, in the same unit as the dose or with its IU per mg';
     return { lines: [dosesLine, ['Vials', why]], shortage: null };

@@ -129,7 +129,7 @@ describe('what is needed until a day', () => {
       'What I need until 23 Jan 2027',
       '',
       'Sample A',
-      'Doses: 18, 18 mg in all',
+      'Doses: 18 (18 mg in all)',
       'Vials: 1 in use and 3 sealed × 5 mg',
       'Diluent: 6 mL',
       'Short by 2 sealed × 5 mg, from 16 Jan',
@@ -150,7 +150,7 @@ describe('what is needed until a day', () => {
       sharesWith: [id],
     });
     const text = textUntil(tracker, '2027-01-09');
-    expect(text).toContain('Sample B\nDoses: 4, 4 mg in all\nVials: Not known');
+    expect(text).toContain('Sample B\nDoses: 4 (4 mg in all)\nVials: Not known');
     expect(text).toMatch(/mL: 4$/);
   });
 
