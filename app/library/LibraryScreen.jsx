@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
-import { findEntries, findTerms } from '@/src/lib/library/reference';
+import { searchLibrary } from '@/src/lib/library/reference';
 import { factLine } from '@/src/lib/words';
 import { Term } from './components/Term';
 
@@ -13,10 +13,11 @@ const ALIASES_SHOWN = 3;
 
 export function LibraryScreen({ navigation }) {
   const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState('Peptides');
-  const found = { Peptides: findEntries(query), Glossary: findTerms(query) };
-  // A search that matches only in the other section goes there.
-  const section = [chosen, ...Object.keys(found)].find((name) => found[name].length) ?? chosen;
+  const [chosen, setChosen] = useState({ section: 'Peptides', query });
+  const { found, best } = searchLibrary(query);
+  // Typing leads to the section with the best match, until the user picks one for that search.
+  const stays = chosen.query === query || best.length === 0 || best.includes(chosen.section);
+  const section = stays ? chosen.section : best[0];
 
   const renderItem = ({ item }) =>
     section === 'Glossary' ? (
@@ -62,8 +63,9 @@ export function LibraryScreen({ navigation }) {
         options={Object.keys(found)}
         value={section}
         onChange={(name) => {
-          if (!found[name].length) setQuery('');
-          setChosen(name);
+          const kept = found[name].length ? query : '';
+          setQuery(kept);
+          setChosen({ section: name, query: kept });
         }}
       />
     </Screen>
