@@ -1,7 +1,7 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
-const { dependencies } = require('../package.json');
+const { devDependencies } = require('../package.json');
 const { ROOT } = require('../scripts/support/paths');
 
 // The native files as `expo prebuild` would write them.
@@ -37,7 +37,7 @@ test('Android keeps the records out of its cloud, with room for ten years', () =
 });
 
 test('Android asks only for what the app uses, its libraries included', () => {
-  const asked = new Set(Object.keys(dependencies).flatMap(permissionsOfLibrary));
+  const asked = new Set(Object.keys(devDependencies).flatMap(permissionsOfLibrary));
   for (const { $: permission } of manifest['uses-permission']) {
     asked[permission['tools:node'] === 'remove' ? 'delete' : 'add'](permission['android:name']);
   }
@@ -46,7 +46,6 @@ test('Android asks only for what the app uses, its libraries included', () => {
     'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
-    'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
@@ -63,4 +62,11 @@ test("iOS answers to the app's links and to Google's return", () => {
   expect(ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual(
     expect.arrayContaining(['peptidetracker', 'com.googleusercontent.apps.123']),
   );
+});
+
+test('iOS adopts the scene life cycle, without which a build from Xcode 27 dies at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
 });

@@ -3,6 +3,8 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 // What Expo's template and our libraries' own dependencies ask for, and this app never uses.
 const UNUSED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // expo-image-picker, whose system picker hands over the chosen photo without it
+  'android.permission.READ_EXTERNAL_STORAGE',
   // expo-secure-store
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',

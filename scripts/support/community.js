@@ -2,10 +2,12 @@ const { spawn } = require('node:child_process');
 const path = require('node:path');
 const { ROOT } = require('./paths');
 
+// PORT belongs to Expo here.
+const apiPortOf = (env) => env.API_PORT ?? '8787';
+
 /** Starts the community server beside this process. Tracking needs none, so failure only warns. */
 function startCommunityServer() {
-  // PORT belongs to Expo here.
-  const env = { ...process.env, PORT: process.env.API_PORT ?? '8787' };
+  const env = { ...process.env, PORT: apiPortOf(process.env) };
   const server = spawn(process.execPath, [path.join(ROOT, 'server/src/main.js')], {
     env,
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -17,4 +19,4 @@ function startCommunityServer() {
   if (process.env.API_PORT) process.env.EXPO_PUBLIC_API_URL ??= `http://localhost:${env.PORT}`;
 }
 
-module.exports = { startCommunityServer };
+module.exports = { apiPortOf, startCommunityServer };
