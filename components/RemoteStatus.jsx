@@ -10,7 +10,7 @@ export function RemoteStatus({ error, loading, onRetry }) {
   return (
     <EmptyState
       icon={error.offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={error.offline ? error.message : 'Not available'}
+      title={error.offline ? error.message : error.status >= 500 ? 'Server error' : 'Not available'}
       text={error.offline ? 'Community needs a connection. Tracking still works.' : error.message}
       action={{ title: 'Retry', onPress: onRetry }}
     />

@@ -15,6 +15,7 @@ import {
   attachPhoto,
   comment,
   joinAsNewUser,
+  PASSWORD,
   post,
   routeToDouble,
 } from './support/community';
@@ -37,6 +38,7 @@ test('check 10: signed out, tracking makes no call and Community says it is offl
 }) => {
   const backend = await routeToDouble(context);
   await onboard(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
   backend.mode = 'down';
   await logFirstDose(page);
@@ -172,4 +174,109 @@ test('a long thread shows its earlier comments on request', async ({ page, conte
   await expect(radio(page, 'Like 1')).toBeChecked();
   await expect(topComment).toHaveText('Comment 1');
   await expect(button(page, 'Show earlier comments')).toBeHidden();
+});
+
+test('a post on a slow line is still sending after leaving and returning, and then is gone', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  let arrive;
+  backend.beforeAnswer = (route) => route === 'POST /posts' && new Promise((go) => (arrive = go));
+  await post(page, 'Week one');
+  await button(page, 'Back').click();
+  await openFromMenu(page, 'Community');
+  await expect(button(page, 'Post')).toBeDisabled();
+  await expect(words(page, 'Not sent')).toBeHidden();
+  arrive();
+  await expect(button(page, 'Comments (0)')).toBeVisible();
+  await expect(textbox(page, 'New post')).toHaveValue('');
+  await expect(words(page, 'Not sent')).toBeHidden();
+});
+
+test('a draft is cleared once the feed shows that it arrived', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  await words(page, 'No posts yet').waitFor();
+  backend.mode = 'deaf';
+  await post(page, 'Week one');
+  await expect(words(page, 'Not sent')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Comments (0)')).toBeVisible();
+  await expect(textbox(page, 'New post')).toHaveValue('');
+  await expect(words(page, 'Not sent')).toBeHidden();
+});
+
+test('a server error is said as such, and the draft is kept', async ({ page, context }) => {
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  await words(page, 'No posts yet').waitFor();
+  backend.mode = 'broken';
+  await post(page, 'Week one');
+  await expect(words(page, 'The community server had an error')).toBeVisible();
+  await expect(button(page, 'Retry post')).toBeVisible();
+  await button(page, 'Refresh').click();
+  await expect(words(page, /^Server error$/)).toBeVisible();
+  await expect(words(page, "You're offline")).toBeHidden();
+});
+
+test('a session that expires under a comment says so, and keeps the words', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  backend.addPost({ id: 'post', text: 'Week one' });
+  await joinAsNewUser(page);
+  await button(page, 'Comments (0)').click();
+  await textbox(page, 'Comment').fill('So far so good');
+  backend.beforeAnswer = (route) => route.endsWith('/comments') && (backend.mode = 'expired');
+  await button(page, 'Send comment').click();
+  await expect(page.getByRole('alert')).toContainText('Your session has expired. Sign in again.');
+
+  Object.assign(backend, { mode: 'up', beforeAnswer() {} });
+  await textbox(page, 'Email').fill('member@example.com');
+  await textbox(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(textbox(page, 'Comment')).toHaveValue('So far so good');
+  await button(page, 'Send comment').click();
+  await expect(textbox(page, 'Comment')).toHaveValue('');
+  expect(texts(backend.posts[0].comments)).toEqual(['So far so good']);
+});
+
+for (const earlier of [0, 19]) {
+  test(`a comment scrolls into view under a long post with ${earlier} others`, async ({
+    page,
+    context,
+  }) => {
+    const backend = await routeToDouble(context);
+    const thread = backend.addPost({ id: 'post', text: 'Week one.\n'.repeat(150) });
+    thread.comments = Array.from({ length: earlier }, (_, index) => ({
+      ...thread,
+      id: `comment-${index}`,
+      text: 'Well done.\n'.repeat(1 + (index % 12)),
+    }));
+    await joinAsNewUser(page);
+    await page.goto('/community/posts/post');
+    await comment(page, 'So far so good');
+    await expect(textbox(page, 'Comment')).toHaveValue('');
+    await expect(words(page, 'So far so good')).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('the longest name stays whole in a post’s menu on a narrow screen', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  const authorName = 'W'.repeat(40);
+  backend.addPost({ id: 'post', text: 'Week one', authorId: 'other', authorName });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await joinAsNewUser(page);
+  await button(page, `More for ${authorName}'s post`).click();
+  const menu = page.getByRole('dialog');
+  await expect(button(menu, 'Close')).toBeInViewport({ ratio: 1 });
+  await expect(menu.getByRole('heading')).toBeInViewport({ ratio: 1 });
+  await button(menu, 'Block').click();
+  await expect(words(page, `Block ${authorName}?`)).toBeInViewport({ ratio: 1 });
 });

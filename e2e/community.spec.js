@@ -53,7 +53,10 @@ test('check 11: a comment from another browser alerts the author and opens the p
   await expect(words(page, 'Well done')).toBeVisible();
 });
 
-test('replies wait in the feed until their post is opened', async ({ page, reader }) => {
+test('replies wait in the feed, through a restart, until their post is opened', async ({
+  page,
+  reader,
+}) => {
   await joinAsNewUser(page, 'Author');
   await postAndOpen(page, reader);
   await radio(reader, 'Support 0').click();
@@ -62,7 +65,9 @@ test('replies wait in the feed until their post is opened', async ({ page, reade
   await expect(words(reader, 'Well done')).toBeVisible();
 
   const waiting = page.getByRole('button', { name: /commented on your post. It has 1 more reply/ });
-  await waiting.click({ timeout: 25_000 });
+  await waiting.waitFor({ timeout: 25_000 });
+  await page.reload();
+  await waiting.click();
   await expect(radio(page, 'Support 1')).not.toBeChecked();
   await button(page, 'Back').click();
   await expect(button(page, 'Comments (1)').first()).toBeVisible();
@@ -88,6 +93,32 @@ test('a member reports a post, blocks its author and undoes the block', async ({
   await expect(words(reader, 'You have not blocked anyone.')).toBeVisible();
   await reader.goto('/community');
   await expect(words(reader, text)).toBeVisible();
+});
+
+test('a block takes the member’s notices, reactions and comments at once', async ({
+  page,
+  reader,
+}) => {
+  await joinAsNewUser(page, 'Author');
+  await postAndOpen(page, reader);
+  await radio(reader, 'Like 0').click();
+  await comment(reader, 'For sale');
+  await expect(words(reader, 'For sale')).toBeVisible();
+  await button(reader, 'Back').click();
+  await post(reader, 'All for sale');
+  await expect(textbox(reader, 'New post')).toHaveValue('');
+
+  await page.reload();
+  const notice = page.getByRole('button', { name: /Reader commented on your post/ });
+  await expect(notice).toBeVisible();
+  await fromMenu(page, "Reader's post", 'Block');
+  await button(page.getByRole('dialog', { name: 'Block Reader?' }), 'Block').click();
+  await expect(notice).toBeHidden();
+  await expect(words(page, 'All for sale')).toBeHidden();
+  await expect(page.getByRole('radio', { name: /^Like/ }).first()).toHaveAccessibleName('Like 0');
+  await expect(page.getByRole('button', { name: /^Comments/ }).first()).toHaveAccessibleName(
+    'Comments (0)',
+  );
 });
 
 test('members delete their own comment and post', async ({ page, reader }) => {

@@ -3,7 +3,7 @@ const USER = { id: 'member', displayName: 'Member' };
 const TOKEN = 'session-token';
 const POST_PATH = /^\/posts\/([^/]+)/;
 
-const refuse = (status, message) => ({ status, body: { error: { message } } });
+const refuse = (status, code, message) => ({ status, body: { error: { code, message } } });
 
 function pageOf(items, query) {
   const start = Number(query.get('cursor'));
@@ -13,10 +13,21 @@ function pageOf(items, query) {
 
 /**
  * The backend's routes, in memory. `mode` is 'up', 'down', 'slow' (no answer ever comes),
- * 'deaf' (a post is saved, but its answer is lost) or 'expired' (401).
+ * 'deaf' (a post is saved, but its answer is lost), 'expired' (401) or 'broken' (500).
+ * `beforeAnswer(route)` can hold a call back, and `heldTokens` are devices of other members.
  */
 export function communityDouble() {
-  const double = { mode: 'up', calls: [], posts: [], pushes: [], devices: [], addPost, answer };
+  const double = {
+    mode: 'up',
+    calls: [],
+    posts: [],
+    pushes: [],
+    devices: [],
+    heldTokens: [],
+    beforeAnswer() {},
+    addPost,
+    answer,
+  };
 
   const byMember = (fields) => ({
     authorId: USER.id,
@@ -40,7 +51,13 @@ export function communityDouble() {
     'POST /auth/sign-out': () => ({}),
     'DELETE /account': () => ({}),
     'POST /devices': ({ body }) => ({ count: double.devices.push(body) }),
-    'GET /pushes': () => ({ pushes: double.pushes.splice(0) }),
+    'GET /pushes': ({ query }) => ({
+      pushes: query.get('keep') ? double.pushes : double.pushes.splice(0),
+    }),
+    'POST /pushes/confirm'({ body }) {
+      double.pushes = double.pushes.filter(({ id }) => !body.ids.includes(id));
+      return {};
+    },
     'POST /media': () => ({ photoPath: '/media/photo' }),
     'POST /posts': ({ body }) => addPost(body),
     'GET /posts'({ query }) {
@@ -72,13 +89,18 @@ export function communityDouble() {
     double.calls.push({ route, body });
     if (double.mode === 'slow') return new Promise(() => {});
     if (double.mode === 'down') return null;
+    if (double.mode === 'broken')
+      return refuse(500, 'server_error', 'The community server had an error. Try again.');
+    await double.beforeAnswer(route);
 
     const open = /health|email|google/.test(route);
     const signedIn = double.mode !== 'expired' && authorization === `Bearer ${TOKEN}`;
-    if (!open && !signedIn) return refuse(401, 'Sign in to continue.');
+    if (!open && !signedIn) return refuse(401, 'signed_out', 'Sign in to continue.');
+    if (route === 'POST /devices' && double.heldTokens.includes(body.token))
+      return refuse(403, 'forbidden', 'That device is not yours.');
     const reply = ROUTES[route]?.({ body, query, post: postOf(postId) });
     if (double.mode === 'deaf' && route.startsWith('POST /posts')) return null;
-    return reply ? { status: 200, body: reply } : refuse(404, 'That was not found.');
+    return reply ? { status: 200, body: reply } : refuse(404, 'not_found', 'That was not found.');
   }
 
   return double;

@@ -1,4 +1,5 @@
 // The parts of a phone that the community touches, in memory.
+import { Platform } from 'react-native';
 import { communityDouble } from './community-double';
 
 export const phone = {};
@@ -8,7 +9,7 @@ export const resetPhone = () =>
     backend: communityDouble(),
     secrets: new Map(),
     files: new Map(),
-    permissions: { camera: 'undetermined', library: 'undetermined' },
+    camera: { granted: false, refusals: 0 },
     answerToPrompts: 'granted',
   });
 
@@ -56,28 +57,35 @@ export const fileSystem = {
   Paths: { document: { uri: 'documents/' }, cache: { uri: 'cache/' } },
 };
 
-const permissionOf = (source) => async () => ({ status: phone.permissions[source] });
+// iOS asks once. Android asks twice, and already says 'denied' after the first refusal.
+const PROMPTS = Platform.OS === 'android' ? 2 : 1;
 
-const promptFor = (source) => async () => {
-  if (phone.permissions[source] === 'undetermined') {
-    phone.permissions[source] = phone.answerToPrompts;
-  }
-  return { granted: phone.permissions[source] === 'granted' };
-};
+async function getCameraPermissionsAsync() {
+  const { granted, refusals } = phone.camera;
+  const status = granted ? 'granted' : refusals ? 'denied' : 'undetermined';
+  return { status, granted, canAskAgain: refusals < PROMPTS };
+}
 
-const pickerOf = (source) => async () => {
-  if (phone.permissions[source] !== 'granted') throw new Error('Missing permission.');
+async function pick() {
   phone.files.set('cache/photo.heic', { format: 'heic' });
   return { assets: [{ uri: 'cache/photo.heic', width: 4032, height: 3024 }] };
-};
+}
 
+/** It has no call about the photo library's permission, which the system's picker does not need. */
 export const imagePicker = {
-  getCameraPermissionsAsync: permissionOf('camera'),
-  getMediaLibraryPermissionsAsync: permissionOf('library'),
-  requestCameraPermissionsAsync: promptFor('camera'),
-  requestMediaLibraryPermissionsAsync: promptFor('library'),
-  launchCameraAsync: pickerOf('camera'),
-  launchImageLibraryAsync: pickerOf('library'),
+  getCameraPermissionsAsync,
+  async requestCameraPermissionsAsync() {
+    if (!phone.camera.granted && phone.camera.refusals < PROMPTS) {
+      if (phone.answerToPrompts === 'granted') phone.camera.granted = true;
+      else phone.camera.refusals += 1;
+    }
+    return getCameraPermissionsAsync();
+  },
+  async launchCameraAsync() {
+    if (!phone.camera.granted) throw new Error('Missing camera permission.');
+    return pick();
+  },
+  launchImageLibraryAsync: pick,
 };
 
 function manipulate() {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { screen } from '@testing-library/react-native';
+import * as Expo from 'expo';
 import * as Notifications from 'expo-notifications';
 import { act } from 'react';
 import { Platform } from 'react-native';
@@ -8,7 +9,7 @@ import { phone, resetPhone } from './community-phone';
 import { system } from './notifications-double';
 import {
   answerAlert,
-  launch,
+  dialogText,
   launchAsNewUser,
   openFromMenu,
   press,
@@ -18,6 +19,7 @@ import {
 } from './phone';
 
 jest.mock('axios', () => require('./community-phone').axiosToDouble(jest.requireActual('axios')));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => require('./community-phone').secureStore);
 jest.mock('expo-file-system', () => require('./community-phone').fileSystem);
@@ -29,12 +31,13 @@ jest.mock('expo-notifications', () => ({
   unregisterForNotificationsAsync: jest.fn(),
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure() {}, hasPlayServices() {}, signOut() {}, signIn: jest.fn() },
+  GoogleSignin: { configure: jest.fn(), hasPlayServices() {}, signOut() {}, signIn: jest.fn() },
 }));
 
 beforeEach(() => {
   resetPhone();
   jest.clearAllMocks();
+  Expo.isRunningInExpoGo.mockReturnValue(false);
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'device' });
 });
 
@@ -64,12 +67,14 @@ describe('the session token', () => {
     expect(await screen.findByLabelText('New post')).toBeOnTheScreen();
   });
 
-  test('is erased on the first run after a reinstall', async () => {
+  test('is erased and revoked on the first run after a reinstall', async () => {
     await signIn();
     screen.unmount();
     await AsyncStorage.clear();
-    await launch();
+    await launchAsNewUser();
+    await wait();
     expect(phone.secrets.size).toBe(0);
+    expect(routesCalled().at(-1)).toBe('POST /auth/sign-out');
   });
 
   test('is erased by a 401', async () => {
@@ -80,14 +85,47 @@ describe('the session token', () => {
     expect(phone.secrets.size).toBe(0);
   });
 
-  test('goes with the push token at sign-out, also offline', async () => {
+  test.each([
+    ['a minute later', () => wait(60_000)],
+    ['at the next start', relaunch],
+  ])('is revoked %s, after a sign-out with the backend down', async (_when, carryOn) => {
     await signIn();
     phone.backend.mode = 'down';
     await press('Back');
     await openFromMenu('Settings');
     await press('Sign out');
-    expect(phone.secrets.size).toBe(0);
+    await wait();
+    expect(hasButton('Sign out')).toBe(false);
     expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+
+    Object.assign(phone.backend, { mode: 'up', calls: [] });
+    await carryOn();
+    await wait(180_000);
+    expect(routesCalled()).toEqual(['POST /auth/sign-out']);
+    expect(phone.secrets.size).toBe(0);
+  });
+});
+
+describe('deleting the account', () => {
+  async function deleteAccount(mode) {
+    await signIn();
+    await press('Back');
+    await openFromMenu('Settings');
+    await press('Delete account');
+    phone.backend.mode = mode;
+    await answerAlert('Delete my account');
+    await wait();
+  }
+
+  test('says that it worked', async () => {
+    await deleteAccount('up');
+    expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
+  });
+
+  test('says that it failed when the session has just expired', async () => {
+    await deleteAccount('expired');
+    expect(dialogText()).toMatch(/^Could not delete your account Your session has expired/);
+    expect(screen.queryByText('Your account was deleted')).toBeNull();
   });
 });
 
@@ -117,6 +155,16 @@ describe('Google', () => {
     await continueWithGoogle({ type: 'cancelled', data: null });
     expect(routesCalled()).toEqual(['GET /health']);
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('is not tried in Expo Go, which lacks its native module', async () => {
+    Expo.isRunningInExpoGo.mockReturnValue(true);
+    process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'client';
+    await launchAsNewUser();
+    await openFromMenu('Community');
+    await press('Continue with Google');
+    expect(screen.getByRole('alert')).toHaveTextContent(/does not work in Expo Go/);
+    expect(GoogleSignin.configure).not.toHaveBeenCalled();
   });
 
   test('says so where the operator has not set it up', async () => {
@@ -150,15 +198,29 @@ describe('photos', () => {
     },
   );
 
-  test('a denied permission hides that source alone', async () => {
+  test('the camera is hidden once the system will not ask again, and the library never', async () => {
     await signIn();
     phone.answerToPrompts = 'denied';
-    await press('Take photo');
-    await wait();
-    expect([hasButton('Add photo'), hasButton('Take photo')]).toEqual([true, false]);
+    const refusals = Platform.OS === 'android' ? 2 : 1;
+    for (let refusal = 0; refusal < refusals; refusal++) {
+      await press('Take photo');
+      await wait();
+    }
+    expect(hasButton('Take photo')).toBe(false);
     await press('Add photo');
     await wait();
-    expect([hasButton('Add photo'), hasButton('Post')]).toEqual([false, true]);
+    expect(hasButton('Remove photo')).toBe(true);
+  });
+
+  test('a photo needs no words, also when it is retried', async () => {
+    await signIn();
+    await press('Add photo');
+    phone.backend.mode = 'down';
+    await press('Post');
+    phone.backend.mode = 'up';
+    await press('Retry post');
+    await wait();
+    expect(phone.backend.posts).toMatchObject([{ text: '', photoPath: '/media/photo' }]);
   });
 });
 
@@ -191,5 +253,27 @@ describe('pushes', () => {
     await wait(10_000);
     await press('Open');
     expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  });
+
+  test('go to a local token while another member holds this device’s own', async () => {
+    phone.backend.heldTokens = ['device'];
+    await signIn();
+    expect(phone.backend.devices).toMatchObject([{ platform: 'local' }]);
+  });
+
+  test('wait through a restart, until their post is opened', async () => {
+    await signIn();
+    phone.backend.pushes.push({ id: 'push', postId: 'post', body: 'Reader commented.' });
+    await wait(11_000);
+    await wait(30_000);
+    expect(hasButton('Open')).toBe(false);
+    await relaunch();
+    await openFromMenu('Community');
+    await press(/Reader commented/);
+    await screen.findByText('No comments yet');
+    await wait();
+    expect(phone.backend.pushes).toEqual([]);
+    await press('Back');
+    expect(hasButton(/Reader commented/)).toBe(false);
   });
 });

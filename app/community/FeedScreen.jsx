@@ -36,7 +36,7 @@ export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
       }
     >
       <Replies onOpen={open} />
-      <Composer user={user} />
+      <Composer user={user} posts={feed.data} />
       <FirstPageStatus query={feed} />
       {feed.isSuccess && feed.data.length === 0 ? (
         <EmptyState icon="people-outline" title="No posts yet" text="Write the first one above." />

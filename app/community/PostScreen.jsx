@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,7 +9,8 @@ import { CommentForm } from './components/CommentForm';
 import { FirstPageStatus, NextPage } from './components/paging';
 import { PostCard } from './components/PostCard';
 import { membersOnly } from './membersOnly';
-import { useCommunityCache, useReplies, useThread } from './queries';
+import { confirmReplies, useReplies, useThread } from './queries';
+import { useScrollToComment } from './useScrollToComment';
 
 const renderComment = ({ item }) => (
   <Card>
@@ -18,17 +19,17 @@ const renderComment = ({ item }) => (
   </Card>
 );
 
-export const PostScreen = membersOnly(function Post({ route, navigation }) {
+const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
   const { postId } = route.params;
   const thread = useThread(postId);
   const { data: post, error } = thread;
-  const { clearReplies } = useCommunityCache();
+  const { reveal, listProps } = useScrollToComment();
   const unread = useReplies().some((reply) => reply.postId === postId);
-  const focused = useIsFocused();
+  const isSeen = useIsFocused() && thread.isSuccess && !thread.isFetching;
 
   useEffect(() => {
-    if (unread && focused) clearReplies(postId);
-  }, [unread, focused, postId, clearReplies]);
+    if (unread && isSeen) confirmReplies(postId);
+  }, [unread, isSeen, postId]);
 
   // The backend turns down an id that it could never have given out.
   if ([400, 404].includes(error?.status)) {
@@ -47,8 +48,8 @@ export const PostScreen = membersOnly(function Post({ route, navigation }) {
   return (
     <Screen
       title="Post"
-      list={{ data: post?.comments, renderItem: renderComment }}
-      footer={post && <CommentForm postId={postId} />}
+      list={{ data: post?.comments, renderItem: renderComment, ...listProps }}
+      footer={post && <CommentForm postId={postId} unsent={unsentBy(user.id)} onSent={reveal} />}
     >
       <FirstPageStatus query={thread} />
       {post ? (
@@ -63,3 +64,11 @@ export const PostScreen = membersOnly(function Post({ route, navigation }) {
     </Screen>
   );
 });
+
+/** An unsent comment is held here, above Sign in, which takes the post's place when a session ends. */
+export function PostScreen(props) {
+  const unsent = useRef({});
+  const { postId } = props.route.params;
+  const unsentBy = (authorId) => (unsent.current[`${authorId} ${postId}`] ??= {});
+  return <Post {...props} unsentBy={unsentBy} />;
+}

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,9 @@ import { useDialogs } from '@/context/dialogs';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { signInSchema } from '@/src/lib/community/forms';
 import { checkHealth } from '@/src/services/community/api';
+import { SESSION_EXPIRED } from '@/src/services/community/client';
 import { finishGoogleSignIn } from '@/src/services/community/google';
+import { didSessionExpire } from '@/src/services/community/session';
 import { signInWithEmail, signInWithGoogle } from '@/src/services/community/sign-in';
 
 const MODES = [
@@ -48,6 +51,7 @@ export function SignInScreen() {
 
   return (
     <Screen title="Community">
+      {didSessionExpire() ? <Notice role="alert" text={SESSION_EXPIRED} /> : null}
       {health.error ? <RemoteStatus error={health.error} onRetry={health.refetch} /> : null}
       <Card>
         <Text tone="muted">Members see your name and posts, never your email or your records.</Text>

@@ -1,17 +1,53 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { postSchema } from '@/src/lib/community/forms';
-import { loadDraft, saveDraft, sendDraft } from '@/src/services/community/drafts';
+import {
+  isBlank,
+  loadDraft,
+  saveDraft,
+  sendDraft,
+  sendUnderWay,
+  settleDraft,
+} from '@/src/services/community/drafts';
 import { dropPhoto } from '@/src/services/community/photo-file';
-import { useCommunityCache } from './queries';
+import { refreshCommunity } from './queries';
 
-/** The member's unsent post, kept on the device at every change. It is null while loading. */
-export function useDraft(authorId) {
-  const { refresh } = useCommunityCache();
+const EDIT_NOT_POSTED = 'Your earlier version was posted after all. This edit was not.';
+
+/**
+ * The member's unsent post, kept on the device at every change. It is null while loading. `posts`
+ * are the feed's, where a post whose answer was lost shows that it arrived.
+ */
+export function useDraft(authorId, posts) {
   const [draft, setDraft] = useState(null);
   const [sending, setSending] = useState(false);
   const [error, setError] = useState(null);
 
-  useEffect(() => void loadDraft(authorId).then(setDraft), [authorId]);
+  const follow = useCallback(async (outcome) => {
+    setError(null);
+    setSending(true);
+    try {
+      const next = await outcome;
+      setDraft(next);
+      if (!isBlank(next)) setError(EDIT_NOT_POSTED);
+      refreshCommunity();
+    } catch ({ offline, message }) {
+      if (!offline) setError(message);
+    }
+    setSending(false);
+  }, []);
+
+  useEffect(() => {
+    const outcome = sendUnderWay(authorId);
+    loadDraft(authorId).then((stored) => {
+      setDraft(stored);
+      if (outcome) follow(outcome);
+    });
+  }, [authorId, follow]);
+
+  const arrived = draft?.failed && posts?.find(({ id }) => id === draft.id);
+  useEffect(() => {
+    if (arrived && !sendUnderWay(authorId)) follow(settleDraft(draft, arrived));
+  }, [arrived, authorId, draft, follow]);
 
   function change(fields) {
     setError(null);
@@ -26,22 +62,20 @@ export function useDraft(authorId) {
     if (draft.photo) dropPhoto(draft.photo);
   }
 
-  async function send() {
-    setError(null);
-    setSending(true);
-    try {
-      postSchema().validateSync({ text: draft.text });
-      // Until an answer comes it counts as failed, also if the app is closed meanwhile.
-      await change({ failed: true });
-      const next = await sendDraft(draft);
-      setDraft(next);
-      if (next.text) setError('Your earlier version was posted after all. This edit was not.');
-      refresh();
-    } catch ({ offline, message }) {
-      if (!offline) setError(message);
-    }
-    setSending(false);
+  async function checkAndSend() {
+    postSchema().validateSync({ text: draft.text, photoPath: draft.photo && 'attached' });
+    // Until an answer comes it counts as failed, also if the app is closed meanwhile.
+    await change({ failed: true });
+    return sendDraft(draft);
   }
 
-  return { draft, sending, error, setText: (text) => change({ text }), setPhoto, send };
+  return {
+    draft,
+    sending,
+    error,
+    isWaiting: Boolean(draft?.failed) && !isBlank(draft) && !sending && !arrived,
+    setText: (text) => change({ text }),
+    setPhoto,
+    send: () => follow(checkAndSend()),
+  };
 }

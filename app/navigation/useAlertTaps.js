@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAct, useStore } from '@/context/data';
 import { reminderAt } from '@/src/lib/schedule/agenda';
+import { syringeGroupOf } from '@/src/lib/schedule/due';
 import { writeTimeAt } from '@/src/lib/time/write';
 import { pushService } from '@/src/services/push/service';
 import { snoozeReminder } from '@/src/store/actions/reminders';
@@ -23,7 +24,9 @@ export function useAlertTaps() {
       const done = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
       // A dose that can no longer be put off opens instead, which shows what became of it.
       if (snooze && status === 'pending') return act(snoozeReminder, { id }, { done });
-      return navigation.push('Log', doseLogId ? { doseId: doseLogId } : { reminderId: id });
+      if (doseLogId) return navigation.push('Log', { doseId: doseLogId });
+      const reminderIds = syringeGroupOf(store.getState(), reminder).map((each) => each.id);
+      return navigation.push('Log', { reminderIds });
     }
 
     return pushService.onOpen(async ({ postId, vialId, peptideId, ...place }, { snooze }) => {

@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children }) {
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <Row nowrap style={styles.header}>
-            <Text variant="heading" level={2} grow>
+            <Text variant="heading" level={2} style={styles.title}>
               {title}
             </Text>
             <Button icon="close" label="Close" kind="quiet" onPress={onClose} />
@@ -58,5 +58,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
+  // Without this a browser lets one long word push the title, and Close, off the screen.
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
 }));

@@ -9,15 +9,15 @@ const { ROOT } = require('./paths');
 // The real one probes the network.
 jest.mock('lan-network', () => ({ lanNetwork: async () => ({ address: '192.0.2.7' }) }));
 
-/** Starts the server with these settings, and answers as `use(port)` does. */
-async function withServer(settings, use) {
+/** Starts the server with these settings, and answers as `probe(port)` does. */
+async function withServer(settings, probe) {
   const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'community-'));
   const server = spawn(process.execPath, [path.join(ROOT, 'server/src/main.js')], {
     env: { ...settings, DATA_DIR, PORT: '0' },
   });
   try {
     const [greeting] = await once(server.stdout, 'data');
-    return await use(new URL(String(greeting).match(/http\S+/)[0]).port);
+    return await probe(new URL(String(greeting).match(/http\S+/)[0]).port);
   } finally {
     server.kill();
     await once(server, 'exit');

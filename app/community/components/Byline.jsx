@@ -6,14 +6,13 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { writeMoment } from '@/src/lib/time/write';
 import { capitalise } from '@/src/lib/words';
 import { blockMember, deleteComment, deletePost, report } from '@/src/services/community/api';
-import { useCommunityCache } from '../queries';
+import { refreshCommunity } from '../queries';
 
 const DELETE = { post: deletePost, comment: deleteComment };
 
 /** Who wrote a post or a comment (`kind`), and its menu. `onGone` follows a deletion or a block. */
 export function Byline({ kind, item: { id, authorId, authorName, createdAt }, onGone }) {
   const own = useSession()?.user.id === authorId;
-  const { refresh } = useCommunityCache();
   const attempt = useAttempt();
   const toast = useToast();
 
@@ -21,7 +20,7 @@ export function Byline({ kind, item: { id, authorId, authorName, createdAt }, on
     async function task() {
       await remove();
       onGone?.();
-      refresh();
+      refreshCommunity();
     }
     return { title: question.action, icon, tone: 'alarm', onPress: () => attempt(task, question) };
   }

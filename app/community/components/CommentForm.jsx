@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -9,26 +9,34 @@ import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { commentSchema } from '@/src/lib/community/forms';
 import { createComment } from '@/src/services/community/api';
-import { useCommunityCache } from '../queries';
+import { refreshPosts } from '../queries';
 
-export function CommentForm({ postId }) {
-  const { refresh } = useCommunityCache();
-  const unanswered = useRef(null);
+/** `unsent` holds the words and the last unanswered try, so that both outlast a new sign-in. */
+export function CommentForm({ postId, unsent, onSent }) {
   const [schema] = useState(commentSchema);
   const { form } = useScreenForm({ schema, defaultValues: { text: '' } });
 
+  useEffect(() => {
+    if (unsent.text) form.setValue('text', unsent.text, { shouldDirty: true });
+  }, [form, unsent]);
+
   async function send({ text }) {
     // The same words keep the same id, so that a retry never comments twice.
-    if (unanswered.current?.text !== text) unanswered.current = { id: randomUUID(), text };
+    if (unsent.tried?.text !== text) unsent.tried = { id: randomUUID(), text };
+    const comment = unsent.tried;
     try {
-      await createComment(postId, unanswered.current);
+      await createComment(postId, comment);
     } catch ({ message }) {
       form.setError('text', { message });
       return;
     }
-    unanswered.current = null;
-    if (form.getValues('text').trim() === text) form.reset();
-    refresh();
+    unsent.tried = null;
+    if (form.getValues('text').trim() === text) {
+      unsent.text = '';
+      form.reset();
+    }
+    onSent(comment.id);
+    refreshPosts();
   }
 
   return (
@@ -40,6 +48,7 @@ export function CommentForm({ postId }) {
           name="text"
           label="Comment"
           returnKeyType="send"
+          onChange={(text) => (unsent.text = text)}
           onSubmitEditing={form.handleSubmit(send)}
         />
       </Column>

@@ -8,10 +8,9 @@ import { useDraft } from '../useDraft';
 import { Photo } from './Photo';
 import { PhotoButtons } from './PhotoButtons';
 
-export function Composer({ user }) {
-  const { draft, sending, error, setText, setPhoto, send } = useDraft(user.id);
+export function Composer({ user, posts }) {
+  const { draft, sending, error, isWaiting, setText, setPhoto, send } = useDraft(user.id, posts);
   if (!draft) return null;
-  const waiting = draft.failed && Boolean(draft.text);
 
   return (
     <Card>
@@ -24,7 +23,7 @@ export function Composer({ user }) {
         onChange={setText}
       />
       {draft.photo ? <Photo source={{ uri: photoUri(draft.photo) }} label="Your photo" /> : null}
-      {waiting && !sending ? (
+      {isWaiting ? (
         <Notice role="alert" text="Not sent. Your draft is kept on this device." />
       ) : null}
       <Row>
@@ -34,7 +33,7 @@ export function Composer({ user }) {
           <PhotoButtons disabled={sending} onPick={setPhoto} />
         )}
         <Button
-          title={waiting ? 'Retry post' : 'Post'}
+          title={isWaiting ? 'Retry post' : 'Post'}
           kind="primary"
           grow
           disabled={sending}

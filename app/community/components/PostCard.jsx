@@ -6,14 +6,13 @@ import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/hooks/useAttempt';
 import { setReaction } from '@/src/services/community/api';
 import { photoSource } from '@/src/services/community/client';
-import { useCommunityCache } from '../queries';
+import { showReactions } from '../queries';
 import { Byline } from './Byline';
 import { Photo } from './Photo';
 
 const REACTIONS = { like: 'Like', support: 'Support', insight: 'Insight' };
 
 export function PostCard({ post, onGone, onOpen }) {
-  const { showReactions } = useCommunityCache();
   const attempt = useAttempt();
   const { id, photoPath, myReaction } = post;
   const source = useMemo(() => photoPath && photoSource(photoPath), [photoPath]);
@@ -27,7 +26,7 @@ export function PostCard({ post, onGone, onOpen }) {
   return (
     <Card>
       <Byline kind="post" item={post} onGone={onGone} />
-      <Text numberOfLines={onOpen && 8}>{post.text}</Text>
+      {post.text ? <Text numberOfLines={onOpen && 8}>{post.text}</Text> : null}
       {source ? <Photo source={source} label={`Photo by ${post.authorName}`} /> : null}
       <Chips label="Reaction" fill options={options} value={myReaction} onChange={react} />
       {onOpen ? (

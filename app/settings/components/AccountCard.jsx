@@ -3,15 +3,17 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { CommunityProvider, useSession } from '@/context/community';
+import { useToast } from '@/context/toast';
 import { useAttempt } from '@/hooks/useAttempt';
 import { deleteAccount, signOut } from '@/src/services/community/account';
-import { loadDraft } from '@/src/services/community/drafts';
+import { isBlank, loadDraft } from '@/src/services/community/drafts';
 import { BlockedMembers } from './BlockedMembers';
 
 const DELETION = {
   title: 'Delete your account?',
   message: 'Your posts, comments, reactions and photos are erased. Records on this device stay.',
   action: 'Delete my account',
+  failure: 'Could not delete your account',
 };
 
 const UNSENT_POST = {
@@ -23,12 +25,17 @@ const UNSENT_POST = {
 export function AccountCard() {
   const session = useSession();
   const attempt = useAttempt();
+  const toast = useToast();
   const [showBlocks, setShowBlocks] = useState(false);
   if (!session) return null;
 
   async function leave() {
-    const { text, photo } = await loadDraft(session.user.id);
-    await attempt(signOut, (text || photo) && UNSENT_POST);
+    await attempt(signOut, !isBlank(await loadDraft(session.user.id)) && UNSENT_POST);
+  }
+
+  async function erase() {
+    await deleteAccount();
+    toast({ text: 'Your account was deleted' });
   }
 
   return (
@@ -40,7 +47,7 @@ export function AccountCard() {
         title="Delete account"
         icon="person-remove-outline"
         kind="danger"
-        onPress={() => attempt(deleteAccount, DELETION)}
+        onPress={() => attempt(erase, DELETION)}
       />
       {showBlocks ? (
         <CommunityProvider>

@@ -17,10 +17,12 @@ export const fetchBlocks = () => request('get', '/blocks');
 export const unblockMember = (id) => request('delete', `/blocks/${id}`);
 export const blockMember = (id) => request('put', `/blocks/${id}`, {});
 export const registerDevice = (device) => request('post', '/devices', device);
-export const fetchPushes = (token) => request('get', `/pushes?token=${encodeURIComponent(token)}`);
+export const fetchPushes = (token) =>
+  request('get', `/pushes?token=${encodeURIComponent(token)}&keep=true`);
+export const confirmPushes = (ids) => request('post', '/pushes/confirm', { ids });
 
 export function uploadPhoto(file) {
   const form = new FormData();
   form.append('file', file);
-  return request('post', '/media', form, { 'Content-Type': 'multipart/form-data' });
+  return request('post', '/media', form, { headers: { 'Content-Type': 'multipart/form-data' } });
 }

@@ -6,21 +6,31 @@ const BACKEND = { baseURL, timeout: 10_000, allowAbsoluteUrls: false };
 
 const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
+export const SESSION_EXPIRED = 'Your session has expired. Sign in again.';
+const SERVER_ERROR = 'The community server had an error. Try again.';
+
+function describeFailure(response) {
+  if (!response?.status) return "You're offline";
+  const { code, message } = response.data?.error ?? {};
+  if (code === 'signed_out') return SESSION_EXPIRED;
+  // A proxy in front of the backend answers in words of its own.
+  const isServerError = response.status >= 500;
+  return message ?? (isServerError ? SERVER_ERROR : 'The request was refused.');
+}
+
 /** Answers the body. Its errors are worded for the user, and carry `offline` and `status`. */
-export async function request(method, url, data, headers) {
-  const token = getSession()?.token;
+export async function request(method, url, data, { headers, token = getSession()?.token } = {}) {
   try {
-    // Loaded on use, which keeps it out of a browser's first load. Failing to load is being offline.
+    // Loaded on use, which spares those who never sign in. Failing to load is being offline.
     const { default: axios } = await import('axios');
     const call = { ...BACKEND, method, url, data, headers: { ...headers, ...bearer(token) } };
     return (await axios.request(call)).data;
   } catch ({ response }) {
     const status = response?.status;
     // A late refusal of an old token must not end a newer session.
-    if (status === 401 && token && token === getSession()?.token) await endSession();
-    const offline = !status || status >= 500;
-    const refusal = response?.data?.error?.message ?? 'The request was refused.';
-    throw Object.assign(new Error(offline ? "You're offline" : refusal), { offline, status });
+    const hasExpired = status === 401 && Boolean(token) && token === getSession()?.token;
+    if (hasExpired) await endSession({ hasExpired });
+    throw Object.assign(new Error(describeFailure(response)), { offline: !status, status });
   }
 }
 

@@ -5,25 +5,20 @@ import { dropCopy, keepPhoto } from './photo-file';
 
 const LONGEST_SIDE = 1280;
 
-const SOURCES = {
-  library: {
-    permission: Picker.getMediaLibraryPermissionsAsync,
-    ask: Picker.requestMediaLibraryPermissionsAsync,
-    launch: Picker.launchImageLibraryAsync,
-  },
-  camera: {
-    permission: Picker.getCameraPermissionsAsync,
-    ask: Picker.requestCameraPermissionsAsync,
-    launch: Picker.launchCameraAsync,
-  },
-};
-
-// A browser's file chooser offers the camera by itself.
-const OFFERED = Platform.OS === 'web' ? ['library'] : Object.keys(SOURCES);
-
+/** Android reports 'denied' after one refusal, though it would still ask again. */
 export async function allowedSources() {
-  const answers = await Promise.all(OFFERED.map((source) => SOURCES[source].permission()));
-  return OFFERED.filter((_, index) => answers[index].status !== 'denied');
+  // A browser's file chooser offers the camera by itself.
+  if (Platform.OS === 'web') return ['library'];
+  const { granted, canAskAgain } = await Picker.getCameraPermissionsAsync();
+  return granted || canAskAgain ? ['library', 'camera'] : ['library'];
+}
+
+async function launch(source) {
+  const options = { mediaTypes: ['images'] };
+  // The system's picker hands over only the chosen photo, and needs no permission.
+  if (source === 'library') return Picker.launchImageLibraryAsync(options);
+  const { granted } = await Picker.requestCameraPermissionsAsync();
+  return granted ? Picker.launchCameraAsync(options) : {};
 }
 
 // Saving it anew drops HEIC and location tags.
@@ -38,9 +33,7 @@ async function asSmallJpeg({ uri, width, height }) {
 
 /** Answers a kept photo, or null if the user declines or cancels. */
 export async function pickPhoto(source) {
-  const { ask, launch } = SOURCES[source];
-  if (!(await ask()).granted) return null;
-  const { assets } = await launch({ mediaTypes: ['images'] });
+  const { assets } = await launch(source);
   if (!assets) return null;
   const jpeg = await asSmallJpeg(assets[0])
     .catch(() => {

@@ -1,17 +1,23 @@
 import { storage } from '../storage';
-import { eraseToken, readToken, writeToken } from './token';
+import { eraseSecret, keepSecret, readSecret } from './secrets';
 
 const KEY = 'community/member';
+const TOKEN = 'token';
 
 const listeners = new Set();
 let current;
+let expired = false;
 
-function publish(session) {
+function publish(session, hasExpired = false) {
   current = session;
+  expired = hasExpired;
   listeners.forEach((listener) => listener());
 }
 
 export const getSession = () => current;
+
+/** Whether it was the backend, not the member, that ended the last session. */
+export const didSessionExpire = () => expired;
 
 export function onSessionChange(listener) {
   listeners.add(listener);
@@ -20,15 +26,16 @@ export function onSessionChange(listener) {
 
 async function readSession() {
   const user = JSON.parse(await storage.getItem(KEY));
-  const token = user && (await readToken());
+  const token = user && (await readSecret(TOKEN));
   return token ? { token, user } : null;
 }
 
-export async function loadSession() {
+/** The secure store outlives an iOS reinstall, so a token without its member goes to `onStray`. */
+export async function loadSession(onStray) {
   try {
     publish(await readSession());
-    // The secure store outlives an iOS reinstall, so a token without its member is erased.
-    if (!current) await eraseToken();
+    const stray = !current && (await readSecret(TOKEN));
+    if (stray) await Promise.all([eraseSecret(TOKEN), onStray(stray)]);
   } catch {
     publish(null);
   }
@@ -41,12 +48,12 @@ export async function reloadSession() {
 }
 
 export async function startSession({ token, user }) {
-  await writeToken(token);
+  await keepSecret(TOKEN, token);
   await storage.setItem(KEY, JSON.stringify(user));
   publish({ token, user });
 }
 
-export async function endSession() {
-  publish(null);
-  await Promise.allSettled([storage.removeItem(KEY), eraseToken()]);
+export async function endSession({ hasExpired } = {}) {
+  publish(null, hasExpired);
+  await Promise.allSettled([storage.removeItem(KEY), eraseSecret(TOKEN)]);
 }
