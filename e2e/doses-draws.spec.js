@@ -1,3 +1,4 @@
+import { at, dailyUser } from '../test/today-scenes';
 import {
   addVial,
   button,
@@ -18,6 +19,7 @@ import {
   toast,
   words,
 } from './support';
+import { openTodayOf } from './support/today';
 
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-06T09:00:00Z' }));
 
@@ -105,4 +107,28 @@ test('Done finishes a vial and starts the next in three taps, with one Undo', as
   await button(page, 'Undo').click();
   await expect(page.getByRole('button', { name: /^Done/ })).toBeVisible();
   await expectLeft(page, '0.5 mg');
+});
+
+test('two peptides in one syringe are one form, saved once, and edited together', async ({
+  page,
+}) => {
+  await openTodayOf(page, await dailyUser(), at('01-12 22:00'));
+  await page.getByRole('button', { name: /^Log Modified GRF/ }).click();
+  await textbox(page, 'Dose 2').fill('250');
+  await expect(shown(page, 'draw-levels')).toHaveText('10, then 20 units');
+  await expect(shown(page, 'warning-same-site')).toHaveCount(0);
+  await button(page, 'Save dose').click({ clickCount: 2 });
+  await expect(toast(page)).toContainText('Saved Modified GRF 1-29 and Ipamorelin');
+  await expect(dialog(page)).toHaveCount(0);
+
+  await page.goto('/history');
+  const today = shown(page, 'history-day').first().getByTestId('dose-row');
+  await expect(today).toHaveText([/Ipamorelin · 250 mcg/, /GRF 1-29 · 100 mcg/]);
+  await today.first().click();
+  await button(page, 'Leave out draw 2').click();
+  await expect(textbox(page, 'Dose')).toHaveValue('100');
+  await button(page, 'Save dose').click();
+  await expect(today).toHaveText([/GRF 1-29 · 100 mcg/]);
+  await button(page, 'Undo').click();
+  await expect(today).toHaveCount(2);
 });

@@ -68,7 +68,7 @@ function LogForm({ dose: edited, route }) {
       title={edited ? 'Edit dose' : 'Log Dose'}
       action={
         edited ? (
-          <Button title="Delete dose" kind="danger" onPress={remove} />
+          <Button title={only ? 'Delete dose' : 'Delete all'} kind="danger" onPress={remove} />
         ) : (
           <AboutButton peptide={only?.reviewed?.peptide} />
         )

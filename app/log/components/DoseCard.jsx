@@ -16,6 +16,7 @@ export function DoseCard({ slot, now, children }) {
   const { form, path, number, values, reviewed, source } = slot;
   const store = useStore();
   const lastDose = reviewed && describeLastDose(reviewed);
+  const errorIn = (name) => form.getFieldState(path + name, form.formState).error?.message;
 
   // The picker may have just added the peptide, so this reads the store afresh.
   const choosePeptide = (peptideId) =>
@@ -39,7 +40,7 @@ export function DoseCard({ slot, now, children }) {
         bare
         value={values.peptideId}
         dosePart={values.part}
-        error={form.getFieldState(`${path}peptideId`, form.formState).error?.message}
+        error={errorIn('peptideId')}
         onChange={choosePeptide}
       />
       {lastDose ? (
@@ -54,7 +55,7 @@ export function DoseCard({ slot, now, children }) {
         peptide={reviewed?.peptide}
         {...source}
       />
-      {reviewed && takesIuPerMg(reviewed) ? (
+      {(reviewed && takesIuPerMg(reviewed)) || errorIn('iuPerMg') ? (
         <FormField
           as={NumberField}
           form={form}

@@ -5,12 +5,11 @@ import { FooterNote } from '@/components/ui/FooterNote';
 import { OptionSheet } from '@/components/ui/Select';
 import { space } from '@/constants/tokens';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { warningTone } from '@/src/lib/draw/warnings';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
 import { completionChoices, describeCompletion } from '@/src/lib/schedule/completion';
 import { factLine } from '@/src/lib/words';
-
-const ALARMING = ['unit-slip', 'over-vial'];
 
 /** Which reminder a dose completes, and the way to choose another. */
 function Completion({ slot: { number, reviewed, change } }) {
@@ -50,7 +49,7 @@ function Warning({ warning: { code, message, fix }, slot }) {
       <FooterNote
         testID={`warning-${code}`}
         aria-live="polite"
-        tone={ALARMING.includes(code) ? 'alarm' : 'caution'}
+        tone={warningTone(code)}
         text={message}
       />
       {fix && !slot.number ? <Button title={fix.label} onPress={() => slot.change(mend)} /> : null}

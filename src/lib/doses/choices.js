@@ -1,5 +1,3 @@
-export { completionChoices as reminderChoices } from '../schedule/completion';
-
 /** What a dose of a blend can be of. */
 export const partChoices = (parts) => [
   { value: null, label: 'The whole blend' },

@@ -1,13 +1,16 @@
 import { convert } from '../draw/amounts';
 import { exact } from '../numbers/exact';
 
-function merged(first, second) {
-  const isAlike = ['peptideId', 'part'].every(
-    (name) => (first[name] ?? null) === (second[name] ?? null),
-  );
+function canMerge(first, second) {
+  const isSame = (name) => (first[name] ?? null) === (second[name] ?? null);
   const areFromVials = [first, second].every((dose) => dose.vialId && !dose.secondVialId);
-  const rest =
-    isAlike && areFromVials && !second.isEdit && convert(second.amount, second.unit, first.unit);
+  // A dose that is saved already, or has a reminder of its own, needs a row of its own.
+  const standsAlone = second.isEdit || second.reminderId;
+  return isSame('peptideId') && isSame('part') && areFromVials && !standsAlone;
+}
+
+function merged(first, second) {
+  const rest = canMerge(first, second) && convert(second.amount, second.unit, first.unit);
   if (!rest) return null;
   const whole = { ...first, amount: exact(first.amount).add(rest) };
   return first.vialId === second.vialId

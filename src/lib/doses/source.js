@@ -2,6 +2,7 @@ import { crossesIu, stockUnit, withdrawal } from '../draw/amounts';
 import { injectionOf, splitByVial, totalVolumeOf } from '../history/injections';
 import { exact, exactOrNull, sum, ZERO } from '../numbers/exact';
 import { dayOf } from '../time/days';
+import { wasStartedAfter } from '../vials/default-vial';
 import { mixForDose } from '../vials/mix';
 
 // With no vial, a dose can still come with the `figures` of a calculator.
@@ -58,6 +59,15 @@ export function differsFromFigures(vial, figures) {
   if (!vial?.concentration || !figures?.concentration) return false;
   const differs = (name) => figures[name] && !exact(figures[name]).equals(exact(vial[name]));
   return vial.unit !== figures.mixUnit || differs('concentration') || differs('total');
+}
+
+/** A vial of a reviewed dose that was started after its day, unless it was saved that way. */
+export function vialStartedLater({ draft, edited, vial, secondVial, now }) {
+  const isSameDay = edited && dayOf(edited.takenAt) === dayOf(draft.takenAt);
+  const settledIds = isSameDay ? [edited.vialId, edited.secondVialId] : [];
+  return [vial, secondVial].find(
+    (each) => each && !settledIds.includes(each.id) && wasStartedAfter(each, draft.takenAt, now),
+  );
 }
 
 /** Whether a dose needs an IU per mg that only the user can give, or was saved with one. */

@@ -6,13 +6,14 @@ import { writeDerived } from '../numbers/write';
 import { goAhead } from '../questions';
 import { dayOf } from '../time/days';
 import { writeDay } from '../time/write';
-import { defaultVial, wasStartedAfter } from '../vials/default-vial';
+import { defaultVial } from '../vials/default-vial';
 import { writeMixed } from '../vials/describe';
 import { amountLeft } from '../vials/ledger';
 import { writeVialName } from '../vials/names';
 import { nextVial } from '../vials/next-vial';
 import { factLine } from '../words';
 import { reviewInjection } from './review';
+import { vialStartedLater } from './source';
 
 /* The questions about which vial a reviewed dose comes from. Each is null where all is clear. */
 
@@ -55,9 +56,9 @@ export function whichVialQuestion(dose) {
 }
 
 export function beforeOpeningQuestion(dose) {
-  const { state, draft, edited, vial, now } = dose;
-  const isSettled = edited?.vialId === vial?.id && edited?.takenAt === draft.takenAt;
-  if (!vial || isSettled || !wasStartedAfter(vial, draft.takenAt, now)) return null;
+  const { state, draft, now } = dose;
+  const vial = vialStartedLater(dose);
+  if (!vial) return null;
   const day = writeDay(dayOf(draft.takenAt), now);
   const earlier = vialsThen(dose).vial;
   return {

@@ -2,11 +2,10 @@ import { strengthOf, writeStrength } from '../draw/concentration';
 import { describeChangeSince } from '../draw/units-change';
 import { lastDraw } from '../history/last-dose';
 import { exact } from '../numbers/exact';
-import { dayOf } from '../time/days';
+import { dayOf, MINUTE } from '../time/days';
 import { writeExpiry, writeMixed } from '../vials/describe';
-import { wasStartedAfter } from '../vials/default-vial';
 import { isExpired, openVials } from '../vials/stock';
-import { differsFromFigures } from './source';
+import { differsFromFigures, vialStartedLater } from './source';
 
 function whyNoVial({ state, draft, now }) {
   const open = openVials(state).filter(({ peptideId }) => peptideId === draft.peptideId);
@@ -48,10 +47,10 @@ const CHECKS = {
     dayOf(draft.takenAt) === dayOf(now) &&
     'This vial was discarded.',
 
-  'before-mixing': ({ draft, vial, now }) =>
-    vial &&
-    wasStartedAfter(vial, draft.takenAt, now) &&
-    `This vial was ${writeMixed(vial, now)}, after this dose.`,
+  'before-mixing': (dose) => {
+    const vial = vialStartedLater(dose);
+    return vial && `This vial was ${writeMixed(vial, dose.now)}, after this dose.`;
+  },
 
   'before-correction': ({ mix, isSameDraw }) =>
     mix.isCovered &&
@@ -60,6 +59,8 @@ const CHECKS = {
 
   'units-changed': ({ state, draft, edited, mix, syringe, plan, secondVial }) => {
     const last = !edited && !secondVial && plan && lastDraw(state, draft.peptideId);
+    // A dose from before that draw has not moved anyone's mark.
+    if (!last || last.takenAt >= draft.takenAt + MINUTE) return null;
     return describeChangeSince(last, { dose: draft, mix, parts: mix.parts, syringe });
   },
 };

@@ -283,6 +283,13 @@ describe('changing a log', () => {
 });
 
 describe('a new mix', () => {
+  test('says nothing about a dose that is filled in from the vial before', async () => {
+    const earlier = await tracker.vial('5 mg');
+    tracker.clock.now += DAY;
+    await tracker.log('250 mcg', { vialId: await tracker.vial('10 mg') });
+    expect(review('250 mcg', { vialId: earlier, takenAt: START }).warnings).toEqual([]);
+  });
+
   test('says that it moves the usual mark', async () => {
     await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
     const { warnings } = review('250 mcg', { vialId: await tracker.vial('10 mg') });

@@ -25,7 +25,7 @@ import { discardVial, startVial } from './vials';
  * changed. It answers with that new review, or with nothing if the dose stands as it is.
  */
 
-const vialNamed = (answer) => ({ vialId: answer === NO_VIAL ? null : answer });
+const vialNamed = (answer) => ({ vialId: answer === NO_VIAL ? null : answer, secondVialId: null });
 
 function tooSoon({ state, draft, edited, now }, turn) {
   turn.ask(tooSoonQuestion(state, { ...draft, injectionId: edited?.injectionId }, now));

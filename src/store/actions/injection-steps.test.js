@@ -145,6 +145,14 @@ describe('which vial', () => {
     expect(tracker.state.vials.get(vialId).reconstitutedAt).toBe(mixedOn);
   });
 
+  test('so does a dose from two vials that is moved to before the second', async () => {
+    const vialId = await tracker.vial('1 mg');
+    later(3);
+    const { log } = await save('1.5 mg', {}, { vialId, secondVialId: await tracker.vial('5 mg') });
+    const edit = tracker.edit(log, { takenAt: START + DAY, answers: {} });
+    expect((await questionIn(edit)).message).toContain('its vial was mixed 9 Jan');
+  });
+
   test('so does a saved dose that is moved to such a date', async () => {
     await tracker.vial('5 mg');
     const { log } = await save('1 mg');

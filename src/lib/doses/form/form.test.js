@@ -206,6 +206,26 @@ describe('an edit', () => {
     expect(edited.log).toEqual({ ...log, note: 'Stung' });
   });
 
+  test('of the date moves the dose to that day’s reminder, and reopens the old one', async () => {
+    await protocol(peptideId, '100', ['09:00']);
+    tracker.clock.now += DAY;
+    await tracker.run(upkeep);
+    const { log } = await open().save();
+    await open({ edited: log })
+      .set({ when: whenOf(START) })
+      .save();
+    const statuses = tracker.state.reminders.all().map(({ status }) => status);
+    expect(statuses.slice(0, 2)).toEqual(['completed', 'pending']);
+  });
+
+  test('of the time leaves a dose that the user called an extra as one', async () => {
+    await protocol(peptideId, '100', ['09:00']);
+    const { log } = await open()
+      .change((dose) => ({ ...dose, reminder: { id: null } }))
+      .save();
+    expect(open({ edited: log }).set({ when: whenOf(START - HOUR) }).dose.reminder).toBeNull();
+  });
+
   test('of a dose with no vial can start a sealed one, as of that day', async () => {
     const { log } = await tracker.log('1 mg', { peptideId });
     tracker.clock.now += DAY;

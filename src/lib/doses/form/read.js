@@ -25,7 +25,7 @@ const sourceFields = (values, takenAt) => ({
   secondVialId: values.secondVialId,
   iuPerMg: readNumber(values.iuPerMg, FIELDS.iuPerMg).value,
   figures: values.figures,
-  unit: 'mcg',
+  unit: 'mg',
   part: values.part,
 });
 
@@ -65,7 +65,7 @@ export function readForm(state, values, edited, now) {
     const { dose, unit } = readDose(entry.dose, { mix, syringe, part: entry.part });
     if (!isVolume(unit)) return { ...drafts[index], unit, ...dose };
     // Units were read through this vial, so the save may not move on to another unasked.
-    return { ...drafts[index], ...dose, ...(vial && { vialId: vial.id }) };
+    return { ...drafts[index], unit: mix.unit, ...dose, ...(vial && { vialId: vial.id }) };
   });
 
   const injection = { doses, siteId, takenAt, note: values.note.trim(), syringeId };
