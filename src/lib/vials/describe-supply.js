@@ -2,7 +2,7 @@ import { writeDerived, writeTyped } from '../numbers/write';
 import { dayOf, daysBetween } from '../time/days';
 import { writeDay, writeNearDay } from '../time/write';
 import { factLine, listOf } from '../words';
-import { FORECAST_DAYS } from './supply';
+import { FORECAST_DAYS } from './forecast';
 
 // A schedule with no dose in the forecast's last quarter has ended, or is between courses.
 const STILL_RUNNING_DAYS = FORECAST_DAYS * 0.75;

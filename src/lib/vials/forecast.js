@@ -1,12 +1,17 @@
 import { withdrawal } from '../draw/amounts';
 import { exact } from '../numbers/exact';
 import { dosesAhead } from '../schedule/agenda';
+import { pendingReminders } from '../schedule/pending';
+import { doseFor } from '../schedule/protocols';
 import { dayOf, instantOf } from '../time/days';
 import { lastDrawnFirst, lastVialOf } from './default-vial';
 import { mixOf } from './mix';
 import { inStartingOrder, lastOpened, openingLike } from './next-vial';
 import { opened } from './opening';
+import { rememberByOwner } from './remember';
 import { firstToExpire, isExpiredOn, vialsOf } from './stock';
+
+export const FORECAST_DAYS = 365;
 
 const WHOLE = exact(1);
 
@@ -61,42 +66,67 @@ export class Shelf {
     return vial;
   }
 
+  drawFrom(vial, amount) {
+    vial.left = vial.left.sub(amount);
+    this.lastDrawnId = vial.id;
+    this.drawnIds.add(vial.id);
+  }
+
   /** Takes a dose on a day. It answers true, false if the vials fall short, or null if unknown. */
   take(dose, day) {
-    this.inUse = this.inUse.filter((vial) => vial.left.gt(0) && !isExpiredOn(vial, day));
+    this.inUse = this.inUse.filter((vial) => !isExpiredOn(vial, day));
     const queue = lastDrawnFirst(this.inUse, this.lastDrawnId);
     const holder = queue.find((vial) => this.costIn(vial, dose)?.lte(vial.left));
-    const sources = holder ? [holder] : queue;
-    let [owed, isUnknown] = [WHOLE, false];
+    if (!holder) return this.takeInParts(dose, day, queue);
+    this.drawFrom(holder, this.costIn(holder, dose));
+    return true;
+  }
+
+  /** Each vial in turn gives what it has of the share of the dose that is still `owed`. */
+  takeInParts(dose, day, queue) {
+    const sources = queue.filter(({ left }) => left.gt(0));
+    let [owed, metOtherUnit] = [WHOLE, false];
     while (owed.gt(0)) {
-      const vial =
-        sources.shift() ?? (isUnknown && !this.sealed.length ? null : this.startNext(day));
-      if (!vial) return isUnknown && owed === WHOLE ? null : false;
+      // Buying more would not help where a dose in IU cannot come off vials in mg.
+      const isHopeless = metOtherUnit && !this.sealed.length;
+      const vial = sources.shift() ?? (isHopeless ? null : this.startNext(day));
+      if (!vial) return metOtherUnit && owed === WHOLE ? null : false;
       const cost = this.costIn(vial, dose)?.mul(owed);
-      isUnknown ||= !cost;
+      metOtherUnit ||= !cost;
       if (!cost) continue;
       const taken = cost.lte(vial.left) ? cost : vial.left;
-      vial.left = vial.left.sub(taken);
+      this.drawFrom(vial, taken);
       owed = owed.mul(cost.sub(taken)).div(cost);
-      this.lastDrawnId = vial.id;
-      this.drawnIds.add(vial.id);
     }
+    this.inUse = this.inUse.filter(({ left }) => left.gt(0));
     return true;
   }
 }
 
-/**
- * How far a peptide's vials go: how many scheduled `doses` they cover, the `lastDay` of those, and
- * the `shortDay` of the first that they do not. Null where no dose can be deducted from them.
- */
-export function forecast(state, peptideId, now, days) {
+function workOutForecast(state, peptideId, now) {
   const shelf = new Shelf(state, peptideId);
   let [doses, lastDay] = [0, null];
-  for (const { dose, day } of scheduledDoses(state, peptideId, now, days)) {
+  for (const { dose, day } of scheduledDoses(state, peptideId, now, FORECAST_DAYS)) {
     const isCovered = shelf.take(dose, day);
     if (isCovered === null) return null;
     if (!isCovered) return { doses, lastDay, shortDay: day };
     [doses, lastDay] = [doses + 1, day];
   }
   return doses ? { doses, lastDay, shortDay: null } : null;
+}
+
+const rememberForecast = rememberByOwner();
+
+/**
+ * How far a peptide's `held` vials go: how many scheduled `doses` they cover, the `lastDay` of
+ * those, and the `shortDay` of the first that they do not. Null where no dose can come off them.
+ */
+export function forecast(state, peptide, held, now) {
+  const { id } = peptide;
+  const pending = pendingReminders(state).filter((each) => doseFor(state, each)?.peptideId === id);
+  // Only this peptide's records are compared, so that one Done does not work out every peptide again.
+  const inputs = [state.protocols, dayOf(now), lastVialOf(state, id), lastOpened(state, id)];
+  return rememberForecast(peptide, [...inputs, ...held, ...pending], () =>
+    workOutForecast(state, id, now),
+  );
 }

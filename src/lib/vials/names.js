@@ -2,6 +2,8 @@ import { writeTyped } from '../numbers/write';
 import { capitalise, factLine } from '../words';
 import { describeVial, vialStatus, writeExpiry, writeMixed, writeVialSettings } from './describe';
 import { groupBy } from './groups';
+import { rememberByOwner } from './remember';
+import { wasOpened } from './stock';
 
 const writeLot = ({ lot }) => lot && `lot ${lot}`;
 
@@ -13,26 +15,24 @@ function marksAmong(twins) {
   return twins.map((vial, index) => [vial.id, mark?.(vial) || `no. ${index + 1}`]);
 }
 
-const marksByTable = new WeakMap();
-
 // Vials keep their marks when they are finished, so every vial ever opened is compared.
 function marksIn(vials) {
-  if (!marksByTable.has(vials)) {
-    const started = vials
-      .all()
-      .filter(({ state }) => state !== 'on_hand')
-      .sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
-    const twins = groupBy(
-      started,
-      (vial) => `${vial.peptideId} ${vial.total} ${vial.unit} ${vial.reconstitutedAt}`,
-    ).filter(({ length }) => length > 1);
-    marksByTable.set(vials, new Map(twins.flatMap(marksAmong)));
-  }
-  return marksByTable.get(vials);
+  const started = vials
+    .all()
+    .filter(wasOpened)
+    .sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
+  const twins = groupBy(
+    started,
+    (vial) => `${vial.peptideId} ${vial.total} ${vial.unit} ${vial.reconstitutedAt}`,
+  ).filter(({ length }) => length > 1);
+  return new Map(twins.flatMap(marksAmong));
 }
 
+const rememberMarks = rememberByOwner();
+
 /** "lot 2611" or "no. 2" for a vial that has a look-alike, and null for any other. */
-export const writeMark = ({ vials }, vial) => marksIn(vials).get(vial.id) ?? null;
+export const writeMark = ({ vials }, vial) =>
+  rememberMarks(vials, [], () => marksIn(vials)).get(vial.id) ?? null;
 
 /** "5 mg, mixed 11 Jan", which no other vial of its peptide shares, unless both are sealed. */
 export const writeVialName = (state, vial, now) =>

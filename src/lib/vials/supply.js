@@ -9,9 +9,8 @@ import { amountLeft, isLow } from './ledger';
 import { mixOf } from './mix';
 import { lastOpened, openingLike } from './next-vial';
 import { opened } from './opening';
+import { rememberByOwner } from './remember';
 import { isExpiredOn, openVials, shareLeft } from './stock';
-
-export const FORECAST_DAYS = 365;
 
 // The bar of a scheduled peptide is full from this many lead times of stock.
 const FULL_AT_LEAD_TIMES = 6;
@@ -42,9 +41,9 @@ function usualDosesIn(state, peptide, lots, now) {
   return counts.length || !lots.length ? sum(counts).floor().valueOf() : null;
 }
 
-function shareOf({ vials, openVial, isScheduled, lastDay, shortDay }, leadDays, today) {
-  if (!isScheduled)
-    return openVial && vials.length === 1 ? shareLeft(openVial) : Number(!!vials[0]);
+function shareOf({ vials, isScheduled, lastDay, shortDay }, leadDays, today) {
+  if (!vials.length) return 0;
+  if (!isScheduled) return vials.reduce((all, vial) => all + shareLeft(vial), 0) / vials.length;
   if (!shortDay) return 1;
   const fullDays = Math.max(leadDays * FULL_AT_LEAD_TIMES, LEAST_FULL_DAYS);
   return lastDay ? Math.min((daysBetween(today, lastDay) + 1) / fullDays, 1) : 0;
@@ -58,7 +57,7 @@ function workOutSupply(state, peptide, held, now) {
   const vials = held.filter((vial) => !isExpiredOn(vial, today));
   const lots = inLots(vials);
   const inUse = vials.filter((vial) => vial.state === 'in_use');
-  const ahead = forecast(state, peptide.id, now, FORECAST_DAYS);
+  const ahead = forecast(state, peptide, held, now);
   const reorderDay = ahead?.shortDay ? addDays(ahead.shortDay, -reorderLeadDays) : null;
   const supply = {
     peptide,
@@ -81,7 +80,7 @@ function workOutSupply(state, peptide, held, now) {
   };
 }
 
-const suppliesByTable = new WeakMap();
+const rememberSupplies = rememberByOwner();
 
 /**
  * The stock of each peptide whose vials are tracked. It `held` open vials, of which `vials` are
@@ -90,15 +89,11 @@ const suppliesByTable = new WeakMap();
 export function supplies(state, now) {
   const { vials, peptides, protocols, reminders, doseLogs, settings } = state;
   const inputs = [peptides, protocols, reminders, doseLogs, settings.reorderLeadDays, dayOf(now)];
-  const known = suppliesByTable.get(vials);
-  if (known?.inputs.every((input, index) => input === inputs[index])) return known.supplies;
-  const open = openVials(state);
-  const heldOf = ({ id }) => open.filter(({ peptideId }) => peptideId === id);
-  const found = peptides
-    .all()
-    .flatMap((each) => workOutSupply(state, each, heldOf(each), now) ?? []);
-  suppliesByTable.set(vials, { inputs, supplies: found });
-  return found;
+  return rememberSupplies(vials, inputs, () => {
+    const open = openVials(state);
+    const heldOf = ({ id }) => open.filter(({ peptideId }) => peptideId === id);
+    return peptides.all().flatMap((each) => workOutSupply(state, each, heldOf(each), now) ?? []);
+  });
 }
 
 export const supplyOf = (state, peptideId, now) =>

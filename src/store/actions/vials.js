@@ -11,7 +11,6 @@ import { DELETE_QUESTION, strengthQuestion, unitsChangeQuestion } from '@/src/li
 import { wasOpened } from '@/src/lib/vials/stock';
 import { newId } from '../ids';
 import { TABLES } from '../schema';
-import { topUpVial as topUp } from './vial-contents';
 import { replaceVial, vialsMeant, vialWithId, withoutVial } from './vial-rows';
 
 function sealedVials(fields, count, now) {
@@ -132,15 +131,4 @@ export function deleteVial(state, { vialId, answers }) {
     doseLogs: withoutVial(state.doseLogs, vialId),
     result: { count: vials.length },
   };
-}
-
-export { correctVial } from './vial-contents';
-
-export function topUpVial(state, input, now) {
-  try {
-    return topUp(state, input, now);
-  } catch (error) {
-    if (!error.choices) throw error;
-    return topUpVial(state, { ...input, answers: { ...input.answers, [error.code]: true } }, now);
-  }
 }
