@@ -13,6 +13,7 @@ import {
 beforeEach(async () => {
   await launchAsNewUser();
   await press('Calculators');
+  await screen.findByLabelText('Vial amount');
   await keyboard('keyboardDidShow');
   await type('Vial amount', '10');
   await type('Diluent', '3');
@@ -50,4 +51,25 @@ test('closing Save to vial asks once something is entered', async () => {
   await pickPeptide('BPC-157');
   await press('Close');
   expect(dialogText()).toContain('Leave without saving?');
+});
+
+test('a question about a figure shows above the keyboard, and its answer brings the result', async () => {
+  await type('Vial amount', '5000');
+  expect(screen.getByTestId('keyboard-echo')).toHaveTextContent('Which unit?');
+  await press('5,000 mcg');
+  expect(screen.getByTestId('concentration')).toHaveTextContent('≈ 1,667 mcg/mL');
+});
+
+test('a liquid’s label and a dose in units are saved and logged', async () => {
+  await press('Liquid', 'radio');
+  await type('Strength', '10');
+  await type('Liquid in the vial', '2');
+  await press('units', 'radio');
+  await type('Dose', '25');
+  await press('Save to vial');
+  await pickPeptide('Tirzepatide');
+  await press('Save vial');
+  await press('Log this dose');
+  await press('Save dose');
+  expect(screen.getByTestId('linked-vial')).toHaveTextContent(/17.5 mg left of 20 mg · 10 mg\/mL/);
 });

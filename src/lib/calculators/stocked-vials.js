@@ -3,7 +3,6 @@ import { sealedGroups } from '../vials/groups';
 import { mixOf } from '../vials/mix';
 import { vialOption } from '../vials/names';
 import { isExpired, openVials } from '../vials/stock';
-import { factLine } from '../words';
 
 function stockedVial(state, vial, now) {
   const peptide = state.peptides.get(vial.peptideId);
@@ -13,7 +12,7 @@ function stockedVial(state, vial, now) {
     peptide,
     mix: mixOf(vial, peptide),
     hasExpired: isExpired(vial, now),
-    option: { value, label: peptide.name, detail: factLine(label, detail) },
+    option: { value, label: peptide.name, detail: `${label}\n${detail}` },
   };
 }
 

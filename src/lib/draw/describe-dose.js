@@ -1,4 +1,3 @@
-import { syringeById, writeDrawInFull } from './syringes';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { factLine, listOf } from '../words';
@@ -23,9 +22,6 @@ export function writeBlendBreakdown(dose, { parts }) {
   const unit = dose.unit === 'mcg' && whole.gte(1000) ? 'mg' : dose.unit;
   return `${listOf(each)}: ${writeDerived(convert(whole, dose.unit, unit), unit)} in all`;
 }
-
-export const writeLoggedDraw = (log) =>
-  log.volumeMl && writeDrawInFull(log.volumeMl, syringeById(log.syringeId));
 
 /** What a log took from its vial, where dead space or IU per mg keeps the dose from saying so. */
 export function writeDeduction(log, { unit }, { parts }) {

@@ -18,7 +18,7 @@ export const typedFor = (entry, { scale }) =>
   entry.unit === 'units' && scale ? { ...entry, scale } : entry;
 
 /** An entry that reads as this volume on this syringe. */
-export const drawEntry = (volumeMl, syringe) =>
+const drawEntry = (volumeMl, syringe) =>
   typedFor(entryOf(onScale(volumeMl, syringe), syringe.unit), syringe);
 
 const unread = (reading, status, message) => ({ ...reading, status, message, value: null });

@@ -185,6 +185,7 @@ function labelDoubt(figures) {
 const inFractions = (figures) => ({
   ...figures,
   amountUnit: figures.amountUnit ?? figures.unit,
+  parts: figures.parts?.map((part) => ({ unit: 'mg', ...part, amount: exactOrNull(part.amount) })),
   ...Object.fromEntries(
     ['total', 'concentration', 'diluentMl', 'statedPerMl'].map((name) => [
       name,

@@ -11,7 +11,7 @@ const TINY_PERCENT = '<0.1%';
 export const OTHER_MASS_UNIT = { mg: 'mcg', mcg: 'mg' };
 
 /** An amount in mg or IU, restated in the unit people read it in: mcg below 1 mg. */
-export function inHandyUnit(amount, from) {
+function inHandyUnit(amount, from) {
   const unit = from === 'mg' && amount.lt(1) ? 'mcg' : from;
   return { amount: convert(amount, from, unit), unit };
 }

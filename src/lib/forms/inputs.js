@@ -20,9 +20,7 @@ export const textInput = (label, limit) =>
     .trim()
     .max(limit, `${label} is over ${writeTyped(limit)} characters long.`);
 
-export const choiceInput = (message) => string().nullable().required(message);
-
-export const peptideIdInput = choiceInput('Choose a peptide.');
+export const peptideIdInput = string().nullable().required('Choose a peptide.');
 
 export const dayInput = (label, { optional } = {}) =>
   string().test('day', `${label} needs a full date.`, (day) => (optional && !day) || isDay(day));

@@ -32,5 +32,11 @@ export const peptideValues = ({ name, halfLifeHours, parts = [] }) => ({
 export const peptideInput = ({ name, halfLife, isBlend, parts }) => ({
   name,
   halfLifeHours: halfLife.value,
-  parts: isBlend ? parts.map((part) => ({ ...part, amount: inStockUnit(part.amount).value })) : [],
+  parts: isBlend
+    ? parts.map((part) => ({
+        name: part.name,
+        amount: inStockUnit(part.amount).value,
+        unit: part.amount.unit,
+      }))
+    : [],
 });

@@ -1,3 +1,4 @@
+import { settleFigures } from '@/src/lib/draw/doubts';
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
 import { toExactText } from '@/src/lib/numbers/exact';
 import { isSameBlend, sameName } from '@/src/lib/peptides/blends';
@@ -30,8 +31,17 @@ export function adoptPeptide(state, { libraryEntryId }) {
   });
 }
 
-/** Adds a custom peptide, or with an `id` edits one. A blend lists its parts, in mg. */
-export function savePeptide(state, { id, name: typedName, halfLifeHours, parts = [] }) {
+/** The parts as they are saved, once the user has answered for any amount that looks wrong. */
+function settleParts(answers, parts, peptide) {
+  const before = peptide && { unit: 'mg', parts: peptide.parts };
+  return settleFigures(answers, { unit: 'mg', parts }, before).parts.map(({ name, amount }) => ({
+    name: name.trim(),
+    amount: toExactText(amount),
+  }));
+}
+
+/** Adds a custom peptide, or with an `id` edits one. A blend lists its parts in mg, each with the `unit` typed. */
+export function savePeptide(state, { id, name: typedName, halfLifeHours, parts = [], answers }) {
   const name = typedName.trim();
   const beside = { field: 'name' };
   refuseIf(!name, 'The peptide needs a name.', beside);
@@ -57,15 +67,13 @@ export function savePeptide(state, { id, name: typedName, halfLifeHours, parts =
   );
   refuseIf(twin && !partsAreFixed, `Two parts are named “${twin?.name.trim()}”.`);
 
+  const peptide = id && existing(state.peptides.get(id), 'peptide');
   const fields = {
     name,
     halfLifeHours: toExactText(halfLifeHours),
-    parts: parts.map((part) => ({ name: part.name.trim(), amount: toExactText(part.amount) })),
+    parts: partsAreFixed ? peptide.parts : settleParts(answers, parts, peptide),
   };
-  if (!id) return added(state, fields);
-
-  const peptide = existing(state.peptides.get(id), 'peptide');
-  if (partsAreFixed) fields.parts = peptide.parts;
+  if (!peptide) return added(state, fields);
   return { peptides: state.peptides.update(peptide, fields), result: { peptideId: id } };
 }
 

@@ -1,4 +1,4 @@
-import { openTracker } from '@/test/tracker';
+import { openTracker, questionIn } from '@/test/tracker';
 import { addBlendVial } from './blends';
 import { removePeptide, savePeptide } from './peptides';
 
@@ -60,4 +60,17 @@ test('a blend that is in use keeps its parts through an edit', async () => {
   await tracker.vial('10 mg', { peptideId: id });
   await tracker.run(savePeptide, { id, name: 'Duo', parts: partsOf({ A: '1', B: '1' }) });
   expect(tracker.state.peptides.get(id)).toMatchObject({ name: 'Duo', parts });
+});
+
+test('a part that looks wrong is asked about once, and saved as it was meant', async () => {
+  const blend = { name: 'Pair', parts: partsOf({ A: '5000', B: '3000' }) };
+  const answers = {};
+  for (const answer of ['mcg', true]) {
+    const { code } = await questionIn(tracker.run(savePeptide, { ...blend, answers }));
+    answers[code] = answer;
+  }
+  const { peptideId } = await tracker.run(savePeptide, { ...blend, answers });
+  const peptide = tracker.state.peptides.get(peptideId);
+  expect(peptide.parts).toEqual(partsOf({ A: '5', B: '3000' }));
+  expect(await questionIn(tracker.run(savePeptide, { ...peptide, name: 'Duo' }))).toBeUndefined();
 });
