@@ -62,6 +62,24 @@ test('with five doses in a day, the due card and "Log a dose" stay in view', asy
   }
 });
 
+test('a new step on a short vial says both, and leaves "Log a dose" in view', async ({ page }) => {
+  const user = await newUser();
+  await user.plan(await user.stock('Sample', '10 mg', { spares: 1 }), '2.5 mg', ['20:00'], {
+    scheduleType: 'weekly',
+    weekdays: [1],
+    laterSteps: [{ afterDays: 21, dose: '5', unit: 'mg' }],
+    course: { weeksOn: 8, weeksOff: 4 },
+  });
+  for (const day of ['11', '18', '25']) await user.takeDue(`01-${day} 20:05`);
+  await openTodayOf(page, user, at('02-01 20:00'));
+  const card = shown(page, 'due-card');
+  await expect(card).toContainText(/Step 2 of 2 · week 4 of 8.*It was 2.5 mg.*has 2.5 mg left/s);
+  await expect(shown(page, 'stock-notice')).toContainText('Reorder Sample');
+  await expectInView(page, answer(card, 'Done'), button(page, 'Log a dose'));
+  await button(page, 'Stay on step 1 longer').click();
+  await expect(card).toContainText('50 units');
+});
+
 test('two peptides in one syringe have one card, one Done and one Undo', async ({ page }) => {
   const user = await dailyUser();
   for (const time of ['08:00', '14:00']) await user.takeDue(`01-12 ${time}`);

@@ -31,5 +31,5 @@ const useStyles = themedStyles((palette) => ({
   ...textStyles,
   ...Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
   centred: { textAlign: 'center' },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 }));

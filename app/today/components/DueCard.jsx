@@ -9,15 +9,13 @@ import { Pill } from '@/components/ui/Pill';
 import { space } from '@/constants/tokens';
 import { useAct } from '@/context/data';
 import { writeNamedDose } from '@/src/lib/draw/describe-dose';
+import { describeSnooze } from '@/src/lib/schedule/describe';
 import { writeStage } from '@/src/lib/schedule/stages';
-import { writeTimeAt } from '@/src/lib/time/write';
 import { describeLastDoses, writeWhen } from '@/src/lib/today/describe';
 import { capitalise, factLine } from '@/src/lib/words';
 import { snoozeReminder } from '@/src/store/actions/reminders';
 import { DoseSources } from './DoseSources';
 import { SiteAndLast } from './SiteAndLast';
-
-const describeSnooze = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
 
 /** The dose to take now, showing exactly what Done will record. */
 export function DueCard({ due, reminder, state, now, answers, onSite }) {

@@ -89,7 +89,12 @@ export function OutlookCard({ outlook, soonest, state, now }) {
       {supply ? (
         <>
           <Divider />
-          <StockLine title={describeOpenVial(supply)} supply={supply} now={now} />
+          <StockLine
+            title={describeOpenVial(supply)}
+            supply={supply}
+            vial={supply.openVial}
+            now={now}
+          />
         </>
       ) : null}
     </Card>

@@ -3,7 +3,7 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useData } from '@/context/data';
 import { todaysAgenda } from '@/src/lib/today/agenda';
 import { firstRunStep } from '@/src/lib/today/first-run';
-import { sectionsThatFit } from '@/src/lib/today/fold';
+import { dueCardHeight, HEIGHTS, sectionsThatFit } from '@/src/lib/today/fold';
 import { newBadges } from '@/src/lib/today/new-badges';
 import { peptideOutlooks } from '@/src/lib/today/outlook';
 import { stockNotices } from '@/src/lib/vials/notices';
@@ -18,9 +18,6 @@ import { StockCard } from './StockCard';
 import { MOST_NOTICES, StockNotices } from './StockNotices';
 import { TakenRow } from './TakenRow';
 import { WaitingDose } from './WaitingDose';
-
-// Roughly how tall each part is, in rows. A due card is allowed room for a warning or a notice.
-const HEIGHTS = { due: 5.5, start: 4, outlook: 3.5, stock: 4, later: 1.5, row: 1 };
 
 const section = (height, parts) => ({ height: height * parts.length, parts });
 
@@ -39,7 +36,9 @@ function sectionsOf(state, now, { agenda, withOutlooks }) {
     isStarting && section(HEIGHTS.start, [<StartCard key="start" step={step} />]),
     isStarting && section(HEIGHTS.row, [<ImportRow key="import" />]),
     ...due.map((entry) =>
-      section(HEIGHTS.due, [<WaitingDose key={keyOf(entry)} {...entry} {...shown} />]),
+      section(dueCardHeight(state, entry.reminders, now), [
+        <WaitingDose key={keyOf(entry)} {...entry} {...shown} />,
+      ]),
     ),
     section(
       HEIGHTS.row,

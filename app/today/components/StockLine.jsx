@@ -3,9 +3,10 @@ import { Column, Row } from '@/components/ui/layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { writeStock } from '@/src/lib/today/describe';
+import { shareLeft } from '@/src/lib/vials/stock';
 
-/** How long a peptide's `supply` lasts, in words and as a bar. */
-export function StockLine({ title, supply, now }) {
+/** How long a peptide's `supply` lasts. The bar shows that too, or how full a `vial` is if given. */
+export function StockLine({ title, supply, vial, now }) {
   const { peptide, mustReorder, share, tone } = supply;
   return (
     <Column gap="sm" testID="stock-line">
@@ -22,7 +23,11 @@ export function StockLine({ title, supply, now }) {
           {writeStock(supply, now)}
         </Text>
       </Row>
-      <Meter label={`Stock of ${peptide.name}`} share={share} tone={tone} />
+      <Meter
+        label={`${vial ? 'Open vial' : 'Stock'} of ${peptide.name}`}
+        share={vial ? shareLeft(vial) : share}
+        tone={tone}
+      />
     </Column>
   );
 }
