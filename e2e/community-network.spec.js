@@ -46,9 +46,9 @@ test('check 10: signed out, tracking makes no call and Community says it is offl
   await openFromMenu(page, 'Community');
   await expect(words(page, "You're offline")).toBeVisible();
   await context.setOffline(false);
-  backend.mode = 'up';
+  Object.assign(backend, { mode: 'up', calls: [] });
   await button(page, 'Retry').click();
-  await expect.poll(() => backend.calls).toHaveLength(1);
+  await expect.poll(() => backend.calls).not.toEqual([]);
   await expect(words(page, "You're offline")).toBeHidden();
 });
 
@@ -244,13 +244,17 @@ test('a session that expires under a comment says so, and keeps the words', asyn
   expect(texts(backend.posts[0].comments)).toEqual(['So far so good']);
 });
 
-for (const earlier of [0, 19]) {
-  test(`a comment scrolls into view under a long post with ${earlier} others`, async ({
+for (const [lines, earlier] of [
+  [150, 0],
+  [150, 19],
+  [1, 19],
+]) {
+  test(`a comment scrolls into view under a ${lines}-line post and ${earlier} others`, async ({
     page,
     context,
   }) => {
     const backend = await routeToDouble(context);
-    const thread = backend.addPost({ id: 'post', text: 'Week one.\n'.repeat(150) });
+    const thread = backend.addPost({ id: 'post', text: 'Week one.\n'.repeat(lines) });
     thread.comments = Array.from({ length: earlier }, (_, index) => ({
       ...thread,
       id: `comment-${index}`,

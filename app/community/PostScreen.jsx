@@ -23,7 +23,7 @@ const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
   const { postId } = route.params;
   const thread = useThread(postId);
   const { data: post, error } = thread;
-  const { reveal, listProps } = useScrollToComment();
+  const { reveal, listProps } = useScrollToComment(post?.comments);
   const unread = useReplies().some((reply) => reply.postId === postId);
   const isSeen = useIsFocused() && thread.isSuccess && !thread.isFetching;
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { postSchema } from '@/src/lib/community/forms';
 import {
   isBlank,
@@ -21,6 +21,7 @@ export function useDraft(authorId, posts) {
   const [draft, setDraft] = useState(null);
   const [sending, setSending] = useState(false);
   const [error, setError] = useState(null);
+  const settledId = useRef(null);
 
   const follow = useCallback(async (outcome) => {
     setError(null);
@@ -46,8 +47,10 @@ export function useDraft(authorId, posts) {
 
   const arrived = draft?.failed && posts?.find(({ id }) => id === draft.id);
   useEffect(() => {
-    if (arrived && !sendUnderWay(authorId)) follow(settleDraft(draft, arrived));
-  }, [arrived, authorId, draft, follow]);
+    if (!arrived || sending || settledId.current === arrived.id) return;
+    settledId.current = arrived.id;
+    follow(settleDraft(draft, arrived));
+  }, [arrived, sending, draft, follow]);
 
   function change(fields) {
     setError(null);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAct, useStore } from '@/context/data';
 import { reminderAt } from '@/src/lib/schedule/agenda';
+import { describeSnooze } from '@/src/lib/schedule/describe';
 import { syringeGroupOf } from '@/src/lib/schedule/due';
-import { writeTimeAt } from '@/src/lib/time/write';
 import { pushService } from '@/src/services/push/service';
 import { snoozeReminder } from '@/src/store/actions/reminders';
 import { upkeep } from '@/src/store/actions/upkeep';
@@ -21,9 +21,9 @@ export function useAlertTaps() {
       const reminder = reminderAt(store.getState(), place);
       if (!reminder) return openTab('Today');
       const { id, doseLogId, status } = reminder;
-      const done = ({ until }) => `You will be reminded at ${writeTimeAt(until)}`;
       // A dose that can no longer be put off opens instead, which shows what became of it.
-      if (snooze && status === 'pending') return act(snoozeReminder, { id }, { done });
+      if (snooze && status === 'pending')
+        return act(snoozeReminder, { id }, { done: describeSnooze });
       if (doseLogId) return navigation.push('Log', { doseId: doseLogId });
       const reminderIds = syringeGroupOf(store.getState(), reminder).map((each) => each.id);
       return navigation.push('Log', { reminderIds });

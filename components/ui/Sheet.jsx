@@ -59,6 +59,6 @@ const useStyles = themedStyles((palette) => ({
   },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
   // Without this a browser lets one long word push the title, and Close, off the screen.
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
 }));
