@@ -77,6 +77,7 @@ test('a new step on a short vial says both, and leaves "Log a dose" in view', as
   await expect(shown(page, 'stock-notice')).toContainText('Reorder Sample');
   await expectInView(page, answer(card, 'Done'), button(page, 'Log a dose'));
   await button(page, 'Stay on step 1 longer').click();
+  await answer(page, '1 week more').click();
   await expect(card).toContainText('50 units');
 });
 

@@ -6,8 +6,8 @@ import { useSchemaForm } from './useSchemaForm';
 
 /**
  * A form that is a whole screen. `submit` checks it and calls `save(values)`; if that answers true
- * the screen closes, by `exit` if given. `leave` closes it as it is. Any other way out asks first
- * when it has changes.
+ * the screen closes, by `exit` if given. `leave` closes it as it is, and `leaveFor(go)` does so
+ * by another route. Any other way out asks first when it has changes.
  */
 export function useScreenForm({ save, exit, ...options }) {
   const form = useSchemaForm(options);
@@ -20,10 +20,12 @@ export function useScreenForm({ save, exit, ...options }) {
     if (finished.current || (await mayLeave())) navigation.dispatch(data.action);
   });
 
-  function leave() {
+  function leaveFor(go) {
     finished.current = true;
-    (exit ?? navigation.goBack)();
+    go();
   }
+
+  const leave = () => leaveFor(exit ?? navigation.goBack);
 
   const submit = form.handleSubmit(
     async (values) => {
@@ -32,5 +34,5 @@ export function useScreenForm({ save, exit, ...options }) {
     () => toast({ text: 'Check the fields marked in red.' }),
   );
 
-  return { form, submit, leave };
+  return { form, submit, leave, leaveFor };
 }
