@@ -87,8 +87,8 @@ export function SealedBlock({ state, group, now, onDeleted }) {
           </Text>
         ) : null}
       </Column>
-      <Row nowrap style={styles.sealedActions}>
-        <Button grow {...main[0]} />
+      <Row nowrap>
+        <Button {...main[0]} />
         <VialMenu state={state} vial={vial} now={now} actions={more} />
       </Row>
     </Row>
@@ -98,7 +98,5 @@ export function SealedBlock({ state, group, now, onDeleted }) {
 const styles = StyleSheet.create({
   // Narrow enough for three buttons in a row on a 320 pt screen.
   action: { paddingHorizontal: space.sm },
-  sealedActions: { flexGrow: 1 },
-  // The words take the spare width. On a narrow screen the buttons wrap, and take their whole line.
-  sealedWords: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
+  sealedWords: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

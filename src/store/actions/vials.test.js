@@ -118,6 +118,12 @@ describe('the next vial', () => {
     expect(started).toMatchObject({ diluentMl: '1.25', concentration: '4', statedUnit: null });
   });
 
+  test('ignores figures in its address that are no amounts', async () => {
+    await tracker.vial('5 mg');
+    const given = { diluentMl: '0', concentration: 'x', deadSpaceMl: '1/0' };
+    expect(await startThroughForm(await sealed('5 mg'), given)).toMatchObject({ diluentMl: '2' });
+  });
+
   test('that was saved as a powder can be started as the liquid it is', async () => {
     const typed = {
       form: 'liquid',

@@ -4,6 +4,7 @@ import { concentrationOf } from '../../draw/concentration';
 import { LABEL_INPUTS } from '../../draw/inputs';
 import { labelValues, readLabel } from '../../draw/label';
 import { dayInput, fail, numberInput } from '../../forms/inputs';
+import { exact } from '../../numbers/exact';
 import { FIELDS } from '../../numbers/fields';
 import { entryOf, readNumber } from '../../numbers/read';
 import { dayOf } from '../../time/days';
@@ -68,8 +69,15 @@ export function contentsValues(vial, mixedOn) {
   };
 }
 
+// A calculator's figures arrive in the screen's address, which anyone can mistype.
+const amountIn = (text) =>
+  /^\d+(\.\d+|\/[1-9]\d*)?$/.test(text) && exact(text).gt(0) ? text : null;
+
 /** The strength that a calculator worked out for a sealed vial, if it gave one. */
-function calculated(vial, { diluentMl = null, concentration, statedUnit }) {
+function calculated(vial, given) {
+  const [diluentMl, concentration] = [given.diluentMl, given.concentration].map(amountIn);
+  const isOwnUnit = (unit) => unit === given.statedUnit && stockUnit(unit) === vial.unit;
+  const statedUnit = concentration && FIELDS.strength.units.find(isOwnUnit);
   if (vial.form === 'liquid' || (!diluentMl && !concentration)) return null;
   if (diluentMl && !statedUnit) {
     return { diluentMl, statedUnit: null, concentration: concentrationOf({ ...vial, diluentMl }) };
@@ -80,7 +88,8 @@ function calculated(vial, { diluentMl = null, concentration, statedUnit }) {
 /** A sealed vial, filled in from a calculator's figures where `given` has any, else as the last. */
 export function startValues(state, vial, given, now) {
   const like = openingLike(vial, lastOpened(state, vial.peptideId));
-  const { syringeId = like.syringeId, deadSpaceMl = like.deadSpaceMl } = given;
+  const syringeId = given.syringeId ?? like.syringeId;
+  const deadSpaceMl = amountIn(given.deadSpaceMl) ?? like.deadSpaceMl;
   const opening = { ...like, ...calculated(vial, given), syringeId, deadSpaceMl };
   return {
     ...contentsValues(opened(vial, opening, now), given.mixedOn ?? dayOf(now)),
