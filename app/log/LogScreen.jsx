@@ -40,7 +40,7 @@ function LogForm({ dose: edited, route }) {
   const readNow = () => readForm(store.getState(), form.getValues(), edited, now);
   const sourceOf = (key) =>
     readNow().sources[form.getValues('doses').findIndex((dose) => dose.key === key)];
-  const { form, submit, leave } = useScreenForm({
+  const { form, submit, leave, leaveFor } = useScreenForm({
     schema: injectionSchema,
     defaultValues,
     context: { now, sourceOf },
@@ -75,7 +75,7 @@ function LogForm({ dose: edited, route }) {
       }
       footer={<SaveFooter slots={slots} review={review} onSave={submit} />}
     >
-      {isFirstRun ? <DoseStep /> : null}
+      {isFirstRun ? <DoseStep draft={only?.reviewed?.draft} leaveFor={leaveFor} /> : null}
       {!only && review.plans.length > 1 ? <Card>{preview}</Card> : null}
       {slots.map((slot) => (
         <DoseCard key={slot.values.key} slot={slot} now={now}>

@@ -356,7 +356,8 @@ describe('Done', () => {
     await user.goTo('2027-01-08 08:00');
     await user.log({ reminderId: null });
     const [{ id }] = user.reminders('2027-01-06');
-    const missed = user.log({ reminderId: id, takenAt: at('2027-01-06 08:00'), answers: {} });
+    const fields = { peptideId: user.peptideId, reminderId: id, takenAt: at('2027-01-06 08:00') };
+    const missed = save('250 mcg', {}, fields);
     expect((await questionIn(missed)).message).toContain('2 days after this dose');
   });
 });
