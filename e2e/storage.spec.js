@@ -96,11 +96,16 @@ async function damage(page, part, [text, replacement]) {
   await expect(words(page, 'Some data is damaged')).toBeVisible();
 }
 
-test('a changed digit costs only its month, and the rescue file restores', async ({ page }) => {
+test('a changed digit costs only its month, and the rescue file restores', async ({
+  page,
+  browserProblems,
+}) => {
   await logDose(page, '250');
   await logDose(page, '300', { date: '2020-01-01' });
   await damage(page, 'doseLogs/2020-01', ['"300"', '"800"']);
   await expect(words(page, '1 dose from January 2020')).toBeVisible();
+  // React logs the error if a screen meets the damaged page before the check at start does.
+  for (const problem of browserProblems.splice(0)) expect(problem).toContain('damaged');
   await inspect(page, 'Damage');
   const download = page.waitForEvent('download');
   await button(page, 'Export the data as it is').click();

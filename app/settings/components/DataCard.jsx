@@ -20,7 +20,7 @@ export function DataCard() {
   return (
     <Card title="Your data">
       <Text tone="muted">
-        Your records are only on this device, and its own backups leave them out. Export a copy to
+        Your records are only on this device, and a phone’s backups leave them out. Export a copy to
         keep them safe or to move to a new phone. Anyone with the file can read it.
       </Text>
       <ListRow icon="time-outline" title="Last export" detail={describeLastExport(state, now)} />

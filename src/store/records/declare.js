@@ -23,7 +23,9 @@ export function record(fields) {
 
   function check(value) {
     for (const key in checkObject(value)) demand(key in fields, `has an undeclared ${key}`);
-    for (const [key, field] of entries) within(key, field.check, value[key]);
+    for (const [key, field] of entries) {
+      if (value[key] != null || !field.isOptional) within(key, field.check, value[key]);
+    }
     return value;
   }
 
@@ -31,6 +33,7 @@ export function record(fields) {
     checkObject(source);
     const result = {};
     for (const [key, field] of entries) {
+      if (source[key] === undefined && field.isOptional) continue;
       const refined = field.isAmount && source.exact && refine(source.exact[key], source[key]);
       const value = refined
         ? within(key, field.check, refined)

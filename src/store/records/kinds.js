@@ -44,10 +44,15 @@ function plain(expected, fits) {
   return { check, read: check, write: same };
 }
 
+// A history names each day many times over, and checking one against the calendar is slow.
+const knownDays = new Set();
+const isKnownDay = (value) =>
+  knownDays.has(value) || (isText(value) && isDay(value) && Boolean(knownDays.add(value)));
+
 export const text = plain('text', isText);
 export const name = plain('a name', (value) => isText(value) && value.trim() !== '');
 export const flag = plain('true or false', (value) => typeof value === 'boolean');
-export const day = plain('a date such as 2027-01-06', (value) => isText(value) && isDay(value));
+export const day = plain('a date such as 2027-01-06', isKnownDay);
 export const time = plain('a time such as 08:30', (value) => isText(value) && isTime(value));
 
 export const oneOf = (...choices) => ({
@@ -73,7 +78,7 @@ const YEAR_10000 = 253_402_300_800_000;
 /** Also as databases print one, with a space for the T or a short offset. NaN if it is neither. */
 function parseInstant(value) {
   const [, date, clock, utc = '', hours, minutes = '00'] = INSTANT.exec(value) ?? [];
-  if (!date || !isDay(date)) return NaN;
+  if (!date || !isKnownDay(date)) return NaN;
   return Date.parse(`${date}T${clock}${hours ? `${hours}:${minutes}` : utc}`);
 }
 

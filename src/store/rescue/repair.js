@@ -24,9 +24,10 @@ export function planRepair(values, now) {
 
   const keysWhere = (test) => new Set(pages.filter(test).flatMap(({ keys }) => keys));
   const [damaged, whole] = [keysWhere((p) => p.isDamaged), keysWhere((p) => !p.isDamaged)];
-  // With no root to tell a dead page from a live one, whatever was not used is kept too.
+  // Without a checked root to tell a dead page from a live one, all that was not used is kept too.
+  const isRootChecked = root?.version === FORMAT_VERSION;
   const isKept = (key) =>
-    root ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
+    isRootChecked ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
   const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
   const setAside = [...pageKeys.filter(isKept), ...rootCopy.map(([key]) => key)];
 
