@@ -38,6 +38,7 @@ export function opened(vial, opening, now) {
   return {
     ...vial,
     ...Object.fromEntries(given.map((name) => [name, toExactText(opening[name])])),
+    ...(vial.form === 'liquid' && { diluentMl: null }),
     ...lifeOf(vial, opening, reconstitutedAt),
     syringeId,
     statedUnit,

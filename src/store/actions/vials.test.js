@@ -6,6 +6,7 @@ import { vialOption, writeVialName } from '@/src/lib/vials/names';
 import { openVials } from '@/src/lib/vials/stock';
 import { agreeing } from '@/test/agreeing';
 import { contentsOf, openTracker, questionIn, START } from '@/test/tracker';
+import { deleteDose } from './doses';
 import { correctVial, loseLiquid, topUpVial } from './vial-contents';
 import { editVial } from './vial-edit';
 import {
@@ -118,6 +119,18 @@ describe('the next vial', () => {
     expect(started).toMatchObject({ diluentMl: '1.25', concentration: '4', statedUnit: null });
   });
 
+  test('says the new units again once a figure in doubt is settled', async () => {
+    await tracker.log('250 mcg', { vialId: await tracker.vial('5 mg') });
+    const vialId = await sealed('5 mg');
+    const values = startValues(tracker.state, vialOf(vialId), { diluentMl: '3' }, START);
+    const typed = { ...values, amount: { text: '5000', unit: 'mg' } };
+    const checked = await startSchema.validate(typed, { context: { today: '2027-01-06' } });
+    const input = { vialId, ...startInput(checked) };
+    const { code } = await questionIn(tracker.run(startVial, input));
+    const settled = { ...input, answers: { ...input.answers, [code]: 'mcg' } };
+    expect((await questionIn(tracker.run(startVial, settled))).message).toContain('now 15 units');
+  });
+
   test('ignores figures in its address that are no amounts', async () => {
     await tracker.vial('5 mg');
     const given = { diluentMl: '0', concentration: 'x', deadSpaceMl: '1/0' };
@@ -217,6 +230,20 @@ test('a discarded vial goes back as it was, and a deleted one leaves its doses',
   await tracker.run(agreeing(deleteVial), { vialId: used });
   expect(tracker.state.doseLogs.all()).toMatchObject([{ vialId: null, volumeMl: '0.4' }]);
 });
+
+test.each([0, 1])(
+  'deleting vial %i of a dose from two leaves the other as it was',
+  async (index) => {
+    const ids = [await tracker.vial('0.5 mg', { diluentMl: '0.2' }), await tracker.vial('5 mg')];
+    const { log } = await tracker.log('900 mcg', { vialId: ids[0], secondVialId: ids[1] });
+    const [gone, kept] = [ids[index], ids[1 - index]];
+    expect(ids.map(tracker.stock)).toEqual(['0 mg empty', '4.6 mg in_use']);
+    await tracker.run(agreeing(deleteVial), { vialId: gone });
+    expect(tracker.stock(kept)).toBe(['4.6 mg in_use', '0 mg empty'][index]);
+    await tracker.run(deleteDose, log);
+    expect(tracker.stock(kept)).toBe(['5 mg in_use', '0.5 mg in_use'][index]);
+  },
+);
 
 test.each([
   ['add', addVials, { total: '2' }],

@@ -1,6 +1,7 @@
 import { lazy, object } from 'yup';
 import { stockUnit } from '../../draw/amounts';
 import { concentrationOf } from '../../draw/concentration';
+import { doubtAbout } from '../../draw/doubts';
 import { LABEL_INPUTS } from '../../draw/inputs';
 import { labelValues, readLabel } from '../../draw/label';
 import { dayInput, fail, numberInput } from '../../forms/inputs';
@@ -117,8 +118,14 @@ export function openingInput(values) {
   };
 }
 
-// The forms that open a vial say beside their Save button how the units change.
-export const answersIn = ({ confirmed }) => ({ ...confirmed, 'units-change': true });
+/**
+ * The forms that open a vial say beside their Save button how the units change. That is no answer
+ * while a figure is in doubt, since settling the doubt can change the units again.
+ */
+export const answersIn = (values) => ({
+  ...values.confirmed,
+  'units-change': !doubtAbout(figuresOf(values), values.confirmed),
+});
 
 export function startInput(values) {
   const { form, unit, total, amountUnit } = figuresOf(values);
