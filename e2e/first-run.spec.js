@@ -72,15 +72,23 @@ test('so does a liquid, with its dose in syringe units', async ({ page }) => {
   await expectLittleEffort(page);
 });
 
-test('a later time on the same day does not ask for a second dose', async ({ page }) => {
-  await onboard(page);
-  await savePowder(page);
-  await logDose(page, '250');
-  await page.getByLabel('Remind me at').fill('22:00');
-  await button(page, 'Every Monday').click();
-  await expect(shown(page, 'next-dose')).toContainText(/In 7 days.*Mon 18 Jan, 22:00/s);
-  await expect(startingWith(page, 'Done')).toHaveCount(0);
-});
+for (const [schedule, next] of [
+  ['Every day', /Tomorrow.*At 22:00/s],
+  ['Every Monday', /In 7 days.*Mon 18 Jan, 22:00/s],
+]) {
+  test(`${schedule} at a later time does not ask for a second dose today`, async ({ page }) => {
+    await onboard(page);
+    await savePowder(page);
+    await logDose(page, '250');
+    await page.getByLabel('Remind me at').fill('22:00');
+    await button(page, schedule).click();
+    await expect(shown(page, 'next-dose')).toContainText(next);
+    await expect(startingWith(page, 'Done')).toHaveCount(0);
+
+    await page.goto('/first-reminder');
+    await expect(words(page, 'Your reminder is set')).toBeVisible();
+  });
+}
 
 test('it can be left at each step, and Today leads back in', async ({ page }) => {
   await onboard(page);

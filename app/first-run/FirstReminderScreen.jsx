@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAct, useData } from '@/context/data';
 import { useAskForAlerts } from '@/hooks/useAskForAlerts';
 import { writeNamedDose } from '@/src/lib/draw/describe-dose';
+import { activeProtocols } from '@/src/lib/schedule/protocols';
 import { isTime } from '@/src/lib/time/days';
 import { doseToRepeat, reminderTimeFor, simpleSchedules } from '@/src/lib/today/first-run';
 import { saveProtocol } from '@/src/store/actions/protocols';
@@ -60,7 +61,7 @@ function Schedules({ log, navigation }) {
         <OpenRow
           icon="options-outline"
           title="Another schedule"
-          detail="Some days, cycles, steps or several times a day"
+          detail="Cycles, steps or several times a day"
           onPress={() => navigation.replace('ProtocolEditor', { peptideId: log.peptideId })}
         />
       </RowGroup>
@@ -69,12 +70,28 @@ function Schedules({ log, navigation }) {
 }
 
 /** The last step of the first run: it repeats the dose that was just logged. */
-export function FirstReminderScreen({ navigation, route }) {
-  const log = useData((state) => doseToRepeat(state, route.params?.peptideId));
+export function FirstReminderScreen({ navigation, route: { params } }) {
+  const state = useData();
+  const log = doseToRepeat(state, params?.peptideId);
+
+  // A browser can come back to this address, and a second protocol would ask for every dose twice.
+  if (log && activeProtocols(state, log.peptideId).length) {
+    return (
+      <Screen title="Reminder">
+        <EmptyState
+          icon="alarm-outline"
+          title="Your reminder is set"
+          text="You can change it in Protocols."
+          action={{ title: 'Go back', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
   const openLog = () => navigation.replace('Log', { firstRun: true });
   return (
     <Screen title="Reminder" footer={<Button title="No reminder" onPress={navigation.goBack} />}>
-      <FirstRunSteps current="reminder" />
+      {params?.firstRun ? <FirstRunSteps current="reminder" /> : null}
       {log ? (
         <Schedules key={log.id} log={log} navigation={navigation} />
       ) : (

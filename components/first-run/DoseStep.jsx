@@ -6,7 +6,7 @@ import { FirstRunSteps } from './FirstRunSteps';
  * Heads Log Dose in the first run. No one should log a dose only to get to the next step, so the
  * `draft` typed so far can go on to a protocol instead.
  */
-export function DoseStep({ draft, leaveFor = (go) => go() }) {
+export function DoseStep({ draft, leaveFor }) {
   const navigation = useNavigation();
   const { peptideId, amount, unit, part } = draft ?? {};
   const params = { peptideId, dose: amount ? { amount, unit, part } : undefined };

@@ -12,7 +12,7 @@ function takenInjections({ doseLogs }, reminders, now) {
   const logs = doseLogs.between(instantOf(today), instantOf(addDays(today, 1)) - 1);
   const early = reminders
     .filter(({ doseLogId }) => doseLogId && logs.every(({ id }) => id !== doseLogId))
-    .map(({ doseLogId }) => doseLogs.get(doseLogId));
+    .flatMap(({ doseLogId }) => doseLogs.get(doseLogId) ?? []);
   const injections = new Map();
   for (const log of [...early, ...logs]) {
     const key = log.injectionId ?? log.id;
