@@ -240,5 +240,6 @@ export function settleFigures(answers, figures, vial) {
   if (!doubt) return figures;
   const answer = ask(answers, doubt);
   const meant = doubt.choices.find(({ value }) => value === answer).figures;
-  return settleFigures(answers, meant, vial);
+  // If a later answer leads back to these figures, they are the ones that the user means.
+  return settleFigures({ ...answers, [doubt.code]: true }, meant, vial);
 }

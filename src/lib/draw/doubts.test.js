@@ -86,6 +86,11 @@ describe('in an action', () => {
     );
   });
 
+  test('answers that lead back to the first figures confirm them', () => {
+    const figures = powder('0.04', '0.05', { amountUnit: 'mcg' });
+    expect(settled(figures, 'mg', 'mcg')).toBe('powder 0.04 mg at 0.8');
+  });
+
   test('a liquid’s total follows the unit of its strength', () => {
     expect(settled(liquid('0.01', 'mcg', { total: '0.02' }), 'mg')).toBe('liquid 20 mg at 10');
   });
