@@ -64,7 +64,9 @@ export function ProtocolCard({ protocol, state, now }) {
           </Text>
         ))}
       </Column>
-      {offersEarlier ? <Button kind="quiet" {...earlier} /> : null}
+      {offersEarlier ? (
+        <Button kind="quiet" {...earlier} title="Add the doses since its start" />
+      ) : null}
       <Row nowrap>
         <Button
           title="Edit"

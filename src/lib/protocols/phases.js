@@ -11,8 +11,6 @@ import { transitionTo } from './transition';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
-const isStarted = ({ from }) => Boolean(from);
-
 const timingOf = (protocol, phase) => [
   scheduleOf(phase),
   phase.countFrom,
@@ -35,8 +33,10 @@ export function withPhase(state, protocol, phase, { old, afresh, ...change }, no
     ? previous
     : { from: addDays(dayOf(now), -1), firstSlots: [] };
 
-  // Only the last phase gives reminders, so the others have no use for their first slots.
-  const past = (old?.phases ?? []).filter(isStarted).map(({ firstSlots, ...each }) => each);
+  // A phase that never started has no reminders, and only the last has a use for its first slots.
+  const past = (old?.phases ?? [])
+    .filter((each) => each.from)
+    .map(({ firstSlots, ...each }) => each);
   const withStart = (start) => ({ ...protocol, phases: [...past, { ...phase, ...start }] });
   const { replaced, completed, ...start } = transitionTo(
     state,
@@ -47,15 +47,6 @@ export function withPhase(state, protocol, phase, { old, afresh, ...change }, no
   const changed = { ...withStart(start), changedAt: now };
   return { protocol: changed, replaced, completed, isNewSchedule: !keepsSchedule };
 }
-
-/** A protocol whose reminders are lost. Upkeep starts it again from now, as it does a new one. */
-export const withPhaseUnstarted = (protocol) => ({
-  ...protocol,
-  phases: [
-    ...protocol.phases.filter(isStarted),
-    { ...currentPhase(protocol), from: null, firstSlots: [] },
-  ],
-});
 
 /** The day that a peptide's last dose counts for: a dose just after midnight is the evening's. */
 function lastDoseDay(state, peptideId, now) {

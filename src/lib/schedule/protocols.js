@@ -64,5 +64,3 @@ export function doseFor({ protocols }, reminder) {
 
 /** A backup may leave a protocol unnamed. */
 export const nameOf = ({ peptides }, { name, peptideId }) => name || peptides.get(peptideId).name;
-
-export const doseOf = (protocol) => plannedDoses(protocol)[0];

@@ -55,7 +55,8 @@ export function stepNotice(state, reminder) {
     (dose) => writeDose(dose, peptide),
   );
   const taken = `You took ${before.filter(isTaken).length} of ${writeTyped(before.length, 'doses')} in step ${index}.`;
-  const change = `Step ${index + 1} starts with this dose: ${is}. It was ${was}.`;
+  const whose = protocol.sharedSyringe ? ` of ${peptide.name}` : '';
+  const change = `Step ${index + 1}${whose} starts with this dose: ${is}. It was ${was}.`;
   return { previousStep: index, text: before.length ? `${change} ${taken}` : change };
 }
 

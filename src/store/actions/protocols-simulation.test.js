@@ -148,12 +148,17 @@ const STEPS = {
   },
 };
 
-async function checkAlways(user) {
-  const { state, clock } = user.tracker;
+async function checkSettled(user) {
+  const { state } = user.tracker;
   const all = state.reminders.all();
   const keys = all.filter((each) => each.protocolId).map((each) => each.protocolId + slotKey(each));
   expect(new Set(keys).size).toBe(keys.length);
+  await user.tracker.run(upkeep);
+  expect(user.tracker.state).toBe(state);
+}
 
+function checkAlerts({ tracker: { state, clock } }) {
+  const all = state.reminders.all();
   const wanted = all
     .filter(isPending)
     .map((each) => Math.max(each.snoozedUntil ?? 0, each.dueAt))
@@ -161,9 +166,6 @@ async function checkAlways(user) {
   const lastStored = all.at(-1)?.date;
   const alerts = plannedAlerts(state, clock.now).filter(({ data }) => data.date <= lastStored);
   expect(alerts.map(({ at }) => at)).toEqual(wanted.sort((a, b) => a - b));
-
-  await user.tracker.run(upkeep);
-  expect(user.tracker.state).toBe(state);
 }
 
 test('a user who doses late and early, skips, edits, pauses, replaces and travels', async () => {
@@ -176,10 +178,38 @@ test('a user who doses late and early, skips, edits, pauses, replaces and travel
       const user = await startUser(number);
       for (const [name, n] of script) {
         await STEPS[name](user, n);
-        await checkAlways(user);
+        checkAlerts(user);
+        await checkSettled(user);
       }
     }),
     { numRuns: 50 },
+  );
+}, 120_000);
+
+test('with a clock that also jumps both ways, no reminder is doubled and upkeep settles', async () => {
+  const jumps = [-400, -8, -1, 1, 8, 400];
+  const moves = {
+    jump: ({ tracker }, n) => (tracker.clock.now += pick(jumps, n) * DAY),
+    wait: ({ tracker }, n) => (tracker.clock.now += (n % 2880) * MINUTE),
+    dose: (user) => user.log(),
+    edit: (user, n) => user.edit(pick(SCHEDULES, n)[0]),
+    'pause or resume': (user) =>
+      user.tracker.run(isActive(user) ? pauseProtocol : resumeProtocol, { id: user.id }),
+  };
+  const script = fc.array(fc.tuple(fc.constantFrom(...Object.keys(moves)), fc.nat(10_000)), {
+    minLength: 20,
+    maxLength: 20,
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.nat(1000), script, async (number, steps) => {
+      const user = await startUser(number);
+      for (const [name, n] of steps) {
+        await moves[name](user, n);
+        await user.tracker.run(upkeep);
+        await checkSettled(user);
+      }
+    }),
+    { numRuns: 30 },
   );
 }, 120_000);
 

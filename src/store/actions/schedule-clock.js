@@ -1,7 +1,7 @@
 import { withPhase } from '@/src/lib/protocols/phases';
 import { GRACE, horizonOf, LAST_DAY } from '@/src/lib/schedule/agenda';
 import { hasRunOut, isPlanned } from '@/src/lib/schedule/days';
-import { isAnswered } from '@/src/lib/schedule/pending';
+import { isAnswered, isPending } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
 import { addDays, DAY, dayOf, HOUR } from '@/src/lib/time/days';
 import { withPlan } from './phases';
@@ -60,7 +60,7 @@ export function withEarlyMissesUndone(state, protocol, now) {
   const open = own.filter(
     (each) =>
       (each.date > keptThrough || (each.status === 'missed' && each.dueAt > now - GRACE)) &&
-      each.phase === protocol.phases.length - 1 &&
+      (isPending(each) || each.phase === protocol.phases.length - 1) &&
       isPlanned(protocol, each),
   );
   const add = open

@@ -23,7 +23,7 @@ const NO_DOSE_OF_ITS_OWN = { peptideId: null, amount: null, unit: null, part: nu
 
 const latest = (...days) => days.sort().at(-1);
 
-/** A protocol that was restored or repaired with no reminders starts as a new one does. */
+/** A protocol that was restored with no reminders starts as a new one does. */
 export function withPhaseStarted(state, protocol, now) {
   const phase = currentPhase(protocol);
   if (phase.from || protocol.status !== 'active') return state;
