@@ -45,7 +45,7 @@ test('a weekly dose taken two days early offers to move the schedule', async () 
   await press('Log a dose');
   await press('Save dose');
   expect(dialogText()).toContain('2 days early');
-  await answerAlert(/^Move to/);
+  await answerAlert(dialogText().match(/Move to \w+: next \w+ \d+ \w+( \d{4})?/)[0]);
   await press('Protocols', 'tab');
   const today = WEEKDAYS[weekdayOf(dayOf(Date.now()))];
   expect(screen.getByTestId('protocol-card')).toHaveTextContent(new RegExp(`Every ${today}`));

@@ -2,12 +2,14 @@ import { dosesAhead } from '@/src/lib/schedule/agenda';
 import { doseFor } from '@/src/lib/schedule/protocols';
 import { instantOf, timeOf } from '@/src/lib/time/days';
 import { saveDose } from '@/src/store/actions/doses';
-import { saveProtocol } from '@/src/store/actions/protocols';
+import { deleteProtocol, endProtocol, saveProtocol } from '@/src/store/actions/protocols';
 import { upkeep } from '@/src/store/actions/upkeep';
 import { agreeing } from './agreeing';
 import { openTracker } from './tracker';
 
 export const at = (moment) => instantOf(...moment.split(' '));
+
+export const [endAgreed, deleteAgreed] = [endProtocol, deleteProtocol].map(agreeing);
 
 export const weekly = (...weekdays) => ({ scheduleType: 'weekly', weekdays });
 export const every = (everyNDays) => ({ scheduleType: 'custom', everyNDays });

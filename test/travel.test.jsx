@@ -5,6 +5,7 @@ import { launchAsNewUser, press, wait } from './phone';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
+  getLocales: () => [{ measurementSystem: 'metric' }],
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
 }));
 

@@ -27,8 +27,8 @@ import { SyringeMates } from './components/SyringeMates';
 import { useProtocolActions } from './useProtocolActions';
 import { useProtocolForm } from './useProtocolForm';
 
-function ProtocolMenu({ protocol, name, beforeDelete }) {
-  const { toggle, end, remove } = useProtocolActions(protocol, { beforeDelete });
+function ProtocolMenu({ protocol, name, onDeleted }) {
+  const { toggle, end, remove } = useProtocolActions(protocol, { onDeleted });
   return <MenuButton kind="quiet" title={name} actions={[toggle, end, remove]} />;
 }
 
@@ -53,7 +53,7 @@ function ProtocolEditor({ protocol, route: { params } }) {
       overline={isStopped && capitalise(protocol.status)}
       action={
         protocol && (
-          <ProtocolMenu protocol={protocol} name={nameOf(state, protocol)} beforeDelete={leave} />
+          <ProtocolMenu protocol={protocol} name={nameOf(state, protocol)} onDeleted={leave} />
         )
       }
       footer={

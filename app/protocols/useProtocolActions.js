@@ -1,5 +1,4 @@
 import { useAct } from '@/context/data';
-import { useDialogs } from '@/context/dialogs';
 import {
   deleteProtocol,
   endProtocol,
@@ -23,26 +22,13 @@ const TOGGLES = {
 };
 
 /** A protocol's `toggle` (Pause or Resume), `end` and `remove`, as menu actions where they apply. */
-export function useProtocolActions({ id, status }, { beforeDelete } = {}) {
+export function useProtocolActions({ id, status }, { onDeleted } = {}) {
   const act = useAct();
-  const { confirm } = useDialogs();
-  const agrees = (verb, message) =>
-    confirm({
-      title: `${verb} this protocol?`,
-      message,
-      action: `${verb} protocol`,
-      destructive: true,
-    });
-
-  async function end() {
-    if (await agrees('End', 'Its reminders stop. Its history stays, and you can run it again.'))
-      await act(endProtocol, { id }, { done: 'Protocol ended' });
-  }
+  const end = () => act(endProtocol, { id }, { done: 'Protocol ended' });
 
   async function remove() {
-    if (!(await agrees('Delete', 'Its doses stay in your history.'))) return;
-    beforeDelete?.();
-    await act(deleteProtocol, { id }, { done: 'Protocol deleted' });
+    const { ok } = await act(deleteProtocol, { id }, { done: 'Protocol deleted' });
+    if (ok) onDeleted?.();
   }
 
   const { action, done, ...toggle } = TOGGLES[status] ?? {};

@@ -1,4 +1,4 @@
-import { nextDose } from '../schedule/agenda';
+import { nextDose, remindersOf } from '../schedule/agenda';
 import { daysOff, writeLateness } from '../schedule/completion';
 import { completedBy } from '../schedule/matching';
 import { kindOf, patternOf } from '../schedule/patterns';
@@ -32,9 +32,9 @@ export function countOnOffer(state, log, now) {
   if (protocol?.status !== 'active' || !daysOff(reminder, log.takenAt)) return null;
   const phase = currentPhase(protocol);
   const moved = countedFrom(phase, reminder, dayOf(log.takenAt));
-  const isLatest = state.reminders
-    .between(addDays(reminder.date, 1), dayOf(now))
-    .every((each) => each.protocolId !== protocol.id || isPending(each));
+  const isLatest = remindersOf(state, protocol, addDays(reminder.date, 1), dayOf(now)).every(
+    isPending,
+  );
   if (!moved || !isLatest) return null;
 
   const plan = withPhase(state, protocol, moved, { old: protocol, recounts: true }, now);

@@ -1,4 +1,4 @@
-import { GRACE } from '../schedule/agenda';
+import { GRACE, remindersOf } from '../schedule/agenda';
 import { slotKey, slotsFrom } from '../schedule/days';
 import { isPending } from '../schedule/pending';
 import { doseOn } from '../schedule/protocols';
@@ -11,9 +11,7 @@ export function firstDoses(state, { protocol, completed }, count, now) {
   const isSettled = (slot) =>
     [
       ...completed,
-      ...state.reminders
-        .between(slot.date, slot.date)
-        .filter((each) => each.protocolId === protocol.id && !isPending(each)),
+      ...remindersOf(state, protocol, slot.date, slot.date).filter((each) => !isPending(each)),
     ].some((each) => slotKey(each) === slotKey(slot));
   for (const slot of slotsFrom(protocol, yesterday)) {
     if (slot.dueAt <= now - GRACE || isSettled(slot)) continue;

@@ -19,9 +19,9 @@ export const blankStep = ({ dose, laterSteps }) => ({
   dose: blank((laterSteps.at(-1)?.dose ?? dose).unit),
 });
 
-/** The doses of a new protocol: the peptide's last dose, or none in the unit of its vial. */
-export function doseValuesFor(state, peptideId, now) {
-  const last = lastDose(state, peptideId);
+/** The doses of a new protocol: one `given`, the last one, or none in the unit of the vial. */
+export function doseValuesFor(state, peptideId, now, given) {
+  const last = given?.amount ? given : lastDose(state, peptideId);
   const { vial } = drawSourceOf(state, peptideId, now);
   const vialUnit = vial?.unit === 'IU' || vial?.form === 'liquid' ? vial.unit : 'mcg';
   return {
@@ -40,7 +40,7 @@ function likelyPeptideId(state) {
 export function newValues(state, given, now) {
   const peptideId = state.peptides.get(given.peptideId)?.id ?? likelyPeptideId(state);
   return {
-    ...doseValuesFor(state, peptideId, now),
+    ...doseValuesFor(state, peptideId, now, given.dose),
     ...scheduleValues(state),
     name: '',
     peptideId,

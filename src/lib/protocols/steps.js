@@ -1,12 +1,10 @@
 import { stepOn } from '../schedule/protocols';
-import { addDays, daysBetween } from '../time/days';
+import { addDays, daysBetween, latestOf } from '../time/days';
 
 /*
  * A step is {from, amount, unit, afterDays}. It starts `afterDays` after the step before, and later
  * by any days that the protocol was paused in between. The first step has no `afterDays`.
  */
-
-const latest = (...days) => days.sort().at(-1);
 
 const pausedDaysBefore = (steps, index) =>
   steps[index] ? daysBetween(steps[index - 1].from, steps[index].from) - steps[index].afterDays : 0;
@@ -22,7 +20,7 @@ export function editedSteps(old, steps, today) {
   const [first] = old;
   const isNewDose = first.amount !== steps[0].amount || first.unit !== steps[0].unit;
   const startsOver = isNewDose && old.length === 1;
-  const dated = [{ ...steps[0], from: startsOver ? latest(first.from, today) : first.from }];
+  const dated = [{ ...steps[0], from: startsOver ? latestOf(first.from, today) : first.from }];
   const current = stepOn({ steps: old }, today);
 
   for (const [index, step] of [...steps.entries()].slice(1)) {
@@ -41,7 +39,7 @@ const putOff = (steps, index, days) =>
 
 /** Paused days do not count toward a step. */
 export function stepsAfterPause(steps, pausedOn, today) {
-  const days = daysBetween(latest(pausedOn, steps[0].from), today);
+  const days = daysBetween(latestOf(pausedOn, steps[0].from), today);
   return days > 0 ? putOff(steps, stepOn({ steps }, pausedOn) + 1, days) : steps;
 }
 

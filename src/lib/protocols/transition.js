@@ -1,9 +1,9 @@
-import { byDueTime, GRACE, horizonOf } from '../schedule/agenda';
+import { byDueTime, GRACE, horizonOf, remindersOf } from '../schedule/agenda';
 import { isWithinDates, lapses, slotKey, slotsBetween } from '../schedule/days';
 import { shortestGap } from '../schedule/gaps';
 import { isAnswered, isPending } from '../schedule/pending';
 import { currentPhase, doseFor } from '../schedule/protocols';
-import { addDays, DAY, dayOf, instantOf } from '../time/days';
+import { addDays, DAY, dayOf, instantOf, latestOf } from '../time/days';
 import { pairUp } from './pairing';
 
 /*
@@ -111,10 +111,7 @@ function afterPastTimes(slots, { protocol, change, own, now }) {
 export function transitionTo(state, protocol, change, now) {
   const [today, horizon] = [dayOf(now), horizonOf(protocol, now)];
   const yesterday = addDays(today, -1);
-  const own = state.reminders
-    .between(yesterday, horizon)
-    .filter(({ protocolId }) => protocolId === protocol.id)
-    .map(onTheWall);
+  const own = remindersOf(state, protocol, yesterday, horizon).map(onTheWall);
   const gap = shortestGap(currentPhase(protocol)) ?? DAY;
   const [isNew, wasIdle] = [change.isNewSchedule, change.idleSince != null];
   const rules = [
@@ -134,8 +131,11 @@ export function transitionTo(state, protocol, change, now) {
     ...kept.filter(({ stands }) => stands),
     ...own.filter(isAnswered),
   ];
-  const days = [today, addDays(currentPhase(protocol).from, -1), ...irregular.map((s) => s.date)];
-  const lastIrregular = days.sort().at(-1);
+  const lastIrregular = latestOf(
+    today,
+    addDays(currentPhase(protocol).from, -1),
+    ...irregular.map((s) => s.date),
+  );
   const first = kept.filter(({ date }) => date <= lastIrregular).sort(byDueTime);
   return {
     from: addDays(lastIrregular, 1),

@@ -6,7 +6,7 @@ import { activeProtocols, currentPhase, doseFor, doseOn } from './protocols';
 
 /** How long after its time a reminder is missed. */
 export const GRACE = 12 * HOUR;
-export const LAST_DAY = '9999-12-31';
+const LAST_DAY = '9999-12-31';
 
 const DAYS_AHEAD = { least: 14, most: 183 };
 
@@ -20,6 +20,13 @@ export function horizonOf(protocol, now) {
   const halfGap = Math.ceil(longestGap(currentPhase(protocol)) / DAY / 2);
   return addDays(dayOf(now), Math.min(Math.max(DAYS_AHEAD.least, halfGap), DAYS_AHEAD.most));
 }
+
+/** A protocol's stored reminders from one day to another, or to the last, in order of time. */
+export const remindersOf = ({ reminders }, { id }, first, last = LAST_DAY) =>
+  reminders
+    .between(first, last)
+    .filter(({ protocolId }) => protocolId === id)
+    .sort(byDueTime);
 
 /** What these protocols still have to give on a day, besides that day's `stored` reminders. */
 export const unstoredOn = (protocols, { day, stored }, now) =>
@@ -37,10 +44,8 @@ export function agendaOn(state, day, now) {
 }
 
 /** The stored reminder for one of a protocol's times on a day, if there is one. */
-export const reminderAt = ({ reminders }, { protocolId, date, time }) =>
-  reminders
-    .between(date, date)
-    .find((each) => each.protocolId === protocolId && each.time === time);
+export const reminderAt = (state, { protocolId, date, time }) =>
+  remindersOf(state, { id: protocolId }, date, date).find((each) => each.time === time);
 
 const withDose = (state, reminder) => ({ ...reminder, dose: doseFor(state, reminder) });
 

@@ -1,5 +1,5 @@
 import { addDays, DAY, dayOf, HOUR } from '../time/days';
-import { byDueTime, GRACE } from './agenda';
+import { byDueTime, GRACE, remindersOf } from './agenda';
 import { longestGap } from './gaps';
 import { reminderFor } from './matching';
 import { isAnswered, isPending } from './pending';
@@ -63,9 +63,7 @@ export function missedToShow(state, now) {
     .filter(isRunning)
     .flatMap((protocol) => {
       const since = now - Math.max(MISSED_SHOWN, longestGap(currentPhase(protocol)));
-      const own = state.reminders
-        .between(dayOf(Math.max(0, since)), addDays(today, 1))
-        .filter(({ protocolId }) => protocolId === protocol.id);
+      const own = remindersOf(state, protocol, dayOf(Math.max(0, since)), addDays(today, 1));
       return own.filter(
         (each) =>
           each.status === 'missed' &&

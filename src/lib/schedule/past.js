@@ -1,5 +1,5 @@
 import { addDays, dayOf, instantOf } from '../time/days';
-import { byDueTime, LAST_DAY } from './agenda';
+import { remindersOf } from './agenda';
 import { fallsOn } from './days';
 import { currentPhase, doseOn, phaseOf } from './protocols';
 
@@ -8,10 +8,7 @@ import { currentPhase, doseOn, phaseOf } from './protocols';
  * {date, time, dueAt, dose}.
  */
 export function pastDoses(state, protocol, now) {
-  const [first] = state.reminders
-    .between(protocol.startDate, LAST_DAY)
-    .filter(({ protocolId }) => protocolId === protocol.id)
-    .sort(byDueTime);
+  const [first] = remindersOf(state, protocol, protocol.startDate);
   const earliest = first && phaseOf(protocol, first);
   // Only a later phase knows of a start date that has been moved back.
   const phase = earliest?.countFrom === protocol.startDate ? earliest : currentPhase(protocol);

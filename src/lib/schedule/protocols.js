@@ -36,11 +36,8 @@ export const doseOn = (protocol, day, phase = currentPhase(protocol)) =>
   doseOfStep(protocol, phase, phase.steps[stepOn(phase, day)]);
 
 /** The dose of each step of a protocol as it now stands. */
-export const plannedDoses = (protocol, phase = currentPhase(protocol)) =>
-  phase.steps.map((step) => doseOfStep(protocol, phase, step));
-
-export const everyDoseOf = (protocol) =>
-  protocol.phases.flatMap((phase) => plannedDoses(protocol, phase));
+export const plannedDoses = (protocol) =>
+  currentPhase(protocol).steps.map((step) => doseOfStep(protocol, currentPhase(protocol), step));
 
 // Undoing an edit takes its phase away, even from a reminder that was answered meanwhile.
 export const phaseOf = (protocol, reminder) =>

@@ -3,7 +3,7 @@ import { writeTyped } from '../numbers/write';
 import { addDays } from '../time/days';
 import { writeNearDay } from '../time/write';
 import { factLine } from '../words';
-import { byDueTime, LAST_DAY } from './agenda';
+import { remindersOf } from './agenda';
 import { courseWeekOn } from './days';
 import { isPending } from './pending';
 import { currentPhase, doseOn, phaseOf, plannedDoses, stepOn } from './protocols';
@@ -40,16 +40,14 @@ export function stepNotice(state, reminder) {
   const index = phase && stepOn(phase, reminder.date);
   if (!index || !isPending(reminder)) return null;
 
-  const remindersOf = (first, last) =>
-    state.reminders.between(first, last).filter(({ protocolId }) => protocolId === protocol.id);
   const isTaken = ({ status }) => status === 'completed';
   const [previous, step] = phase.steps.slice(index - 1);
-  const first = remindersOf(step.from, LAST_DAY)
-    .sort(byDueTime)
-    .find((each) => isTaken(each) || isPending(each));
+  const first = remindersOf(state, protocol, step.from).find(
+    (each) => isTaken(each) || isPending(each),
+  );
   if (first?.id !== reminder.id) return null;
 
-  const before = remindersOf(previous.from, addDays(step.from, -1));
+  const before = remindersOf(state, protocol, previous.from, addDays(step.from, -1));
   const peptide = state.peptides.get(protocol.peptideId);
   const [was, is] = [plannedDoses(protocol)[index - 1], doseOn(protocol, reminder.date)].map(
     (dose) => writeDose(dose, peptide),

@@ -23,6 +23,7 @@ export const startOfMinute = (instant) => Math.floor(instant / MINUTE) * MINUTE;
 export const addDays = (day, count) =>
   new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+export const latestOf = (...days) => days.sort().at(-1);
 export const weekdayOf = (day) => new Date(day).getUTCDay();
 export const monthOf = (day) => day.slice(0, 7);
 export const dayOfMonth = (day) => Number(day.slice(8));

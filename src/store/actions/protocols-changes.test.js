@@ -1,10 +1,10 @@
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { todaysGroups } from '@/src/lib/schedule/due';
 import { nameReminder, writeReminderDose } from '@/src/lib/schedule/describe';
-import { at, every, scheduled, weekly } from '@/test/scheduled';
+import { at, every, scheduled, weekly, deleteAgreed, endAgreed } from '@/test/scheduled';
 import { contentsOf } from '@/test/tracker';
 import { deleteDose } from './doses';
-import { deleteProtocol, endProtocol, pauseProtocol, resumeProtocol } from './protocols';
+import { pauseProtocol, resumeProtocol } from './protocols';
 import { skipReminder } from './reminders';
 
 const alertTimes = ({ state, clock }, count) =>
@@ -29,8 +29,8 @@ describe('Wednesday’s dose was taken on Friday at 09:00', () => {
   });
 
   test.each([
-    ['ended', endProtocol],
-    ['deleted', deleteProtocol],
+    ['ended', endAgreed],
+    ['deleted', deleteAgreed],
     ['paused', pauseProtocol],
   ])('so does a Friday protocol that replaces it once it is %s', async (_, stop) => {
     const { tracker, id, edit, next } = await takenLate();
@@ -139,8 +139,8 @@ describe('a dose that is taken or skipped does not come back', () => {
   });
 
   test.each([
-    ['deleted', deleteProtocol],
-    ['ended', endProtocol],
+    ['deleted', deleteAgreed],
+    ['ended', endAgreed],
     ['paused', pauseProtocol],
   ])('in a protocol that replaces a %s one', async (_, stop) => {
     const { tracker, id, log, edit, on } = await scheduled('2027-01-06 08:05');
@@ -238,7 +238,7 @@ test('a missed reminder keeps its dose and peptide through edits and deletion', 
   await goTo('2027-01-08 07:00');
   await edit({ dose: '1', unit: 'mg', peptideId: await tracker.peptide('Sample B') });
   await goTo('2027-01-09 07:00');
-  await tracker.run(deleteProtocol, { id });
+  await tracker.run(deleteAgreed, { id });
   expect(['2027-01-06', '2027-01-07', '2027-01-08'].map(reads)).toEqual([
     'Sample A · 250 mcg',
     'Sample A · 500 mcg',
@@ -266,8 +266,8 @@ test('a new name is no new phase', async () => {
 describe.each([
   ['an edit', ({ edit }) => edit({ times: ['21:00'], dose: '500' })],
   ['a pause', ({ tracker, id }) => tracker.run(pauseProtocol, { id })],
-  ['an end', ({ tracker, id }) => tracker.run(endProtocol, { id })],
-  ['a deletion', ({ tracker, id }) => tracker.run(deleteProtocol, { id })],
+  ['an end', ({ tracker, id }) => tracker.run(endAgreed, { id })],
+  ['a deletion', ({ tracker, id }) => tracker.run(deleteAgreed, { id })],
 ])('undoing %s', (_, change) => {
   async function underWay() {
     const plan = await scheduled('2027-01-04 08:00');

@@ -7,17 +7,10 @@ import { scheduleOf } from '@/src/lib/schedule/patterns';
 import { currentPhase, doseFor } from '@/src/lib/schedule/protocols';
 import { DAY, dayOf, HOUR, instantOf, MINUTE } from '@/src/lib/time/days';
 import { agreeing } from '@/test/agreeing';
-import { every, scheduled, weekly } from '@/test/scheduled';
+import { every, scheduled, weekly, deleteAgreed, endAgreed } from '@/test/scheduled';
 import { questionIn } from '@/test/tracker';
 import { saveDose } from './doses';
-import {
-  deleteProtocol,
-  endProtocol,
-  keepOrCountOn,
-  pauseProtocol,
-  resumeProtocol,
-  saveProtocol,
-} from './protocols';
+import { keepOrCountOn, pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
 import { skipReminder, snoozeReminder } from './reminders';
 import { upkeep } from './upkeep';
 
@@ -139,7 +132,7 @@ const STEPS = {
   edit: (user, n) => save(user, user.id, n),
   'pause or resume': (user) => run(user, isActive(user) ? pauseProtocol : resumeProtocol),
   async replace(user, n) {
-    await run(user, pick([endProtocol, deleteProtocol], n >> 6));
+    await run(user, pick([endAgreed, deleteAgreed], n >> 6));
     await save(user, undefined, n);
   },
   travel(user, n) {

@@ -2,7 +2,7 @@ import { countOnOffer } from '@/src/lib/protocols/count-on';
 import { planProtocol, withPhase } from '@/src/lib/protocols/phases';
 import { settleDoses } from '@/src/lib/protocols/questions';
 import { stepsAfterPause, stepsStartingOn } from '@/src/lib/protocols/steps';
-import { ask } from '@/src/lib/questions';
+import { ask, goAhead } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
 import { firstDayFrom } from '@/src/lib/schedule/days';
 import { isPending } from '@/src/lib/schedule/pending';
@@ -99,14 +99,32 @@ export const resumeProtocol = onlyWhile('paused', (state, old, now) => {
   return upToDate(withPlan(state, plan), now);
 });
 
-export function endProtocol(initial, { id }, now) {
+const confirmation = (verb, message) => ({
+  code: verb,
+  title: `${verb} this protocol?`,
+  message,
+  choices: goAhead(`${verb} protocol`, { destructive: true }),
+});
+
+const ENDING = confirmation(
+  'End',
+  'Its reminders stop. Its history stays, and you can run it again.',
+);
+const DELETING = confirmation('Delete', 'Its doses stay in your history.');
+
+function endedAfter(question, initial, { id, answers }, now) {
   const state = upToDate(initial, now);
-  return stopped(state, protocolIn(state, id), { status: 'ended', ranOut: false }, now);
+  const protocol = protocolIn(state, id);
+  ask(answers, question);
+  return stopped(state, protocol, { status: 'ended', ranOut: false }, now);
 }
 
+export const endProtocol = (state, input, now) => endedAfter(ENDING, state, input, now);
+
 /** Its doses and past reminders stay, with no protocol. */
-export function deleteProtocol(initial, { id }, now) {
-  const state = endProtocol(initial, { id }, now);
+export function deleteProtocol(initial, input, now) {
+  const { id } = input;
+  const state = endedAfter(DELETING, initial, input, now);
   const protocol = state.protocols.get(id);
   return {
     ...withDosesKept(state, protocol, { protocolId: null, phase: 0 }),

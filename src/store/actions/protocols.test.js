@@ -7,16 +7,10 @@ import { monthGrid } from '@/src/lib/schedule/month';
 import { DAY, dayOf, HOUR, isTime, timeOf } from '@/src/lib/time/days';
 import { adoptHabits, habits } from '@/src/lib/time/habits';
 import { tidyTime } from '@/src/lib/time/typed';
-import { at, scheduled, weekly } from '@/test/scheduled';
+import { at, scheduled, weekly, deleteAgreed, endAgreed } from '@/test/scheduled';
 import { openTracker } from '@/test/tracker';
 import { deleteDose } from './doses';
-import {
-  deleteProtocol,
-  endProtocol,
-  pauseProtocol,
-  resumeProtocol,
-  saveProtocol,
-} from './protocols';
+import { pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
 import { skipReminder } from './reminders';
 import { upkeep } from './upkeep';
 import { discardVial } from './vials';
@@ -123,7 +117,7 @@ test('a dose of a part that the blend does not have is refused', async () => {
 test('deleting a protocol keeps its doses, and editing one does not tie it back', async () => {
   const plan = await scheduled('2027-01-06 08:00');
   await plan.log();
-  await plan.tracker.run(deleteProtocol, plan);
+  await plan.tracker.run(deleteAgreed, plan);
   expect(plan.tracker.state.doseLogs.all()).toMatchObject([{ protocolId: null }]);
   await plan.tracker.edit(plan.tracker.state.doseLogs.all()[0], { note: 'Edited' });
   expect(plan.tracker.state.doseLogs.all()).toMatchObject([{ protocolId: null }]);
@@ -282,7 +276,7 @@ test('a later end date carries on a protocol that ran out, with nothing missed b
 test('a protocol that the user ended stays ended', async () => {
   const plan = await scheduled('2027-01-06 10:00', { times: ['20:00'] });
   const { log } = await plan.log();
-  await plan.tracker.run(endProtocol, plan);
+  await plan.tracker.run(endAgreed, plan);
   await plan.edit({ endDate: '2027-06-01' });
   await expect(plan.tracker.run(pauseProtocol, plan)).rejects.toThrow('has ended');
   await expect(plan.tracker.run(resumeProtocol, plan)).rejects.toThrow('has ended');

@@ -1,9 +1,9 @@
 import { withPhase } from '@/src/lib/protocols/phases';
-import { GRACE, horizonOf, LAST_DAY } from '@/src/lib/schedule/agenda';
+import { GRACE, horizonOf, remindersOf } from '@/src/lib/schedule/agenda';
 import { hasRunOut, isPlanned } from '@/src/lib/schedule/days';
 import { isAnswered, isPending } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
-import { addDays, DAY, dayOf, HOUR } from '@/src/lib/time/days';
+import { addDays, DAY, dayOf, HOUR, latestOf } from '@/src/lib/time/days';
 import { withPlan } from './phases';
 
 /*
@@ -15,9 +15,6 @@ const ONE_SITTING = HOUR;
 const LONGEST_LULL = 30 * DAY;
 
 export const isChangedLater = ({ changedAt }, now) => changedAt > now + ONE_SITTING;
-
-const remindersFrom = (state, protocol, day) =>
-  state.reminders.between(day, LAST_DAY).filter(({ protocolId }) => protocolId === protocol.id);
 
 /** A protocol has ended while its last day is past, and no longer than that. */
 export function withStatusByDate(state, protocol, now) {
@@ -41,7 +38,7 @@ export function withChangeBroughtBack(state, protocol, now) {
   );
   if (nextDoseAt < Math.min(protocol.changedAt - ONE_SITTING, now + LONGEST_LULL)) return state;
 
-  const remove = remindersFrom(state, protocol, dayOf(now - GRACE)).filter(
+  const remove = remindersOf(state, protocol, dayOf(now - GRACE)).filter(
     (each) => !isAnswered(each) && each.dueAt > now - GRACE && each.dueAt < nextDoseAt,
   );
   const cleared = { ...state, reminders: state.reminders.change({ remove }) };
@@ -53,10 +50,8 @@ export function withChangeBroughtBack(state, protocol, now) {
 /** Reopens what was missed ahead of its time, and drops what was planned from a later date. */
 export function withEarlyMissesUndone(state, protocol, now) {
   if (!isRunning(protocol)) return state;
-  const own = remindersFrom(state, protocol, addDays(dayOf(now), -1));
-  const keptThrough = [horizonOf(protocol, now), own.findLast(isAnswered)?.date ?? '']
-    .sort()
-    .at(-1);
+  const own = remindersOf(state, protocol, addDays(dayOf(now), -1));
+  const keptThrough = latestOf(horizonOf(protocol, now), own.findLast(isAnswered)?.date ?? '');
   const open = own.filter(
     (each) =>
       (each.date > keptThrough || (each.status === 'missed' && each.dueAt > now - GRACE)) &&

@@ -1,5 +1,5 @@
 import { withPhase } from '@/src/lib/protocols/phases';
-import { GRACE, horizonOf } from '@/src/lib/schedule/agenda';
+import { GRACE, horizonOf, remindersOf } from '@/src/lib/schedule/agenda';
 import {
   hasRunOut,
   isPlanned,
@@ -10,7 +10,7 @@ import {
 } from '@/src/lib/schedule/days';
 import { pendingReminders } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
-import { addDays, dayOf, instantOf } from '@/src/lib/time/days';
+import { addDays, dayOf, instantOf, latestOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { withPlan } from './phases';
 
@@ -21,8 +21,6 @@ const LONGEST_ABSENCE_DAYS = 366;
 
 const NO_DOSE_OF_ITS_OWN = { peptideId: null, amount: null, unit: null, part: null };
 
-const latest = (...days) => days.sort().at(-1);
-
 /** A protocol that was restored with no reminders starts as a new one does. */
 export function withPhaseStarted(state, protocol, now) {
   const phase = currentPhase(protocol);
@@ -31,13 +29,13 @@ export function withPhaseStarted(state, protocol, now) {
 }
 
 /** The day from which a protocol may lack reminders: yesterday, or earlier after an absence. */
-function firstDayToFill({ reminders }, protocol, now) {
+function firstDayToFill(state, protocol, now) {
   const yesterday = addDays(dayOf(now), -1);
   const { from, firstSlots } = currentPhase(protocol);
-  const limit = latest(firstSlots?.[0]?.date ?? from, addDays(yesterday, -LONGEST_ABSENCE_DAYS));
+  const limit = latestOf(firstSlots?.[0]?.date ?? from, addDays(yesterday, -LONGEST_ABSENCE_DAYS));
   // The first look nearly always finds one, and so reads no older page.
-  for (const first of [latest(limit, addDays(yesterday, -7)), limit]) {
-    const last = reminders.between(first, yesterday).findLast((r) => r.protocolId === protocol.id);
+  for (const first of [latestOf(limit, addDays(yesterday, -7)), limit]) {
+    const last = remindersOf(state, protocol, first, yesterday).at(-1);
     if (last) return last.date;
   }
   return limit;
@@ -50,8 +48,7 @@ export function withRemindersStored(state, protocol, now) {
   if (protocol.ranOut && hasRunOut(protocol, dayOf(now))) return state;
   const first = firstDayToFill(state, protocol, now);
   const last = horizonOf(protocol, now);
-  const stored = state.reminders.between(first, last).filter((r) => r.protocolId === protocol.id);
-  const keys = new Set(stored.map(slotKey));
+  const keys = new Set(remindersOf(state, protocol, first, last).map(slotKey));
   const add = slotsBetween(protocol, first, last)
     .filter((slot) => !keys.has(slotKey(slot)))
     .filter((slot) => now - slot.dueAt < GRACE || !lapses(protocol, slot))

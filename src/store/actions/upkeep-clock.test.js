@@ -2,9 +2,9 @@ import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { streaks } from '@/src/lib/progress/streaks';
 import { writeReminderDose } from '@/src/lib/schedule/describe';
 import { addDays } from '@/src/lib/time/days';
-import { at, scheduled } from '@/test/scheduled';
+import { at, scheduled, endAgreed } from '@/test/scheduled';
 import { contentsOf } from '@/test/tracker';
-import { endProtocol, pauseProtocol } from './protocols';
+import { pauseProtocol } from './protocols';
 
 const NOW = '2027-01-10 09:00';
 
@@ -39,7 +39,7 @@ describe.each([
     ['one with an end date ahead', { endDate: '2027-01-10' }, null],
     ['one that has run out', { endDate: '2027-01-08' }, null],
     ['a paused one', {}, pauseProtocol],
-    ['an ended one', {}, endProtocol],
+    ['an ended one', {}, endAgreed],
   ])('on %s', async (__, fields, stop) => {
     const { tracker, id, goTo } = await usedSince('2026-12-20', fields);
     if (stop) await tracker.run(stop, { id });
