@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
-import { CardRow } from '@/components/ui/CardRow';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
 import { useAct, useData } from '@/context/data';
 import { writeNamedDose } from '@/src/lib/draw/describe-dose';
 import { writeTyped } from '@/src/lib/numbers/write';
@@ -52,14 +55,16 @@ function EarlierDoses({ protocol, navigation }) {
   }
 
   const renderItem = ({ item: { key, dueAt, dose } }) => (
-    <CardRow
-      role="checkbox"
-      aria-checked={ticked.has(key)}
-      icon={ticked.has(key) ? 'checkbox' : 'square-outline'}
-      title={capitalise(writeMoment(dueAt, now))}
-      detail={writeNamedDose(dose, state.peptides.get(dose.peptideId))}
-      onPress={() => toggle(key)}
-    />
+    <Card style={styles.card}>
+      <ListRow
+        role="checkbox"
+        aria-checked={ticked.has(key)}
+        icon={ticked.has(key) ? 'checkbox' : 'square-outline'}
+        title={capitalise(writeMoment(dueAt, now))}
+        detail={writeNamedDose(dose, state.peptides.get(dose.peptideId))}
+        onPress={() => toggle(key)}
+      />
+    </Card>
   );
 
   return (
@@ -91,3 +96,5 @@ function EarlierDoses({ protocol, navigation }) {
 }
 
 export const EarlierDosesScreen = screenOfRecord('protocol', 'protocols', EarlierDoses);
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

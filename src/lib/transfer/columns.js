@@ -124,6 +124,9 @@ export function countKnownHeadings(cells) {
   return new Set(headings.map(roleOf).filter(Boolean)).size;
 }
 
+// A sheet may give each dose twice, and what was drawn does not say how much that was.
+const isVolume = ({ unit }) => unit === 'units' || unit === 'mL';
+
 /** The index of the column that holds each role, for the roles that the sheet has. */
 export function matchColumns({ columns }) {
   const match = {};
@@ -134,7 +137,7 @@ export function matchColumns({ columns }) {
         const isFree = !Object.values(match).includes(index);
         return rank >= 0 && isFree && samples.length && holds(samples, rank, unit);
       })
-      .sort((a, b) => a.rank - b.rank);
+      .sort((a, b) => isVolume(a) - isVolume(b) || a.rank - b.rank);
     if (best) match[role] = best.index;
   }
   return match;

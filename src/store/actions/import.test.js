@@ -88,6 +88,11 @@ describe('other apps’ layouts', () => {
     expect(weights()).toEqual(['2026-06-01 71.4 kg', '2026-06-02 71.1 kg']);
   });
 
+  test('of a dose in syringe units and in mg, the mg is read', async () => {
+    await importText(tracker, lines('Date,Peptide,Dose (units),mg', '2026-01-05,KPV,20,0.5'));
+    expect(doseLines(tracker)).toEqual(['2026-01-05 08:00 KPV 0.5 mg']);
+  });
+
   test('a title, empty rows, semicolons and a byte-order mark change nothing', async () => {
     await tracker.run(updateSettings, { usualTime: '19:30' });
     const text = [
