@@ -9,7 +9,7 @@ const isTyped = ({ dose }) => Boolean(dose.text) && !dose.isFilledIn;
 
 /**
  * A dose that the user typed stays, since they are correcting the peptide. One that the app filled
- * in was the other peptide's, and says nothing about this one.
+ * in, or that was worked out for the other peptide, says nothing about this one.
  */
 export function withPeptide(state, values, peptideId, now) {
   const isFirst = !values.peptideId;
@@ -22,7 +22,7 @@ export function withPeptide(state, values, peptideId, now) {
     // A reminder whose protocol is gone may have no peptide until the user names it.
     reminder: isFirst ? values.reminder : null,
   };
-  if (!isTyped(values)) {
+  if (!isTyped(values) || values.dose.workedOutFor) {
     return { ...cleared, ...ownDose(state, peptideId, now), iuPerMg: entryOf(null), figures: null };
   }
   return {

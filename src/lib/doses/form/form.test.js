@@ -151,6 +151,14 @@ describe('a calculator’s draw', () => {
     expect(toExactText(form.dose.plan.volumeMl)).toBe('0.1');
   });
 
+  test('for a peptide stays when its protocol is chosen, and goes with the peptide', async () => {
+    const protocolId = await protocol(peptideId, '250', ['20:00']);
+    const form = open({ draws: [{ ...draws[0], peptideId }] });
+    form.change((dose) => withProtocol(tracker.state, dose, protocolId, START));
+    expect(form.entry.dose.text).toBe('500');
+    expect(pick(form, await tracker.peptide('Sample B')).entry.dose.text).toBe('');
+  });
+
   test('never comes off a vial of another size unasked', async () => {
     await tracker.vial('10 mg');
     const form = pick(open({ draws }), peptideId);

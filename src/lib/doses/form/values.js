@@ -58,13 +58,13 @@ function ofReminder(state, reminder) {
   return { peptideId: dose?.peptideId ?? null, ...doseEntry(dose) };
 }
 
-/** A calculator's draw. One worked out for no peptide stays as typed until the user names one. */
+/** A calculator's draw. Its dose is the user's own, and remembers any peptide that it was for. */
 function ofDraw(state, { peptideId, vialId, amount, unit, part = null, iuPerMg, ...figures }) {
   const peptide = state.peptides.get(peptideId);
   const vial = state.vials.get(vialId);
   return {
     peptideId: peptide?.id ?? null,
-    dose: (peptide ? filledEntry : entryOf)(amount, unit),
+    dose: { ...entryOf(amount, unit), workedOutFor: peptide?.id },
     part,
     vialId: vial && vial.state !== 'on_hand' ? vial.id : DEFAULT_VIAL,
     iuPerMg: entryOf(iuPerMg),
