@@ -65,7 +65,7 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
       (await store.run(savePeptide, { name, parts })).peptideId,
 
     /** A vial such as "5 mg", in use in `diluentMl` unless that is null. */
-    async vial(label, { diluentMl = '2', peptideId, mix, opening, ...fields } = {}) {
+    async vial(label, { diluentMl = '2', peptideId, opening, ...fields } = {}) {
       const [total, unit] = label.split(' ');
       const input = {
         peptideId: peptideId ?? tracker.state.peptides.all()[0]?.id ?? (await tracker.peptide()),
@@ -74,7 +74,6 @@ export async function openTracker({ storage = memoryStorage(), now = START, ...o
         opening: diluentMl && {
           diluentMl,
           concentration: exact(total).div(diluentMl),
-          ...mix,
           ...opening,
         },
         ...fields,

@@ -69,6 +69,11 @@ export class Page {
     return (this.tallied ??= this.schema.tally?.(this.records));
   }
 
+  /** What the root keeps about this page, to be read without decoding it. */
+  get facts() {
+    return this.summary ? [this.count, this.summary, this.tally] : [this.count];
+  }
+
   verify() {
     if (!this.decoded && !isIntact(this.encoded)) throw new DamagedData();
   }

@@ -128,6 +128,12 @@ test('a month too big for one value is split between whole characters', async ()
   expect(contentsOf((await tracker.reopen()).state)).toEqual(contentsOf(tracker.state));
 });
 
+test('after a restart, records are found by a value that their page leaves out as the default', async () => {
+  const activeIn = ({ state }) => state.protocols.where('status', 'active');
+  expect(activeIn(origin)).toHaveLength(3);
+  expect(activeIn(await origin.reopen())).toEqual(activeIn(origin));
+});
+
 test('pages left by an interrupted commit are swept up', async () => {
   const tracker = await openTracker();
   await furnish(tracker);

@@ -61,8 +61,10 @@ export class Table {
   /** The records with this value in this column, newest first. */
   where(column, value, count = Infinity) {
     if (value == null) return [];
+    // A page leaves defaults out of its text, so any page may hold one.
+    const isDefault = value === this.schema.columns[column];
     return this.newest(count, {
-      inPage: (page) => page.mayHold(value),
+      inPage: (page) => isDefault || page.mayHold(value),
       matches: (record) => record[column] === value,
     });
   }

@@ -1,6 +1,6 @@
 import { Refusal } from '@/src/lib/refusal';
 import { demand, Misfit, within } from './records/kinds';
-import { isSameValue } from './row-changes';
+import { isSameValue, rowChanges } from './row-changes';
 import { byTable, REFERENCES, SETTINGS, TABLE_NAMES, TABLES } from './schema';
 
 // Up to this many ids are looked up one by one, which leaves old pages undecoded.
@@ -9,38 +9,28 @@ const FEW = 20;
 // These are the fields that `checkLinks` reads from the record that a link points at.
 const LINKED_FIELDS = ['peptideId', 'parts'];
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-
 function finderOf(table) {
   const found = new Map();
   let index;
   return (id) => {
-    if (!index && found.size > FEW) index = byId(table.all());
+    if (!index && found.size > FEW)
+      index = new Map(table.all().map((record) => [record.id, record]));
     if (index) return index.get(id);
     if (!found.has(id)) found.set(id, table.get(id));
     return found.get(id);
   };
 }
 
-const recordsApartFrom = (table, other) =>
-  table.names
-    .filter((name) => table.pages.get(name) !== other.pages.get(name))
-    .flatMap((name) => table.page(name));
+const unsettles = ({ before, after }) =>
+  before && (!after || LINKED_FIELDS.some((field) => !isSameValue(before[field], after[field])));
 
-/** The records that were `written`, and the ids that links can no longer be trusted to fit. */
+/** The records that were `written`, and the ids of those that links may no longer fit. */
 function changesIn(before, after) {
-  if (before === after) return { written: [], unsettled: [] };
-  const earlier = byId(recordsApartFrom(before, after));
-  const [written, unsettled] = [[], []];
-  for (const record of recordsApartFrom(after, before)) {
-    const old = earlier.get(record.id);
-    earlier.delete(record.id);
-    if (old === record) continue;
-    written.push(record);
-    const differs = (field) => !isSameValue(old[field], record[field]);
-    if (old && LINKED_FIELDS.some(differs)) unsettled.push(record.id);
-  }
-  return { written, unsettled: [...unsettled, ...earlier.keys()] };
+  const changes = before === after ? [] : [...rowChanges(before, after).values()];
+  return {
+    written: changes.flatMap((change) => change.after ?? []),
+    unsettled: changes.filter(unsettles).map((change) => change.before.id),
+  };
 }
 
 function pointingAt(table, column, ids) {

@@ -63,7 +63,7 @@ export function planCommit(before, state) {
   const tables = isCurrent ? { ...before.root.tables } : {};
   const writes = [];
 
-  function place(table, name, text, ...facts) {
+  function place(table, name, text, facts = []) {
     const { entry, pairs } = layOut(table, name, revision, text);
     writes.push(...pairs);
     return [...entry, ...facts];
@@ -76,8 +76,7 @@ export function planCommit(before, state) {
       if (state[table].pages.get(name) !== page) delete entries[name];
     }
     for (const [name, page] of state[table].pages) {
-      const facts = page.summary ? [page.count, page.summary, page.tally] : [page.count];
-      entries[name] ??= place(table, name, page.text, ...facts);
+      entries[name] ??= place(table, name, page.text, page.facts);
     }
   }
 

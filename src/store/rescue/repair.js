@@ -8,8 +8,7 @@ const entryOf = ({ entry: [revision, pieces], page }) => [
   revision,
   pieces,
   page.text.length,
-  page.count,
-  ...(page.summary ? [page.summary, page.tally] : []),
+  ...page.facts,
 ];
 
 /**
