@@ -15,7 +15,8 @@ const TRACE = 1e-4;
 const MAX_RISES_DRAWN = 45;
 const MAX_OUTLINE_SLICES = 70;
 
-const SIZE_FIELDS = ['amount', 'unit', 'part', 'iuPerMg'];
+const isSameSize = (a, b) =>
+  a.amount === b.amount && a.unit === b.unit && a.part === b.part && a.iuPerMg === b.iuPerMg;
 
 /** The doses that can be stated in `unit`, as {at, amount}. */
 function inUnit(logs, peptide, unit) {
@@ -24,7 +25,7 @@ function inUnit(logs, peptide, unit) {
   let amount;
   for (const log of logs) {
     // Years of doses repeat the one before, and exact conversion is slow.
-    if (SIZE_FIELDS.some((field) => log[field] !== last[field])) {
+    if (!isSameSize(log, last)) {
       amount = convert(wholeAmount(log, peptide.parts), log.unit, unit, log.iuPerMg)?.valueOf();
       last = log;
     }

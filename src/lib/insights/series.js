@@ -14,23 +14,31 @@ export const middleOf = (day) =>
 
 /** For each measure, the entries that have it as points of {at, value}. */
 export function readingsOf(entries) {
-  const readings = Object.fromEntries(MEASURES.map((measure) => [measure, []]));
-  for (const entry of entries) {
-    const at = middleOf(entry.date);
-    for (const measure of MEASURES) {
-      if (entry[measure] != null) readings[measure].push({ at, value: toNumber(entry[measure]) });
+  const middles = entries.map(({ date }) => middleOf(date));
+  const pointsOf = (measure) => {
+    const points = [];
+    for (let index = 0; index < entries.length; index++) {
+      const value = entries[index][measure];
+      if (value === null) continue;
+      points.push({
+        at: middles[index],
+        value: typeof value === 'number' ? value : toNumber(value),
+      });
     }
-  }
-  return readings;
+    return points;
+  };
+  return Object.fromEntries(MEASURES.map((measure) => [measure, pointsOf(measure)]));
 }
 
 export const inWeightUnit = (points, unit) =>
-  points.map(({ at, value }) => ({ at, value: roughlyFromKg(value, unit) }));
+  unit === 'kg'
+    ? points
+    : points.map(({ at, value }) => ({ at, value: roughlyFromKg(value, unit) }));
 
 export const writeReading = (value, unit) => writeTyped(value.toFixed(2), unit);
 
-export const meanOf = (points, key = 'value') =>
-  points.reduce((total, point) => total + point[key], 0) / points.length;
+export const meanOf = (points) =>
+  points.reduce((total, point) => total + point.value, 0) / points.length;
 export const lowest = (points) => points.reduce((a, b) => (b.value < a.value ? b : a));
 export const highest = (points) => points.reduce((a, b) => (b.value > a.value ? b : a));
 
@@ -43,14 +51,17 @@ function describeSeries(points, unit) {
   return `${latest} Lowest ${writeReading(least)}, highest ${writeReading(most)}.`;
 }
 
-/** The points in groups, one for each of `count` equal spans of the period that has any. */
+/** Points that are in order, in groups: one for each of `count` equal spans of the period that has any. */
 export function inSlices(points, { from, to }, count) {
   const slices = [];
-  for (const point of points) {
-    const index = Math.floor(((point.at - from) / (to - from)) * count);
-    (slices[Math.min(index, count - 1)] ??= []).push(point);
+  for (let slice = 1, start = 0; start < points.length; slice++) {
+    const until = slice < count ? from + ((to - from) * slice) / count : Infinity;
+    let end = start;
+    while (end < points.length && points[end].at < until) end++;
+    if (end > start) slices.push(points.slice(start, end));
+    start = end;
   }
-  return slices.filter(Boolean);
+  return slices;
 }
 
 /** A series' {points, summary} to chart. Years of readings would blur, so they become averages. */
@@ -59,7 +70,7 @@ export function trendOf(points, period, unit) {
   if (points.length <= MAX_READINGS_DRAWN) return { points, summary };
   return {
     points: inSlices(points, period, AVERAGED_SLICES).map((slice) => ({
-      at: meanOf(slice, 'at'),
+      at: (slice[0].at + slice.at(-1).at) / 2,
       value: meanOf(slice),
     })),
     summary: `${summary} The line shows averages of nearby days.`,
