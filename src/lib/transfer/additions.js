@@ -1,4 +1,4 @@
-import { str as checksum } from 'crc-32';
+import CRC32 from 'crc-32';
 import { convert, stockUnit } from '../draw/amounts';
 import { toExactText } from '../numbers/exact';
 import { DAY, dayOf, HOUR, instantOf, MINUTE } from '../time/days';
@@ -22,7 +22,7 @@ export function identifier() {
     const content = `${dose.peptide.name.toLowerCase()} ${sizeOf(dose)}`;
     const repeat = (seen.get(minute + content) ?? 0) + 1;
     seen.set(minute + content, repeat);
-    return minute + (checksum(`${content} ${repeat}`) >>> 0).toString(36);
+    return minute + (CRC32.str(`${content} ${repeat}`) >>> 0).toString(36);
   };
 }
 

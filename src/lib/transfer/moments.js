@@ -16,7 +16,7 @@ const SECONDS = /^(\d{1,2}:\d\d):([0-5]\d)(?:[.,]\d+)?/;
 
 const PLACES = { dayFirst: [2, 1, 0], monthFirst: [2, 0, 1], yearFirst: [0, 1, 2] };
 
-export const DATE_ORDERS = [
+const DATE_ORDERS = [
   { value: 'dayFirst', label: 'Day first' },
   { value: 'monthFirst', label: 'Month first' },
   { value: 'yearFirst', label: 'Year first' },

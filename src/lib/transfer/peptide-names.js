@@ -6,7 +6,7 @@ import { LIBRARY, libraryEntry } from '../peptides/catalogue';
  */
 
 /** A name less what people spell differently: "BPC 157" and "bpc-157®" are one. */
-export const nameKey = (name) => name.toLowerCase().replace(/[\s_\-‐‑–®™©\uFFFD]/g, '');
+const nameKey = (name) => name.toLowerCase().replace(/[\s_\-‐‑–®™©\uFFFD]/g, '');
 
 const ownPeptide = ({ id, name, parts }) => ({ key: id, id, name, parts });
 
