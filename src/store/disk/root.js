@@ -31,7 +31,10 @@ function parseOrNull(text) {
   }
 }
 
-const isEntry = (entry) => Array.isArray(entry) && entry[1] > 0 && entry[1] <= entry[2];
+// This is more than any device stores, and keeps a garbled count from being counted out.
+const MOST_PIECES = 2000;
+
+const isEntry = (entry) => Array.isArray(entry) && entry[1] > 0 && entry[1] <= MOST_PIECES;
 
 // Version 1 had no checksum, so only its shape can be checked.
 const isWholeVersionOne = (root) =>

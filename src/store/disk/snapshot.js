@@ -83,12 +83,13 @@ export function planCommit(before, state) {
   // Every other record needs its peptide, and only the root has the settings, so both are kept twice.
   const { settings, peptides } = state;
   const isSpareStale = settings !== before.state.settings || peptides !== before.state.peptides;
-  const isErased = isBlank(state);
-  if (isErased) delete tables[SPARE];
+  if (isBlank(state)) delete tables[SPARE];
   else if (isSpareStale || !tables[SPARE]) {
     tables[SPARE] = { all: place(SPARE, 'all', seal({ settings, peptides: peptides.all() })) };
   }
 
+  // Delete all also gives up what was set aside. A repair that could save nothing does not.
+  const isErased = isBlank(state) && !isBlank(before.state);
   const setAside = isErased ? undefined : before.root.setAside;
   const root = { version: FORMAT_VERSION, revision, settings, tables, setAside };
   const after = { state, root, rootText: encodeRoot(root), pageKeys: pageKeysOf(root) };

@@ -173,6 +173,15 @@ test('what is set aside outlasts later saves and a restore, and goes with Delete
   expect([...values.keys()]).toEqual([ROOT_KEY]);
 });
 
+test('when nothing at all can be read, Continue still keeps every value', async () => {
+  const keys = [...origin.storage.values.keys()].filter((key) => key !== RESERVE_KEY);
+  const values = new Map(keys.map((key) => [key, `noise in ${key}`]));
+  const asFound = [...values.values()];
+  await storeOn(values).repair();
+  expect((await start(values)).doseLogs.size).toBe(0);
+  expect([...values.values()]).toEqual(expect.arrayContaining(asFound));
+});
+
 test('a repair that dies at any write can be made again', async () => {
   for (let failing = 0, isDone = false; !isDone; failing++) {
     const values = damaged('root', () => 'noise');
