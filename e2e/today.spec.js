@@ -94,6 +94,16 @@ test('two peptides in one syringe have one card, one Done and one Undo', async (
   await expect(card).toContainText('10, then 18 units');
 });
 
+test('in a shared syringe, a peptide with no vial does not hide the other’s draw', async ({
+  page,
+}) => {
+  const user = await newUser();
+  const first = await user.plan(await user.stock('Stocked', '5 mg'), '250 mcg', ['08:00']);
+  await user.plan(await user.tracker.peptide('Other'), '1 mg', ['08:00'], { sharesWith: [first] });
+  await openTodayOf(page, user, at('01-11 08:00'));
+  await expect(shown(page, 'due-card')).toContainText(/alone: 10 units.*Other · 1 mg.*No vial/s);
+});
+
 test('a double tap on Done does not answer the card that slides under it', async ({ page }) => {
   await openTodayOf(page, await dailyUser(), at('01-12 08:00'));
   await answer(page, 'Done').first().dblclick({ delay: 80 });

@@ -32,7 +32,7 @@ export function DueCard({ due, reminder, state, now, answers, onSite }) {
       style={styles.card}
     >
       <RunningMarks review={due} />
-      <DoseSources doses={doses} state={state} now={now} />
+      <DoseSources due={due} state={state} now={now} />
       {doses.map((dose) => (
         <StepNotice key={dose.reminder.id} reminder={dose.reminder} state={state} />
       ))}

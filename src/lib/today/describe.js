@@ -1,7 +1,7 @@
 import { writeLevels } from '../doses/describe';
 import { dueInjection } from '../doses/due';
 import { writeDose, writeNamedDose } from '../draw/describe-dose';
-import { syringeById, writeDraw } from '../draw/syringes';
+import { syringeById, SYRINGES, writeDraw } from '../draw/syringes';
 import { totalVolumeOf } from '../history/injections';
 import { lastDose } from '../history/last-dose';
 import { siteById, suggestedSite } from '../sites/rotation';
@@ -48,6 +48,12 @@ export function describeTaken(state, logs, now) {
   };
 }
 
+/** The column is narrow, so it names a scale only where the units are not those of the usual one. */
+const writeBriefDraw = (volumeMl, syringe) =>
+  syringe.scale === SYRINGES[0].scale
+    ? writeDraw(volumeMl, syringe)
+    : writeLevelsOnScale([volumeMl], syringe);
+
 /** A dose as a `headline` such as "3 days ago", over `lines` for its amount, time and site. */
 function describeDoseAt({ dose, peptide, at, draw, site }, now) {
   const day = dayOf(at);
@@ -62,7 +68,7 @@ function describeDoseAt({ dose, peptide, at, draw, site }, now) {
 
 export function describeLastDose({ last, peptide }, now) {
   const volumeMl = totalVolumeOf(last);
-  const draw = volumeMl && writeDraw(volumeMl, syringeById(last.syringeId));
+  const draw = volumeMl && writeBriefDraw(volumeMl, syringeById(last.syringeId));
   const site = siteById(last.siteId);
   return describeDoseAt({ dose: last, peptide, at: last.takenAt, draw, site }, now);
 }
@@ -72,7 +78,7 @@ export function describeNextDose(state, { next, peptide }, { withSite }, now) {
   const site = suggestedSite(state);
   const { doses, levelsMl, syringe } = dueInjection(state, [next], { siteId: site.id }, now);
   const [{ vial, sealed }] = doses;
-  const draw = vial && !sealed && levelsMl.length > 0 && writeLevels(levelsMl, syringe);
+  const draw = vial && !sealed && levelsMl.length > 0 && writeBriefDraw(levelsMl[0], syringe);
   return describeDoseAt(
     { dose: next.dose, peptide, at: next.dueAt, draw, site: withSite ? site : null },
     now,

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { dueInjection } from '@/src/lib/doses/due';
+import { SYRINGES } from '@/src/lib/draw/syringes';
 import { snoozeReminder } from '@/src/store/actions/reminders';
 import { pauseProtocol } from '@/src/store/actions/protocols';
-import { updateSettings } from '@/src/store/actions/settings';
+import { rememberSyringe, updateSettings } from '@/src/store/actions/settings';
 import { at, dailyUser, newUser, weeklyUser } from '@/test/today-scenes';
 import { describeLastDoses, describeNextDose, describeTaken, writeLevelsOnScale } from './describe';
 import { firstRunStep, reminderTimeFor, simpleSchedules } from './first-run';
@@ -111,6 +112,17 @@ describe('between doses', () => {
     expect(nextAmount()).toBe('2 mg · 80 units');
     await user.takeDue('01-12 08:00');
     expect(nextAmount()).toBe('2 mg');
+  });
+
+  test('units on a U-40 syringe say so', async () => {
+    const user = await weeklyUser();
+    const syringeId = SYRINGES.find(({ scale }) => scale === 'U-40').id;
+    await user.tracker.run(rememberSyringe, {
+      syringeId,
+      vialId: user.tracker.state.vials.all()[0].id,
+    });
+    const { lines } = ask(user, describeNextDose, ask(user, peptideOutlooks)[0], {});
+    expect(lines[0]).toBe('2.5 mg · 10 units, U-40');
   });
 
   test('a paused peptide stays, and one left long ago goes unless it is the only one', async () => {
