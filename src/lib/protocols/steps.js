@@ -43,6 +43,13 @@ export function stepsAfterPause(steps, pausedOn, today) {
   return days > 0 ? putOff(steps, stepOn({ steps }, pausedOn) + 1, days) : steps;
 }
 
+/** Takes back up to `days` of the pause that these steps have gained since they were `earlier`. */
+export function stepsLessPause(steps, earlier, days) {
+  const gained = (index) => pausedDaysBefore(steps, index) - pausedDaysBefore(earlier, index);
+  const index = steps.findIndex((_, at) => at > 0 && gained(at) > 0);
+  return index < 0 ? steps : putOff(steps, index, -Math.min(days, gained(index)));
+}
+
 /** Lengthens the step before `index`, so that the step at `index` starts on a later day. */
 export function stepsStartingOn(steps, index, day) {
   const days = daysBetween(steps[index].from, day);

@@ -1,9 +1,10 @@
 import { withPhase } from '@/src/lib/protocols/phases';
+import { stepsLessPause } from '@/src/lib/protocols/steps';
 import { GRACE, horizonOf, remindersOf } from '@/src/lib/schedule/agenda';
 import { hasRunOut, isPlanned } from '@/src/lib/schedule/days';
 import { isAnswered, isPending } from '@/src/lib/schedule/pending';
 import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
-import { addDays, DAY, dayOf, HOUR, latestOf } from '@/src/lib/time/days';
+import { addDays, DAY, dayOf, daysBetween, HOUR, latestOf } from '@/src/lib/time/days';
 import { withPlan } from './phases';
 
 /*
@@ -26,6 +27,15 @@ export function withStatusByDate(state, protocol, now) {
   return { ...state, protocols: state.protocols.update(protocol, fields) };
 }
 
+/** A pause that was ended under a fast clock did not last as long as it seemed to. */
+function phaseBroughtBack(protocol, now) {
+  const [phase, earlier] = [currentPhase(protocol), protocol.phases.at(-2)];
+  const changedOn = dayOf(protocol.changedAt);
+  if (!earlier || phase.from <= changedOn) return phase;
+  const daysAhead = daysBetween(dayOf(now), changedOn);
+  return { ...phase, steps: stepsLessPause(phase.steps, earlier.steps, daysAhead) };
+}
+
 /**
  * A change that is dated after now was made under a fast clock if the user's doses do not carry on
  * from now toward it. It then holds from now. If they do, it is this clock that is behind.
@@ -44,7 +54,10 @@ export function withChangeBroughtBack(state, protocol, now) {
   const cleared = { ...state, reminders: state.reminders.change({ remove }) };
   const redated = { ...protocol, pausedAt: protocol.pausedAt && Math.min(protocol.pausedAt, now) };
   const change = { old: protocol, afresh: true };
-  return withPlan(cleared, withPhase(cleared, redated, currentPhase(protocol), change, now));
+  return withPlan(
+    cleared,
+    withPhase(cleared, redated, phaseBroughtBack(protocol, now), change, now),
+  );
 }
 
 /** Reopens what was missed ahead of its time, and drops what was planned from a later date. */

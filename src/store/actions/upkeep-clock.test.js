@@ -1,10 +1,11 @@
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { streaks } from '@/src/lib/progress/streaks';
 import { writeReminderDose } from '@/src/lib/schedule/describe';
+import { doseOn } from '@/src/lib/schedule/protocols';
 import { addDays } from '@/src/lib/time/days';
 import { at, scheduled, endAgreed } from '@/test/scheduled';
 import { contentsOf } from '@/test/tracker';
-import { pauseProtocol } from './protocols';
+import { pauseProtocol, resumeProtocol } from './protocols';
 
 const NOW = '2027-01-10 09:00';
 
@@ -100,3 +101,14 @@ describe.each(['2027-01-12 09:00', '2028-01-10 09:00'])(
     });
   },
 );
+
+test('a pause that was ended a year ahead puts off a step only by the days that it really lasted', async () => {
+  const laterSteps = [{ afterDays: 14, dose: '500', unit: 'mcg' }];
+  const { tracker, id, goTo } = await scheduled('2027-01-06 07:00', { laterSteps });
+  await tracker.run(pauseProtocol, { id });
+  await goTo('2028-01-10 09:00');
+  await tracker.run(resumeProtocol, { id });
+  await goTo(NOW);
+  const amountOn = (day) => doseOn(tracker.state.protocols.get(id), day).amount;
+  expect(['2027-01-23', '2027-01-24'].map(amountOn)).toEqual(['250', '500']);
+});
