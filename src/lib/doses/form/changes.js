@@ -38,7 +38,7 @@ export function withProtocol(state, values, protocolId, at) {
   if (!protocol) return { ...values, protocolId: null, reminder: null };
   const isSame = protocol.peptideId === values.peptideId;
   const next = isSame ? values : withPeptide(state, values, protocol.peptideId, at);
-  const dose = !(isSame && isTyped(next)) && doseEntry(doseOn(protocol, dayOf(at)));
+  const dose = !isTyped(next) && doseEntry(doseOn(protocol, dayOf(at)));
   return { ...next, ...dose, protocolId, reminder: null };
 }
 

@@ -159,6 +159,14 @@ describe('a calculator’s draw', () => {
     expect(pick(form, await tracker.peptide('Sample B')).entry.dose.text).toBe('');
   });
 
+  test('for no peptide stays when a protocol names one', async () => {
+    const protocolId = await protocol(peptideId, '250', ['20:00']);
+    const form = open({ draws }).change((dose) =>
+      withProtocol(tracker.state, dose, protocolId, START),
+    );
+    expect(form.entry).toMatchObject({ peptideId, dose: { text: '500' } });
+  });
+
   test('never comes off a vial of another size unasked', async () => {
     await tracker.vial('10 mg');
     const form = pick(open({ draws }), peptideId);
@@ -178,7 +186,7 @@ describe('another choice', () => {
     expect(pick(open(), await tracker.peptide('Sample B')).entry.dose.text).toBe('');
   });
 
-  test('of protocol brings its peptide and dose, unless a dose of that peptide was typed', async () => {
+  test('of protocol brings its peptide and dose, unless a dose was typed', async () => {
     const other = await tracker.peptide('Sample B');
     const [own, others] = [
       await protocol(peptideId, '200', ['20:00']),
