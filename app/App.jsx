@@ -1,12 +1,10 @@
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FONT_FILES } from '@/constants/font-files';
 import { palettes } from '@/constants/palettes';
 import { StoreContext } from '@/context/data';
 import { DialogsProvider } from '@/context/dialogs';
@@ -20,14 +18,12 @@ import { createStore } from '@/src/store/store';
 import { ErrorBoundary } from './recovery/ErrorBoundary';
 import { Startup } from './Startup';
 
-const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Ionicons.font };
-
 preventAutoHideAsync();
 adoptHabits(deviceHabits());
 
 export function App() {
   const [store] = useState(() => createStore({ storage, claimRevision }));
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
 
   return (

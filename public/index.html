@@ -33,12 +33,6 @@
       #root {
         display: flex;
       }
-      /* The navigators collapse a covered screen, and a long list would then lose its place. */
-      #root div[style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
-        content-visibility: hidden;
-      }
     </style>
   </head>
   <body>

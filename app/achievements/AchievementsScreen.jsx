@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Text } from '@/components/ui/Text';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
@@ -15,7 +15,7 @@ export function AchievementsScreen() {
   const state = useData();
   const { current, best, runs } = streaks(state);
   return (
-    <Screen
+    <ListScreen
       title="Achievements"
       list={{
         // Nothing in it can take the focus, so a keyboard scrolls it by focusing the list.
@@ -48,6 +48,6 @@ export function AchievementsScreen() {
       <Text variant="heading" level={2}>
         Streak history
       </Text>
-    </Screen>
+    </ListScreen>
   );
 }

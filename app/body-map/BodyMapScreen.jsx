@@ -3,7 +3,7 @@ import { DoseRow } from '@/components/doses/DoseRow';
 import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { SiteChooser } from '@/components/doses/SiteChooser';
 import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
@@ -20,7 +20,7 @@ export function BodyMapScreen() {
   const logs = useGrowingList((count) => (siteId ? doseLogs.where('siteId', siteId, count) : []));
 
   return (
-    <Screen
+    <ListScreen
       title="Body Map"
       list={{
         ...logs,
@@ -45,6 +45,6 @@ export function BodyMapScreen() {
         </Card>
       ) : null}
       <LoggedIuNote logs={logs.data} />
-    </Screen>
+    </ListScreen>
   );
 }

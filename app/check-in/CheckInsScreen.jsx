@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/tokens';
 import { useAct, useData } from '@/context/data';
 import { useGrowingList } from '@/hooks/useGrowingList';
@@ -46,7 +46,7 @@ export function CheckInsScreen({ navigation }) {
   const [moving, setMoving] = useState(null);
   return (
     <>
-      <Screen
+      <ListScreen
         title="Check-ins"
         list={{
           ...useGrowingList((count) => entries.newest(count)),

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Composer } from './components/Composer';
 import { FirstPageStatus, NextPage } from './components/paging';
 import { PostCard } from './components/PostCard';
@@ -22,7 +22,7 @@ export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
   };
 
   return (
-    <Screen
+    <ListScreen
       title="Community"
       list={list}
       action={
@@ -41,6 +41,6 @@ export const FeedScreen = membersOnly(function Feed({ user, navigation }) {
       {feed.isSuccess && feed.data.length === 0 ? (
         <EmptyState icon="people-outline" title="No posts yet" text="Write the first one above." />
       ) : null}
-    </Screen>
+    </ListScreen>
   );
 });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Byline } from './components/Byline';
@@ -46,7 +47,7 @@ const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
   }
 
   return (
-    <Screen
+    <ListScreen
       title="Post"
       list={{ data: post?.comments, renderItem: renderComment, ...listProps }}
       footer={post && <CommentForm postId={postId} unsent={unsentBy(user.id)} onSent={reveal} />}
@@ -61,7 +62,7 @@ const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
           <NextPage query={thread} title="Show earlier comments" />
         </>
       ) : null}
-    </Screen>
+    </ListScreen>
   );
 });
 

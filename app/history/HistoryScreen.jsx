@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { useData } from '@/context/data';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { useNow } from '@/hooks/useNow';
@@ -38,7 +38,7 @@ export function HistoryScreen({ navigation }) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title="History"
       list={{
         ...logs,
@@ -52,6 +52,6 @@ export function HistoryScreen({ navigation }) {
         <HistoryFilters peptides={peptides} value={filter} onChange={setFilter} />
       ) : null}
       <LoggedIuNote logs={logs.data} />
-    </Screen>
+    </ListScreen>
   );
 }

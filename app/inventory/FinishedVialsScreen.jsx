@@ -1,6 +1,6 @@
 import { CardRow } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { useData } from '@/context/data';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { useNow } from '@/hooks/useNow';
@@ -13,7 +13,7 @@ export function FinishedVialsScreen({ navigation }) {
   const now = useNow();
   const list = useGrowingList((count) => finishedVials(state, count));
   return (
-    <Screen
+    <ListScreen
       title="Empty or discarded"
       list={{
         ...list,

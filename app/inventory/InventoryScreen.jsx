@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { OpenRow } from '@/components/ui/OpenRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { writeTyped } from '@/src/lib/numbers/write';
@@ -40,7 +40,7 @@ export function InventoryScreen({ navigation }) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title="Inventory"
       action={stocked.length ? <Button kind="primary" {...add} /> : null}
       list={{

@@ -1,7 +1,7 @@
 import { LoggedIuNote } from '@/components/doses/LoggedIuNote';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Text } from '@/components/ui/Text';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
@@ -22,7 +22,7 @@ function VialDetail({ vial, navigation }) {
   const details = vialDetails(vial, now);
   const shared = { state, now, onDeleted: navigation.goBack };
   return (
-    <Screen
+    <ListScreen
       title="Vial"
       list={{
         data: vialHistory(vial, draws),
@@ -47,7 +47,7 @@ function VialDetail({ vial, navigation }) {
         History
       </Text>
       <LoggedIuNote logs={draws.map(({ log }) => log)} />
-    </Screen>
+    </ListScreen>
   );
 }
 

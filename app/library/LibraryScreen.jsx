@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { searchLibrary } from '@/src/lib/library/reference';
@@ -42,7 +42,7 @@ export function LibraryScreen({ navigation }) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title="Library"
       list={{
         data: found[section],
@@ -68,6 +68,6 @@ export function LibraryScreen({ navigation }) {
           setChosen({ section: name, query: kept });
         }}
       />
-    </Screen>
+    </ListScreen>
   );
 }

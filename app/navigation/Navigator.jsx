@@ -1,9 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import appConfig from '@/app.json';
 import { useStore } from '@/context/data';
 import { usePalette } from '@/context/palette';
@@ -11,16 +7,11 @@ import { EVENTS, telemetry } from '@/src/services/telemetry';
 import { TodayScreen } from '../today/TodayScreen';
 import { AfterStart, deferredScreen } from './deferred';
 import { linking } from './linking';
+import { Stack, Tab } from './navigators';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
 import { useAlertTaps } from './useAlertTaps';
 import { useSystemZone } from './useSystemZone';
-
-// Without this, the keyboard reaches the tabs that are covered.
-if (Platform.OS === 'web') enableScreens();
-
-const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
 
 const OWN_HEADERS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => appConfig.expo.name };

@@ -1,7 +1,7 @@
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { protocolsInOrder } from '@/src/lib/protocols/describe';
@@ -14,7 +14,7 @@ export function ProtocolsScreen({ navigation }) {
   const { protocols } = state;
   const create = { icon: 'add', onPress: () => navigation.navigate('ProtocolEditor') };
   return (
-    <Screen
+    <ListScreen
       title="Protocols"
       action={protocols.size ? <Button label="Create protocol" kind="primary" {...create} /> : null}
       list={{
@@ -31,6 +31,6 @@ export function ProtocolsScreen({ navigation }) {
       }}
     >
       {activeProtocols(state).length ? <PermissionNotice compact /> : null}
-    </Screen>
+    </ListScreen>
   );
 }

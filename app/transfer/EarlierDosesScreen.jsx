@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
@@ -68,7 +69,7 @@ function EarlierDoses({ protocol, navigation }) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title={TITLE}
       list={{ data: slots, extraData: ticked, renderItem }}
       footer={
@@ -91,7 +92,7 @@ function EarlierDoses({ protocol, navigation }) {
           onPress={() => setTicked(new Set(isAll ? [] : slots.map(({ key }) => key)))}
         />
       </Row>
-    </Screen>
+    </ListScreen>
   );
 }
 

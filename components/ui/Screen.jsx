@@ -1,23 +1,22 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { Button } from './Button';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Text } from './Text';
 
 /**
  * A screen's frame: the header (with `action` at its end), scrolling content, and a `footer` that
- * stays above the keyboard. With `list` (FlatList's props), `children` head a virtualised list.
+ * stays above the keyboard. `renderBody(scrollProps)` takes the place of the scrolling content.
  */
-export function Screen({ title, overline, action, footer, list, scrollRef, children }) {
+export function Screen({ title, overline, action, footer, renderBody, scrollRef, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = navigation?.getState().type === 'tab';
   const isStacked = Boolean(navigation) && !isTab;
 
   const clearance = (footer ? 0 : insets.bottom) + (isTab ? TAB_BAR_HEIGHT + space.lg : 0);
@@ -53,17 +52,7 @@ export function Screen({ title, overline, action, footer, list, scrollRef, child
         </View>
         {action}
       </Row>
-      {list ? (
-        <FlatList
-          initialNumToRender={8}
-          windowSize={5}
-          ListHeaderComponent={children ? <Column>{children}</Column> : null}
-          {...scrolling}
-          {...list}
-        />
-      ) : (
-        <ScrollView {...scrolling}>{children}</ScrollView>
-      )}
+      {renderBody ? renderBody(scrolling) : <ScrollView {...scrolling}>{children}</ScrollView>}
       {footer ? (
         <View style={[styles.column, styles.footer, { paddingBottom: insets.bottom + space.md }]}>
           {footer}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { textStyles } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 
@@ -27,8 +27,16 @@ export const Text = memo(function Text({
   );
 });
 
+// Our fonts hold Latin letters only. A phone draws others in its own font, and a browser in a serif.
+const withFallback = (style) =>
+  Platform.OS === 'web' && style.fontFamily
+    ? { ...style, fontFamily: `${style.fontFamily}, System` }
+    : style;
+
 const useStyles = themedStyles((palette) => ({
-  ...textStyles,
+  ...Object.fromEntries(
+    Object.entries(textStyles).map(([name, style]) => [name, withFallback(style)]),
+  ),
   ...Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
   centred: { textAlign: 'center' },
   grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
