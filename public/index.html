@@ -38,5 +38,9 @@
   <body>
     <noscript>Turn on JavaScript to use Peptide Tracker.</noscript>
     <div id="root"></div>
+    <script>
+      // Its first use loads the browser's locale data, which can happen while the app downloads.
+      new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
+    </script>
   </body>
 </html>

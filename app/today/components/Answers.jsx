@@ -5,20 +5,15 @@ import { Row } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { useSkip } from '../useSkip';
-import { useHold } from './DoubleTapGuard';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
 /** Done records the `injection` as it is shown. Log opens it in the form, to change it first. */
 export function Answers({ reminders, injection, subject, quiet }) {
   const navigation = useNavigation();
   const { save } = useDoseActions();
   const skip = useSkip();
-  const [isHeld, setHeld] = useHold();
+  const { isHeld, guarded } = useDoubleTapGuard();
   const lesser = quiet ? { kind: 'quiet' } : { grow: true };
-
-  const answer = (record) => () => {
-    setHeld(true);
-    return record();
-  };
 
   function openForm() {
     const reminderIds = reminders.map(({ id }) => id);
@@ -32,14 +27,14 @@ export function Answers({ reminders, injection, subject, quiet }) {
         label={`Done: ${subject}`}
         {...(quiet ? lesser : { kind: 'primary', icon: 'checkmark', style: styles.main })}
         disabled={isHeld}
-        onPress={answer(() => save(injection))}
+        onPress={guarded(() => save(injection))}
       />
       <Button
         title="Skip"
         label={`Skip ${subject}`}
         {...lesser}
         disabled={isHeld}
-        onPress={answer(() => skip(reminders))}
+        onPress={guarded(() => skip(reminders))}
       />
       <Button title="Log…" label={`Log ${subject} with changes`} {...lesser} onPress={openForm} />
     </Row>

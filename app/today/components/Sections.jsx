@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useData } from '@/context/data';
 import { todaysAgenda } from '@/src/lib/today/agenda';
@@ -22,10 +22,10 @@ import { WaitingDose } from './WaitingDose';
 const section = (height, parts) => ({ height: height * parts.length, parts });
 
 /** What Today lists, most pressing first. The shortcuts never split a section. */
-function sectionsOf(state, now, { agenda, withOutlooks }) {
+function sectionsOf(state, now, { agenda, withOutlooks, stockState }) {
   const shown = { state, now };
   const { due, later, missed, skipped, taken } = agenda;
-  const notices = stockNotices(state, now);
+  const notices = stockState ? stockNotices(stockState, now) : [];
   const badges = newBadges(state, now);
   const step = firstRunStep(state);
   const isStarting = step === 'vial' || step === 'dose';
@@ -36,7 +36,7 @@ function sectionsOf(state, now, { agenda, withOutlooks }) {
     isStarting && section(HEIGHTS.start, [<StartCard key="start" step={step} />]),
     isStarting && section(HEIGHTS.row, [<ImportRow key="import" />]),
     ...due.map((entry) =>
-      section(dueCardHeight(state, entry.reminders, now), [
+      section(dueCardHeight(state, entry), [
         <WaitingDose key={keyOf(entry)} {...entry} {...shown} />,
       ]),
     ),
@@ -66,18 +66,21 @@ function sectionsOf(state, now, { agenda, withOutlooks }) {
         <OutlookCard key={outlook.peptide.id} outlook={outlook} soonest={!index} {...shown} />,
       ]),
     ),
-    !outlooks.length && section(HEIGHTS.stock, [<StockCard key="stock" {...shown} />]),
+    stockState &&
+      !outlooks.length &&
+      section(HEIGHTS.stock, [<StockCard key="stock" state={stockState} now={now} />]),
   ].filter(Boolean);
 }
 
 /** The day's sections, with the shortcuts after as many of them as leaves "Log a dose" in view. */
 export function Sections({ now }) {
   const state = useData();
-  const agenda = todaysAgenda(state, now);
+  const agenda = useMemo(() => todaysAgenda(state, now), [state, now]);
   const isBetweenDoses = !agenda.due.length;
-  // A card for each peptide is slow to draw, so the last Done shows its own result first.
+  // Stock takes a forecast, so it is drawn a frame after the doses, at start and after a Done.
+  const stockState = useDeferredValue(state, isBetweenDoses ? state : null);
   const withOutlooks = useDeferredValue(isBetweenDoses) && isBetweenDoses;
-  const sections = sectionsOf(state, now, { agenda, withOutlooks });
+  const sections = sectionsOf(state, now, { agenda, withOutlooks, stockState });
   const heights = sections.map(({ height }) => height);
   const above = sectionsThatFit(heights, useRowsAboveShortcuts());
   const parts = sections.map((one) => one.parts);

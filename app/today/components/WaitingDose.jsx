@@ -1,21 +1,18 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { dueInjection } from '@/src/lib/doses/due';
-import { suggestedSite } from '@/src/lib/sites/rotation';
 import { writeMoment } from '@/src/lib/time/write';
 import { listOf } from '@/src/lib/words';
 import { Answers } from './Answers';
 import { DueCard } from './DueCard';
 import { LaterRow } from './LaterRow';
 
-/**
- * A dose that waits for an answer, as a card or, while it is `later`, as a row that opens into one.
- * Its `place` in the queue gives it a site of its own, which stays when the others are done.
- */
-export function WaitingDose({ reminders, place, later, state, now }) {
+/** A dose that waits for an answer, as a card or, while it is `later`, as a row that opens into one. */
+export const WaitingDose = memo(function WaitingDose(props) {
+  const { reminders, offered, later, state, now } = props;
   const [chosenSiteId, setChosenSiteId] = useState(null);
   const [opened, setOpened] = useState(false);
-  const siteId = chosenSiteId ?? suggestedSite(state, place).id;
-  const due = dueInjection(state, reminders, { siteId }, now);
+  const siteId = chosenSiteId ?? props.siteId;
+  const due = (!chosenSiteId && offered) || dueInjection(state, reminders, { siteId }, now);
   const names = listOf(due.doses.map(({ peptide }) => peptide.name));
   const isRow = later && !opened;
   const answers = (
@@ -32,4 +29,4 @@ export function WaitingDose({ reminders, place, later, state, now }) {
   ) : (
     <DueCard {...shown} state={state} onSite={setChosenSiteId} />
   );
-}
+});

@@ -1,4 +1,6 @@
+import { dueInjection } from '../doses/due';
 import { missedToShow, todaysGroups } from '../schedule/due';
+import { suggestedSite } from '../sites/rotation';
 import { addDays, dayOf, HOUR, instantOf } from '../time/days';
 
 /** A dose gets its large card this long before it is due. */
@@ -23,16 +25,22 @@ function takenInjections({ doseLogs }, reminders, now) {
 
 /**
  * The day's doses by how much they ask of the user. Each one that is `due`, `later` or `missed` is
- * {reminders, place}: those that share a syringe, and its place in the queue for a rested site.
+ * {reminders, siteId}: those that share a syringe, and a rested site of their own, which stays when
+ * the others are done. A pending one also has what Done would record there, as `offered`.
  */
 export function todaysAgenda(state, now) {
   const groups = todaysGroups(state, now);
   const withStatus = (wanted) => groups.filter(([{ status }]) => status === wanted);
   const pending = withStatus('pending');
   const missed = [...missedToShow(state, now).map((one) => [one]), ...withStatus('missed')];
-  const waiting = [...pending, ...missed].map((reminders, place) => ({ reminders, place }));
+  const waiting = [...pending, ...missed].map((reminders, place) => ({
+    reminders,
+    siteId: suggestedSite(state, place).id,
+  }));
   const isDue = ({ reminders: [first] }) => first.dueAt - now <= NEAR && !isSnoozed(first, now);
-  const open = waiting.slice(0, pending.length);
+  const open = waiting
+    .slice(0, pending.length)
+    .map((entry) => ({ ...entry, offered: dueInjection(state, entry.reminders, entry, now) }));
   return {
     due: open.filter(isDue),
     later: open.filter((entry) => !isDue(entry)),

@@ -1,4 +1,3 @@
-import { dueInjection } from '../doses/due';
 import { stepNotice } from '../schedule/stages';
 
 // Heights are rough, and are counted in rows of two lines.
@@ -13,8 +12,7 @@ export const HEIGHTS = {
 };
 
 /** A due card grows with each further dose, notice and vial to start that it holds. */
-export function dueCardHeight(state, reminders, now) {
-  const { doses, warnings } = dueInjection(state, reminders, {}, now);
+export function dueCardHeight(state, { reminders, offered: { doses, warnings } }) {
   const steps = reminders.filter((reminder) => stepNotice(state, reminder));
   const rows = doses.length - 1 + doses.filter(({ sealed }) => sealed).length;
   return HEIGHTS.due + rows * HEIGHTS.row + (warnings.length + steps.length) * HEIGHTS.notice;

@@ -39,7 +39,7 @@ describe('the agenda', () => {
         const waiting = [...due, ...later, ...missed];
         const shown = [...waiting.flatMap(({ reminders }) => reminders), ...taken.flat()];
         expect(shown).toHaveLength(5);
-        expect(new Set(waiting.map(({ place }) => place)).size).toBe(waiting.length);
+        expect(new Set(waiting.map(({ siteId }) => siteId)).size).toBe(waiting.length);
       }),
       { numRuns: 15 },
     ));
