@@ -2,9 +2,11 @@ import { radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { tick } from '@/src/services/haptics';
 import { Row } from './layout';
-import { asOption } from './options';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+export const asOption = (option) =>
+  typeof option === 'object' ? option : { value: option, label: String(option) };
 
 /**
  * Choices that wrap. `options` are strings or {value, label}. With `multiple`, `value`

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { tick } from '@/src/services/haptics';
-import { asOption } from './options';
+import { asOption } from './Chips';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
