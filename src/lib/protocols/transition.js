@@ -20,7 +20,7 @@ const onTheWall = (reminder) => ({ ...reminder, dueAt: instantOf(reminder.date, 
 /** A dose that is taken or skipped does not come back, and an untaken one moves or stays. */
 function afterOwnReminders(slots, { protocol, change, own, gap, now }) {
   const today = dayOf(now);
-  const movable = own.filter((each) => each.status !== 'missed' || each.date >= today);
+  const movable = own.filter((each) => each.status !== 'missed' || each.date === today);
   const pairs = pairUp(movable, slots, gap / 4);
   const hadToday = own.some(({ date }) => date === today);
 

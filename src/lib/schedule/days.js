@@ -1,7 +1,7 @@
 import { addDays, daysBetween, instantOf, timeOf } from '../time/days';
 import { writeTime } from '../time/write';
 import { patternOf } from './patterns';
-import { currentPhase } from './protocols';
+import { currentPhase, currentPhaseNumber } from './protocols';
 
 /*
  * A slot is a reminder that a schedule gives, stored or not. A phase keeps to its pattern from the
@@ -60,7 +60,7 @@ function timesOn(protocol, day) {
 export const slotsOn = (protocol, date) =>
   timesOn(protocol, date).map((time) => ({
     protocolId: protocol.id,
-    phase: protocol.phases.length - 1,
+    phase: currentPhaseNumber(protocol),
     date,
     time,
     dueAt: instantOf(date, time),

@@ -8,6 +8,8 @@ const WITHOUT_DOSE = ['missed', 'skipped'];
 
 export const currentPhase = ({ phases }) => phases.at(-1);
 
+export const currentPhaseNumber = ({ phases }) => phases.length - 1;
+
 export const activeProtocols = ({ protocols }, peptideId) =>
   protocols
     .all()

@@ -9,7 +9,7 @@ import {
   slotsBetween,
 } from '@/src/lib/schedule/days';
 import { pendingReminders } from '@/src/lib/schedule/pending';
-import { currentPhase, isRunning } from '@/src/lib/schedule/protocols';
+import { currentPhase, currentPhaseNumber, isRunning } from '@/src/lib/schedule/protocols';
 import { addDays, dayOf, instantOf, latestOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { withPlan } from './phases';
@@ -60,7 +60,7 @@ export function withRemindersStored(state, protocol, now) {
 function aged(stored, protocol, now) {
   const dueAt = instantOf(stored.date, stored.time);
   const reminder = dueAt === stored.dueAt ? stored : { ...stored, dueAt };
-  const phase = protocol && protocol.phases.length - 1;
+  const phase = protocol && currentPhaseNumber(protocol);
   if (now - dueAt >= GRACE) {
     const wasOnlyOffered = reminder.phase === phase && lapses(protocol, reminder);
     return wasOnlyOffered ? null : { ...reminder, status: 'missed', snoozedUntil: null };

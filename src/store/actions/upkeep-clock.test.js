@@ -3,9 +3,9 @@ import { streaks } from '@/src/lib/progress/streaks';
 import { writeReminderDose } from '@/src/lib/schedule/describe';
 import { doseOn } from '@/src/lib/schedule/protocols';
 import { addDays } from '@/src/lib/time/days';
-import { at, scheduled, endAgreed } from '@/test/scheduled';
+import { at, scheduled, endAgreed, weekly } from '@/test/scheduled';
 import { contentsOf } from '@/test/tracker';
-import { pauseProtocol, resumeProtocol } from './protocols';
+import { pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
 
 const NOW = '2027-01-10 09:00';
 
@@ -112,3 +112,89 @@ test('a pause that was ended a year ahead puts off a step only by the days that 
   const amountOn = (day) => doseOn(tracker.state.protocols.get(id), day).amount;
   expect(['2027-01-23', '2027-01-24'].map(amountOn)).toEqual(['250', '500']);
 });
+
+describe.each(['2026-11-20 09:00', '2027-01-04 06:00', '2027-01-10 06:00'])(
+  'a clock that falls back to %s, where no dose was taken, leaves no trace',
+  (wrong) => {
+    test.each([
+      ['a new dose and time', ({ edit }) => edit({ dose: '500', times: ['21:00'] })],
+      ['a new weekday', ({ edit }) => edit(weekly(1))],
+      ['a new peptide', async (p) => p.edit({ peptideId: await p.tracker.peptide('Sample B') })],
+      ['a pause', ({ tracker, id }) => tracker.run(pauseProtocol, { id })],
+      ['an end', ({ tracker, id }) => tracker.run(endAgreed, { id })],
+    ])('after %s', async (_, change) => {
+      const plan = await scheduled('2026-11-01 08:00');
+      const { tracker, goTo } = plan;
+      await plan.log();
+      await goTo(NOW);
+      await change(plan);
+      const [before, alerts] = [recordsOf(tracker), plannedAlerts(tracker.state, at(NOW))];
+      await goTo(wrong);
+      await goTo('2026-11-10 09:00');
+      await goTo(NOW);
+      expect(recordsOf(tracker)).toEqual(before);
+      expect(plannedAlerts(tracker.state, at(NOW))).toEqual(alerts);
+    });
+  },
+);
+
+test('a pause made a week ahead still holds when that week has really passed', async () => {
+  const { tracker, id, goTo } = await scheduled(NOW, { times: ['21:00'] });
+  await goTo('2027-01-17 09:00');
+  await tracker.run(pauseProtocol, { id });
+  for (const day of ['10', '14', '20']) await goTo(`2027-01-${day} 09:00`);
+  expect(missedDays(tracker)).toEqual([]);
+  expect(tracker.state.protocols.get(id).doubt).toBeNull();
+});
+
+describe.each(['2027-01-03 09:00', '2026-12-22 09:00', '2026-01-10 09:00'])(
+  'what was done with the clock back at %s',
+  (wrong) => {
+    const laterSteps = [{ afterDays: 28, dose: '500', unit: 'mcg' }];
+
+    async function doneLate(action) {
+      const plan = await usedSince('2026-12-20', { laterSteps });
+      await plan.log();
+      const missed = missedDays(plan.tracker);
+      await plan.goTo(wrong);
+      const result = await action(plan);
+      await plan.goTo(NOW);
+      expect(missedDays(plan.tracker)).toEqual(missed);
+      return { ...plan, ...result };
+    }
+
+    const amountsOn = ({ state }, id, days) =>
+      days.map((day) => doseOn(state.protocols.get(id), day).amount);
+
+    test('a new protocol starts on the true day, at its first step', async () => {
+      const { tracker, protocolId, reminders } = await doneLate(async (plan) =>
+        plan.tracker.run(saveProtocol, {
+          ...{ dose: '100', times: ['20:00'], course: { weeksOn: 8 } },
+          laterSteps: [{ afterDays: 7, dose: '200', unit: 'mcg' }],
+          peptideId: await plan.tracker.peptide('Sample B'),
+        }),
+      );
+      expect(tracker.state.protocols.get(protocolId)).toMatchObject({
+        status: 'active',
+        startDate: '2027-01-10',
+      });
+      expect(reminders('2027-01-10').at(-1)).toMatchObject({ protocolId, status: 'pending' });
+      expect(amountsOn(tracker, protocolId, ['2027-01-16', '2027-01-17'])).toEqual(['100', '200']);
+    });
+
+    test('a new time does not bring back the dose that was taken today', async () => {
+      const { on, next } = await doneLate(({ edit }) => edit({ times: ['10:00'] }));
+      expect(on('2027-01-10')).toEqual(['08:00 completed']);
+      expect(next()).toEqual(['01-11 10:00']);
+    });
+
+    test('a pause counts from the true day', async () => {
+      const { tracker, id, goTo } = await doneLate((plan) =>
+        plan.tracker.run(pauseProtocol, { id: plan.id }),
+      );
+      await goTo('2027-01-12 09:00');
+      await tracker.run(resumeProtocol, { id });
+      expect(amountsOn(tracker, id, ['2027-01-18', '2027-01-19'])).toEqual(['250', '500']);
+    });
+  },
+);

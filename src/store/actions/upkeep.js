@@ -1,10 +1,11 @@
 import { badgeProgress } from '@/src/lib/progress/badges';
+import { withEarlyMissesUndone, withStatusByDate } from './schedule-clock';
 import {
-  isChangedLater,
-  withChangeBroughtBack,
-  withEarlyMissesUndone,
-  withStatusByDate,
-} from './schedule-clock';
+  awaitsItsChange,
+  lastRecordedAt,
+  withDoubtRaised,
+  withDoubtSettled,
+} from './schedule-doubt';
 import { withPendingAged, withPhaseStarted, withRemindersStored } from './schedule-reminders';
 import { noteExpiryAlerts } from './vial-alerts';
 
@@ -19,18 +20,19 @@ function awardBadges(state, now) {
 /** Each takes the state and one protocol as the step before left it, and gives the next state. */
 const TENDING = [withPhaseStarted, withEarlyMissesUndone, withRemindersStored, withStatusByDate];
 
-function tend(initial, protocol, now) {
-  const state = withChangeBroughtBack(initial, protocol, now);
-  const current = (next) => next.protocols.get(protocol.id);
-  // The clock is behind, and what the protocol has is right for when it is corrected.
-  if (isChangedLater(current(state), now)) return state;
-  return TENDING.reduce((next, step) => step(next, current(next), now), state);
+function tend(state, protocol, now) {
+  if (awaitsItsChange(protocol, now)) return state;
+  return TENDING.reduce((next, step) => step(next, next.protocols.get(protocol.id), now), state);
 }
+
+const forEachProtocol = (state, step, ...rest) =>
+  state.protocols.all().reduce((next, protocol) => step(next, protocol, ...rest), state);
 
 /** The state with its reminders, protocols and badges up to date. A second run changes nothing. */
 export function upToDate(initial, now) {
-  const tended = initial.protocols.all().reduce((next, each) => tend(next, each, now), initial);
-  const state = withPendingAged(tended, now);
+  const settled = forEachProtocol(initial, withDoubtSettled, now);
+  const checked = forEachProtocol(settled, withDoubtRaised, lastRecordedAt(settled), now);
+  const state = withPendingAged(forEachProtocol(checked, tend, now), now);
   return { ...state, badges: awardBadges(state, now) };
 }
 

@@ -53,6 +53,30 @@ const phase = record({
   course: optional(record({ weeksOn: dayCount(1), weeksOff: optional(dayCount(1)) })),
 });
 
+const missedReminder = record({
+  date: day,
+  time,
+  phase: dayCount(0),
+  peptideId: optional(name),
+  amount: optional(positive),
+  unit: optional(doseUnit),
+  part: blendPart,
+});
+
+// The clock has been in doubt `since` it read earlier than a record made at `until`.
+const doubt = record({
+  since: instant,
+  until: instant,
+  // A change that lay ahead was made to hold from `since`.
+  broughtBack: flag,
+  // The rest is the protocol as it was then, with its missed reminders from then on.
+  changedAt: optional(instant),
+  pausedAt: optional(instant),
+  peptideId: name,
+  phaseCount: dayCount(1),
+  missed: list(missedReminder),
+});
+
 function checkPhases({ phases }) {
   demand(phases.length, 'has no phase');
   for (const each of phases) {
@@ -93,6 +117,7 @@ export const protocols = table({
     createdAt: instant,
     changedAt: optional(instant),
     pausedAt: optional(instant),
+    doubt: optional(doubt),
     // Only a protocol from before there were phases has this. Its earlier dose was not kept.
     doseChangedAt: optional(instant),
   },
