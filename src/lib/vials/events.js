@@ -7,7 +7,7 @@ import { MINUTE, startOfMinute } from '../time/days';
  */
 export const EVENT_LISTS = ['corrections', 'topUps', 'losses'];
 
-const eventsOf = (vial) =>
+export const eventsOf = (vial) =>
   EVENT_LISTS.flatMap((list) => vial[list]).sort((a, b) => a.order - b.order);
 
 /** Whether a dose came before an instant. A typed time has no seconds, so its own minute is after. */
