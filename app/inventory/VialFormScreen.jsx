@@ -29,6 +29,7 @@ import {
 } from '@/src/lib/vials/forms/vial';
 import { lastOpened } from '@/src/lib/vials/next-vial';
 import { syringeOf } from '@/src/lib/vials/opening';
+import { showAlert } from '@/src/services/push/alerts';
 import { editVial } from '@/src/store/actions/vial-edit';
 import { addVials } from '@/src/store/actions/vials';
 import {
@@ -82,7 +83,10 @@ function VialForm({ vial, route }) {
     exit,
     async save(values) {
       const done = ({ count }) => writeDone(count, 'saved');
-      return (await act(vial ? editVial : addVials, vialInput(values, vial), { form, done })).ok;
+      const action = vial ? editVial : addVials;
+      const { ok, result } = await act(action, vialInput(values, vial), { form, done });
+      for (const alert of result?.alerts ?? []) showAlert(alert);
+      return ok;
     },
   });
   const label = useLabel(form);

@@ -1,7 +1,7 @@
 import { strengthOf, writeStrength } from '../draw/concentration';
 import { writeTyped } from '../numbers/write';
 import { goAhead } from '../questions';
-import { writeVialStrength } from './describe';
+import { writeLeft, writeVialStrength } from './describe';
 import { sameStrength } from './mix';
 import { describeNewUnits } from './opening';
 import { withoutTopUp } from './top-ups';
@@ -58,6 +58,18 @@ export const editQuestions = (vial, edited, draws) => [
   iuPerMgQuestion(vial, edited),
   draws.length > 0 && deadSpaceQuestion(vial, edited),
 ];
+
+/** Asks whether `doses` that were not deducted now come off a vial, which makes it `deducted`. */
+export const deductionQuestion = (vial, deducted, doses) =>
+  vial.balance !== deducted.balance && {
+    code: 'deduct-earlier',
+    title: 'Take earlier doses off this vial?',
+    message: `${writeTyped(doses.length, 'doses')} from this vial could not be deducted until now. The vial would go from ${writeLeft(vial)} to ${writeLeft(deducted)}.`,
+    choices: [
+      { value: true, label: 'Save and deduct' },
+      { value: 'leave', label: 'Save without deducting' },
+    ],
+  };
 
 /** Asks whether to `verb` one of a group of like sealed vials, or all. The answer is how many. */
 export const groupQuestion = ({ length }, verb, { destructive = false } = {}) =>

@@ -1,4 +1,4 @@
-import { withdrawal } from '@/src/lib/draw/amounts';
+import { crossesIu, withdrawal } from '@/src/lib/draw/amounts';
 import { exact, toExactText } from '@/src/lib/numbers/exact';
 import { ask } from '@/src/lib/questions';
 import { existing, refuseIf } from '@/src/lib/refusal';
@@ -6,7 +6,7 @@ import { detailsOf, settleLabel } from '@/src/lib/vials/label';
 import { drawsFrom, withBalance } from '@/src/lib/vials/ledger';
 import { mixForDose } from '@/src/lib/vials/mix';
 import { firstConcentration, labelUseBy, opened } from '@/src/lib/vials/opening';
-import { editQuestions } from '@/src/lib/vials/questions';
+import { deductionQuestion, editQuestions } from '@/src/lib/vials/questions';
 import { wasOpened } from '@/src/lib/vials/stock';
 import { replayTopUps, reworkTopUps } from '@/src/lib/vials/top-ups';
 import { changeDoses } from './vial-draws';
@@ -66,34 +66,52 @@ function relabelled(vial, input, draws, now) {
   return toppedUpAgain(vial, next, draws);
 }
 
-/** Doses that could not come off the vial in its old unit do so now. */
-function withDosesDeducted(state, vial, draws, now) {
-  const remove = draws.map(({ log }) => log).filter((log) => !log.secondVialId);
-  const add = remove.map((log) => {
-    const taken = withdrawal(log, mixForDose(state, vial, log, now));
-    const volumeMl = log.volumeMl ?? toExactText(taken?.volumeMl);
-    return { ...log, deducted: toExactText(taken?.cost), volumeMl };
-  });
-  const { doseLogs, vials } = changeDoses(state, { remove, add }, now);
-  return { doseLogs, vials };
+/** A dose as it comes off a vial now. The other draws in its syringe have borne the dead space. */
+function asDeducted(state, vial, log, now) {
+  const mix = mixForDose(state, vial, log, now);
+  const taken = withdrawal(log, log.injectionId ? { ...mix, deadSpaceMl: null } : mix);
+  return (
+    taken && {
+      ...log,
+      deducted: toExactText(taken.cost),
+      volumeMl: log.volumeMl ?? toExactText(taken.volumeMl),
+      iuPerMg: crossesIu(log.unit, vial.unit) ? vial.iuPerMg : log.iuPerMg,
+    }
+  );
+}
+
+/** A new unit or IU per mg can let doses come off a vial that could not before. The user decides. */
+function withDosesDeducted(state, { vial, edited, answers }, now) {
+  const remove = state.doseLogs
+    .where('vialId', vial.id)
+    .filter((log) => !log.deducted && !log.secondVialId)
+    .filter((log) => !asDeducted(state, vial, log, now) && asDeducted(state, edited, log, now));
+  const add = remove.map((log) => asDeducted(state, edited, log, now));
+  const changes = changeDoses(state, { remove, add }, now);
+  const answer = ask(answers, deductionQuestion(edited, changes.vials.get(vial.id), add));
+  return answer === 'leave' ? { ...state, alerts: [] } : changes;
 }
 
 /** Mends what the label says, on one vial or on all the sealed ones like it. */
 export function editVial(state, input, now) {
-  const { vialId } = input;
+  const { vialId, answers } = input;
   const vial = vialWithId(state, vialId);
   existing(state.peptides.get(input.peptideId), 'peptide');
   const draws = drawsFrom(state, vialId);
   const edited = relabelled(vial, input, draws, now);
-  for (const question of editQuestions(vial, edited, draws)) ask(input.answers, question);
+  for (const question of editQuestions(vial, edited, draws)) ask(answers, question);
 
-  const remove = vialsMeant(state, vial, input.answers, 'Change');
+  const remove = vialsMeant(state, vial, answers, 'Change');
   const add = remove.map((each) => (each === vial ? edited : relabelled(each, input, [], now)));
   const vials = state.vials.change({ remove, add });
-  const result = { vialId, count: add.length };
+  const result = { vialId, count: add.length, alerts: [] };
   if (edited.peptideId !== vial.peptideId) {
     return { vials, doseLogs: withoutVial(state.doseLogs, vialId), result };
   }
-  if (edited.unit === vial.unit) return { vials, result };
-  return { ...withDosesDeducted({ ...state, vials }, edited, draws, now), result };
+  const after = withDosesDeducted({ ...state, vials }, { vial, edited, answers }, now);
+  return {
+    vials: after.vials,
+    doseLogs: after.doseLogs,
+    result: { ...result, alerts: after.alerts },
+  };
 }

@@ -93,10 +93,20 @@ test('a mended diluent or label keeps the top-up, and asks with the true concent
 });
 
 describe('a vial’s unit and peptide', () => {
-  test('can be mended while nothing was deducted, and its doses then come off', async () => {
+  test('can be mended while nothing was deducted, and the user says if its doses come off', async () => {
     const vialId = await tracker.vial('10 mg');
     await tracker.log('2 IU', { vialId });
-    await edit(vialId, { amount: entry('10 IU') });
+    const inIu = (answer) => {
+      const answers = { concentration: true, 'deduct-earlier': answer };
+      return edit(vialId, { amount: entry('10 IU') }, (state, input, now) =>
+        editVial(state, { ...input, answers }, now),
+      );
+    };
+    expect((await questionIn(inIu())).message).toMatch(/^1 dose .* from 10 IU to 8 IU\.$/);
+    await inIu('leave');
+    expect(tracker.stock(vialId)).toBe('10 IU in_use');
+    await tracker.undo();
+    await inIu(true);
     expect(tracker.stock(vialId)).toBe('8 IU in_use');
     expect(tracker.state.doseLogs.all()).toMatchObject([{ deducted: '2', volumeMl: '0.4' }]);
   });
@@ -120,6 +130,16 @@ describe('a vial’s unit and peptide', () => {
     await tracker.log('1 mg', { vialId });
     await expect(edit(vialId, { amount: entry('10 IU') })).rejects.toThrow('Doses were deducted');
   });
+});
+
+test('an IU per mg given late offers to deduct earlier doses, and alerts if that is low', async () => {
+  const vialId = await tracker.vial('10 mg');
+  await tracker.log('24 IU', { vialId });
+  expect(await askedOn(vialId, { note: 'Cloudy' })).toBeUndefined();
+  expect(await askedOn(vialId, { iuPerMg: entry('3') })).toContain('from 10 mg to 2 mg');
+  const { alerts } = await edit(vialId, { iuPerMg: entry('3') });
+  expect(alerts).toMatchObject([{ title: 'Low stock' }]);
+  expect(tracker.state.doseLogs.all()).toMatchObject([{ deducted: '8', iuPerMg: '3' }]);
 });
 
 test('the low-stock field of an IU vial is in IU', async () => {
