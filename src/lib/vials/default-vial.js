@@ -1,13 +1,13 @@
 import { withdrawal } from '../draw/amounts';
 import { DAY, dayOf } from '../time/days';
-import { precedes } from './events';
-import { amountBefore, amountLeft, drawsFrom, drawsOf } from './ledger';
+import { eventsOf, precedes } from './events';
+import { amountBefore, drawsFrom, drawsOf } from './ledger';
 import { mixForDose } from './mix';
 import { firstToExpire, isExpiredOn, isOpen, vialsInUse } from './stock';
 
 const RECENT_DOSES = 10;
 
-// A finished vial is looked for among the doses this near, which reaches the next on any schedule.
+// A vial that a dose emptied is looked for among the doses this near, which reaches the next on any schedule.
 const NEARBY = 100 * DAY;
 
 const lastDrawnIn = (logs) => logs.map((log) => drawsOf(log).at(-1)).find(Boolean)?.vialId;
@@ -20,12 +20,21 @@ export const lastVialOf = (state, peptideId) =>
 export const wasStartedAfter = ({ reconstitutedAt }, takenAt, now) =>
   Boolean(reconstitutedAt) && reconstitutedAt > dayOf(takenAt) && reconstitutedAt <= dayOf(now);
 
+const heldAt = (state, vial, at) =>
+  amountBefore(vial, drawsFrom(state, vial.id), { at, covers: [] });
+
+/** Whether a vial was discarded, or else corrected or spilt from, only after a time. */
+const wasEndedAfter = (vial, takenAt) =>
+  vial.state === 'discarded'
+    ? vial.discardedOn > dayOf(takenAt)
+    : vial.state === 'empty' && eventsOf(vial).some(({ at }) => precedes(takenAt, at));
+
 function wasInUse(state, vial, takenAt) {
-  if (vial.state === 'in_use') return true;
+  if (isOpen(vial)) return vial.state === 'in_use';
   const draws = drawsFrom(state, vial.id);
   const wasStarted = Boolean(vial.reconstitutedAt) || draws.at(-1)?.takenAt <= takenAt;
-  const wasKept = vial.discardedOn > dayOf(takenAt) && amountLeft(vial).gt(0);
-  return !isOpen(vial) && wasStarted && (wasKept || draws[0]?.takenAt >= takenAt);
+  const wasKept = wasEndedAfter(vial, takenAt) && heldAt(state, vial, takenAt).gt(0);
+  return wasStarted && (wasKept || draws[0]?.takenAt >= takenAt);
 }
 
 /** The vials in use at a past time, and the one that was last drawn from by then. */
@@ -34,8 +43,11 @@ function inUseThen(state, { peptideId, takenAt }) {
     .between(takenAt - NEARBY, takenAt + NEARBY)
     .filter((log) => log.peptideId === peptideId)
     .reverse();
+  const endedSince = state.vials
+    .all()
+    .filter((vial) => vial.peptideId === peptideId && wasEndedAfter(vial, takenAt));
   const ids = new Set([
-    ...vialsInUse(state, peptideId).map(({ id }) => id),
+    ...[...vialsInUse(state, peptideId), ...endedSince].map(({ id }) => id),
     ...nearby.flatMap(drawsOf).map(({ vialId }) => vialId),
   ]);
   return {
@@ -46,9 +58,6 @@ function inUseThen(state, { peptideId, takenAt }) {
     lastId: lastDrawnIn(nearby.filter((log) => log.takenAt <= takenAt)),
   };
 }
-
-const heldAt = (state, vial, at) =>
-  amountBefore(vial, drawsFrom(state, vial.id), { at, covers: [] });
 
 /** The vial last drawn from comes first. The others keep their order. */
 export const lastDrawnFirst = (vials, lastId) => [

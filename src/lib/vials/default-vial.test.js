@@ -86,6 +86,18 @@ describe('with A used from 6 to 9 January, and B mixed on the 11th', () => {
   });
 });
 
+test.each([
+  ['discarded', discardVial],
+  ['corrected to nothing', correctVial],
+])('a vial with no doses logged was in use until it was %s', async (name, action) => {
+  const vialId = await tracker.vial('5 mg');
+  goTo('2027-01-11 09:00');
+  await tracker.run(action, { vialId, left: '0' });
+  goTo('2027-01-13 09:00');
+  const days = ['2027-01-05', '2027-01-10', '2027-01-12'];
+  expect(days.map((day) => choice('1 mg', `${day} 12:00`).vialId)).toEqual([null, vialId, null]);
+});
+
 test('a dose from before the only vial was mixed has none, unless the user says so', async () => {
   goTo('2027-02-03 09:00');
   const vialId = await tracker.vial('5 mg', { opening: { useWithinDays: 90 } });
