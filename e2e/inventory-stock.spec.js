@@ -1,6 +1,6 @@
 import { at, newUser } from '../test/today-scenes';
 import { button, expect, momentInput, openTab, shown, test, textbox, toast } from './support';
-import { openTodayOf } from './support/today';
+import { openFromMenu, openTodayOf } from './support/today';
 
 /** 2.5 mg a day from 5 mg vials, one of them spare. The first is used up on 11 and 12 January. */
 async function withOneSpare(page) {
@@ -35,8 +35,12 @@ test('the reorder notice follows the lead time, and a list says what is short', 
   await expect(shown(page, 'stock-notice')).toContainText('Reorder BPC-157');
   await openTab(page, 'Inventory');
   await expect(shown(page, 'peptide-stock')).toContainText('Reorder');
-  await page.getByRole('button', { name: /^Reorder notice/ }).click();
-  await textbox(page, 'Days ahead').fill('1');
+  await openTab(page, 'Today');
+  await openFromMenu(page, 'Settings');
+  await textbox(page, 'Days to reorder').fill('1');
+  await page.goBack();
+  await openTab(page, 'Inventory');
+  await expect(shown(page, 'stock-totals')).toContainText('2 doses');
   await expect(shown(page, 'peptide-stock')).not.toContainText('Reorder');
 
   await page.getByRole('button', { name: /^What do I need/ }).click();

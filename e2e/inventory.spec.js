@@ -176,6 +176,9 @@ test('a top-up from the vial’s menu holds when a fast clock is put right', asy
   await button(page.getByRole('dialog'), 'Top up').click();
   await expect(toast(page)).toContainText('topped up');
   await page.clock.setSystemTime('2027-01-06T10:00:00Z');
+  await page.goto('/inventory');
+  await vialMenu(page, 'History');
+  await expect(page.getByRole('button', { name: /^Topped up/ })).toContainText('Today');
   await logDose(page, '500');
   await page.goto('/history');
   await expect(shown(page, 'dose-row')).toContainText('15 units');

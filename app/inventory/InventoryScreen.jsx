@@ -8,7 +8,6 @@ import { useNow } from '@/hooks/useNow';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { countFinishedVials } from '@/src/lib/vials/stock';
 import { supplies } from '@/src/lib/vials/supply';
-import { LeadTimeRow } from './components/LeadTimeRow';
 import { SupplyCard } from './components/SupplyCard';
 
 const CARDS_ON_SCREEN = 3;
@@ -29,7 +28,6 @@ export function InventoryScreen({ navigation }) {
           onPress={() => navigation.navigate('Needs')}
         />
       ) : null}
-      {stocked.some(({ isScheduled }) => isScheduled) ? <LeadTimeRow /> : null}
       {finished ? (
         <OpenRow
           title={`Empty or discarded (${writeTyped(finished)})`}

@@ -9,6 +9,7 @@ import { vialDetails } from '@/src/lib/vials/describe';
 import { vialHistory } from '@/src/lib/vials/events';
 import { groupOf } from '@/src/lib/vials/groups';
 import { drawsFrom } from '@/src/lib/vials/ledger';
+import { vialAsOf } from '@/src/lib/vials/mix';
 import { FactList } from './components/FactList';
 import { HistoryEntry } from './components/HistoryEntry';
 import { SealedBlock, VialBlock } from './components/VialBlock';
@@ -25,7 +26,7 @@ function VialDetail({ vial, navigation }) {
     <ListScreen
       title="Vial"
       list={{
-        data: vialHistory(vial, draws),
+        data: vialHistory(vialAsOf(state, vial, now), draws),
         keyExtractor: keyOf,
         renderItem: ({ item }) => <HistoryEntry entry={item} vial={vial} now={now} />,
         ListEmptyComponent: <Text tone="muted">Doses taken from this vial will appear here.</Text>,

@@ -8,10 +8,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { writeTyped } from '@/src/lib/numbers/write';
 import { describeSupply } from '@/src/lib/vials/describe-supply';
-import { shelfRows } from '@/src/lib/vials/groups';
+import { firstRows, shelfRows } from '@/src/lib/vials/groups';
 import { SealedBlock, VialBlock } from './VialBlock';
-
-const ROWS_AT_FIRST = 4;
 
 /** One peptide: how long its stock lasts, then each vial in use and each group of sealed ones. */
 export function SupplyCard({ state, supply, now }) {
@@ -19,7 +17,8 @@ export function SupplyCard({ state, supply, now }) {
   const [showsAll, setShowsAll] = useState(false);
   const { peptide, held, lastVial, mustReorder } = supply;
   const rows = shelfRows(held);
-  const hidden = showsAll ? 0 : Math.max(rows.length - ROWS_AT_FIRST, 0);
+  const shown = showsAll ? rows : firstRows(rows);
+  const hidden = rows.length - shown.length;
   const restock = () => navigation.navigate('Restock', { vialId: (held[0] ?? lastVial).id });
 
   return (
@@ -35,7 +34,7 @@ export function SupplyCard({ state, supply, now }) {
           {describeSupply(supply, now)}
         </Text>
       </Column>
-      {rows.slice(0, rows.length - hidden).map((group, index) => (
+      {shown.map((group, index) => (
         <Fragment key={group[0].id}>
           {index ? <Divider /> : null}
           {group[0].state === 'on_hand' ? (

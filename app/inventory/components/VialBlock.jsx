@@ -14,6 +14,7 @@ import {
   writePrice,
   writeSealed,
   writeVialFacts,
+  writeVialSettings,
   writeVialStrength,
 } from '@/src/lib/vials/describe';
 import { writeOrigin, writeVialName } from '@/src/lib/vials/names';
@@ -39,7 +40,11 @@ export function VialBlock({ state, vial, now, mustReorder, onDeleted }) {
   const { main, more } = useVialActions(vial, { onDeleted });
   const status = vialStatus(vial, now);
   const tone = mustReorder && status.tone === 'accent' ? 'caution' : METER_TONES[status.tone];
-  const facts = inLines(writeVialFacts(vial, now), writeOrigin(state, vial));
+  const facts = inLines(
+    writeVialFacts(vial, now),
+    writeVialSettings(vial),
+    writeOrigin(state, vial),
+  );
   return (
     <Column testID="vial-card">
       <Column gap="sm">
@@ -74,8 +79,9 @@ export function SealedBlock({ state, group, now, onDeleted }) {
   const [vial] = group;
   const { main, more } = useVialActions(vial, { onDeleted });
   const facts = inLines(
-    factLine(writeVialStrength(vial), writeOrigin(state, vial), writePrice(vial)),
+    factLine(writeVialStrength(vial), writeOrigin(state, vial)),
     writeExpiry(vial, now, group.length),
+    writePrice(vial),
   );
   return (
     <Row testID="vial-card">
@@ -87,8 +93,8 @@ export function SealedBlock({ state, group, now, onDeleted }) {
           </Text>
         ) : null}
       </Column>
-      <Row nowrap>
-        <Button {...main[0]} />
+      <Row nowrap style={styles.sealedActions}>
+        <Button grow {...main[0]} />
         <VialMenu state={state} vial={vial} now={now} actions={more} />
       </Row>
     </Row>
@@ -98,5 +104,7 @@ export function SealedBlock({ state, group, now, onDeleted }) {
 const styles = StyleSheet.create({
   // Narrow enough for three buttons in a row on a 320 pt screen.
   action: { paddingHorizontal: space.sm },
-  sealedWords: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  // Beside the words the buttons keep their size, and on a line of their own they fill it.
+  sealedWords: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
+  sealedActions: { flexGrow: 1 },
 });

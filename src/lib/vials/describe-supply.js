@@ -1,20 +1,14 @@
 import { writeDerived, writeTyped } from '../numbers/write';
-import { dayOf, daysBetween } from '../time/days';
 import { writeDay, writeNearDay } from '../time/write';
 import { factLine, listOf } from '../words';
-import { FORECAST_DAYS } from './forecast';
-
-// A schedule with no dose in the forecast's last quarter has ended, or is between courses.
-const STILL_RUNNING_DAYS = FORECAST_DAYS * 0.75;
 
 const writeAmounts = ({ amounts }) =>
   listOf(amounts.map(({ amount, unit }) => writeDerived(amount, unit)));
 
 /** How far a scheduled peptide's stock goes, as the words that follow "Stock". */
-function writeReach({ lastDay, shortDay }, now, write) {
+function writeReach({ lastDay, shortDay, goesOn }, now, write) {
   if (shortDay) return lastDay ? `to ${write(lastDay, now)}` : 'short of the next dose';
-  const isRunning = daysBetween(dayOf(now), lastDay) > STILL_RUNNING_DAYS;
-  return isRunning ? 'for a year or more' : 'for all planned doses';
+  return goesOn ? 'for a year or more' : 'for all planned doses';
 }
 
 /** "to 14 Jun", or with no schedule "12 doses" or "15 mg". */

@@ -50,12 +50,7 @@ const writeLife = (vial, now) =>
     : writeExpiry(vial, now);
 
 export const writeVialFacts = (vial, now) =>
-  factLine(
-    writeVialStrength(vial),
-    writeMixed(vial, now),
-    writeLife(vial, now),
-    writeVialSettings(vial),
-  );
+  factLine(writeVialStrength(vial), writeMixed(vial, now), writeLife(vial, now));
 
 /** "5 mg powder", or "20 mg liquid at 10 mg/mL": the vial as it was bought. */
 export function writeProduct(vial) {
@@ -65,7 +60,10 @@ export function writeProduct(vial) {
   return `${product} at ${writeVialStrength(first)}`;
 }
 
-export const writePrice = ({ price }) => price && `${writeTyped(price)} each`;
+/** "42.50", as money is written. */
+const writeMoney = (price) => writeTyped(price).replace(/\.\d$/, '$&0');
+
+export const writePrice = ({ price }) => price && `${writeMoney(price)} each`;
 
 /** "3 sealed × 5 mg". */
 export const writeSealed = ([vial, ...others]) =>
@@ -82,7 +80,7 @@ export const vialDetails = (vial, now) =>
     ['Printed expiry', vial.printedExpiry && writeFullDay(vial.printedExpiry)],
     ['Source', vial.source],
     ['Lot', vial.lot],
-    ['Price', vial.price && writeTyped(vial.price)],
+    ['Price', vial.price && writeMoney(vial.price)],
     ['Discarded', vial.discardedOn && writeDay(vial.discardedOn, now)],
     ['Note', vial.note],
   ].filter(([, text]) => text);

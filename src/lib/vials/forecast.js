@@ -1,25 +1,35 @@
 import { withdrawal } from '../draw/amounts';
+import { withSharedDeadSpace } from '../draw/combined';
 import { exact } from '../numbers/exact';
 import { dosesAhead } from '../schedule/agenda';
+import { slotsFrom } from '../schedule/days';
 import { pendingReminders } from '../schedule/pending';
-import { doseFor } from '../schedule/protocols';
-import { dayOf, instantOf } from '../time/days';
+import { activeProtocols, doseFor } from '../schedule/protocols';
+import { addDays, dayOf, instantOf } from '../time/days';
 import { lastDrawnFirst, lastVialOf } from './default-vial';
 import { mixOf } from './mix';
 import { inStartingOrder, lastOpened, openingLike } from './next-vial';
 import { opened } from './opening';
 import { rememberByOwner } from './remember';
+import { drawnBeside, syringePartners } from './shared-syringes';
 import { firstToExpire, isExpiredOn, vialsOf } from './stock';
 
-export const FORECAST_DAYS = 365;
+const FORECAST_DAYS = 365;
 
 const WHOLE = exact(1);
 
-/** A peptide's scheduled doses as {dose, day, reminder}. An overdue one counts as today's. */
+const doseKey = ({ peptideId, amount, unit, part }) => `${peptideId} ${amount} ${unit} ${part}`;
+
+/**
+ * A peptide's scheduled doses as {dose, day, reminder}. An overdue one counts as today's. Each dose
+ * lists the draws that are `beside` it in its syringe.
+ */
 export function* scheduledDoses(state, peptideId, now, days) {
   const today = dayOf(now);
+  const partners = syringePartners(state, peptideId);
   for (const reminder of dosesAhead(state, now, days, peptideId)) {
-    yield { dose: reminder.dose, day: reminder.date < today ? today : reminder.date, reminder };
+    const dose = { ...reminder.dose, beside: drawnBeside(state, partners, reminder) };
+    yield { dose, day: reminder.date < today ? today : reminder.date, reminder };
   }
 }
 
@@ -50,8 +60,12 @@ export class Shelf {
 
   /** What a dose takes from a vial; null where IU and mass cannot meet. Few doses differ. */
   costIn({ mix, costs }, dose) {
-    const key = `${dose.amount} ${dose.unit} ${dose.part}`;
-    if (!costs.has(key)) costs.set(key, withdrawal(dose, mix)?.cost ?? null);
+    const draws = [{ dose, mix }, ...dose.beside];
+    const key = draws.map((draw) => doseKey(draw.dose)).join();
+    if (!costs.has(key)) {
+      const [shared] = withSharedDeadSpace(draws);
+      costs.set(key, withdrawal(dose, shared.mix)?.cost ?? null);
+    }
     return costs.get(key);
   }
 
@@ -112,21 +126,27 @@ function workOutForecast(state, peptideId, now) {
     if (!isCovered) return { doses, lastDay, shortDay: day };
     [doses, lastDay] = [doses + 1, day];
   }
-  return doses ? { doses, lastDay, shortDay: null } : null;
+  const beyond = addDays(dayOf(now), FORECAST_DAYS + 1);
+  const goesOn = activeProtocols(state, peptideId).some(
+    (protocol) => !slotsFrom(protocol, beyond).next().done,
+  );
+  return doses ? { doses, lastDay, shortDay: null, goesOn } : null;
 }
 
 const rememberForecast = rememberByOwner();
 
 /**
  * How far a peptide's `held` vials go: how many scheduled `doses` they cover, the `lastDay` of
- * those, and the `shortDay` of the first that they do not. Null where no dose can come off them.
+ * those, and the `shortDay` of the first that they do not. It looks a year ahead, and says whether
+ * the schedule `goesOn` after that. Null where no dose can come off them.
  */
 export function forecast(state, peptide, held, now) {
   const { id } = peptide;
   const pending = pendingReminders(state).filter((each) => doseFor(state, each)?.peptideId === id);
   // Only this peptide's records are compared, so that one Done does not work out every peptide again.
   const inputs = [state.protocols, dayOf(now), lastVialOf(state, id), lastOpened(state, id)];
-  return rememberForecast(peptide, [...inputs, ...held, ...pending], () =>
+  const partnerVials = syringePartners(state, id).map(({ vial }) => vial);
+  return rememberForecast(peptide, [...inputs, ...held, ...pending, ...partnerVials], () =>
     workOutForecast(state, id, now),
   );
 }

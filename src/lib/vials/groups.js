@@ -45,3 +45,12 @@ export const shelfRows = (vials) => [
   ...vials.filter(({ state }) => state === 'in_use').map((vial) => [vial]),
   ...sealedGroups(vials),
 ];
+
+const ROWS_AT_FIRST = 4;
+
+/** The rows that a long list starts with. The latest purchase is among them, to show a restock. */
+export function firstRows(rows) {
+  const first = rows.slice(0, ROWS_AT_FIRST);
+  const newest = [...rows].sort((a, b) => a.at(-1).createdAt - b.at(-1).createdAt).at(-1);
+  return !newest || first.includes(newest) ? first : [...first.slice(0, -1), newest];
+}

@@ -18,7 +18,9 @@ const LEAST_FULL_DAYS = 30;
 
 /** Vials in use one by one, and sealed vials of one product together, as a kit may hold hundreds. */
 const inLots = (vials) =>
-  groupBy(vials, (vial) => (vial.state === 'on_hand' ? productOf(vial) : vial.id));
+  groupBy(vials, (vial) =>
+    vial.state === 'on_hand' ? `${productOf(vial)} ${vial.balance}` : vial.id,
+  );
 
 /** IU is never added to mg. */
 const amountsIn = (lots) =>

@@ -4,9 +4,11 @@ import { correctVial } from '@/src/store/actions/vial-contents';
 import { restockVial } from '@/src/store/actions/vials';
 import { agreeing } from '@/test/agreeing';
 import { scheduled } from '@/test/scheduled';
+import { newUser } from '@/test/today-scenes';
 import { openTracker } from '@/test/tracker';
 import { DAY } from '../time/days';
 import { describeSupply } from './describe-supply';
+import { firstRows, shelfRows } from './groups';
 import { needsDayProblem, needsUntil, writeNeeds } from './needs';
 import { stockNotices } from './notices';
 import { supplies } from './supply';
@@ -44,6 +46,46 @@ test('a protocol that ends before the stock does needs no reorder', async () => 
   await tracker.vial('5 mg');
   expect(noticesIn(tracker)).toEqual([]);
   expect(lineIn(tracker)).toBe('Stock for all planned doses · 5 mg in all');
+});
+
+test.each([
+  ['ends in eleven months', { endDate: '2027-12-01' }, 'for all planned doses'],
+  ['has no end', {}, 'for a year or more'],
+  ['is between courses by then', { course: { weeksOn: 10, weeksOff: 45 } }, 'for a year or more'],
+])('ample stock, for a protocol that %s', async (name, fields, reach) => {
+  const tracker = await daily(fields);
+  await tracker.vial('100 mg', { count: 4 });
+  expect(lineIn(tracker)).toBe(`Stock ${reach} · 400 mg in all`);
+});
+
+test('protocols in one syringe share its dead space, as their doses do', async () => {
+  const user = await newUser();
+  const { tracker } = user;
+  async function plan(name, opening, fields) {
+    const peptideId = await tracker.peptide(name);
+    await tracker.vial('10 mg', { peptideId, opening });
+    return user.plan(peptideId, '500 mcg', ['08:00'], fields);
+  }
+  const first = await plan('Sample A', { deadSpaceMl: '0.084' });
+  expect(supplyIn(tracker).doses).toBe(10);
+  await plan('Sample B', {}, { sharesWith: [first] });
+  // Each dose takes 0.71 mg from each vial.
+  const dosesLeft = () => supplies(tracker.state, tracker.clock.now).map(({ doses }) => doses);
+  expect(dosesLeft()).toEqual([14, 14]);
+  for (let day = 11; day < 25; day++) await user.takeDue(`01-${day} 08:00`);
+  expect(tracker.state.vials.all().map(({ balance }) => balance)).toEqual(['0.06', '0.06']);
+  expect(dosesLeft()).toEqual([0, 0]);
+});
+
+test('a long list of vials starts with the one in use, and has the latest purchase', async () => {
+  const tracker = await openTracker();
+  const vialId = await tracker.vial('5 mg');
+  for (const lot of ['A', 'B', 'C', 'D', 'E']) {
+    tracker.clock.now += DAY;
+    await tracker.run(restockVial, { vialId, count: 2, lot });
+  }
+  const rows = firstRows(shelfRows(supplyIn(tracker).held));
+  expect(rows.map(([{ lot }]) => lot)).toEqual(['', 'A', 'B', 'E']);
 });
 
 test('steps count: 2.5 mg, then 5 mg from 8 February and 7.5 mg from 8 March', async () => {
