@@ -1,9 +1,10 @@
-import { refuseIf } from '@/src/lib/refusal';
+import { Refusal, refuseIf } from '@/src/lib/refusal';
 import { isAnswered } from '@/src/lib/schedule/pending';
 import { drawsOf } from '@/src/lib/vials/ledger';
 import { recountVial } from '@/src/lib/vials/recount';
 import { isSameValue, rowChanges } from '../row-changes';
-import { byTable, REFERENCES, TABLE_NAMES } from '../schema';
+import { TABLE_NAMES } from '../schema';
+import { checkChanges } from '../write-checks';
 import { upToDate } from './upkeep';
 
 const OVERTAKEN = 'This cannot be undone, because a later change depends on it.';
@@ -76,16 +77,12 @@ function withoutLaterReminders(state, reverted, undo) {
   return { ...reverted, reminders: reverted.reminders.change({ remove }) };
 }
 
-/** Refuses to remove a row that a later one points to, or to bring one back that points nowhere. */
-function checkLinks(state, reverted) {
-  const changed = byTable((name) => [...rowChanges(state[name], reverted[name]).values()]);
-  for (const [table, column, target] of REFERENCES) {
-    const gone = new Set(
-      changed[target].filter(({ after }) => !after).map(({ before }) => before.id),
-    );
-    const wanted = new Set(changed[table].map(({ after }) => after?.[column]).filter(Boolean));
-    const isLeftLoose = gone.size > 0 && reverted[table].all().some((row) => gone.has(row[column]));
-    refuseIf(isLeftLoose || [...wanted].some((id) => !reverted[target].get(id)), OVERTAKEN);
+/** A later row may point to one that the undo removes, or have taken the date of one it brings back. */
+function checkStillSound(state, reverted) {
+  try {
+    checkChanges(state, reverted);
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal(OVERTAKEN) : error;
   }
 }
 
@@ -123,6 +120,6 @@ export function undoChange(state, undo, now) {
   const isLatest = UNDONE_TABLES.every((name) => state[name] === undo.after[name]);
   if (isLatest) return upToDate(reverted, now);
   const merged = withoutLaterReminders(state, reverted, undo);
-  checkLinks(state, merged);
+  checkStillSound(state, merged);
   return upToDate(withVialsRecounted(state, merged, undo), now);
 }
