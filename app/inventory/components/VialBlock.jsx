@@ -93,8 +93,8 @@ export function SealedBlock({ state, group, now, onDeleted }) {
           </Text>
         ) : null}
       </Column>
-      <Row nowrap style={styles.sealedActions}>
-        <Button grow {...main[0]} />
+      <Row nowrap>
+        <Button {...main[0]} />
         <VialMenu state={state} vial={vial} now={now} actions={more} />
       </Row>
     </Row>
@@ -104,7 +104,5 @@ export function SealedBlock({ state, group, now, onDeleted }) {
 const styles = StyleSheet.create({
   // Narrow enough for three buttons in a row on a 320 pt screen.
   action: { paddingHorizontal: space.sm },
-  // Beside the words the buttons keep their size, and on a line of their own they fill it.
-  sealedWords: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
-  sealedActions: { flexGrow: 1 },
+  sealedWords: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
