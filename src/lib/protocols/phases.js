@@ -18,16 +18,30 @@ const timingOf = (protocol, phase) => [
   protocol.startDate,
 ];
 
+// A phase's first slots can reach a day past the horizon, and its pattern starts the day after.
+const DAYS_PAST_HORIZON = 2;
+
+/** False for a phase that upkeep has not started, or that was planned under a fast clock. */
+const isUnderWay = (phase, now) =>
+  Boolean(phase.from) &&
+  phase.from <= addDays(horizonOf({ phases: [phase] }, now), DAYS_PAST_HORIZON);
+
 /**
- * Adds a phase to a protocol, whose own fields are already as they will be. It answers that
- * `protocol`, and what `transitionTo` says of its reminders. With `afresh`, nothing carries over
- * from the first days of the phase before.
+ * Adds a phase to a protocol, whose own fields are already as they will be. The change gives:
+ *
+ * - `old`: the protocol before, unless it is new.
+ * - `idleSince`: since when it has given no reminders, if it is resumed. It is 0 if it is new.
+ * - `recounts`: whether its days now count from the last dose.
+ * - `afresh`: whether to plan its first days again, though its schedule is the same.
+ *
+ * It answers a plan for `withPlan` to store: the `protocol`, whether it `isNewSchedule`, and the
+ * reminders that `transitionTo` has `replaced` and `completed`.
  */
 export function withPhase(state, protocol, phase, { old, afresh, ...change }, now) {
-  const previous = old && currentPhase(old);
+  const previous = old && !afresh ? currentPhase(old) : null;
   const keepsSchedule =
-    !afresh &&
-    previous?.from <= addDays(horizonOf({ phases: [phase] }, now), 2) &&
+    previous &&
+    isUnderWay(previous, now) &&
     isSame(timingOf(old, previous), timingOf(protocol, phase));
   const { from, firstSlots } = keepsSchedule
     ? previous

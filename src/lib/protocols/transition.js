@@ -9,7 +9,12 @@ import { pairUp } from './pairing';
 /*
  * Joins a new phase to what came before it, so that no dose is doubled, lost or made missed. Each
  * rule takes the slots that are left, and a `scene`: {state, protocol, change, own, gap, now}, where
- * `own` are the protocol's stored reminders from yesterday on.
+ * `own` are the protocol's stored reminders from yesterday on. A rule can mark a slot that it keeps:
+ *
+ * - `replaces`: the stored reminder that has moved to this slot.
+ * - `stands`: it is a stored reminder that stays at its old time.
+ * - `log`: the dose that completes it.
+ * - `lapses`: it is offered after its time, and so is never missed.
  */
 
 const isRecent = (slot, now) => slot.dueAt > now - GRACE;
@@ -26,10 +31,12 @@ function afterOwnReminders(slots, { protocol, change, own, gap, now }) {
 
   const moved = slots.flatMap((slot) => {
     const old = pairs.get(slot);
+    // A time that is added after it has passed starts tomorrow, unless today had no dose.
     if (!old) return slot.dueAt > now || !hadToday ? slot : [];
     if (slotKey(old) === slotKey(slot)) return slot;
     if (isAnswered(old)) return [];
     if (slot.dueAt > now) return { ...slot, replaces: old };
+    // A dose from a later day can be brought forward to a time that has just passed.
     if (old.date > today && slot.date === today && isRecent(slot, now)) return slot;
     return isPending(old) ? { ...old, stands: true } : [];
   });
@@ -103,10 +110,9 @@ function afterPastTimes(slots, { protocol, change, own, now }) {
 }
 
 /**
- * Fixes the first days of a protocol's last phase. The `change` says whether it `isNewSchedule`,
- * whether that `recounts` from the last dose, what the `old` protocol was, and for one that is new
- * or resumed, when it has been `idleSince`. It answers the phase's `from` and `firstSlots`, the
- * reminders that it has `replaced`, and the slots that are `completed` by a `log`.
+ * Fixes the first days of a protocol's last phase, for a `change` as `withPhase` describes it. It
+ * answers the phase's `from` and `firstSlots`, the reminders that it has `replaced`, and the slots
+ * that are `completed` by a `log`.
  */
 export function transitionTo(state, protocol, change, now) {
   const [today, horizon] = [dayOf(now), horizonOf(protocol, now)];
@@ -125,6 +131,7 @@ export function transitionTo(state, protocol, change, now) {
   const scene = { state, protocol, change, own, gap, now };
   const kept = rules.filter(Boolean).reduce((slots, rule) => rule(slots, scene), all);
 
+  // The pattern takes over after the last day that differs from it. Until then slots are listed.
   const keys = new Set(kept.map(slotKey));
   const irregular = [
     ...all.filter((slot) => !keys.has(slotKey(slot))),

@@ -54,6 +54,7 @@ export function remindersAround(state, draft) {
 
 /** The `earlier` and the `later` reminder that a dose lies between. Either may be undefined. */
 export function neighboursOf(state, draft, around = remindersAround(state, draft)) {
+  // Being open counts for most, then being free, then having the same amount.
   const fit = (each) =>
     4 * isOpenFor(each, draft) + 2 * isFreeFor(each, draft.id) + hasAmountOf(state, each, draft);
   // Two protocols can share a time.

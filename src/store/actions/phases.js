@@ -1,5 +1,8 @@
+import { withPhase } from '@/src/lib/protocols/phases';
 import { isPlanned } from '@/src/lib/schedule/days';
 import { pendingReminders } from '@/src/lib/schedule/pending';
+import { activeProtocols, currentPhase } from '@/src/lib/schedule/protocols';
+import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 
 /** Stores a protocol as `withPhase` planned it. `upToDate` then gives it its reminders. */
@@ -23,4 +26,21 @@ export function withPlan(state, { protocol, replaced, completed, isNewSchedule }
       { protocolId: protocol.id },
     ),
   };
+}
+
+/**
+ * A protocol that was made today replaces an older one of its peptide that has now `ended`. It starts
+ * again as if the ending had come first, so that today's dose does not come back.
+ */
+export function withSuccessorsJoined(initial, ended, now) {
+  const isNewToday = ({ createdAt }) => dayOf(createdAt) === dayOf(now);
+  if (ended.status !== 'active' || isNewToday(ended)) return initial;
+  return activeProtocols(initial, ended.peptideId)
+    .filter(isNewToday)
+    .reduce((before, successor) => {
+      const remove = pendingReminders(before).filter((each) => each.protocolId === successor.id);
+      const state = { ...before, reminders: before.reminders.change({ remove }) };
+      const change = { old: successor, afresh: true, idleSince: 0 };
+      return withPlan(state, withPhase(state, successor, currentPhase(successor), change, now));
+    }, initial);
 }

@@ -1,10 +1,11 @@
 import { plannedAlerts } from '@/src/lib/alerts/plan';
 import { todaysGroups } from '@/src/lib/schedule/due';
 import { nameReminder, writeReminderDose } from '@/src/lib/schedule/describe';
+import { agreeing } from '@/test/agreeing';
 import { at, every, scheduled, weekly, deleteAgreed, endAgreed } from '@/test/scheduled';
 import { contentsOf } from '@/test/tracker';
 import { deleteDose } from './doses';
-import { pauseProtocol, resumeProtocol } from './protocols';
+import { pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
 import { skipReminder } from './reminders';
 
 const alertTimes = ({ state, clock }, count) =>
@@ -148,6 +149,19 @@ describe('a dose that is taken or skipped does not come back', () => {
     await tracker.run(stop, { id });
     await edit({ id: undefined, times: ['12:00'] });
     expect(on('2027-01-06')).toEqual(['08:00 completed']);
+  });
+
+  test.each([
+    ['08:00', endAgreed],
+    ['21:00', endAgreed],
+    ['21:00', deleteAgreed],
+  ])('in one at %s that is made before the old one is stopped', async (time, stop) => {
+    const { tracker, id, input, goTo, log, next } = await scheduled('2027-01-05 08:00');
+    await goTo('2027-01-06 08:30');
+    await log();
+    await tracker.run(agreeing(saveProtocol), { ...input, startDate: '2027-01-06', times: [time] });
+    await tracker.run(stop, { id });
+    expect(next()).toEqual([`01-07 ${time}`]);
   });
 
   test('but a second protocol has its own', async () => {

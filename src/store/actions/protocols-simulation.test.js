@@ -206,6 +206,38 @@ test('with a clock that also jumps both ways, no reminder is doubled and upkeep 
   );
 }, 120_000);
 
+test('after any use, opening once under a wrong clock leaves no trace', async () => {
+  const plansIn = (state) => ({
+    protocols: state.protocols.all(),
+    reminders: state.reminders
+      .all()
+      .map((each) => `${slotKey(each)} ${each.status} ${doseFor(state, each).amount}`)
+      .sort(),
+  });
+  const hoursOut = fc.oneof(fc.integer({ min: -900, max: 900 }), fc.constantFrom(-9000, 9000));
+  const names = Object.keys(STEPS).filter((name) => name !== 'travel');
+  const script = fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(10_000), hoursOut), {
+    maxLength: 20,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.nat(1000), script, async (number, steps) => {
+      const user = await startUser(number);
+      const { tracker } = user;
+      for (const [name, n, hours] of steps) {
+        await STEPS[name](user, n);
+        const before = plansIn(tracker.state);
+        for (const jump of [hours, -hours]) {
+          tracker.clock.now += jump * HOUR;
+          await tracker.run(upkeep);
+        }
+        expect(plansIn(tracker.state)).toEqual(before);
+      }
+    }),
+    { numRuns: 40 },
+  );
+}, 120_000);
+
 test.each(SCHEDULES.map((_, number) => number))(
   'a user who is always on time is never asked (schedule %i)',
   async (number) => {

@@ -11,7 +11,7 @@ import { stayLongerQuestion, stepNotice } from '@/src/lib/schedule/stages';
 import { dayOf } from '@/src/lib/time/days';
 import { newId } from '../ids';
 import { checkDoseAmount, checkDosePart } from './checks';
-import { withPlan } from './phases';
+import { withPlan, withSuccessorsJoined } from './phases';
 import { withSyringeShared } from './protocol-syringe';
 import { upToDate } from './upkeep';
 
@@ -116,7 +116,8 @@ function endedAfter(question, initial, { id, answers }, now) {
   const state = upToDate(initial, now);
   const protocol = protocolIn(state, id);
   ask(answers, question);
-  return stopped(state, protocol, { status: 'ended', ranOut: false }, now);
+  const ended = stopped(state, protocol, { status: 'ended', ranOut: false }, now);
+  return upToDate(withSuccessorsJoined(ended, protocol, now), now);
 }
 
 export const endProtocol = (state, input, now) => endedAfter(ENDING, state, input, now);

@@ -17,7 +17,6 @@ import { withChangeBroughtBack, withChangeBroughtForward } from './schedule-reda
 
 const ONE_SITTING = HOUR;
 const LONGEST_DOUBT = 7 * DAY;
-const LONGEST_LULL = 30 * DAY;
 
 const isLater = (instant, now) => instant > now + ONE_SITTING;
 
@@ -33,20 +32,14 @@ const remindersSince = (state, protocol, since) =>
 export const lastRecordedAt = ({ doseLogs, protocols }) =>
   Math.max(doseLogs.newest(1)[0]?.takenAt ?? 0, ...protocols.all().map((each) => each.changedAt));
 
-/** Whether its last change lies ahead. Its reminders are then right for a corrected clock. */
-export const awaitsItsChange = ({ changedAt, doubt }, now) =>
+/** Whether the clock is from before the protocol was made, so that upkeep leaves it alone. */
+export const isAheadOfClock = ({ changedAt, doubt }, now) =>
   isLater(changedAt, now) && !doubt?.broughtBack;
 
-/** If doses lead from now up to a change, those days were lived, and the clock is surely slow. */
-function seemsChangedUnderFastClock({ doseLogs }, { createdAt, changedAt }, now) {
-  if (!isLater(changedAt, now) || createdAt > now) return false;
-  return !doseLogs.between(now + 1, Math.min(changedAt - ONE_SITTING, now + LONGEST_LULL)).length;
-}
-
-/** Starts a doubt if the clock is behind `recordedAt`. A change that lies ahead may hold from now. */
+/** Starts a doubt if the clock is behind `recordedAt`. A change that lies ahead holds from now. */
 export function withDoubtRaised(state, protocol, recordedAt, now) {
   if (protocol.doubt || !isLater(recordedAt, now)) return state;
-  const { peptideId, phases, changedAt, pausedAt } = protocol;
+  const { peptideId, phases, createdAt, changedAt, pausedAt } = protocol;
   const missed = remindersSince(state, protocol, now)
     .filter(({ status }) => status === 'missed')
     .map(({ date, time, phase, peptideId, amount, unit, part }) => ({
@@ -56,7 +49,7 @@ export function withDoubtRaised(state, protocol, recordedAt, now) {
   const doubt = {
     since: now,
     until: recordedAt,
-    broughtBack: seemsChangedUnderFastClock(state, protocol, now),
+    broughtBack: isLater(changedAt, now) && createdAt <= now,
     // A change of this very moment is one of those in doubt.
     changedAt: changedAt === now ? null : changedAt,
     pausedAt,
@@ -101,10 +94,11 @@ function withBringingBackUndone(state, protocol, { since, phaseCount, pausedAt }
 
 function withWrongClockUndone(initial, { doubt, ...fields }, now) {
   const protocol = { ...fields, doubt: null };
+  // The last reminder that was answered or missed in a phase begun under the wrong clock.
   const lived = remindersSince(initial, protocol, doubt.since).findLast(
     (each) => each.phase >= doubt.phaseCount && !isPending(each),
   );
-  const cleared = withFields(initial, protocol, {});
+  const cleared = withFields(initial, protocol, { doubt: null });
   const state = withMissedRestored(cleared, protocol, doubt, lived?.date ?? '');
   if (lived || protocol.changedAt !== doubt.changedAt) {
     return withChangeBroughtForward(state, protocol, doubt, now);

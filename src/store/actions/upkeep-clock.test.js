@@ -88,6 +88,15 @@ describe.each(['2027-01-12 09:00', '2028-01-10 09:00'])(
       expect(writeReminderDose(tracker.state, reminders('2027-01-09')[0])).toContain('250 mcg');
     });
 
+    test('so does one that came hours after a dose', async () => {
+      const { next } = await doneEarly(async ({ log, goTo, edit }) => {
+        await log();
+        await goTo(wrong.replace('09:00', '15:00'));
+        await edit({ dose: '500' });
+      });
+      expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+    });
+
     test('so does a pause', async () => {
       const { next } = await doneEarly(({ tracker, id }) => tracker.run(pauseProtocol, { id }));
       expect(next()).toEqual([]);
@@ -137,6 +146,17 @@ describe.each(['2026-11-20 09:00', '2027-01-04 06:00', '2027-01-10 06:00'])(
     });
   },
 );
+
+test('a dose logged under a slow clock costs no missed reminder from before an edit', async () => {
+  const { tracker, goTo, edit, log, next } = await usedSince('2026-12-01');
+  await edit({ dose: '500' });
+  const missed = missedDays(tracker);
+  await goTo('2026-12-02 08:00');
+  await log();
+  await goTo(NOW);
+  expect(missedDays(tracker)).toEqual(missed.filter((day) => day !== '2026-12-02'));
+  expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+});
 
 test('a pause made a week ahead still holds when that week has really passed', async () => {
   const { tracker, id, goTo } = await scheduled(NOW, { times: ['21:00'] });

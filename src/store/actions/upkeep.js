@@ -1,7 +1,7 @@
 import { badgeProgress } from '@/src/lib/progress/badges';
 import { withEarlyMissesUndone, withStatusByDate } from './schedule-clock';
 import {
-  awaitsItsChange,
+  isAheadOfClock,
   lastRecordedAt,
   withDoubtRaised,
   withDoubtSettled,
@@ -21,7 +21,7 @@ function awardBadges(state, now) {
 const TENDING = [withPhaseStarted, withEarlyMissesUndone, withRemindersStored, withStatusByDate];
 
 function tend(state, protocol, now) {
-  if (awaitsItsChange(protocol, now)) return state;
+  if (isAheadOfClock(protocol, now)) return state;
   return TENDING.reduce((next, step) => step(next, next.protocols.get(protocol.id), now), state);
 }
 
