@@ -3,6 +3,7 @@ import { exact, exactOrNull } from '../numbers/exact';
 import { reminderFor } from '../schedule/matching';
 import { siteById, siteNote } from '../sites/rotation';
 import { defaultVial } from '../vials/default-vial';
+import { isExpired, isOpen } from '../vials/stock';
 import { drawsFor, planDraws } from './draws';
 import { differsFromFigures, sourceOf } from './source';
 import { warningsAbout } from './warnings';
@@ -17,11 +18,23 @@ import { warningsAbout } from './warnings';
  * - `isEdit`, if it replaces the saved dose with its `id`.
  */
 
-function chooseVial({ state, draft, edited, now }) {
+/** The vial that a calculator's figures were worked out for while it was sealed, if still usable. */
+function intendedVial({ state, draft: { figures, peptideId, takenAt } }) {
+  const vial = state.vials.get(figures?.sealedVialId);
+  return vial?.peptideId === peptideId && isOpen(vial) && !isExpired(vial, takenAt) ? vial : null;
+}
+
+function chooseVial(context) {
+  const { state, draft, edited, now } = context;
   if (draft.vialId !== undefined) return { vial: state.vials.get(draft.vialId), mustChoose: false };
   const { peptideId, takenAt, figures } = draft;
   const dose = draft.amount ? draft : undefined;
-  const { vial, mustChoose } = defaultVial(state, { peptideId, dose, takenAt, edited }, now);
+  const usual = defaultVial(state, { peptideId, dose, takenAt, edited }, now);
+  const intended = intendedVial(context);
+  if (intended?.state === 'on_hand') return { vial: null, mustChoose: usual.choices.length > 0 };
+  const { vial, mustChoose } = usual.choices.includes(intended)
+    ? { vial: intended, mustChoose: false }
+    : usual;
   // A vial whose mix is not the calculator's is never assumed.
   return differsFromFigures(vial, figures)
     ? { vial: null, mustChoose: true }
@@ -78,9 +91,7 @@ export function reviewInjection(state, injection, now) {
     locateDose(state, { part: null, ...draft, takenAt }, now),
   );
   const syringe = syringeFor(state, located, syringeId);
-  const draws = located.map((dose) =>
-    dose.draft.amount ? drawsFor(dose, secondSource(dose)) : [],
-  );
+  const draws = drawsFor(located.map((dose) => ({ ...dose, second: secondSource(dose) })));
   const { plans, levelsMl, warnings } = planDraws(draws.flat(), syringe);
 
   const waiting = [...plans];

@@ -17,14 +17,14 @@ const looseMix = (peptide, { unit, figures }, drawn) => ({
   parts: peptide.parts,
 });
 
-/** The mix as it was when a saved dose was `drawn`, whatever has happened to its vial since. */
-function asDrawn(state, mix, drawn) {
+/** The mix as it was for the part of a saved `log` that was `drawn` from it, whatever came after. */
+function asDrawn(state, mix, log, drawn) {
   const then = { ...mix, iuPerMg: exactOrNull(drawn.iuPerMg) };
   const amount = withdrawal(drawn, then)?.amount;
   // A dose that was never deducted must not start to be because its vial has learnt its IU per mg.
   if (!amount) return drawn.deducted ? mix : then;
   if (!drawn.volumeMl) return { ...mix, iuPerMg: then.iuPerMg ?? mix.iuPerMg };
-  const syringeMl = sum(injectionOf(state, drawn).map((log) => totalVolumeOf(log) ?? ZERO));
+  const syringeMl = sum(injectionOf(state, log).map((each) => totalVolumeOf(each) ?? ZERO));
   // Its draw bore a share of the syringe's dead space, by volume.
   const lostShare = exact(drawn.deducted ?? amount)
     .div(amount)
@@ -50,7 +50,7 @@ export function sourceOf({ state, draft, edited, peptide, now }, vial) {
     ? mixForDose(state, vial, { id: draft.id, takenAt: draft.takenAt, edited }, now)
     : looseMix(peptide, draft, drawn);
   if (!drawn) return { ...mix, iuPerMg: mix.iuPerMg ?? typed };
-  const source = asDrawn(state, mix, drawn);
+  const source = asDrawn(state, mix, edited, drawn);
   return { ...source, iuPerMg: typed ?? source.iuPerMg };
 }
 

@@ -28,7 +28,7 @@ function doseBefore(state, { id, peptideId }, at) {
 
 /**
  * A slipped digit or unit shows as a dose far from the last one, or from the step `before` it. An
- * amount that is `planned`, or was logged in the 30 days up to `at`, is the user's own.
+ * amount that is `planned`, or was logged within 30 days of `at`, is the user's own.
  */
 export function unlikeLastQuestion(state, dose, options) {
   const { at, planned = [], before, code = 'unlike-last', label = 'Log anyway' } = options;
@@ -38,7 +38,7 @@ export function unlikeLastQuestion(state, dose, options) {
   if (!times || (times.lt(TIMES_MORE) && times.mul(TIMES_LESS).gt(1))) return null;
 
   const logged = state.doseLogs
-    .between(at - FAMILIAR_FOR, at)
+    .between(at - FAMILIAR_FOR, at + FAMILIAR_FOR)
     .filter((log) => log.peptideId === dose.peptideId && log.id !== dose.id);
   const isSame = (other) => timesAsMuch(dose, other, peptide.parts)?.equals(1);
   if ([...planned, ...logged].some(isSame)) return null;

@@ -12,12 +12,14 @@ import { amountLeft } from '../vials/ledger';
 import { writeVialName } from '../vials/names';
 import { nextVial } from '../vials/next-vial';
 import { factLine } from '../words';
+import { sealedVialFor } from './due';
 import { reviewInjection } from './review';
-import { vialStartedLater } from './source';
+import { differsFromFigures, vialStartedLater } from './source';
 
 /* The questions about which vial a reviewed dose comes from. Each is null where all is clear. */
 
 export const NO_VIAL = 'none';
+export const SEALED_VIAL = 'sealed';
 
 export const isToday = ({ draft, now }) => dayOf(draft.takenAt) === dayOf(now);
 
@@ -41,17 +43,22 @@ function vialChoice(dose, vial) {
 
 export function whichVialQuestion(dose) {
   if (!dose.mustChoose) return null;
-  const cause = dose.draft.figures
-    ? 'The calculator’s figures are not those of your open vial.'
-    : 'Your open vials differ in strength, so the draw does too.';
+  const { figures } = dose.draft;
+  const { choices } = vialsThen(dose);
+  const isOtherMix = choices.every((vial) => differsFromFigures(vial, figures));
+  const cause =
+    isOtherMix || figures?.sealedVialId
+      ? 'The calculator’s figures are for another vial than the one in use.'
+      : 'Your open vials differ in strength, so the draw does too.';
   return {
     code: 'which-vial',
     title: 'Which vial?',
     message: `${writeNamedDose(dose.draft, dose.peptide)}. ${cause}`,
     choices: [
-      ...vialsThen(dose).choices.map((vial) => vialChoice(dose, vial)),
+      sealedVialFor(dose) && { value: SEALED_VIAL, label: 'Start a sealed vial' },
+      ...choices.map((vial) => vialChoice(dose, vial)),
       { value: NO_VIAL, label: 'No vial' },
-    ],
+    ].filter(Boolean),
   };
 }
 

@@ -15,16 +15,20 @@ function mixAfter(earlier, { mix, vialId }) {
   return { ...mix, left: clamp(mix.left.sub(taken), ZERO, mix.left) };
 }
 
+/** The dead space of a syringe that is filled from these mixes: the largest that any gives. */
+export const deadSpaceOf = (mixes) =>
+  mixes
+    .map((mix) => mix.deadSpaceMl ?? ZERO)
+    .reduce((most, each) => (each.gt(most) ? each : most), ZERO);
+
 /**
- * The same {dose, mix} draws, for one syringe. Its dead space, the largest that any of the mixes
- * gives, is lost once, so each mix keeps only its share of it by volume.
+ * The same {dose, mix} draws, for one syringe. Its dead space is lost once, so each mix keeps only
+ * its share of it by volume.
  */
 export function withSharedDeadSpace(draws) {
   const volumesMl = draws.map(({ dose, mix }) => withdrawal(dose, mix)?.volumeMl ?? ZERO);
   const totalMl = sum(volumesMl);
-  const deadSpaceMl = draws
-    .map(({ mix }) => mix.deadSpaceMl ?? ZERO)
-    .reduce((most, each) => (each.gt(most) ? each : most), ZERO);
+  const deadSpaceMl = deadSpaceOf(draws.map(({ mix }) => mix));
   if (totalMl.equals(0) || deadSpaceMl.equals(0)) return draws;
   return draws.map((draw, index) => ({
     ...draw,

@@ -10,14 +10,16 @@ export function describeUnitsChange({ dose, before, mix, syringe }) {
   const volumeMl = withdrawal(dose, mix)?.volumeMl;
   if (!volumeMl || before?.volumeMl == null) return null;
   const sameScale = before.syringe.scale === syringe.scale;
-  if (sameScale && volumeMl.equals(exact(before.volumeMl))) return null;
-
   const write = sameScale ? writeDraw : writeDrawInFull;
+  const now = write(volumeMl, syringe);
+  // A saved volume may be rounded, and a change too small to show moves no mark.
+  if (now === write(before.volumeMl, before.syringe)) return null;
+
   const was =
     sameScale && syringe.scale
       ? writeDerived(onScale(before.volumeMl, syringe))
       : write(before.volumeMl, before.syringe);
-  return `${writeGivenDose(dose)} is now ${write(volumeMl, syringe)}. It was ${was}.`;
+  return `${writeGivenDose(dose)} is now ${now}. It was ${was}.`;
 }
 
 /** The same, for a `dose` in the mix of an earlier `log`, whose IU per mg a new mix may lack. */

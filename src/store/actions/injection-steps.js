@@ -1,3 +1,4 @@
+import { sealedVialFor } from '@/src/lib/doses/due';
 import { reviewInjection } from '@/src/lib/doses/review';
 import { unlikeLastQuestion } from '@/src/lib/doses/unlike';
 import {
@@ -8,6 +9,7 @@ import {
   otherVialQuestion,
   overNextQuestion,
   overVialQuestion,
+  SEALED_VIAL,
   vialAfter,
   whichVialQuestion,
 } from '@/src/lib/doses/vial-questions';
@@ -33,6 +35,7 @@ function tooSoon({ state, draft, edited, now }, turn) {
 
 function whichVial(dose, turn) {
   const answer = turn.ask(whichVialQuestion(dose));
+  if (answer === SEALED_VIAL) return { startVial: startParams(dose, sealedVialFor(dose)) };
   return answer && turn.revise(vialNamed(answer));
 }
 

@@ -67,6 +67,12 @@ describe('unlike the last', () => {
     expect((await asked('2000 mcg'))?.code).toBe(code);
   });
 
+  test('a forgotten dose of an amount that was logged since is not asked about', async () => {
+    later();
+    await save('2 mg', { 'unlike-last': true });
+    expect(await asked('2 mg', {}, { takenAt: START + DAY })).toBeUndefined();
+  });
+
   test('an edit is compared with the dose before it, and mending a slip is not asked about', async () => {
     const { log } = await save('450 mcg');
     const edit = (amount, answers) => tracker.edit(log, { amount, answers });
@@ -227,6 +233,16 @@ describe('less than a dose left', () => {
     });
   });
 
+  test.each(['800', '1000'])('an edit to %s mcg leaves the finished vial empty', async (amount) => {
+    const options = { opening: { deadSpaceMl: '0.084' } };
+    const vialId = await vialWith('0.5', options);
+    const secondVialId = await tracker.vial('5 mg', options);
+    const { log } = await save('900 mcg', {}, { vialId, secondVialId });
+    await tracker.edit(log, { amount, secondAmount: null, answers: {} });
+    const left = amount === '800' ? '4.49' : '4.29';
+    expect([vialId, secondVialId].map(tracker.stock)).toEqual(['0 mg empty', `${left} mg in_use`]);
+  });
+
   test('finishing leaves the first vial empty, and loses the dead space once', () => {
     const figures = fc.record({
       leftMcg: fc.integer({ min: 10, max: 890 }),
@@ -281,6 +297,26 @@ describe('one syringe', () => {
     const { vials, logs } = await twoDraws(peptideId);
     expect(logs).toMatchObject([{ amount: '1000', secondAmount: '500', injectionId: null }]);
     expect(vials.map(tracker.stock)).toEqual(['9.29 mg in_use', '9.29 mg in_use']);
+  });
+
+  test('a dose from two vials keeps its split when it is restated in another unit', async () => {
+    const { vials, log } = await twoDraws(peptideId);
+    await tracker.edit(log, { amount: '1', unit: 'mg', secondAmount: null, answers: {} });
+    expect(vials.map(tracker.stock)).toEqual(['9.29 mg in_use', '9.29 mg in_use']);
+  });
+
+  test('a dose that finishes its vial shares the dead space with the other, exactly', async () => {
+    const opening = { deadSpaceMl: '0.1' };
+    const vials = [
+      await vialWith('0.3'),
+      await tracker.vial('5 mg'),
+      await tracker.vial('5 mg', { opening, peptideId: await tracker.peptide('Sample B') }),
+    ];
+    const doses = [{ ...halfMg(vials[0]), secondVialId: vials[1] }, halfMg(vials[2])];
+    const { logs } = await tracker.run(saveInjection, { doses });
+    // The syringe holds 0.4 mL and loses 0.1 mL, so each draw costs a quarter more.
+    expect(logs[0].secondAmount).toBe('260');
+    expect(vials.map(tracker.stock)).toEqual(['0 mg empty', '4.675 mg in_use', '4.375 mg in_use']);
   });
 
   test('an edit moves both doses, and shares the dead space again', async () => {

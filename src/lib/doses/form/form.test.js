@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@/src/lib/time/days';
 import { saveProtocol } from '@/src/store/actions/protocols';
 import { upkeep } from '@/src/store/actions/upkeep';
 import { correctVial } from '@/src/store/actions/vial-contents';
+import { startVial } from '@/src/store/actions/vials';
 import { agreeing } from '@/test/agreeing';
 import { openTracker, questionIn, START } from '@/test/tracker';
 import { readDose } from '../../draw/dose-entry';
@@ -139,6 +140,22 @@ describe('the vial', () => {
   });
 });
 
+test('a dose can be saved with no vial while a sealed one waits', async () => {
+  const vialId = await tracker.vial('5 mg', { diluentMl: null });
+  const form = open().type('250');
+  expect((await questionIn(form.save())).choices.at(-1).label).toBe('Log with no vial');
+  expect((await form.save({ 'next-vial': 'none' })).log.vialId).toBeNull();
+  expect(tracker.stock(vialId)).toBe('5 mg on_hand');
+});
+
+test('a saved volume that was rounded is not taken for a new mark', async () => {
+  const concentration = '123456789012345679/50000000000000003';
+  await tracker.vial('5 mg', { opening: { concentration } });
+  await open().type('251.234567891').save();
+  tracker.clock.now += DAY;
+  expect(codes(open())).not.toContain('units-changed');
+});
+
 describe('a calculator’s draw', () => {
   const figures = { concentration: '5', mixUnit: 'mg', total: '5', diluentMl: '1' };
   const draws = [{ amount: '500', unit: 'mcg', ...figures }];
@@ -177,6 +194,21 @@ describe('a calculator’s draw', () => {
     const vialId = await tracker.vial('5 mg', { diluentMl: null });
     const { dose } = open({ draws: [{ ...draws[0], peptideId, sealedVialId: vialId }] });
     expect(startParams(dose, sealedVialFor(dose))).toMatchObject({ vialId, diluentMl: '1' });
+  });
+
+  test('for a sealed vial offers to start it, and then comes off it, beside one of the same mix', async () => {
+    const old = await tracker.vial('5 mg', { diluentMl: '1' });
+    await tracker.log('500 mcg', { vialId: old });
+    tracker.clock.now += DAY;
+    const vialId = await tracker.vial('5 mg', { diluentMl: null });
+    const form = open({ draws: [{ ...draws[0], peptideId, sealedVialId: vialId }] });
+    expect((await questionIn(form.save())).choices[0].label).toBe('Start a sealed vial');
+    const { startVial: params } = await form.save({ 'which-vial': 'sealed' });
+    expect(params).toMatchObject({ vialId, diluentMl: '1' });
+
+    await tracker.run(startVial, { vialId, opening: { diluentMl: '1', concentration: '5' } });
+    await form.save();
+    expect([old, vialId].map(tracker.stock)).toEqual(['4.5 mg in_use', '4.5 mg in_use']);
   });
 });
 
