@@ -60,6 +60,19 @@ test('a question about a figure shows above the keyboard, and its answer brings 
   expect(screen.getByTestId('concentration')).toHaveTextContent('≈ 1,667 mcg/mL');
 });
 
+test('a figure is not questioned while it is still being typed', async () => {
+  await press('Mixing and draw', 'radio');
+  for (const text of ['2', '25']) {
+    await type('Concentration', text);
+    await wait(300);
+    expect(screen.queryByTestId(/doubt|keyboard-echo/)).toBeNull();
+  }
+  await wait(1000);
+  expect(screen.getByTestId('doubt')).toHaveTextContent(/25 mg\/mL or 25 mcg\/mL/);
+  await type('Concentration', '2');
+  expect(screen.getByTestId('doubt')).toHaveTextContent(/2 mg\/mL or 2 mcg\/mL/);
+});
+
 test('a liquid’s label and a dose in units are saved and logged', async () => {
   await press('Liquid', 'radio');
   await type('Strength', '10');

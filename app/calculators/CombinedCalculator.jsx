@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/draw/combined';
@@ -7,7 +6,6 @@ import { liquidIn } from '@/src/lib/calculators/stocked-vials';
 import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
-import { Divider } from '@/components/ui/Divider';
 import { withDoseIn } from './components/DoseFields';
 import { DrawModes } from './components/DrawModes';
 import { LastCombination } from './components/LastCombination';
@@ -43,16 +41,14 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
           <LastCombination vials={vials} onTake={replace} />
         ) : null}
         {draws.map((draw, index) => (
-          <Fragment key={index}>
-            <CombinedDrawFields
-              index={index}
-              form={draw}
-              setDraws={replace}
-              vials={vials}
-              canRemove={draws.length > MIN_DRAWS}
-            />
-            {index + 1 < MAX_DRAWS ? <Divider /> : null}
-          </Fragment>
+          <CombinedDrawFields
+            key={index}
+            index={index}
+            form={draw}
+            setDraws={replace}
+            vials={vials}
+            canRemove={draws.length > MIN_DRAWS}
+          />
         ))}
         {draws.length < MAX_DRAWS ? (
           <Button
@@ -65,7 +61,7 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
       </Card>
       <CombinedResult answer={answer} sources={sources} onFix={fixDose} />
       <LogButton title="Log these doses" kind="primary" plan={answer.combined} onPress={logAll} />
-      <Working steps={answer.steps} warnings={answer.combined?.allWarnings} />
+      <Working listSteps={answer.listSteps} warnings={answer.combined?.allWarnings} />
     </>
   );
 }

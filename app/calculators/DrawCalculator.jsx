@@ -49,7 +49,7 @@ export function DrawCalculator({ forms, vials, mode, onMode }) {
         <UnitsChange peptide={stocked?.peptide} mix={answer.mix} />
       </DrawResult>
       <ResultActions answer={answer} stocked={stocked} vials={vials} form={form} change={change} />
-      <Working steps={answer.steps} warnings={answer.plan?.warnings} />
+      <Working listSteps={answer.listSteps} warnings={answer.plan?.warnings} />
       <Disclosure
         title="More"
         summary="doses per vial, dead space"

@@ -1,13 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  DiluentField,
-  FormChoice,
-  LabelFields,
-  LiquidField,
-  StrengthField,
-} from '@/components/labels/LabelFields';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/tokens';
@@ -24,7 +16,6 @@ import { canTopUp } from '@/src/lib/calculators/stocked-vials';
 import { canHold } from '@/src/lib/calculators/vial-match';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { entryOf } from '@/src/lib/numbers/read';
-import { BlendFields } from './components/BlendFields';
 import { DiluentFinder } from './components/DiluentFinder';
 import { DoseFields, IuPerMgField } from './components/DoseFields';
 import { DrawResult } from './components/DrawResult';
@@ -33,6 +24,7 @@ import { MixingOptions } from './components/MixingOptions';
 import { ResultActions } from './components/ResultActions';
 import { isAnyWrong } from './components/SupplyFields';
 import { UnitsChange } from './components/UnitsChange';
+import { VialFields } from './components/VialFields';
 import { Working } from './components/Working';
 import { useSyringe } from './syringe-context';
 
@@ -49,7 +41,6 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
   const isLiquid = form.form === 'liquid';
   const found =
     isFinding && !isLiquid && solveDiluent(forms.finder.form, { form, powder: label, syringe });
-  const fields = { values: form, onChange: change };
 
   function takeDiluent(diluentMl) {
     change({ diluent: entryOf(diluentMl, 'mL') });
@@ -72,35 +63,19 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
           blankForm={BLANK_RECONSTITUTION}
           replace={replace}
         />
-        <FormChoice {...fields} />
-        {isLiquid ? (
-          <>
-            <StrengthField {...fields} />
-            <LiquidField {...fields} optional />
-          </>
-        ) : (
-          <>
-            {form.parts ? (
-              <BlendFields parts={form.parts} change={change} />
-            ) : (
-              <LabelFields {...fields} inline />
-            )}
-            <DiluentField
-              {...fields}
-              optional={isFinding || Boolean(form.labelConcentration.text)}
-              inline
-              hint={null}
-              accessory={
-                <Button
-                  title={isFinding ? 'Close' : 'How much?'}
-                  kind="quiet"
-                  aria-expanded={isFinding}
-                  onPress={() => setFinding(!isFinding)}
-                />
-              }
-            />
-          </>
-        )}
+        <VialFields
+          form={form.form}
+          amount={form.amount}
+          parts={form.parts}
+          diluent={form.diluent}
+          labelConcentration={form.labelConcentration}
+          strength={form.strength}
+          strengthPer={form.strengthPer}
+          liquid={form.liquid}
+          change={change}
+          isFinding={isFinding}
+          onFinding={setFinding}
+        />
         <DoseFields
           form={form}
           change={change}
@@ -143,7 +118,7 @@ export function ReconstitutionCalculator({ forms, vials, onMode, scrollToTop }) 
           change={change}
         />
       )}
-      {found ? null : <Working steps={answer.steps} warnings={plan?.warnings} />}
+      {found ? null : <Working listSteps={answer.listSteps} warnings={plan?.warnings} />}
       <MixingOptions
         isBlend={Boolean(form.parts)}
         label={isLiquid ? null : form.labelConcentration}

@@ -5,7 +5,6 @@ import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { summarise } from '@/src/lib/calculators/describe';
 import { BLANK_TOP_UP, LEFT_TO_DILUTE, solveTopUp } from '@/src/lib/calculators/forms/top-up';
 import { canTopUp } from '@/src/lib/calculators/stocked-vials';
 import { FIELDS } from '@/src/lib/numbers/fields';
@@ -17,7 +16,7 @@ import { Waiting } from './components/ResultFrame';
 import { TopUpActions } from './components/TopUpActions';
 import { TopUpResult } from './components/TopUpResult';
 import { Working } from './components/Working';
-import { useEcho } from './keyboard-echo';
+import { useAnswerEcho } from './keyboard-echo';
 import { useSyringe } from './syringe-context';
 
 const WAYS = [
@@ -31,7 +30,7 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
   const chosen = vials.find(form.vialId);
   const stocked = canTopUp(chosen) ? chosen : null;
   const answer = solveTopUp(form, syringe, stocked?.mix);
-  useEcho(summarise(answer, syringe));
+  useAnswerEcho(answer, syringe);
 
   return (
     <>
@@ -95,7 +94,7 @@ export function TopUpCalculator({ forms, vials, onMode, onDraw }) {
         confirmed={form.confirmed}
         onSaved={() => onDraw(stocked, form)}
       />
-      <Working steps={answer.steps} warnings={answer.plan?.warnings} />
+      <Working listSteps={answer.listSteps} warnings={answer.plan?.warnings} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useTypingPause } from '@/hooks/useTypingPause';
+import { summarise } from '@/src/lib/calculators/describe';
 
 /*
  * A keyboard can cover the result: on a small phone, or under a long form. While one is up, the
@@ -16,6 +18,11 @@ export function useEcho(text) {
     report(text);
     return () => report(null);
   }, [report, text]);
+}
+
+export function useAnswerEcho(answer, syringe) {
+  const isAsking = useTypingPause(Boolean(answer.doubt));
+  useEcho(answer.doubt && !isAsking ? null : summarise(answer, syringe));
 }
 
 /** The screen's side: the `echo` to show, and `report` for the context, null with no keyboard. */

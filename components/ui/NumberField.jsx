@@ -1,7 +1,8 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { noteTyping, useTypingPause } from '@/hooks/useTypingPause';
 import { readNumber, withUnit } from '@/src/lib/numbers/read';
 import { Button } from './Button';
 import { Field, FieldError } from './Field';
@@ -15,26 +16,11 @@ const LEAST_DIGITS = 5;
 const BOX_EDGES = 2 * (space.sm + 1);
 // The margins, the label and the units, which share a screen's width with an inline box.
 const BESIDE_INLINE_BOX = 304;
-const TYPING_PAUSE_MS = 700;
 // "0." is on its way to "0.5", so its error waits for a pause in the typing.
 const UNFINISHED = /^\s*0?[.,]?0*$/;
 
 // The units are most of a field's cost to render, and a key seldom changes them.
 const StillSegmented = memo(Segmented);
-
-function useSettled(text) {
-  const [settledText, setSettledText] = useState(text);
-  const unfinished = text !== '' && UNFINISHED.test(text);
-  useEffect(() => {
-    if (!unfinished) return undefined;
-    const timer = setTimeout(setSettledText, TYPING_PAUSE_MS, text);
-    return () => {
-      clearTimeout(timer);
-      setSettledText(null);
-    };
-  }, [text, unfinished]);
-  return !unfinished || settledText === text;
-}
 
 /**
  * The state of one number input, for NumberBox, UnitChoice and NumberProblem. It takes NumberField's
@@ -44,16 +30,19 @@ export function useNumberEntry(props) {
   const { field, value, onChange, optional, error, label = field.label } = props;
   const { reading = readNumber(value, field) } = props;
   const [lastTyped, setLastTyped] = useState(null);
-  const settled = useSettled(value.text);
+  const isUnfinished = Boolean(value.text) && UNFINISHED.test(value.text);
+  const hasPaused = useTypingPause(isUnfinished);
   const chooseUnit = useStableCallback((unit) => onChange(withUnit(value, unit, field)));
 
   function type(text) {
+    noteTyping(value.text, text);
     setLastTyped(text);
     onChange({ text, unit: readNumber({ text, unit: value.unit }, field).unit });
   }
 
   // A field that the app cleared counts as untouched.
-  const quiet = reading.status === 'empty' ? optional || lastTyped !== value.text : !settled;
+  const quiet =
+    reading.status === 'empty' ? optional || lastTyped !== value.text : isUnfinished && !hasPaused;
   const message = (!quiet && reading.message) || error;
   const offers =
     reading.offers?.map((offer) => ({ label: offer.label, take: () => onChange(offer.entry) })) ??

@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { Doubt } from '@/components/labels/Doubt';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { BLANK_DRAW, numberedFields, solveOneOfSeveral } from '@/src/lib/calculators/forms/draw';
 import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
 import { holdsLiquid, liquidIn } from '@/src/lib/calculators/stocked-vials';
+import { MAX_DRAWS } from '@/src/lib/draw/combined';
 import { replaceAt } from '@/src/lib/lists';
 import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
@@ -64,6 +66,7 @@ export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
       )}
       {doubt ? <Doubt doubt={doubt} onChange={change} /> : null}
       <IuPerMgField field={fields.iuPerMg} form={form} change={change} isNeeded={needsIuPerMg} />
+      {index + 1 < MAX_DRAWS ? <Divider /> : null}
     </>
   );
 });

@@ -6,12 +6,11 @@ import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { summarise } from '@/src/lib/calculators/describe';
 import { writeDraw } from '@/src/lib/draw/syringes';
 import { writeGivenDose } from '@/src/lib/draw/wording';
 import { writeDerived } from '@/src/lib/numbers/write';
 import { factLine } from '@/src/lib/words';
-import { useEcho } from '../keyboard-echo';
+import { useAnswerEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
 import { BlendDelivery } from './Facts';
@@ -46,7 +45,7 @@ function Pull({ pull, index, peptide, onFix }) {
 export function CombinedResult({ answer, sources, onFix }) {
   const { syringe, chooseSyringe } = useSyringe();
   const { combined } = answer;
-  useEcho(summarise(answer, syringe));
+  useAnswerEcho(answer, syringe);
   return (
     <ResultFrame title="In all">
       {combined ? (

@@ -3,13 +3,12 @@ import { DrawWarnings } from '@/components/draw/DrawWarnings';
 import { IuNote } from '@/components/draw/IuNote';
 import { NearestMarks } from '@/components/draw/NearestMarks';
 import { SyringeDrawing } from '@/components/syringe/SyringeDrawing';
-import { summarise } from '@/src/lib/calculators/describe';
+import { Divider } from '@/components/ui/Divider';
 import { factsOf } from '@/src/lib/calculators/facts';
 import { writeGivenDose } from '@/src/lib/draw/wording';
 import { writeTyped } from '@/src/lib/numbers/write';
-import { useEcho } from '../keyboard-echo';
+import { useAnswerEcho } from '../keyboard-echo';
 import { useSyringe } from '../syringe-context';
-import { Divider } from '@/components/ui/Divider';
 import { withDoseIn } from './DoseFields';
 import { BlendDelivery, Facts } from './Facts';
 import { Headline } from './Headline';
@@ -47,7 +46,7 @@ export function DrawResult({ answer, stocked, title = 'Draw to', change, childre
   const facts = mix ? factsOf(answer, syringe) : [];
   const isConcentrationOnly = mix && !plan;
   const heading = plan?.dose.derived ? READ_BACK : title;
-  useEcho(summarise(answer, syringe));
+  useAnswerEcho(answer, syringe);
   return (
     <ResultFrame title={isConcentrationOnly ? 'Concentration' : heading} vialId={vialId}>
       {isConcentrationOnly ? <Headline {...facts[0]} /> : null}

@@ -7,8 +7,9 @@ import { useToast } from '@/context/toast';
 import { workingAsText } from '@/src/lib/calculators/working';
 import { copyText } from '@/src/services/clipboard';
 
-function Steps({ steps, warnings }) {
+function Steps({ listSteps, warnings }) {
   const toast = useToast();
+  const steps = listSteps();
 
   async function copy() {
     const copied = await copyText(workingAsText(steps, warnings));
@@ -40,11 +41,11 @@ function Steps({ steps, warnings }) {
   );
 }
 
-export function Working({ steps, warnings = [] }) {
+export function Working({ listSteps, warnings = [] }) {
   return (
     <Disclosure title="Show working">
-      {steps ? (
-        <Steps steps={steps} warnings={warnings} />
+      {listSteps ? (
+        <Steps listSteps={listSteps} warnings={warnings} />
       ) : (
         <Text tone="muted">The steps appear here with the result.</Text>
       )}

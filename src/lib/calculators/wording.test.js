@@ -9,7 +9,7 @@ import { blendOf, doseToDraw, drawToDose, reconstitute, typedInto } from './test
 import { workingAsText } from './working';
 
 const syringe = syringeById(null);
-const workingOf = ({ steps, plan }) => workingAsText(steps, plan?.warnings ?? []);
+const workingOf = ({ listSteps, plan }) => workingAsText(listSteps(), plan?.warnings ?? []);
 const topUp = (texts) => solveTopUp(typedInto(BLANK_TOP_UP, texts), syringe);
 
 describe('what was typed keeps every digit', () => {

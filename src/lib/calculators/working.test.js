@@ -1,7 +1,7 @@
 import { blendOf, drawToDose, reconstitute } from './testing/typed';
 import { workingAsText } from './working';
 
-const linesOf = ({ steps, plan }) => workingAsText(steps, plan.warnings).split('\n');
+const linesOf = ({ listSteps, plan }) => workingAsText(listSteps(), plan.warnings).split('\n');
 
 test('the working runs from the label to the mark, and carries its warnings', () => {
   expect(linesOf(reconstitute({ amount: '10', diluent: '3', dose: '0.25 mg' }))).toEqual([

@@ -1,8 +1,9 @@
 import { supplyOf } from '../supply';
 import { drawSteps } from '../working';
 
-/** What every calculator adds to its answer once it has a plan. */
-export function drawAnswer(plan, price, earlierSteps) {
+/** What every calculator adds to its answer. The working is only written when it is opened. */
+export function drawAnswer(plan, price, listEarlierSteps) {
   const supply = plan && supplyOf(plan, price);
-  return { plan, supply, steps: [...earlierSteps, ...(plan ? drawSteps(plan, supply) : [])] };
+  const listSteps = () => [...listEarlierSteps(), ...(plan ? drawSteps(plan, supply) : [])];
+  return { plan, supply, listSteps };
 }

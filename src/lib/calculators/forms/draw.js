@@ -87,7 +87,7 @@ function answerWith(reader, form, { mix, price, doubt, units, stepsTo }, planOf)
   const needsIuPerMg = askForIuPerMg(reader, form, units);
   const answer = { missing: reader.missing, wrong: reader.wrong, needsIuPerMg, doubt, label: mix };
   if (!reader.isComplete() || doubt) return answer;
-  return { ...answer, mix, price, ...drawAnswer(planOf(mix), price, stepsTo(mix)) };
+  return { ...answer, mix, price, ...drawAnswer(planOf(mix), price, () => stepsTo(mix)) };
 }
 
 export function solveDoseToDraw(form, syringe, stockedMix) {
@@ -125,6 +125,6 @@ export function solveCombined(forms, syringe, stockedMixes) {
     missing: reader.missing,
     wrong: reader.wrong,
     combined,
-    steps: combined && combinedSteps(combined),
+    listSteps: combined && (() => combinedSteps(combined)),
   };
 }

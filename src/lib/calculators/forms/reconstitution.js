@@ -102,7 +102,7 @@ export function solveReconstitution(form, syringe, vialMix = null) {
     isMixing: true,
     price,
     byFormula: label.isStated && concentrationOf(label),
-    ...drawAnswer(plan, price, stepsTo(label)),
+    ...drawAnswer(plan, price, () => stepsTo(label)),
   };
 }
 

@@ -123,6 +123,6 @@ export function solveTopUp(form, syringe, stockedMix) {
     addedMl,
     added,
     mix,
-    ...drawAnswer(plan, null, topUpSteps({ before, addedMl, added, mix })),
+    ...drawAnswer(plan, null, () => topUpSteps({ before, addedMl, added, mix })),
   };
 }
