@@ -51,7 +51,8 @@ function describeOthers(state, id, peptide) {
  */
 export function previewOf(state, form, now) {
   const peptide = state.peptides.get(form.values.peptideId);
-  const plan = planFrom(state, form, now);
+  // The form still names a peptide for a moment after the user has removed it.
+  const plan = peptide && planFrom(state, form, now);
   const line = (slot) => factLine(capitalise(writeDue(slot, now)), writeDose(slot.dose, peptide));
   return {
     last: describeLastDose(state, peptide, now),
