@@ -11,6 +11,11 @@ export function sizeOf({ amount, unit, part }) {
   return `${toExactText(convert(amount, unit, stock))} ${stock} ${part}`;
 }
 
+const stampOf = (written) => (Date.parse(written) / MINUTE).toString(36);
+
+/** The start of the id of a dose on this day whose time the app chose, because none was given. */
+export const untimedStamp = (day) => stampOf(`${day}T00:00:00Z`);
+
 /**
  * Gives each dose an id made from what the file says of it. The file's next import then knows the
  * dose, even once it has been edited, or the time zone or the usual time has changed.
@@ -18,7 +23,7 @@ export function sizeOf({ amount, unit, part }) {
 export function identifier() {
   const seen = new Map();
   return (dose) => {
-    const minute = (Date.parse(dose.written) / MINUTE).toString(36);
+    const minute = stampOf(dose.written);
     const content = `${dose.peptide.name.toLowerCase()} ${sizeOf(dose)}`;
     const repeat = (seen.get(minute + content) ?? 0) + 1;
     seen.set(minute + content, repeat);
@@ -31,9 +36,13 @@ const SAME_MOMENT = [
   (dose, log) => dose.at !== null && Math.abs(dose.at - log.takenAt) < MINUTE,
   (dose, log) => dose.at !== null && Math.abs(dose.at - log.takenAt) < HOUR,
   (dose, log) => dose.at === null && dose.day === dayOf(log.takenAt),
+  (dose, log) => log.id.startsWith(untimedStamp(dose.day)),
 ];
 
-/** The doses that no log stands for. A log of the same amount within the hour stands for one. */
+/**
+ * The doses that no log stands for. A log of the same amount stands for one within the hour, or on
+ * its day where either of the two came with no time.
+ */
 function newDoses({ doseLogs }, doses) {
   const ids = new Set(doses.map(({ id }) => id));
   const logs = doses.length ? doseLogs.all() : [];

@@ -1,4 +1,5 @@
 import { existing, refuseIf } from '@/src/lib/refusal';
+import { untimedStamp } from '@/src/lib/transfer/additions';
 import { earlierDoses } from '@/src/lib/transfer/earlier-doses';
 import { newId } from '../ids';
 import { upToDate } from './upkeep';
@@ -9,8 +10,8 @@ export function fillInEarlierDoses(state, { protocolId, keys }, now) {
   const ticked = new Set(keys);
   const add = earlierDoses(state, protocol, now)
     .filter(({ key }) => ticked.has(key))
-    .map(({ dueAt, dose: { peptideId, amount, unit, part } }) => ({
-      id: newId(),
+    .map(({ date, dueAt, dose: { peptideId, amount, unit, part } }) => ({
+      id: untimedStamp(date) + newId(),
       takenAt: dueAt,
       protocolId,
       peptideId,

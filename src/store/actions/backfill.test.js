@@ -61,3 +61,10 @@ test('two imported doses with no time stand for both doses of their day', async 
   await importText(tracker, `Date,Peptide,Dose${'\n2027-01-04,Sample A,2.5 mg'.repeat(2)}`);
   expect(offered()).toEqual(['2027-01-05 07:00', '2027-01-05 19:00']);
 });
+
+test('a file’s dose at another hour is the one that was filled in for its day', async () => {
+  const { tracker, offered, fill } = await openWith(MONDAYS);
+  await fill(offered().slice(0, 1));
+  await importText(tracker, 'Date,Peptide,Dose\n2026-12-07 07:40,Sample A,2.5 mg');
+  expect(doseLines(tracker)).toEqual(['2026-12-07 20:00 Sample A 2.5 mg']);
+});

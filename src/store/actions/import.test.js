@@ -281,6 +281,28 @@ describe('beside the records that are there', () => {
     ]);
   });
 
+  test('doses from a file with no times are known in one that has them, and the reverse', async () => {
+    const untimed = lines('Date,Peptide,Dose', '2026-01-05,KPV,1 mg', '2026-01-06,KPV,1 mg');
+    const moments = ['05 20:15', '06 13:00', '06 21:00', '07 20:15'];
+    const timed = lines('Date,Peptide,Dose', ...moments.map((at) => `2026-01-${at},KPV,1000 mcg`));
+    await importText(tracker, untimed);
+    await tracker.run(updateSettings, { usualTime: '06:00' });
+    for (const text of [timed, timed, untimed]) await importText(tracker, text);
+    expect(doseLines(tracker).map((line) => line.slice(8, 16))).toEqual([
+      '05 08:00',
+      '06 08:00',
+      '06 21:00',
+      '07 20:15',
+    ]);
+  });
+
+  test('a morning’s file and an evening’s are both kept', async () => {
+    for (const time of ['08:00', '20:00']) {
+      await importText(tracker, lines('Date,Peptide,Dose', `2026-01-05 ${time},KPV,1 mg`));
+    }
+    expect(tracker.state.doseLogs.size).toBe(2);
+  });
+
   test.each([
     ['08:30', '2027-01-06 08:40'],
     ['23:00', '2027-01-06'],
