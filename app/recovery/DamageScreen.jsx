@@ -15,6 +15,7 @@ const CONSEQUENCES = {
   vials: 'Their doses stay, with no vial.',
   protocols: 'Their doses stay. Their reminders stop until you set them up again.',
   peptides: 'Their records stay under “Unknown peptide”, which you can rename.',
+  parts: 'A dose of one part cannot be drawn without it. Each is paused: edit its dose first.',
   settings: 'They go back to how they began.',
 };
 

@@ -29,5 +29,6 @@ function remedyFor(cause, replacesAll) {
 export class FailedSave extends Error {
   constructor(cause, { replacesAll = false } = {}) {
     super(`${remedyFor(cause, replacesAll)} Your earlier data is safe.`, { cause });
+    this.lacksRoom = isStorageFull(cause);
   }
 }

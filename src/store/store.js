@@ -1,10 +1,12 @@
 import { parseKey, RESERVE_KEY, ROOT_KEY } from './disk/keys';
+import { isUpgraded } from './disk/root';
 import { blankSnapshot, planCommit, readSnapshot } from './disk/snapshot';
 import { ownKeys, tidy, writeCommit } from './disk/write';
 import { DamagedData } from './errors';
-import { planRepair } from './rescue/repair';
+import { movePages, movesIn } from './rescue/move-pages';
+import { planRepair, survey } from './rescue/repair';
 import { salvage } from './rescue/salvage';
-import { FORMAT_VERSION, TABLE_NAMES } from './schema';
+import { TABLE_NAMES } from './schema';
 import { checkChanges } from './write-checks';
 
 const ignore = () => {};
@@ -62,7 +64,7 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     claimRevision(plan.after.root.revision, async () => {
       if ((await readRoot()) !== before.rootText) return false;
       await writeCommit(storage, before, plan);
-      show(plan.after);
+      if (isUpgraded(plan.after.root)) show(plan.after);
       await tidy(storage, plan.after);
       return true;
     });
@@ -80,19 +82,30 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
     return { result, undo: { before: before.state, after: state } };
   }
 
+  async function repair() {
+    const found = survey(await dump());
+    const { before, plan } = planRepair(found, clock());
+    const isWritten = await write(before, plan).catch(async (error) => {
+      const moves = error.lacksRoom ? movesIn(found) : [];
+      if (!moves.length) throw error;
+      await movePages(found, moves, write);
+    });
+    if (!isWritten) await repair();
+  }
+
+  async function settle() {
+    await tidy(storage, current);
+    if (isUpgraded(current.root)) return;
+    // A repair loses nothing of a whole store, and it can make room as it goes.
+    await write(current, planCommit(current, current.state)).catch((error) =>
+      error.lacksRoom ? repair() : Promise.reject(error),
+    );
+  }
+
   async function open() {
     await refresh();
     // If an upgrade cannot be written now, the old store is still whole and the next commit tries.
-    const settle = () =>
-      current.root.version === FORMAT_VERSION
-        ? tidy(storage, current)
-        : write(current, planCommit(current, current.state));
     inTurn(settle).catch(ignore);
-  }
-
-  async function repair() {
-    const { before, plan } = planRepair(await dump(), clock());
-    if (!(await write(before, plan))) await repair();
   }
 
   return {

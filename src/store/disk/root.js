@@ -6,7 +6,10 @@ import { keysOf } from './keys';
 /*
  * The root is {version, revision, settings, tables, setAside}. `tables` lists every page as
  * [revision, pieces, length, count, summary, tally], and `setAside` the keys of damaged values.
+ * While it `isUpgrading`, some of its pages are still as version 1 wrote them.
  */
+
+export const isUpgraded = (root) => root.version === FORMAT_VERSION && !root.isUpgrading;
 
 /** Listed like a table, this page is a second copy of the settings and the peptides. */
 export const SPARE = 'spare';

@@ -6,7 +6,7 @@ import { buildState, emptyState, isBlank } from '../state';
 import { Table } from '../table';
 import { isIntact, seal } from './checksum';
 import { layOut, ROOT_KEY } from './keys';
-import { decodeRoot, encodeRoot, pageKeysOf, SPARE } from './root';
+import { decodeRoot, encodeRoot, isUpgraded, pageKeysOf, SPARE } from './root';
 
 /*
  * A snapshot is a state and how it lies in storage: {state, root, rootText, pageKeys}. A changed
@@ -51,15 +51,21 @@ export async function readSnapshot(storage, rootText) {
   if (!root) throw new DamagedData();
   const pageKeys = pageKeysOf(root);
   const values = await storage.multiGet(pageKeys);
-  const state =
-    root.version === FORMAT_VERSION ? currentState(root, values) : upgradedState(rootText, values);
+  const state = isUpgraded(root) ? currentState(root, values) : upgradedState(rootText, values);
   return { state, root, rootText, pageKeys };
 }
+
+export const snapshotOf = (state, root) => ({
+  state,
+  root,
+  rootText: encodeRoot(root),
+  pageKeys: pageKeysOf(root),
+});
 
 /** The snapshot that follows, and the pages to write before its root. */
 export function planCommit(before, state) {
   const revision = before.root.revision + 1;
-  const isCurrent = before.root.version === FORMAT_VERSION;
+  const isCurrent = isUpgraded(before.root);
   const tables = isCurrent ? { ...before.root.tables } : {};
   const writes = [];
 
@@ -92,6 +98,5 @@ export function planCommit(before, state) {
   const isErased = isBlank(state) && !isBlank(before.state);
   const setAside = isErased ? undefined : before.root.setAside;
   const root = { version: FORMAT_VERSION, revision, settings, tables, setAside };
-  const after = { state, root, rootText: encodeRoot(root), pageKeys: pageKeysOf(root) };
-  return { after, writes };
+  return { after: snapshotOf(state, root), writes };
 }

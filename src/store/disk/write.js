@@ -2,6 +2,7 @@ import { FailedSave, isStorageFull } from '../errors';
 import { TABLE_NAMES } from '../schema';
 import { isBlank } from '../state';
 import { KEY_PREFIX, parseKey, RESERVE_KEY, ROOT_KEY } from './keys';
+import { isUpgraded } from './root';
 
 // A commit needs room for the old pages and the new ones at once, even when it deletes a record.
 // This much is held back, and lent to a commit when storage is full.
@@ -42,7 +43,9 @@ export async function tidy(storage, { state, root, pageKeys }) {
  * iOS answers from memory with the value that it failed to write. The old root is put back instead.
  */
 async function writeOnce(storage, before, { after, writes }) {
-  const dropPages = () => storage.multiRemove(writes.map(([key]) => key));
+  // An earlier try at this revision may have died and left other pages, which take up room.
+  const isOfRevision = (key) => parseKey(key)?.revision === after.root.revision;
+  const dropPages = async () => storage.multiRemove((await ownKeys(storage)).filter(isOfRevision));
   const putRootBack = () =>
     before.rootText === null
       ? storage.multiRemove([ROOT_KEY])
@@ -66,11 +69,15 @@ function sizeOf({ root, rootText }) {
   return entries.reduce((size, [, , length]) => size + length, rootText?.length ?? 0);
 }
 
-async function writeWithReserve(storage, before, plan) {
-  const growth = sizeOf(plan.after) - sizeOf(before);
-  const deletes = TABLE_NAMES.some((name) => plan.after.state[name].size < before.state[name].size);
+/** The room that a commit must find beside the reserve. A deletion or a repair needs none. */
+function growthOf(before, { after, isRepair }) {
+  const deletes = TABLE_NAMES.some((name) => after.state[name].size < before.state[name].size);
+  return deletes || isRepair ? 0 : sizeOf(after) - sizeOf(before);
+}
+
+async function writeWithReserve(storage, before, plan, growth) {
   // What a commit adds must fit beside the reserve, or the next deletion would find none.
-  if (growth > 0 && !deletes) await holdBack(storage, growth + KEY_ALLOWANCE);
+  if (growth > 0) await holdBack(storage, growth + KEY_ALLOWANCE);
   await storage.multiRemove([RESERVE_KEY]);
   await writeOnce(storage, before, plan).catch(async (error) => {
     await holdBack(storage).catch(ignore);
@@ -82,12 +89,13 @@ async function writeWithReserve(storage, before, plan) {
 export async function writeCommit(storage, before, plan) {
   try {
     await writeOnce(storage, before, plan).catch((error) => {
-      if (!isStorageFull(error)) throw error;
-      return writeWithReserve(storage, before, plan);
+      const growth = growthOf(before, plan);
+      if (!isStorageFull(error) || growth > RESERVE_LENGTH) throw error;
+      return writeWithReserve(storage, before, plan, growth);
     });
   } catch (error) {
     const replacesAll =
-      before.root.version !== plan.after.root.version ||
+      !isUpgraded(before.root) ||
       TABLE_NAMES.every((name) => before.state[name] !== plan.after.state[name]);
     throw new FailedSave(error, { replacesAll });
   }

@@ -22,6 +22,7 @@ function writePeriod({ table, page = '' }) {
 /** Such as "31 doses from March 2026", for one of the losses that `salvage` finds. */
 export function writeLoss(loss) {
   if (loss.table === 'settings') return 'your settings';
+  if (loss.table === 'parts') return `the blend of ${writeTyped(loss.count, 'protocols')}`;
   const noun = NOUNS[loss.table];
   return `${loss.count > 0 ? writeTyped(loss.count, noun) : `some ${noun}`}${writePeriod(loss)}`;
 }

@@ -1,9 +1,9 @@
 import { isIntact, unseal } from '../disk/checksum';
 import { keysOf, parseKey } from '../disk/keys';
-import { SPARE } from '../disk/root';
+import { isUpgraded, SPARE } from '../disk/root';
 import { NewerData } from '../errors';
 import { Page } from '../page';
-import { FORMAT_VERSION, TABLES } from '../schema';
+import { TABLES } from '../schema';
 import { versionOneRecords } from './version-one';
 
 /** A page as it lies among the stored `values`: {table, name, entry, keys, text}. */
@@ -12,10 +12,14 @@ function pageAt(values, table, name, entry) {
   return { table, name, entry, keys, text: keys.map((key) => values[key]).join('') };
 }
 
-/** The page with what it holds: its `records` and `page`, or the `spare`. Neither, if damaged. */
-function withContents(found, version) {
+/**
+ * The page with what it holds: the `spare`, or its `records` and, unless version 1 wrote it, their
+ * `page`. None of these, if it is damaged.
+ */
+function withContents(found, mayBeOld) {
   const { table, text, entry } = found;
-  if (version === 1) {
+  // Version 1 put no checksum before a page's rows.
+  if (mayBeOld && text.startsWith('[')) {
     const isCut = entry.length > 2 && entry[2] !== text.length;
     return { ...found, records: isCut ? undefined : versionOneRecords(table, text) };
   }
@@ -26,10 +30,10 @@ function withContents(found, version) {
   return { ...found, page, records: page.records };
 }
 
-export const listedPages = (values, { tables, version }) =>
-  Object.entries(tables).flatMap(([table, entries]) =>
+export const listedPages = (values, root) =>
+  Object.entries(root.tables).flatMap(([table, entries]) =>
     Object.entries(entries).map(([name, entry]) =>
-      withContents(pageAt(values, table, name, entry), version),
+      withContents(pageAt(values, table, name, entry), !isUpgraded(root)),
     ),
   );
 
@@ -47,12 +51,13 @@ function everyRevision(values) {
 /** With no root to list them: the newest whole revision of each page, newest first. */
 export function unlistedPages(values) {
   const all = everyRevision(values);
-  const version = all.some(({ text }) => isIntact(text)) ? FORMAT_VERSION : 1;
+  // The spare is written last of all in an upgrade.
+  const mayBeOld = !all.some(({ table, text }) => table === SPARE && isIntact(text));
   const chosen = new Map();
   for (const found of all) {
     const id = `${found.table}/${found.name}`;
     const best = chosen.get(id);
-    if (!best?.records && !best?.spare) chosen.set(id, withContents(found, version));
+    if (!best?.records && !best?.spare) chosen.set(id, withContents(found, mayBeOld));
   }
-  return { version, pages: [...chosen.values()] };
+  return [...chosen.values()];
 }

@@ -1,5 +1,6 @@
 import { finderIn } from '../integrity';
 import { byTable, REFERENCES, TABLE_NAMES, TABLES } from '../schema';
+import { withoutLostParts } from './lost-parts';
 
 // Here `tables` holds a plain list of records under the name of each table.
 
@@ -7,14 +8,6 @@ function withoutRepeats(records, key) {
   const seen = new Set();
   return records.filter((record) => !seen.has(record[key]) && seen.add(record[key]));
 }
-
-// A stand-in has no parts, so a dose of one part keeps that fact in its note. A protocol of one
-// part cannot stay, because its draws would be wrong.
-const asWhole = (dose) => ({
-  ...dose,
-  part: null,
-  note: `The amount is of part ${dose.part + 1} of a blend. ${dose.note}`.trim(),
-});
 
 /** A stand-in for each peptide that is lost, so that its doses, vials and protocols are not. */
 function withStandIns(tables) {
@@ -25,12 +18,7 @@ function withStandIns(tables) {
   const standIns = [...new Set(wanted)]
     .filter((id) => id && !known.has(id))
     .map((id, index) => TABLES.peptides.pick({ id, name: `Unknown peptide ${index + 1}` }));
-  const isOfLostPart = ({ peptideId, part }) => part !== null && !known.has(peptideId);
-  return {
-    ...tables,
-    peptides: [...tables.peptides, ...standIns],
-    doseLogs: tables.doseLogs.map((dose) => (isOfLostPart(dose) ? asWhole(dose) : dose)),
-  };
+  return { ...tables, peptides: [...tables.peptides, ...standIns] };
 }
 
 /** A table's records, with no link to a record that is gone. */
@@ -49,8 +37,9 @@ function withLinksCut(tables, name) {
 /**
  * Makes what was read from a damaged or an older store into `tables` that keep every rule. A record
  * that needs no change stays the same object. One that cannot be kept is in `dropped`, by table.
+ * The records with `oldIds` are upgraded, and the protocols in `halted` have lost their blend.
  */
-export function mendTables(read, { mustUpgrade }) {
+export function mendTables(read, oldIds) {
   const dropped = byTable(() => []);
   const keepWhatFits = (name, records, task) =>
     records.flatMap((record) => {
@@ -69,24 +58,31 @@ export function mendTables(read, { mustUpgrade }) {
   const withPeptides = withStandIns(distinct);
   let tables = byTable((name) => withLinksCut(withPeptides, name));
 
-  if (mustUpgrade) {
+  if (oldIds.size) {
     const source = { tables, find: finderIn(tables) };
     tables = byTable((name, { upgrade, pick }) =>
       keepWhatFits(name, source.tables[name], (record) => {
+        if (!oldIds.has(record.id)) return record;
         const upgraded = upgrade(record, source);
         return upgraded && pick(upgraded);
       }),
     );
   }
 
-  for (const name of TABLE_NAMES) {
+  function keepChecked(name) {
     const find = finderIn(tables);
     tables[name] = keepWhatFits(name, withLinksCut(tables, name), (record) => {
       TABLES[name].check(record);
       TABLES[name].checkLinks(record, find);
       return record;
     });
-    if (name === 'peptides') tables = withStandIns(tables);
   }
-  return { tables, dropped };
+
+  keepChecked('peptides');
+  const lost = ({ id }) => dropped.peptides.some((peptide) => peptide.id === id);
+  const knownIds = new Set(distinct.peptides.filter((each) => !lost(each)).map(({ id }) => id));
+  const { halted, ...withoutParts } = withoutLostParts(withStandIns(tables), knownIds);
+  tables = withoutParts;
+  TABLE_NAMES.filter((name) => name !== 'peptides').forEach(keepChecked);
+  return { tables, dropped, halted };
 }

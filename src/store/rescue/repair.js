@@ -12,11 +12,12 @@ const entryOf = ({ entry: [revision, pieces], page }) => [
 ];
 
 /**
- * The commit that carries on with what `salvage` can read. Whole pages stay where they are, and so
- * do damaged ones: the new root lists those as set aside, which keeps them from being swept up.
+ * All that `salvage` finds, with what the next root follows on from: the `rootText`, the highest
+ * `revision` in storage, and the keys to `setAside` so that they are not swept up.
  */
-export function planRepair(values, now) {
-  const { state, stored, losses, root, pages } = salvage(values);
+export function survey(values) {
+  const found = salvage(values);
+  const { root, pages } = found;
   const rootText = values[ROOT_KEY] ?? null;
   const pageKeys = Object.keys(values).filter(parseKey);
   const revision = Math.max(root?.revision ?? 0, ...pageKeys.map((key) => parseKey(key).revision));
@@ -27,8 +28,17 @@ export function planRepair(values, now) {
   const isRootChecked = root?.version === FORMAT_VERSION;
   const isKept = (key) =>
     isRootChecked ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
+  return { ...found, rootText, revision, setAside: pageKeys.filter(isKept) };
+}
+
+/**
+ * The commit that carries on with what a `survey` found. Whole pages stay where they are, and so do
+ * damaged ones, which the new root lists as set aside.
+ */
+export function planRepair(found, now) {
+  const { state, stored, losses, root, rootText, revision, pages } = found;
   const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
-  const setAside = [...pageKeys.filter(isKept), ...rootCopy.map(([key]) => key)];
+  const setAside = [...found.setAside, ...rootCopy.map(([key]) => key)];
 
   const tables = byTable((table) => {
     const intact = pages.filter((found) => found.table === table && found.page);
@@ -40,5 +50,5 @@ export function planRepair(values, now) {
     root: { version: FORMAT_VERSION, revision, tables, setAside },
   };
   const { after, writes } = planCommit(before, withRemindersRebuilt(state, losses, now));
-  return { before, plan: { after, writes: [...rootCopy, ...writes] } };
+  return { before, plan: { after, writes: [...rootCopy, ...writes], isRepair: true } };
 }

@@ -1,3 +1,4 @@
+import { isPending } from '@/src/lib/schedule/pending';
 import { DAY } from '@/src/lib/time/days';
 import { EVERY_ACTION, furnish } from '@/test/every-action';
 import { memoryStorage } from '@/test/memory-storage';
@@ -5,6 +6,7 @@ import { contentsOf, openTracker, START } from '@/test/tracker';
 import { claimRevision } from '@/src/services/other-tabs';
 import { restoreBackup } from '../actions/all-data';
 import { updateSettings } from '../actions/settings';
+import { upkeep } from '../actions/upkeep';
 import { describeBackup } from '../backup/describe';
 import { readBackup } from '../backup/read';
 import { writeBackup } from '../backup/write';
@@ -225,7 +227,6 @@ test.each([
 });
 
 test('each value of a version 1 store can be lost, and the other records stay', async () => {
-  const PROTOCOL_OF_A_PART = 'o70ohjvxq';
   const released = () => new Map(Object.entries(releasedValues));
   const idsIn = (state) => TABLE_NAMES.flatMap((name) => state[name].all().map(({ id }) => id));
   const everyId = idsIn(await start(released()));
@@ -234,11 +235,28 @@ test('each value of a version 1 store can be lost, and the other records stay', 
     await expect(start(values)).rejects.toThrow(DamagedData);
     await storeOn(values).repair();
     const lost = key === ROOT_KEY ? [] : JSON.parse(text).map(([id]) => id);
-    if (key.includes('peptides')) lost.push(PROTOCOL_OF_A_PART);
     const kept = idsIn(await start(values));
     expect([key, everyId.filter((id) => !lost.includes(id) && !kept.includes(id))]).toEqual([
       key,
       [],
     ]);
   }
+});
+
+test('a protocol of one part of a lost blend stays, paused, and the user is told', async () => {
+  const values = new Map(Object.entries(releasedValues));
+  const ofAPart = (await start(new Map(values))).protocols.get('o70ohjvxq');
+  values.delete(keyWith(values, 'peptides'));
+  expect((await storeOn(values).findLosses()).map(writeLoss)).toContain('the blend of 1 protocol');
+
+  await storeOn(values).repair();
+  const tracker = await openTracker({ storage: memoryStorage({ values }) });
+  await tracker.run(upkeep);
+  const [{ part, ...phase }] = ofAPart.phases;
+  expect(tracker.state.protocols.get(ofAPart.id)).toMatchObject({
+    name: `${ofAPart.name} (dose of part ${part + 1} of a blend)`,
+    status: 'paused',
+    phases: [phase],
+  });
+  expect(tracker.state.reminders.where('protocolId', ofAPart.id).filter(isPending)).toEqual([]);
 });

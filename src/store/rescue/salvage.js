@@ -1,6 +1,6 @@
 import { ROOT_KEY } from '../disk/keys';
 import { decodeRoot, SPARE } from '../disk/root';
-import { byTable, FORMAT_VERSION, SETTINGS, TABLE_NAMES, TABLES } from '../schema';
+import { byTable, SETTINGS, TABLE_NAMES, TABLES } from '../schema';
 import { buildState } from '../state';
 import { Table } from '../table';
 import { listedPages, unlistedPages } from './find-pages';
@@ -28,20 +28,21 @@ function checkedSettings(settings) {
 /**
  * Reads all that can be read in the stored `values`, of any version. It answers:
  * - `state`, which keeps every rule, and `stored`, the part of it that needs no rewriting;
- * - `losses`, each {table, page?, count?}, where the table may be "settings";
- * - `root` (null if it is damaged), `version`, and the `pages` found, some marked `isDamaged`;
+ * - `losses`, each {table, page?, count?}, where the table may be "settings", or "parts" for the
+ *   protocols that dose one part of a lost blend;
+ * - `root` (null if it is damaged), and the `pages` found, some marked `isDamaged`;
  * - `isWhole`, if nothing at all was wrong.
  */
 export function salvage(values) {
   const root = decodeRoot(values[ROOT_KEY] ?? null);
-  const { version, pages } = root
-    ? { version: root.version, pages: listedPages(values, root) }
-    : unlistedPages(values);
+  const pages = root ? listedPages(values, root) : unlistedPages(values);
   const spare = pages.find((found) => found.spare)?.spare;
 
   const read = byTable((name) => pagesOf(pages, name).flatMap(({ records }) => records));
   if (spare && !read.peptides.length) read.peptides = spare.peptides.map(TABLES.peptides.pick);
-  const { tables, dropped } = mendTables(read, { mustUpgrade: version !== FORMAT_VERSION });
+  const old = pages.filter(({ records, page }) => records && !page);
+  const oldIds = new Set(old.flatMap(({ records }) => records.map(({ id }) => id)));
+  const { tables, dropped, halted } = mendTables(read, oldIds);
   const settings = checkedSettings(root?.settings ?? spare?.settings);
 
   const stored = buildState(settings ?? {}, (table, schema) => {
@@ -59,15 +60,16 @@ export function salvage(values) {
       table,
       count: dropped[table].length,
     })),
+    ...(halted.length ? [{ table: 'parts', count: halted.length }] : []),
     ...(settings ? [] : [{ table: 'settings' }]),
   ];
 
-  const droppedIds = new Set(Object.values(dropped).flatMap((records) => records.map((r) => r.id)));
+  const harmedIds = new Set([...Object.values(dropped), halted].flat().map(({ id }) => id));
   const isDamaged = (found) =>
     found.table === SPARE
       ? !found.spare
-      : (found.records?.some(({ id }) => droppedIds.has(id)) ?? true);
+      : (found.records?.some(({ id }) => harmedIds.has(id)) ?? true);
   const marked = pages.map((found) => ({ ...found, isDamaged: isDamaged(found) }));
   const isWhole = Boolean(root && settings) && !marked.some((found) => found.isDamaged);
-  return { state, stored, losses, root, version, pages: marked, isWhole };
+  return { state, stored, losses, root, pages: marked, isWhole };
 }
