@@ -9,7 +9,8 @@ export const yesOrNo = (cell) => YES.test(cell) || (NO.test(cell) ? false : null
 
 const hasDates = (cells) => cells.some(splitDate);
 const hasNoDates = (cells) => !hasDates(cells);
-const hasUnits = (cells) => cells.some(unitNamed);
+// A unit that is not known must refuse its row, or the row would be read in another one.
+const hasUnits = (cells) => cells.some((cell) => !/\d/.test(cell));
 const hasWeightUnits = (cells) => cells.some((cell) => /^(kg|lb)$/.test(unitNamed(cell)));
 const hasNames = (cells) => cells.some((cell) => /[^\d\s.,#]/.test(cell) && yesOrNo(cell) === null);
 

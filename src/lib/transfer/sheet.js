@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { writeTyped } from '../numbers/write';
-import { refuseIf } from '../refusal';
+import { Refusal, refuseIf } from '../refusal';
 import { unguarded } from './cells';
 import { countKnownHeadings, readHeading } from './columns';
 import { splitDate } from './moments';
@@ -13,6 +13,8 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADINGS = 50;
 const SAMPLES = 20;
 const PLACEHOLDER = /^([-–—]+|n\/a|#n\/a|null|nan)$/i;
+
+const SAVE_AS_UTF_8 = 'Save it as “CSV UTF-8” and try again.';
 
 const isBlank = (cell) => !cell.trim();
 
@@ -60,7 +62,7 @@ function columnsOf(headings, rows) {
  * it. A column has its `heading`, the `unit` that this names, and `samples` of its cells.
  */
 export function readSheet(fileText) {
-  refuseIf(fileText.includes('\0'), 'It is not plain text. Save it as “CSV UTF-8” and try again.');
+  refuseIf(fileText.includes('\0'), `It is not plain text. ${SAVE_AS_UTF_8}`);
   const text = fileText.replace(/\r\n?/g, '\n');
   const { delimiter, index, known } = findHeadings(text);
   const { data, errors } = Papa.parse(text, { delimiter, preview: index + MAX_ROWS + 3 });
@@ -90,5 +92,9 @@ export function readSheet(fileText) {
 /** The same from a chosen file, which is refused unread if it is too large. */
 export async function readSheetFile(file) {
   refuseIf(file.size > MAX_MEGABYTES * 1e6, `It is over ${MAX_MEGABYTES} MB.`);
-  return readSheet(await file.text());
+  // An iPhone will not read a file in an older encoding, where others replace its odd letters.
+  const text = await file.text().catch(() => {
+    throw new Refusal(`It could not be read as text. ${SAVE_AS_UTF_8}`);
+  });
+  return readSheet(text);
 }

@@ -232,6 +232,41 @@ test('a file over the size limit is refused unread', async () => {
   expect(file.text).not.toHaveBeenCalled();
 });
 
+describe('a file in Windows-1252', () => {
+  const asRead = (...rows) => Buffer.from(lines(...rows), 'latin1').toString();
+
+  test('keeps each row that its odd letters leave in no doubt, and lists the rest', async () => {
+    const plan = await importText(
+      tracker,
+      asRead(
+        'Date,Peptide,Dose,Note',
+        '2026-01-05,Mounjaro®,2.5 mg,café',
+        '2026-01-06,BPC-157,250 µg,',
+        '2026-01-07,KPV,1½ mg,',
+      ),
+    );
+    expect(plan.sheet.hasLostLetters).toBe(true);
+    expect(doseLines(tracker)).toEqual(['2026-01-05 08:00 Tirzepatide 2.5 mg']);
+    expect(notes()).toEqual(['caf\uFFFD']);
+    expect(plan.unread.map(({ number }) => number)).toEqual([3, 4]);
+  });
+
+  test('is read by its column of units, though the first of them are lost', async () => {
+    const lost = Array(25).fill('2026-01-05,KPV,250,µg');
+    const plan = await importText(
+      tracker,
+      asRead('Date,Peptide,Dose,Unit', ...lost, '2026-01-06,KPV,1,mg'),
+    );
+    expect(doseLines(tracker)).toEqual(['2026-01-06 08:00 KPV 1 mg']);
+    expect(plan.unread).toHaveLength(25);
+  });
+
+  test('is refused with the way out where the device will not read it', async () => {
+    const file = { size: 100, text: () => Promise.reject(new Error('Unknown encoding')) };
+    await expect(readSheetFile(file)).rejects.toThrow('Save it as “CSV UTF-8”');
+  });
+});
+
 describe('beside the records that are there', () => {
   test('it leaves vials alone, and one Undo takes all of it back', async () => {
     const peptideId = await tracker.peptide('Tirzepatide');
