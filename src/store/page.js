@@ -6,25 +6,26 @@ const isDefault = (value, fallback) =>
 
 /** The columns that some record uses, the most used first, so that rows can end early. */
 function columnsInUse(records, columns) {
-  const uses = {};
-  for (const name in columns) {
-    uses[name] = 0;
-    for (const record of records) if (!isDefault(record[name], columns[name])) uses[name]++;
-  }
-  return Object.keys(uses)
-    .filter((name) => uses[name])
-    .sort((a, b) => uses[b] - uses[a]);
+  const counted = Object.keys(columns).map((name) => {
+    const fallback = columns[name];
+    let uses = 0;
+    for (let at = 0; at < records.length; at++) if (!isDefault(records[at][name], fallback)) uses++;
+    return { name, fallback, uses };
+  });
+  return counted.filter(({ uses }) => uses).sort((a, b) => b.uses - a.uses);
 }
 
 /** The names of the columns, then a row for each record, less any defaults at its end. */
 function encode(records, columns) {
-  const names = columnsInUse(records, columns);
+  const used = columnsInUse(records, columns);
   const rows = records.map((record) => {
-    const row = names.map((name) => record[name]);
-    while (isDefault(row.at(-1), columns[names[row.length - 1]])) row.pop();
+    let length = used.length;
+    while (isDefault(record[used[length - 1].name], used[length - 1].fallback)) length--;
+    const row = [];
+    for (let at = 0; at < length; at++) row.push(record[used[at].name]);
     return row;
   });
-  return seal([names, ...rows]);
+  return seal([used.map(({ name }) => name), ...rows]);
 }
 
 export function recordsFromRows(rows, names, columns) {

@@ -18,6 +18,8 @@ const ignore = () => {};
 export function createStore({ storage, claimRevision, clock = () => Date.now() }) {
   // No text in storage equals this one, so nothing is written before storage has been read.
   let current = { ...blankSnapshot(), rootText: undefined };
+  // Whether storage is known to hold its reserve, and no page that the root does not list.
+  let isTidy = false;
   let queue = Promise.resolve();
   const listeners = new Set();
 
@@ -63,9 +65,11 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
   const write = (before, plan) =>
     claimRevision(plan.after.root.revision, async () => {
       if ((await readRoot()) !== before.rootText) return false;
-      await writeCommit(storage, before, plan);
+      const wasTidy = isTidy;
+      isTidy = false;
+      const hasBorrowed = await writeCommit(storage, before, plan);
       if (isUpgraded(plan.after.root)) show(plan.after);
-      await tidy(storage, plan.after);
+      isTidy = await tidy(storage, plan.after, wasTidy && !hasBorrowed ? plan.replaced : null);
       return true;
     });
 
@@ -94,7 +98,7 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
   }
 
   async function settle() {
-    await tidy(storage, current);
+    isTidy = await tidy(storage, current);
     if (isUpgraded(current.root)) return;
     // A repair loses nothing of a whole store, and it can make room as it goes.
     await write(current, planCommit(current, current.state)).catch((error) =>

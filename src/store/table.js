@@ -4,10 +4,10 @@ const compare = (a, b) => Number(a > b) - Number(a < b);
 
 /** An unchanging, sorted set of records. A change gives a new table that shares untouched pages. */
 export class Table {
-  constructor(schema, pages = new Map()) {
+  constructor(schema, pages = new Map(), names = [...pages.keys()].sort()) {
     this.schema = schema;
     this.pages = pages;
-    this.names = [...pages.keys()].sort();
+    this.names = names;
   }
 
   get size() {
@@ -37,8 +37,12 @@ export class Table {
     const { orderBy, pageOf } = this.schema;
     const [first, last] = [pageOf(from), pageOf(to)];
     const isInside = (record) => record[orderBy] >= from && record[orderBy] <= to;
+    // Most questions are about recent days, so the search starts from the newest page.
+    let start = this.names.length;
+    while (this.names[start - 1] >= first) start--;
     return this.names
-      .filter((name) => name >= first && name <= last)
+      .slice(start)
+      .filter((name) => name <= last)
       .map((name) =>
         name === first || name === last
           ? part(this.page(name).filter(isInside))
@@ -106,7 +110,10 @@ export class Table {
       if (records.length) pages.set(name, new Page(this.schema, { records }));
       else pages.delete(name);
     }
-    return new Table(this.schema, pages);
+    const isSameShape = [...touched.keys()].every(
+      (name) => pages.has(name) === this.pages.has(name),
+    );
+    return new Table(this.schema, pages, isSameShape ? this.names : undefined);
   }
 
   add(...records) {

@@ -50,7 +50,8 @@ function checkTable(name, state, changes, find) {
   );
   for (const record of [...written, ...affected]) {
     for (const [, column, target] of links) {
-      demand(!record[column] || find(target, record[column]), `has a ${column} that is gone`);
+      const isGone = record[column] && !find(target, record[column]);
+      if (isGone) throw new Misfit(`has a ${column} that is gone`);
     }
     checkLinks(record, find);
   }

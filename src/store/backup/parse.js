@@ -7,14 +7,19 @@ export const NOT_OURS = 'This file is not a backup from this app.';
 const MOST_VALUES = 4_000_000;
 const CONTAINER_COST = 4;
 
+const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = [...'"\\,{['].map((mark) => mark.charCodeAt(0));
+
 function isTooDense(json) {
-  let [cost, isInText] = [0, false];
+  let cost = 0;
   for (let index = 0; index < json.length && cost <= MOST_VALUES; index++) {
-    const character = json[index];
-    if (character === '"') isInText = !isInText;
-    else if (isInText) index += character === '\\' ? 1 : 0;
-    else if (character === ',') cost++;
-    else if (character === '{' || character === '[') cost += CONTAINER_COST;
+    let code = json.charCodeAt(index);
+    if (code === COMMA) cost++;
+    else if (code === BRACE || code === BRACKET) cost += CONTAINER_COST;
+    else if (code === QUOTE) {
+      while (++index < json.length && (code = json.charCodeAt(index)) !== QUOTE) {
+        if (code === BACKSLASH) index++;
+      }
+    }
   }
   return cost > MOST_VALUES;
 }

@@ -5,11 +5,11 @@ import { FORMAT_VERSION, TABLE_NAMES, TABLES } from '../schema';
 import { buildState, emptyState, isBlank } from '../state';
 import { Table } from '../table';
 import { isIntact, seal } from './checksum';
-import { layOut, ROOT_KEY } from './keys';
+import { keysOf, layOut, ROOT_KEY } from './keys';
 import { decodeRoot, encodeRoot, isUpgraded, pageKeysOf, SPARE } from './root';
 
 /*
- * A snapshot is a state and how it lies in storage: {state, root, rootText, pageKeys}. A changed
+ * A snapshot is a state and how it lies in storage: {state, root, rootText}. A changed
  * page is written under a new key, so writing the root is the one moment at which a commit takes
  * effect.
  */
@@ -18,7 +18,6 @@ export const blankSnapshot = () => ({
   state: emptyState(),
   root: { version: FORMAT_VERSION, revision: 0, tables: {} },
   rootText: null,
-  pageKeys: [],
 });
 
 /** `values` are the [key, value] pairs of the pages, in the order of the root. */
@@ -49,25 +48,26 @@ function upgradedState(rootText, values) {
 export async function readSnapshot(storage, rootText) {
   const root = decodeRoot(rootText);
   if (!root) throw new DamagedData();
-  const pageKeys = pageKeysOf(root);
-  const values = await storage.multiGet(pageKeys);
+  const values = await storage.multiGet(pageKeysOf(root));
   const state = isUpgraded(root) ? currentState(root, values) : upgradedState(rootText, values);
-  return { state, root, rootText, pageKeys };
+  return { state, root, rootText };
 }
 
 export const snapshotOf = (state, root) => ({
   state,
   root,
   rootText: encodeRoot(root),
-  pageKeys: pageKeysOf(root),
 });
 
-/** The snapshot that follows, and the pages to write before its root. */
+/**
+ * The snapshot that follows, and the pages to write before its root. An ordinary commit also lists
+ * the keys that it has `replaced`, which spares a search of all storage for them.
+ */
 export function planCommit(before, state) {
   const revision = before.root.revision + 1;
   const isCurrent = isUpgraded(before.root);
   const tables = isCurrent ? { ...before.root.tables } : {};
-  const writes = [];
+  const [writes, replaced] = [[], []];
 
   function place(table, name, text, facts = []) {
     const { entry, pairs } = layOut(table, name, revision, text);
@@ -78,12 +78,13 @@ export function planCommit(before, state) {
   for (const table of TABLE_NAMES) {
     if (isCurrent && state[table] === before.state[table]) continue;
     const entries = (tables[table] = { ...tables[table] });
-    for (const [name, page] of before.state[table].pages) {
-      if (state[table].pages.get(name) !== page) delete entries[name];
-    }
-    for (const [name, page] of state[table].pages) {
-      entries[name] ??= place(table, name, page.text, page.facts);
-    }
+    const [was, is] = [before.state[table].pages, state[table].pages];
+    was.forEach((page, name) => {
+      if (is.get(name) === page || !entries[name]) return;
+      keysOf(table, name, entries[name], replaced);
+      delete entries[name];
+    });
+    is.forEach((page, name) => (entries[name] ??= place(table, name, page.text, page.facts)));
   }
 
   // Every other record needs its peptide, and only the root has the settings, so both are kept twice.
@@ -98,5 +99,6 @@ export function planCommit(before, state) {
   const isErased = isBlank(state) && !isBlank(before.state);
   const setAside = isErased ? undefined : before.root.setAside;
   const root = { version: FORMAT_VERSION, revision, settings, tables, setAside };
-  return { after: snapshotOf(state, root), writes };
+  const isOrdinary = isCurrent && tables[SPARE] && tables[SPARE] === before.root.tables[SPARE];
+  return { after: snapshotOf(state, root), writes, replaced: isOrdinary ? replaced : null };
 }

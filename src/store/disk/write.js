@@ -2,7 +2,7 @@ import { FailedSave, isStorageFull } from '../errors';
 import { TABLE_NAMES } from '../schema';
 import { isBlank } from '../state';
 import { KEY_PREFIX, parseKey, RESERVE_KEY, ROOT_KEY } from './keys';
-import { isUpgraded } from './root';
+import { isUpgraded, pageKeysOf } from './root';
 
 // A commit needs room for the old pages and the new ones at once, even when it deletes a record.
 // This much is held back, and lent to a commit when storage is full.
@@ -23,18 +23,28 @@ export const ownKeys = async (storage) =>
  * Removes pages that the root no longer lists, or that an interrupted commit left, and refills the
  * reserve.
  */
-export async function tidy(storage, { state, root, pageKeys }) {
+async function sweep(storage, { state, root }) {
+  const keys = await ownKeys(storage);
+  const kept = new Set([...pageKeysOf(root), ...(root.setAside ?? [])]);
+  // A later revision may be another tab's commit in progress.
+  const dead = keys.filter((key) => !kept.has(key) && parseKey(key)?.revision <= root.revision);
+  const [hasReserve, needsReserve] = [keys.includes(RESERVE_KEY), !isBlank(state)];
+  if (hasReserve && !needsReserve) dead.push(RESERVE_KEY);
+  if (dead.length) await storage.multiRemove(dead);
+  if (needsReserve && !hasReserve) await holdBack(storage);
+}
+
+/**
+ * Clears up after a snapshot: only the `replaced` keys, if those are known to be all that is left.
+ * It answers whether that worked. If not, the commit stands, and the next one or start tidies again.
+ */
+export async function tidy(storage, snapshot, replaced) {
   try {
-    const keys = await ownKeys(storage);
-    const kept = new Set([...pageKeys, ...(root.setAside ?? [])]);
-    // A later revision may be another tab's commit in progress.
-    const dead = keys.filter((key) => !kept.has(key) && parseKey(key)?.revision <= root.revision);
-    const [hasReserve, needsReserve] = [keys.includes(RESERVE_KEY), !isBlank(state)];
-    if (hasReserve && !needsReserve) dead.push(RESERVE_KEY);
-    if (dead.length) await storage.multiRemove(dead);
-    if (needsReserve && !hasReserve) await holdBack(storage);
+    if (!replaced) await sweep(storage, snapshot);
+    else if (replaced.length) await storage.multiRemove(replaced);
+    return true;
   } catch {
-    // The commit stands, and the next commit or start tidies again.
+    return false;
   }
 }
 
@@ -85,14 +95,19 @@ async function writeWithReserve(storage, before, plan, growth) {
   });
 }
 
-/** Makes a planned commit take effect, or throws FailedSave with storage as it was. */
+/**
+ * Makes a planned commit take effect, and answers whether it borrowed the reserve. Otherwise it
+ * throws FailedSave, with storage as it was.
+ */
 export async function writeCommit(storage, before, plan) {
+  async function borrow(error) {
+    const growth = growthOf(before, plan);
+    if (!isStorageFull(error) || growth > RESERVE_LENGTH) throw error;
+    await writeWithReserve(storage, before, plan, growth);
+    return true;
+  }
   try {
-    await writeOnce(storage, before, plan).catch((error) => {
-      const growth = growthOf(before, plan);
-      if (!isStorageFull(error) || growth > RESERVE_LENGTH) throw error;
-      return writeWithReserve(storage, before, plan, growth);
-    });
+    return await writeOnce(storage, before, plan).then(() => false, borrow);
   } catch (error) {
     const replacesAll =
       !isUpgraded(before.root) ||

@@ -1,5 +1,5 @@
 import { toNumber } from '@/src/lib/numbers/exact';
-import { checkObject, demand, isExactText, textOfNumber, within } from './kinds';
+import { checkObject, isExactText, Misfit, textOfNumber, within } from './kinds';
 import { isLongAmount, shorten } from './long-amounts';
 
 const same = (value) => value;
@@ -19,11 +19,13 @@ function refine(exactText, number) {
  * also written to the file as text under `exact`.
  */
 export function record(fields) {
-  const entries = Object.entries(fields);
+  const declared = Object.entries(fields).map(([key, field]) => ({ key, field }));
 
   function check(value) {
-    for (const key in checkObject(value)) demand(key in fields, `has an undeclared ${key}`);
-    for (const [key, field] of entries) {
+    for (const key in checkObject(value)) {
+      if (!(key in fields)) throw new Misfit(`has an undeclared ${key}`);
+    }
+    for (const { key, field } of declared) {
       if (value[key] != null || !field.isOptional) within(key, field.check, value[key]);
     }
     return value;
@@ -32,7 +34,7 @@ export function record(fields) {
   function read(source) {
     checkObject(source);
     const result = {};
-    for (const [key, field] of entries) {
+    for (const { key, field } of declared) {
       if (source[key] === undefined && field.isOptional) continue;
       const refined = field.isAmount && source.exact && refine(source.exact[key], source[key]);
       const value = refined
@@ -45,7 +47,7 @@ export function record(fields) {
 
   function write(source, now) {
     const result = {};
-    for (const [key, field] of entries) {
+    for (const { key, field } of declared) {
       const value = source[key];
       result[key] = value == null ? value : field.write(value, now);
       if (field.isAmount && value != null && textOfNumber(result[key]) !== value) {
@@ -99,7 +101,7 @@ export function table({ fields, file, check = same, ...rest }) {
     check: (value) => check(checkFields(value)),
     /** The declared fields of an object, whose gaps take their defaults. */
     pick(source) {
-      const picked = {};
+      const picked = { ...columns };
       for (const key in columns) picked[key] = source[key] ?? columns[key];
       return picked;
     },
