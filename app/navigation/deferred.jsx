@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
@@ -38,7 +39,9 @@ export function deferredScreen(name) {
           action={{ title: 'Try again', onPress: retry }}
         />
       </Screen>
-    ) : null;
+    ) : (
+      <ActivityIndicator aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
+    );
   };
 }
 
