@@ -3,7 +3,6 @@ import { Card } from '@/components/ui/Card';
 import { MAX_DRAWS, MIN_DRAWS } from '@/src/lib/draw/combined';
 import { BLANK_DRAW, solveCombined } from '@/src/lib/calculators/forms/draw';
 import { liquidIn } from '@/src/lib/calculators/stocked-vials';
-import { replaceAt } from '@/src/lib/lists';
 import { CombinedDrawFields } from './components/CombinedDrawFields';
 import { CombinedResult } from './components/CombinedResult';
 import { withDoseIn } from './components/DoseFields';
@@ -29,7 +28,7 @@ export function CombinedCalculator({ forms, vials, mode, onMode }) {
   );
 
   const fixDose = (index, fix) =>
-    replace(replaceAt(draws, index, { ...draws[index], ...withDoseIn(fix)(draws[index]) }));
+    replace(draws.map((draw, at) => (at === index ? { ...draw, ...withDoseIn(fix)(draw) } : draw)));
   const logAll = () =>
     openLog(...answer.combined.pulls.map((plan, index) => ({ plan, ...sources[index] })));
 

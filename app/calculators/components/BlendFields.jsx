@@ -6,13 +6,12 @@ import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { BLANK_PART, partField, withoutLastPart } from '@/src/lib/calculators/forms/reconstitution';
 import { BLEND_PARTS, MAX_NAME_LENGTH } from '@/src/lib/limits';
-import { replaceAt } from '@/src/lib/lists';
 import { Divider } from '@/components/ui/Divider';
 
 export const BlendFields = memo(function BlendFields({ parts, change }) {
   const isLarge = useWindowDimensions().fontScale > 1;
   const changePart = (index, changes) =>
-    change({ parts: replaceAt(parts, index, { ...parts[index], ...changes }) });
+    change({ parts: parts.map((part, at) => (at === index ? { ...part, ...changes } : part)) });
 
   return (
     <>

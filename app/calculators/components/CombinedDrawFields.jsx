@@ -8,7 +8,6 @@ import { BLANK_DRAW, numberedFields, solveOneOfSeveral } from '@/src/lib/calcula
 import { drawFromVial } from '@/src/lib/calculators/forms/from-vial';
 import { holdsLiquid, liquidIn } from '@/src/lib/calculators/stocked-vials';
 import { MAX_DRAWS } from '@/src/lib/draw/combined';
-import { replaceAt } from '@/src/lib/lists';
 import { useSyringe } from '../syringe-context';
 import { BandSwatch } from './BandSwatch';
 import { DoseFields, IuPerMgField } from './DoseFields';
@@ -19,7 +18,8 @@ import { VialChooser } from './VialChooser';
 /** Memoised, so that a key typed into one draw leaves the fields of the others alone. */
 export const CombinedDrawFields = memo(function CombinedDrawFields(props) {
   const { index, form, setDraws, vials, canRemove } = props;
-  const replace = (next) => setDraws((draws) => replaceAt(draws, index, next));
+  const replace = (next) =>
+    setDraws((draws) => draws.map((draw, at) => (at === index ? next : draw)));
   const change = (changes) => replace({ ...form, ...changes });
   const remove = () => setDraws((draws) => draws.filter((_, at) => at !== index));
   const fields = numberedFields(index);

@@ -11,7 +11,6 @@ import {
   shownDose,
   typedDose,
 } from '@/src/lib/calculators/forms/diluent';
-import { replaceAt } from '@/src/lib/lists';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { blank } from '@/src/lib/numbers/read';
 import { DiluentOptions } from './DiluentOptions';
@@ -25,6 +24,8 @@ const GOALS = [
 ];
 
 function OtherDoses({ doses, unit, onChange }) {
+  const changeDose = (index, typed) =>
+    onChange(doses.map((dose, at) => (at === index ? typedDose(typed, unit) : dose)));
   return (
     <>
       {doses.map((entry, index) => (
@@ -33,7 +34,7 @@ function OtherDoses({ doses, unit, onChange }) {
           field={otherDoseField(index)}
           usualUnit={unit}
           value={shownDose(entry, unit)}
-          onChange={(typed) => onChange(replaceAt(doses, index, typedDose(typed, unit)))}
+          onChange={(typed) => changeDose(index, typed)}
           inline
           optional
         />
