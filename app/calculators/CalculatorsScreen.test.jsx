@@ -73,6 +73,13 @@ test('a figure is not questioned while it is still being typed', async () => {
   expect(screen.getByTestId('doubt')).toHaveTextContent(/2 mg\/mL or 2 mcg\/mL/);
 });
 
+test('nor is a unit that is half typed', async () => {
+  for (const text of ['2', '2m']) await type('Dose', text);
+  expect(screen.queryByText(/is not a unit/)).toBeNull();
+  await wait(1000);
+  expect(screen.getByText(/“m” is not a unit/)).toBeOnTheScreen();
+});
+
 test('a liquid’s label and a dose in units are saved and logged', async () => {
   await press('Liquid', 'radio');
   await type('Strength', '10');

@@ -16,8 +16,8 @@ const LEAST_DIGITS = 5;
 const BOX_EDGES = 2 * (space.sm + 1);
 // The margins, the label and the units, which share a screen's width with an inline box.
 const BESIDE_INLINE_BOX = 304;
-// "0." is on its way to "0.5", so its error waits for a pause in the typing.
-const UNFINISHED = /^\s*0?[.,]?0*$/;
+// "0." is on its way to "0.5", and "2 m" to "2 mg", so their errors wait for a pause in the typing.
+const UNFINISHED = /^\s*0?[.,]?0*$|[a-z/]$/i;
 
 // The units are most of a field's cost to render, and a key seldom changes them.
 const StillSegmented = memo(Segmented);
@@ -30,7 +30,7 @@ export function useNumberEntry(props) {
   const { field, value, onChange, optional, error, label = field.label } = props;
   const { reading = readNumber(value, field) } = props;
   const [lastTyped, setLastTyped] = useState(null);
-  const isUnfinished = Boolean(value.text) && UNFINISHED.test(value.text);
+  const isUnfinished = reading.status === 'error' && UNFINISHED.test(value.text);
   const hasPaused = useTypingPause(isUnfinished);
   const chooseUnit = useStableCallback((unit) => onChange(withUnit(value, unit, field)));
 
