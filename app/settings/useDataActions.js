@@ -1,8 +1,9 @@
 import { useAct } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
 import { useToast } from '@/context/toast';
+import { useChooseFile } from '@/hooks/useChooseFile';
 import { signOut } from '@/src/services/community/account';
-import { discardExports, readChosenFile } from '@/src/services/files';
+import { discardExports } from '@/src/services/files';
 import { deleteAllData, restoreBackup } from '@/src/store/actions/all-data';
 import { describeBackup } from '@/src/store/backup/describe';
 import { readBackupFile } from '@/src/store/backup/read';
@@ -10,19 +11,8 @@ import { readBackupFile } from '@/src/store/backup/read';
 export function useDataActions() {
   const act = useAct();
   const toast = useToast();
-  const { confirm, inform } = useDialogs();
-
-  async function chooseBackup() {
-    try {
-      return await readChosenFile(readBackupFile);
-    } catch (error) {
-      inform({
-        title: 'This file cannot be used',
-        message: `${error.message} Nothing was changed.`,
-      });
-      return null;
-    }
-  }
+  const { confirm } = useDialogs();
+  const chooseBackup = useChooseFile(readBackupFile);
 
   async function restoreData() {
     const backup = await chooseBackup();

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useChooseSheet } from '@/components/transfer/useChooseSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useChooseFile } from '@/hooks/useChooseFile';
 import { writeTyped } from '@/src/lib/numbers/write';
-import { MAX_MEGABYTES, MAX_ROWS } from '@/src/lib/transfer/sheet';
+import { MAX_MEGABYTES, MAX_ROWS, readSheetFile } from '@/src/lib/transfer/sheet';
 import { ImportPreview } from './components/ImportPreview';
 
 /** Settings hands it the `sheet` of a file that was chosen there. */
 export function ImportScreen({ navigation, route }) {
-  const chooseSheet = useChooseSheet();
+  const chooseSheet = useChooseFile(readSheetFile);
   const [chosen, setChosen] = useState({ sheet: route.params?.sheet, count: 0 });
 
   async function choose() {

@@ -4,15 +4,16 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useStore } from '@/context/data';
 import { useDialogs } from '@/context/dialogs';
+import { useChooseFile } from '@/hooks/useChooseFile';
 import { dayOf } from '@/src/lib/time/days';
 import { writeCheckInsCsv, writeDosesCsv } from '@/src/lib/transfer/export';
+import { readSheetFile } from '@/src/lib/transfer/sheet';
 import { saveFile } from '@/src/services/files';
-import { useChooseSheet } from './useChooseSheet';
 
 export function SpreadsheetCard() {
   const store = useStore();
   const navigation = useNavigation();
-  const chooseSheet = useChooseSheet();
+  const chooseSheet = useChooseFile(readSheetFile);
   const { inform } = useDialogs();
 
   async function startImport() {

@@ -1,13 +1,12 @@
 import { useDialogs } from '@/context/dialogs';
-import { readSheetFile } from '@/src/lib/transfer/sheet';
 import { readChosenFile } from '@/src/services/files';
 
-/** Gives a function that asks for a CSV file, and answers its sheet, or null having said why not. */
-export function useChooseSheet() {
+/** Gives a function that asks for a file, and answers `read(file)`, or null having said why not. */
+export function useChooseFile(read) {
   const { inform } = useDialogs();
   return async () => {
     try {
-      return await readChosenFile(readSheetFile);
+      return await readChosenFile(read);
     } catch (error) {
       inform({
         title: 'This file cannot be used',
