@@ -1,35 +1,48 @@
-import { SPANS, storedHistory } from '../bench/support/stored-history';
+import { STACKED, TABS } from '../app/navigation/routes';
 import { expect, test } from './support';
-import { routeToDouble } from './support/community';
 import { pressAll } from './support/press-all';
-import { preload, SCREENS, SCREENS_OF_RECORDS, walk } from './support/screens';
+import { aWeekOfUse, ONBOARDING, SCENES } from './support/scenes';
+import { preload, walk } from './support/screens';
 
 // With no type checker, a missing prop shows only when its control is pressed.
-test.describe.configure({ timeout: 600_000 });
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+test.describe.configure({ timeout: 240_000 });
+test.use({ permissions: ['clipboard-read', 'clipboard-write'], actionTimeout: 20_000 });
 
-const MODES = [
-  'Calculator',
-  'What to work out',
-  'How to top up',
-  'What to aim for',
-  'What the vial holds',
-];
+const ROUTES = { ...TABS, ...STACKED };
 
-for (const [name, controls] of Object.entries({ ...SCREENS, ...SCREENS_OF_RECORDS })) {
-  test(`every control of ${name} can be pressed`, async ({ page, context, browserProblems }) => {
-    await routeToDouble(context);
-    const stored = await storedHistory(SPANS['One week']);
+const addressOf = (path) =>
+  new RegExp(`/${path.replace(/\/:\w+\?/, '(/[^/]*)?').replace(/:\w+/, '[^/]+')}(\\?|$)`);
+
+function pressesEveryControl(name, { records = aWeekOfUse, way, reaches = [] }, { path }) {
+  test(`every control can be pressed: ${name}`, async ({ page, browserProblems: problems }) => {
+    const { stored, now } = await records();
+    await page.clock.install({ time: now });
+
     async function open() {
       await preload(page, stored);
-      await walk(page, controls);
+      await walk(page, way);
+      await expect(page).toHaveURL(addressOf(path));
+      await page.getByRole('heading', { level: 1 }).first().waitFor();
     }
-    const pressed = await pressAll(page, {
-      open,
-      problems: browserProblems,
-      modes: MODES,
-      optional: /label/i,
-    });
-    expect(pressed.length).toBeGreaterThan(0);
+
+    const pressed = await pressAll(page, { open, problems });
+    for (const control of [/./, ...reaches]) {
+      expect(pressed).toContainEqual(expect.stringMatching(control));
+    }
   });
+}
+
+test('no route is left out', () => {
+  const covered = Object.keys(SCENES).filter((route) => Object.keys(SCENES[route]).length);
+  expect(covered.sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+for (const [name, scene] of Object.entries(ONBOARDING)) {
+  pressesEveryControl(name, scene, ROUTES.Today);
+}
+
+for (const [route, scenes] of Object.entries(SCENES)) {
+  for (const [name, scene] of Object.entries(scenes)) {
+    pressesEveryControl(name, scene, ROUTES[route]);
+  }
 }

@@ -3,6 +3,7 @@ import { addVial, button, expect, inspect, onboard, test, words } from './suppor
 import { join, routeToDouble } from './support/community';
 import {
   control,
+  headingOf,
   preload,
   SCREENS,
   SCREENS_OF_FIRST_RUN,
@@ -27,6 +28,7 @@ async function tour(page, screens, baseURL) {
   page.on('request', (request) => requested.push(request.url()));
   for (const [name, controls] of Object.entries(screens)) {
     await walk(page, controls);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(headingOf(name));
     await inspect(page, name);
   }
   const isOwn = (url) => url.startsWith(baseURL) || url.startsWith('data:');

@@ -47,16 +47,32 @@ export const SCREENS_OF_RECORDS = {
   'Edit dose': ['History', /250 mcg/],
 };
 
+const OTHER_HEADINGS = {
+  Reconstitution: 'Calculators',
+  'Mixing and draw': 'Calculators',
+  'Top up': 'Calculators',
+  'Check-in': 'Wellness check-in',
+  'Library entry': 'BPC-157',
+  Summary: 'Summary for a clinician',
+  'Duplicate protocol': 'New protocol',
+  'Finished vials': 'Empty or discarded',
+  'What I need': 'What do I need?',
+};
+
+export const headingOf = (screenName) => OTHER_HEADINGS[screenName] ?? screenName;
+
 export const control = (page, name) =>
   ['tab', 'button', 'radio']
     .map((role) => page.getByRole(role, { name, exact: true }))
     .reduce((any, next) => any.or(next))
     .first();
 
-/** Opens the app afresh and presses each control in turn. */
-export async function walk(page, controls) {
+/** Opens the app afresh and takes each step: the name of a control to press, or a function. */
+export async function walk(page, steps) {
   await page.goto('/today');
-  for (const name of controls) await control(page, name).click();
+  for (const step of steps) {
+    await (typeof step === 'function' ? step(page) : control(page, step).click());
+  }
 }
 
 /** Puts [key, value] pairs in the browser's storage, as if the app had saved them. */
