@@ -9,9 +9,9 @@ import { keysOf, layOut, ROOT_KEY } from './keys';
 import { decodeRoot, encodeRoot, isUpgraded, pageKeysOf, SPARE } from './root';
 
 /*
- * A snapshot is a state and how it lies in storage: {state, root, rootText}. A changed
- * page is written under a new key, so writing the root is the one moment at which a commit takes
- * effect.
+ * A snapshot is a state and how it lies in storage: {state, root, rootText}, and the `pageKeys`
+ * if it was read from there. A changed page is written under a new key, so writing the root is the
+ * one moment at which a commit takes effect.
  */
 
 export const blankSnapshot = () => ({
@@ -48,9 +48,10 @@ function upgradedState(rootText, values) {
 export async function readSnapshot(storage, rootText) {
   const root = decodeRoot(rootText);
   if (!root) throw new DamagedData();
-  const values = await storage.multiGet(pageKeysOf(root));
+  const pageKeys = pageKeysOf(root);
+  const values = await storage.multiGet(pageKeys);
   const state = isUpgraded(root) ? currentState(root, values) : upgradedState(rootText, values);
-  return { state, root, rootText };
+  return { state, root, rootText, pageKeys };
 }
 
 export const snapshotOf = (state, root) => ({

@@ -23,9 +23,9 @@ export const ownKeys = async (storage) =>
  * Removes pages that the root no longer lists, or that an interrupted commit left, and refills the
  * reserve.
  */
-async function sweep(storage, { state, root }) {
+async function sweep(storage, { state, root, pageKeys = pageKeysOf(root) }) {
   const keys = await ownKeys(storage);
-  const kept = new Set([...pageKeysOf(root), ...(root.setAside ?? [])]);
+  const kept = new Set([...pageKeys, ...(root.setAside ?? [])]);
   // A later revision may be another tab's commit in progress.
   const dead = keys.filter((key) => !kept.has(key) && parseKey(key)?.revision <= root.revision);
   const [hasReserve, needsReserve] = [keys.includes(RESERVE_KEY), !isBlank(state)];
