@@ -37,7 +37,11 @@ export function todaysAgenda(state, now) {
     reminders,
     siteId: suggestedSite(state, place).id,
   }));
-  const isDue = ({ reminders: [first] }) => first.dueAt - now <= NEAR && !isSnoozed(first, now);
+  // Two cards for one protocol look like one dose shown twice, so the second waits for its time.
+  const followsAnother = ({ protocolId, dueAt }) =>
+    pending.flat().some((other) => other.protocolId === protocolId && other.dueAt < dueAt);
+  const isDue = ({ reminders: [first] }) =>
+    first.dueAt - now <= (followsAnother(first) ? 0 : NEAR) && !isSnoozed(first, now);
   const open = waiting
     .slice(0, pending.length)
     .map((entry) => ({ ...entry, offered: dueInjection(state, entry.reminders, entry, now) }));

@@ -4,7 +4,9 @@ import { SYRINGES } from '@/src/lib/draw/syringes';
 import { snoozeReminder } from '@/src/store/actions/reminders';
 import { pauseProtocol } from '@/src/store/actions/protocols';
 import { rememberSyringe, updateSettings } from '@/src/store/actions/settings';
+import { scheduled } from '@/test/scheduled';
 import { at, dailyUser, newUser, weeklyUser } from '@/test/today-scenes';
+import { todaysAgenda } from './agenda';
 import { describeLastDoses, describeNextDose, describeTaken, writeLevelsOnScale } from './describe';
 import { firstRunStep, reminderTimeFor, simpleSchedules } from './first-run';
 import { sectionsThatFit } from './fold';
@@ -43,6 +45,15 @@ describe('the agenda', () => {
       }),
       { numRuns: 15 },
     ));
+
+  test('a protocol’s next dose stays a row until its time while the one before is open', async () => {
+    const { tracker, goTo } = await scheduled('2027-01-06 07:00', { times: ['08:00', '16:00'] });
+    const dueAt = async (time) => {
+      await goTo(`2027-01-06 ${time}`);
+      return timesOf(todaysAgenda(tracker.state, tracker.clock.now).due);
+    };
+    expect([await dueAt('14:30'), await dueAt('16:00')]).toEqual([['08:00'], ['08:00', '16:00']]);
+  });
 
   test('a snoozed dose is quiet until its reminder, and is missed no sooner or later', async () => {
     const user = await weeklyUser();
