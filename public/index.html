@@ -33,11 +33,25 @@
       #root {
         display: flex;
       }
+      #opening {
+        margin: auto;
+        font:
+          15px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to use Peptide Tracker.</noscript>
-    <div id="root"></div>
+    <!-- These words also load the system's font while the app downloads. -->
+    <div id="root">
+      <p id="opening"><b>Peptide</b> Tracker</p>
+    </div>
     <script>
       // Its first use loads the browser's locale data, which can happen while the app downloads.
       new Intl.DateTimeFormat(undefined, { hour: 'numeric' });

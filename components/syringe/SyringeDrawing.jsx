@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/context/palette';
@@ -13,43 +14,51 @@ const ROD_HEIGHT = 6;
 const pointerAt = (x) => `M${x} ${top - 3}l-6 -10h12z`;
 const overflowArrowAt = (x) => `M${x + 10} ${top - 9}l-10 -6v12z`;
 
-/** A syringe filled to each of `levelsMl` in turn, a band for each. With none it is empty. */
-export function SyringeDrawing({ syringe, levelsMl }) {
+function FilledSyringe({ syringe, levelsMl }) {
   const palette = usePalette();
   const edges = [zeroX, ...levelsMl.map((level) => xOfLevel(level, syringe))];
   const plungerX = edges.at(-1);
   return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} aria-hidden>
+      {levelsMl.map((level, index) => {
+        const [from, to] = edges.slice(index);
+        const isInside = fits(level, syringe);
+        const colour = isInside ? BAND_COLOURS[index] : palette.alarmFill;
+        return (
+          <G key={index} fill={colour}>
+            <Rect x={from} y={top} width={to - from} height={height} opacity={0.5} />
+            <Path d={isInside ? pointerAt(to) : overflowArrowAt(to)} />
+          </G>
+        );
+      })}
+      <Rect
+        x={plungerX}
+        y={AXIS_Y - ROD_HEIGHT / 2}
+        width={CANVAS.width - 4 - plungerX}
+        height={ROD_HEIGHT}
+        fill={palette.neutralFill}
+        opacity={0.45}
+      />
+      <Rect
+        testID="syringe-plunger"
+        x={plungerX}
+        y={top + 1}
+        width={STOPPER_WIDTH}
+        height={height - 2}
+        fill={palette.ink}
+      />
+      <SyringeBody syringe={syringe} />
+    </Svg>
+  );
+}
+
+/** A syringe filled to each of `levelsMl` in turn, a band for each. With none it is empty. */
+export function SyringeDrawing({ syringe, levelsMl }) {
+  // Its first drawing is slow, so the figures show a frame before it. Later ones are never behind.
+  const isDrawn = useDeferredValue(true, false);
+  return (
     <View accessible role="img" aria-label={describeFill(levelsMl, syringe)} style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} aria-hidden>
-        {levelsMl.map((level, index) => {
-          const [from, to] = edges.slice(index);
-          const isInside = fits(level, syringe);
-          const colour = isInside ? BAND_COLOURS[index] : palette.alarmFill;
-          return (
-            <G key={index} fill={colour}>
-              <Rect x={from} y={top} width={to - from} height={height} opacity={0.5} />
-              <Path d={isInside ? pointerAt(to) : overflowArrowAt(to)} />
-            </G>
-          );
-        })}
-        <Rect
-          x={plungerX}
-          y={AXIS_Y - ROD_HEIGHT / 2}
-          width={CANVAS.width - 4 - plungerX}
-          height={ROD_HEIGHT}
-          fill={palette.neutralFill}
-          opacity={0.45}
-        />
-        <Rect
-          testID="syringe-plunger"
-          x={plungerX}
-          y={top + 1}
-          width={STOPPER_WIDTH}
-          height={height - 2}
-          fill={palette.ink}
-        />
-        <SyringeBody syringe={syringe} />
-      </Svg>
+      {isDrawn ? <FilledSyringe syringe={syringe} levelsMl={levelsMl} /> : null}
     </View>
   );
 }
