@@ -17,6 +17,9 @@ module.exports = defineConfig({
   // Playwright empties this folder first, so runs side by side each need their own.
   outputDir: `test-results/${port}`,
   fullyParallel: true,
+  // Long flows take half a minute on two busy cores.
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

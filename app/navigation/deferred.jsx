@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
@@ -40,7 +40,9 @@ export function deferredScreen(name) {
         />
       </Screen>
     ) : (
-      <ActivityIndicator aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
+      <View role="main" style={styles.waiting}>
+        <ActivityIndicator aria-label="Loading" size="large" />
+      </View>
     );
   };
 }
@@ -50,3 +52,5 @@ export function AfterStart() {
   const [loaded] = useLater(AFTER_START_MS);
   return loaded ? <loaded.ReplyListener /> : null;
 }
+
+const styles = StyleSheet.create({ waiting: { flex: 1, justifyContent: 'center' } });
