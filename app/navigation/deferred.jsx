@@ -50,6 +50,7 @@ export function deferredScreen(name) {
 /** Loads the rest of the app once it has started, and then listens for the community's replies. */
 export function AfterStart() {
   const [loaded] = useLater(AFTER_START_MS);
+  useEffect(() => loaded?.warmUp(loaded), [loaded]);
   return loaded ? <loaded.ReplyListener /> : null;
 }
 

@@ -30,3 +30,4 @@ export { SettingsScreen as Settings } from '../settings/SettingsScreen';
 export { EarlierDosesScreen as EarlierDoses } from '../transfer/EarlierDosesScreen';
 export { ImportScreen as Import } from '../transfer/ImportScreen';
 export { SummaryScreen as Summary } from '../transfer/SummaryScreen';
+export { warmUp } from './warm-up';
