@@ -52,7 +52,7 @@ test.describe('a new version', () => {
   const NEW_MARK = '<meta name="new-version" />';
   const newMark = (page) => page.locator('meta[name=new-version]');
 
-  /** Visits a copy of the build, changes that copy, and comes back until the change is offered. */
+  /** Visits a copy of the build, changes that copy, and waits until the change is offered. */
   async function withUpdateOffered(page, task) {
     const folder = test.info().outputPath('site');
     cpSync(BUILD_DIR, folder, { recursive: true });
@@ -64,7 +64,8 @@ test.describe('a new version', () => {
       appendFileSync(path.join(folder, 'index.html'), NEW_MARK);
       await writeOfflineWorker(folder);
       server = await serveBuild(Number(new URL(server.url).port), folder);
-      await page.reload();
+      // The browser makes this check some time after a visit, at a moment of its own choosing.
+      await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
       await expect(toast(page)).toContainText('A new version is ready', { timeout: 20_000 });
       await expect(newMark(page)).toHaveCount(0);
       await task();

@@ -29,6 +29,8 @@ export async function keepOffline(onUpdate) {
       if (worker.state === 'installed' && registration.active) onUpdate(() => takeOver(worker));
     });
   }
+  // The browser's own check can finish between the start and now.
+  if (registration.waiting && registration.active) onUpdate(() => takeOver(registration.waiting));
   watch(registration.installing);
   registration.addEventListener('updatefound', () => watch(registration.installing));
 }
