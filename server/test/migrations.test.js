@@ -34,9 +34,13 @@ test('a database of migration 001, with rows in every table, keeps them all', as
   const { db, open } = await firstVersion(t);
   assert.deepEqual(await allRows(db), tables);
   const rows = await allRows(await open());
-  const { reports, ...unchanged } = tables;
+  const { reports, pushes, ...unchanged } = tables;
   for (const name of Object.keys(unchanged)) assert.deepEqual(rows[name], tables[name], name);
   assert.deepEqual(rows.reports.map(withoutId), reports.map(withoutId));
+  assert.deepEqual(
+    rows.pushes,
+    pushes.map((push) => ({ ...push, relayedAt: null })),
+  );
 });
 
 test('reports of migration 002 count once each, and then outlive their reporter', async (t) => {

@@ -76,7 +76,7 @@ test('two processes on one PostgreSQL send each push once', ON_POSTGRES, async (
     ),
   );
   const db = await open();
-  await eventually(async () => (await rowsOf(db, 'pushes')).length === 0);
+  await eventually(async () => (await rowsOf(db, 'pushes')).every(({ relayedAt }) => relayedAt));
   await Promise.all(servers.map(({ stop }) => stop()));
   const ids = relay.delivered.map((push) => push.notif_id);
   assert.deepEqual([ids.length, new Set(ids).size], [300, 300]);

@@ -48,6 +48,21 @@ test('a relayed push cannot be collected, during the send or after it', async (t
   assert.equal(relay.delivered.length, 1);
 });
 
+test('a relayed push is sent once, and is listed as relayed until it is confirmed', async (t) => {
+  const { relay, send, author } = await waiting(t, 'ios', 'local');
+  await send();
+  const [relayed, local] = [await author.listPushes('ios'), await author.listPushes('local')];
+  assert.deepEqual(
+    [...relayed, ...local].map(({ relayedAt }) => relayedAt),
+    [new Date().toISOString(), null],
+  );
+  t.mock.timers.tick(DAY_MS);
+  await send();
+  assert.deepEqual([relay.delivered.length, await author.listPushes('ios')], [1, relayed]);
+  await author.confirm(relayed);
+  assert.deepEqual(await author.listPushes('ios'), []);
+});
+
 test('a collected push is not relayed', async (t) => {
   const { relay, send, author } = await waiting(t, 'ios');
   assert.equal((await author.collect('ios')).length, 1);

@@ -2,10 +2,16 @@ import { Kysely, Migrator } from 'kysely';
 import * as community from './migrations/001-community.js';
 import * as limits from './migrations/002-limits.js';
 import * as reports from './migrations/003-reports.js';
+import * as relayed from './migrations/004-relayed.js';
 import { connectPostgres } from './postgres.js';
 import { connectSqlite } from './sqlite.js';
 
-const MIGRATIONS = { '001-community': community, '002-limits': limits, '003-reports': reports };
+const MIGRATIONS = {
+  '001-community': community,
+  '002-limits': limits,
+  '003-reports': reports,
+  '004-relayed': relayed,
+};
 
 async function migrate(db, binaryType, name) {
   const migrations = Object.fromEntries(

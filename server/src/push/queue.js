@@ -41,13 +41,14 @@ const waitFor = (db, userId, deviceId) => (where) =>
     where('leasedUntil', '<=', timestamp()),
   ]);
 
-/** Hands out the oldest pushes. Deleting as it reads gives each out once. */
+/** Hands out the oldest pushes that the relay has not sent. Deleting as it reads gives each out once. */
 export async function collectPushes(db, userId, deviceId) {
   const isWaiting = waitFor(db, userId, deviceId);
   const batch = db
     .selectFrom('pushes')
     .select('id')
     .where(isWaiting)
+    .where('relayedAt', 'is', null)
     .orderBy('createdAt')
     .limit(BATCH_SIZE);
   const pushes = await db
@@ -70,7 +71,7 @@ export async function listPushes(db, userId, deviceId) {
     .execute();
   const pushes = await db
     .selectFrom('pushes')
-    .select(PUSH_COLUMNS)
+    .select([...PUSH_COLUMNS, 'relayedAt'])
     .where(isWaiting)
     .where('dueAt', 'is', null)
     .orderBy('createdAt', 'desc')
@@ -113,12 +114,19 @@ export function leaseDuePushes(db) {
     .execute();
 }
 
+const endLease = (db, id, fields) =>
+  db
+    .updateTable('pushes')
+    .set({ ...fields, leasedUntil: timestamp() })
+    .where('id', '=', id)
+    .execute();
+
+/** It stays listed, since a notification can be swiped away and the phone may not allow one at all. */
+export const markRelayed = (db, { id }) =>
+  endLease(db, id, { dueAt: null, relayedAt: timestamp() });
+
 /** After the last attempt the push stays for the app to collect. */
 export function retryLater(db, { id, attempts }) {
   const dueAt = attempts < MAX_ATTEMPTS ? timestamp(FIRST_RETRY_MS * 2 ** (attempts - 1)) : null;
-  return db
-    .updateTable('pushes')
-    .set({ dueAt, leasedUntil: timestamp() })
-    .where('id', '=', id)
-    .execute();
+  return endLease(db, id, { dueAt });
 }

@@ -1,5 +1,5 @@
 import { deleteById } from '../db/rows.js';
-import { leaseDuePushes, retryLater } from './queue.js';
+import { leaseDuePushes, markRelayed, retryLater } from './queue.js';
 
 const DEAD_TOKEN = /Requested entity was not found|NotRegistered|Unregistered/;
 const TIMEOUT_MS = 20_000;
@@ -37,7 +37,7 @@ async function deliver(db, pushes, platform, config) {
     (error) => new Map(pushes.map(({ id }) => [id, error.cause?.message || error.message])),
   );
   for (const push of pushes) {
-    if (!failures.has(push.id)) await deleteById(db, 'pushes', push.id);
+    if (!failures.has(push.id)) await markRelayed(db, push);
     else if (DEAD_TOKEN.test(failures.get(push.id))) await deleteById(db, 'devices', push.deviceId);
     else await retryLater(db, push);
   }
