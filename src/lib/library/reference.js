@@ -7,28 +7,34 @@ const byName = (items) => [...items].sort((a, b) => a.name.localeCompare(b.name)
 
 const NAMES = ['name', 'aliases'];
 
-/** A section's matches in three grades: by name, by what is said of them, and by a name misspelt. */
-function gradedMatches(unsorted, textKey, query) {
-  const items = byName(unsorted);
-  return [
-    searchAsSpelt(items, query, NAMES),
-    items.filter((item) => mentions(item[textKey], query)),
-    search(items, query, NAMES),
-  ];
-}
+const SECTIONS = [
+  { section: 'Peptides', items: byName(LIBRARY), textKey: 'summary' },
+  { section: 'Glossary', items: byName(glossary), textKey: 'definition' },
+];
+
+const asSpelt = (query) => [
+  ({ items }) => searchAsSpelt(items, query, NAMES),
+  ({ items, textKey }) => items.filter((item) => mentions(item[textKey], query)),
+];
+
+/** The ways to read a query, likeliest first. Each has its ways to match a section, best first. */
+const readingsOf = (query) => [
+  asSpelt(query),
+  asSpelt(query.trim().replace(/(\w{2})s$/i, '$1')),
+  [({ items }) => search(items, query, NAMES)],
+];
+
+const findsAny = (match) => SECTIONS.some((section) => match(section).length);
 
 /** Answers each section's matches, best first, and the sections that hold the best of all. */
 export function searchLibrary(query) {
-  const graded = Object.entries({
-    Peptides: gradedMatches(LIBRARY, 'summary', query),
-    Glossary: gradedMatches(glossary, 'definition', query),
-  });
-  const bestGrade = [0, 1, 2].find((grade) => graded.some(([, grades]) => grades[grade].length));
-  // A typo is assumed only where nothing matches as it is spelt.
-  const listed = (grades) => [...new Set(grades.slice(0, bestGrade === 2 ? 3 : 2).flat())];
+  // A plural or a typo is assumed only where nothing matches as it is spelt.
+  const matchers = readingsOf(query).find((reading) => reading.some(findsAny)) ?? [];
+  const bestMatcher = matchers.find(findsAny);
+  const listed = (section) => [...new Set(matchers.flatMap((match) => match(section)))];
   return {
-    found: Object.fromEntries(graded.map(([section, grades]) => [section, listed(grades)])),
-    best: graded.filter(([, grades]) => grades[bestGrade]?.length).map(([section]) => section),
+    found: Object.fromEntries(SECTIONS.map((each) => [each.section, listed(each)])),
+    best: SECTIONS.filter((each) => bestMatcher?.(each).length).map(({ section }) => section),
   };
 }
 

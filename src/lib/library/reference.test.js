@@ -28,12 +28,19 @@ test.each([
   ['ss31', 'Peptides', 'Elamipretide'],
   ['mL', 'Glossary', 'Concentration'],
   ['Blend', 'Glossary', 'Blend'],
+  ['blends', 'Glossary', 'Blend'],
+  ['Agonists ', 'Glossary', 'Agonist'],
   ['bpc 157', 'Peptides', 'BPC-157'],
   ['half life', 'Glossary', 'Half-life'],
   ['tirzepetide', 'Peptides', 'Tirzepatide'],
 ])('“%s” leads to %s, with %s first', (query, section, name) => {
   const { found, best } = searchLibrary(query);
   expect([best, found[section][0].name]).toEqual([[section], name]);
+});
+
+test('a plural finds what its singular does', () => {
+  expect(findTerms('vials')).toEqual(findTerms('vial'));
+  expect(findTerms('vials')).not.toEqual([]);
 });
 
 test('a term also finds the peptides that it describes, and no look-alike', () => {
