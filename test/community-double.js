@@ -13,7 +13,8 @@ function pageOf(items, query) {
 
 /**
  * The backend's routes, in memory. `mode` is 'up', 'down', 'slow' (no answer ever comes),
- * 'deaf' (a post is saved, but its answer is lost), 'expired' (401) or 'broken' (500).
+ * 'deaf' (a post is saved, but its answer is lost), 'expired' (401), 'broken' (500) or 'portal'
+ * (the network answers with a page of its own).
  * `beforeAnswer(route)` can hold a call back, and `heldTokens` are devices of other members.
  */
 export function communityDouble() {
@@ -89,6 +90,7 @@ export function communityDouble() {
     double.calls.push({ route, body });
     if (double.mode === 'slow') return new Promise(() => {});
     if (double.mode === 'down') return null;
+    if (double.mode === 'portal') return { status: 200, body: '<h1>Guest Wi-Fi</h1>' };
     if (double.mode === 'broken')
       return refuse(500, 'server_error', 'The community server had an error. Try again.');
     await double.beforeAnswer(route);

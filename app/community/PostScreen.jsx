@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -20,7 +20,7 @@ const renderComment = ({ item }) => (
   </Card>
 );
 
-const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
+export const PostScreen = membersOnly(function Post({ route, navigation, user }) {
   const { postId } = route.params;
   const thread = useThread(postId);
   const { data: post, error } = thread;
@@ -50,7 +50,7 @@ const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
     <ListScreen
       title="Post"
       list={{ data: post?.comments, renderItem: renderComment, ...listProps }}
-      footer={post && <CommentForm postId={postId} unsent={unsentBy(user.id)} onSent={reveal} />}
+      footer={post && <CommentForm postId={postId} authorId={user.id} onSent={reveal} />}
     >
       <FirstPageStatus query={thread} />
       {post ? (
@@ -65,11 +65,3 @@ const Post = membersOnly(function Post({ route, navigation, user, unsentBy }) {
     </ListScreen>
   );
 });
-
-/** An unsent comment is held here, above Sign in, which takes the post's place when a session ends. */
-export function PostScreen(props) {
-  const unsent = useRef({});
-  const { postId } = props.route.params;
-  const unsentBy = (authorId) => (unsent.current[`${authorId} ${postId}`] ??= {});
-  return <Post {...props} unsentBy={unsentBy} />;
-}

@@ -14,18 +14,20 @@ import { refreshPosts, useReplies } from './queries';
 
 const ASK_EVERY_MS = 10_000;
 
-/** Announces each waiting reply once while the app runs. */
+/** Announces each waiting reply once while the app runs, unless the system has shown it. */
 function Announcer() {
   const replies = useReplies({ refetchInterval: ASK_EVERY_MS, refetchIntervalInBackground: true });
-  const announced = useRef(new Set());
+  const knownIds = useRef(new Set());
   const navigation = useNavigation();
   const toast = useToast();
 
   useEffect(() => {
-    const news = replies.filter(({ id }) => !announced.current.has(id));
-    if (news.length === 0) return;
-    news.forEach(({ id }) => announced.current.add(id));
+    const arrivals = replies.filter(({ id }) => !knownIds.current.has(id));
+    if (arrivals.length === 0) return;
+    arrivals.forEach(({ id }) => knownIds.current.add(id));
     refreshPosts();
+    const news = arrivals.filter(({ wasShown }) => !wasShown);
+    if (news.length === 0) return;
     if (AppState.currentState === 'background') {
       news.forEach(({ postId, ...alert }) => showAlert({ ...alert, data: { postId } }));
       return;

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -9,32 +8,44 @@ import { FIELD_LABEL_HEIGHT } from '@/constants/tokens';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { commentSchema } from '@/src/lib/community/forms';
 import { createComment } from '@/src/services/community/api';
+import { didSessionExpire } from '@/src/services/community/session';
+import { newUuid } from '@/src/services/uuid';
 import { refreshPosts } from '../queries';
 
-/** `unsent` holds the words and the last unanswered try, so that both outlast a new sign-in. */
-export function CommentForm({ postId, unsent, onSent }) {
+// Sign in takes the form's place when a session expires. What the form held waits here meanwhile.
+const interrupted = new Map();
+
+export function CommentForm({ postId, authorId, onSent }) {
   const [schema] = useState(commentSchema);
   const { form } = useScreenForm({ schema, defaultValues: { text: '' } });
+  const unanswered = useRef(null);
 
   useEffect(() => {
-    if (unsent.text) form.setValue('text', unsent.text, { shouldDirty: true });
-  }, [form, unsent]);
+    const key = `${authorId} ${postId}`;
+    const held = interrupted.get(key);
+    interrupted.delete(key);
+    if (held) {
+      form.setValue('text', held.text, { shouldDirty: true });
+      unanswered.current = held.unanswered;
+    }
+    return () => {
+      if (!didSessionExpire()) return;
+      interrupted.set(key, { text: form.getValues('text'), unanswered: unanswered.current });
+    };
+  }, [form, authorId, postId]);
 
   async function send({ text }) {
     // The same words keep the same id, so that a retry never comments twice.
-    if (unsent.tried?.text !== text) unsent.tried = { id: randomUUID(), text };
-    const comment = unsent.tried;
+    if (unanswered.current?.text !== text) unanswered.current = { id: newUuid(), text };
+    const comment = unanswered.current;
     try {
       await createComment(postId, comment);
     } catch ({ message }) {
       form.setError('text', { message });
       return;
     }
-    unsent.tried = null;
-    if (form.getValues('text').trim() === text) {
-      unsent.text = '';
-      form.reset();
-    }
+    unanswered.current = null;
+    if (form.getValues('text').trim() === text) form.reset();
     onSent(comment.id);
     refreshPosts();
   }
@@ -48,7 +59,6 @@ export function CommentForm({ postId, unsent, onSent }) {
           name="text"
           label="Comment"
           returnKeyType="send"
-          onChange={(text) => (unsent.text = text)}
           onSubmitEditing={form.handleSubmit(send)}
         />
       </Column>

@@ -24,7 +24,10 @@ export async function request(method, url, data, { headers, token = getSession()
     // Loaded on use, which spares those who never sign in. Failing to load is being offline.
     const { default: axios } = await import('axios');
     const call = { ...BACKEND, method, url, data, headers: { ...headers, ...bearer(token) } };
-    return (await axios.request(call)).data;
+    const answer = (await axios.request(call)).data;
+    // A network's own sign-in page answers every address, and would pass for success.
+    if (typeof answer !== 'object') throw new Error('The backend was not reached.');
+    return answer;
   } catch ({ response }) {
     const status = response?.status;
     // A late refusal of an old token must not end a newer session.

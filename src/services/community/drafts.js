@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { storage } from '../storage';
+import { newUuid } from '../uuid';
 import { createPost, uploadPhoto } from './api';
 import { dropPhoto, photoPart } from './photo-file';
 
@@ -11,7 +11,7 @@ const sends = new Map();
 const readDraft = async () => JSON.parse(await storage.getItem(KEY));
 
 /** The id is made once, so that a retry never posts twice. */
-const newDraft = (authorId) => ({ id: randomUUID(), authorId, text: '', photo: null });
+const newDraft = (authorId) => ({ id: newUuid(), authorId, text: '', photo: null });
 
 export const isBlank = ({ text, photo }) => !text && !photo;
 

@@ -1,6 +1,6 @@
 import { AuthRequest } from 'expo-auth-session';
-import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { newUuid } from '../uuid';
 
 const GOOGLE = { authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth' };
 
@@ -20,7 +20,7 @@ export async function googleIdToken(clientId) {
     scopes: ['openid', 'profile'],
     prompt: 'select_account',
     usePKCE: false,
-    extraParams: { nonce: randomUUID() },
+    extraParams: { nonce: newUuid() },
   });
   const { params, error } = await request.promptAsync(GOOGLE);
   if (error && error.code !== 'access_denied') throw error;
