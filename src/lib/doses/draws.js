@@ -1,33 +1,13 @@
 import { withdrawal } from '../draw/amounts';
-import { deadSpaceOf, planCombined, withSharedDeadSpace } from '../draw/combined';
+import { planCombined, withSharedDeadSpace } from '../draw/combined';
+import { amountsThatFinish } from '../draw/finishing';
 import { planDraw } from '../draw/plan';
 import { splitByVial } from '../history/injections';
-import { exact, exactOrNull, sum, ZERO } from '../numbers/exact';
+import { exact, exactOrNull, ZERO } from '../numbers/exact';
 
-const volumeOf = (dose, mix) => withdrawal(dose, mix)?.volumeMl ?? ZERO;
 const withAmount = (dose, amount) => ({ ...dose, amount, derived: true });
 
 const doseOf = ({ draft: { amount, unit, part, derived } }) => ({ amount, unit, part, derived });
-
-/**
- * How much of a dose is still in a vial, in the dose's unit, once the vial has borne its share of
- * the dead space. `othersMl` is what other doses add to the syringe. Between vials of two strengths
- * the split moves the volume that sets the share, so that volume is taken without dead space.
- */
-function amountThatFinishes(dose, mix, nextMix, { deadSpaceMl, othersMl }) {
-  const whole = withdrawal(dose, mix);
-  if (!whole || !withdrawal(dose, nextMix)) return null;
-  const amount = exact(dose.amount);
-  const held = amount.mul(mix.left).div(whole.amount);
-  if (!whole.volumeMl) return held;
-  const first = held.lt(amount) ? held : amount;
-  const syringeMl = sum([
-    othersMl,
-    volumeOf(withAmount(dose, first), mix),
-    volumeOf(withAmount(dose, amount.sub(first)), nextMix),
-  ]);
-  return first.gt(0) ? held.mul(syringeMl).div(syringeMl.add(deadSpaceMl)) : null;
-}
 
 /** A saved dose from two vials keeps what the first gave. If it emptied that vial, it still does. */
 function amountFirstDrawn(dose, { edited, vial, mix }) {
@@ -39,23 +19,20 @@ function amountFirstDrawn(dose, { edited, vial, mix }) {
   return exact(dose.amount).mul(given).div(whole);
 }
 
-function drawsOfDose(context, syringe) {
-  const { draft, vial, mix, second } = context;
+/** A dose's draws, where the first vial gives this much of it. One that `empties` takes all it has. */
+function drawsOfDose(context, first, empties) {
+  const { vial, mix, second } = context;
   const dose = doseOf(context);
-  const single = [{ dose, mix, vialId: vial?.id ?? null }];
-  if (!vial || !second) return single;
-
-  const rest = exactOrNull(draft.secondAmount);
-  const stated = rest ? exact(dose.amount).sub(rest) : amountFirstDrawn(dose, context);
-  const first = stated ?? amountThatFinishes(dose, mix, second.mix, syringe);
-  if (!first?.gt(0) || first.gte(exact(dose.amount))) return single;
+  if (!first?.gt(0) || first.gte(exact(dose.amount))) {
+    return [{ dose, mix, vialId: vial?.id ?? null }];
+  }
   return [
     {
       dose: withAmount(dose, first),
       // What is left sets this draw, so it can never be too much for the vial.
-      mix: stated ? mix : { ...mix, left: mix.total },
+      mix: empties ? { ...mix, left: mix.total } : mix,
       vialId: vial.id,
-      empties: stated ? null : mix.left,
+      empties: empties ? mix.left : null,
     },
     {
       dose: withAmount(dose, exact(dose.amount).sub(first)),
@@ -65,22 +42,44 @@ function drawsOfDose(context, syringe) {
   ];
 }
 
+/** A dose's draws, or null where what is left in its first vial has to settle them. */
+function settledDraws(context) {
+  if (!context.vial || !context.second) return drawsOfDose(context);
+  const dose = doseOf(context);
+  const rest = exactOrNull(context.draft.secondAmount);
+  const stated = rest ? exact(dose.amount).sub(rest) : amountFirstDrawn(dose, context);
+  const canSplit = withdrawal(dose, context.mix) && withdrawal(dose, context.second.mix);
+  return stated || !canSplit ? drawsOfDose(context, stated) : null;
+}
+
 /**
  * For each dose in one syringe, its draws as {dose, mix, vialId}: none while it has no amount, and
- * two where it has a `second` vial and the first cannot give it all. A draw that `empties` its vial
- * takes all that is left.
+ * two where it has a `second` vial and the first cannot give it all.
  */
 export function drawsFor(doses) {
-  const filled = doses.filter(({ draft }) => draft.amount);
-  const deadSpaceMl = deadSpaceOf(
-    filled.flatMap(({ mix, second }) => (second ? [mix, second.mix] : [mix])),
-  );
-  return doses.map((dose) => {
-    if (!filled.includes(dose)) return [];
-    const others = filled.filter((other) => other !== dose);
-    const othersMl = sum(others.map((other) => volumeOf(doseOf(other), other.mix)));
-    return drawsOfDose(dose, { deadSpaceMl, othersMl });
-  });
+  const settled = doses.map((dose) => (dose.draft.amount ? settledDraws(dose) : []));
+  const open = doses.filter((_, index) => !settled[index]);
+  if (!open.length) return settled;
+  const beside = settled.filter(Boolean).flat();
+  const finishing = open.map((each) => ({
+    dose: doseOf(each),
+    mix: each.mix,
+    nextMix: each.second.mix,
+  }));
+  const firsts = amountsThatFinish(finishing, beside);
+  return doses.map((dose, index) => settled[index] ?? drawsOfDose(dose, firsts.shift(), true));
+}
+
+/**
+ * What a draw takes from its vial. One that empties it takes all that is left, and whatever that
+ * differs from its share of the dead space falls to the dose's next draw: none is lost or made up.
+ */
+function costOf(draws, plans, index) {
+  const [{ cost, mix }, earlier] = [plans[index], plans[index - 1]];
+  const emptied = draws[index - 1]?.empties;
+  if (!emptied || !earlier.volumeMl) return draws[index].empties ?? cost;
+  const owedMl = earlier.cost.sub(emptied).div(earlier.mix.concentration);
+  return cost.add(owedMl.mul(mix.concentration ?? ZERO));
 }
 
 /**
@@ -93,7 +92,7 @@ export function planDraws(draws, syringe) {
     ? combined.pulls
     : withSharedDeadSpace(draws).map((draw) => planDraw({ ...draw, syringe }));
   return {
-    plans: plans.map((plan, index) => plan && { ...plan, cost: draws[index].empties ?? plan.cost }),
+    plans: plans.map((plan, index) => plan && { ...plan, cost: costOf(draws, plans, index) }),
     levelsMl: plans.every((plan) => plan?.volumeMl) ? plans.map((plan) => plan.endMl) : [],
     warnings: combined ? combined.allWarnings : plans.flatMap((plan) => plan?.warnings ?? []),
   };

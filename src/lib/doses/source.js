@@ -1,9 +1,12 @@
 import { crossesIu, stockUnit, withdrawal } from '../draw/amounts';
 import { injectionOf, splitByVial, totalVolumeOf } from '../history/injections';
-import { exact, exactOrNull, sum, ZERO } from '../numbers/exact';
+import { exact, exactOrNull, roundToSignificant, sum, ZERO } from '../numbers/exact';
 import { dayOf } from '../time/days';
 import { wasStartedAfter } from '../vials/default-vial';
 import { mixForDose } from '../vials/mix';
+
+// The split of a dose between two vials can be rounded, which shows only far beyond these digits.
+const DEAD_SPACE_DIGITS = 6;
 
 // With no vial, a dose can still come with the `figures` of a calculator.
 const looseMix = (peptide, { unit, figures }, drawn) => ({
@@ -29,11 +32,14 @@ function asDrawn(state, mix, log, drawn) {
   const lostShare = exact(drawn.deducted ?? amount)
     .div(amount)
     .sub(1);
+  const deadSpaceMl = lostShare.mul(syringeMl);
   return {
     ...mix,
     iuPerMg: then.iuPerMg ?? mix.iuPerMg,
     concentration: amount.div(exact(drawn.volumeMl)),
-    deadSpaceMl: lostShare.mul(syringeMl),
+    deadSpaceMl: log.secondAmount
+      ? roundToSignificant(deadSpaceMl, DEAD_SPACE_DIGITS)
+      : deadSpaceMl,
   };
 }
 

@@ -32,6 +32,16 @@ export function roundToSignificant(value, digits) {
   return size.round(places).mul(value.s);
 }
 
+/** A square `root`, and whether it `isExact`. One that no fraction equals is good to 30 places. */
+export function squareRoot({ n, d }) {
+  const scale = 10n ** 30n;
+  const square = n * d * scale * scale;
+  // Newton's method, from above.
+  let whole = 1n << BigInt(Math.ceil(square.toString(2).length / 2));
+  while (whole * whole > square) whole = (whole + square / whole) / 2n;
+  return { root: new Fraction(whole, d * scale), isExact: whole * whole === square };
+}
+
 /**
  * The text that records hold for an amount; null stays null. It is exact up to MAX_EXACT_LENGTH
  * characters. Past that it is rounded, or alternating doses and top-ups would double its length

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { exact, MAX_EXACT_LENGTH, toExactText } from './exact';
+import { exact, MAX_EXACT_LENGTH, squareRoot, toExactText } from './exact';
 
 test.each(['0.25', '7/3', '-0.125', '0.0000000000000000000000000000001'])(
   '%s is saved as it is',
@@ -19,4 +19,19 @@ test('a long fraction is saved to 15 significant digits, and then stays as it is
       expect(toExactText(text)).toBe(text);
     }),
   );
+});
+
+test('a square root is exact where a fraction can be, and otherwise good to 30 places', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.integer({ min: 1 }), (top, bottom) => {
+      const value = exact(top).div(bottom);
+      expect(squareRoot(value.mul(value))).toEqual({ root: value, isExact: true });
+      const { root } = squareRoot(value);
+      expect([root, root.add(exact('1e-30'))].map((each) => each.mul(each).gt(value))).toEqual([
+        false,
+        true,
+      ]);
+    }),
+  );
+  expect(squareRoot(exact(2)).isExact).toBe(false);
 });
