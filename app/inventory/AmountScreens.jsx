@@ -1,6 +1,6 @@
+import { VolumeField } from '@/components/draw/VolumeField';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
-import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
 import { Summary } from '@/components/ui/Summary';
 import { useAct, useData } from '@/context/data';
@@ -45,10 +45,11 @@ function AmountForm({ title, vial, task }) {
       <Card>
         <VialHeading vial={vial} detail={describeVial(vial)} />
         <FormField
-          as={NumberField}
+          as={VolumeField}
           form={form}
           name={name}
           field={field}
+          syringe={source.syringe}
           reading={reading}
           units={unitsFor(vial, source.syringe)}
           hint={task.hint}

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { Button } from '@/components/ui/Button';
-import { NumberField } from '@/components/ui/NumberField';
 import { readDose, typedFor, unitsQuestion } from '@/src/lib/draw/dose-entry';
 import { inBothUnits, writeGivenDose } from '@/src/lib/draw/wording';
 import { FIELDS } from '@/src/lib/numbers/fields';
 import { withUnit } from '@/src/lib/numbers/read';
+import { VolumeField } from './VolumeField';
 
 const describeSaving = (dose) =>
   `Saved as ${writeGivenDose(dose)}, whatever a later vial’s strength.`;
@@ -23,20 +23,19 @@ export function DoseField({
   const reading = readDose(value, { mix, syringe }, field);
   const { dose } = reading;
   const question = unitsQuestion({ dose, mix, syringe });
-  const change = (entry) => onChange(typedFor(entry, syringe));
+  const takeAsUnits = () => onChange(typedFor(withUnit(value, 'units', field), syringe));
   return (
     <>
-      <NumberField
+      <VolumeField
         field={field}
+        syringe={syringe}
         value={value}
         reading={reading}
-        onChange={change}
+        onChange={onChange}
         hint={isSaved && dose?.derived ? describeSaving(dose) : inBothUnits(reading)}
         {...props}
       />
-      {question ? (
-        <Button title={question.title} onPress={() => change(withUnit(value, 'units', field))} />
-      ) : null}
+      {question ? <Button title={question.title} onPress={takeAsUnits} /> : null}
     </>
   );
 }

@@ -8,7 +8,8 @@ import { IU_IS_NOT_UNITS, writeGivenDose } from './wording';
 
 /*
  * An entry in syringe units also holds the `scale` that it was typed for, such as 'U-100'. The same
- * digits are another volume on another scale, so they are never read on one without asking.
+ * digits are another volume on another scale, so they are read on that one alone. Units that were
+ * typed with no scale in view are read on none, until the user says which.
  */
 
 export const isVolume = (unit) => unit === 'units' || unit === 'mL';
@@ -24,19 +25,19 @@ const drawEntry = (volumeMl, syringe) =>
 const unread = (reading, status, message) => ({ ...reading, status, message, value: null });
 
 function askWhichScale(reading, typedOn, syringe) {
-  const volumeMl = volumeOf(reading, typedOn);
   const typed = writeTyped(reading.value, 'units');
-  const sameDigits = syringe.scale && volumeOf(reading, syringe);
-  const offer = (ml, label) => ({ label, entry: drawEntry(ml, syringe) });
+  const offer = (on, write) => {
+    const volumeMl = volumeOf(reading, on);
+    return { label: write(volumeMl, syringe), entry: drawEntry(volumeMl, syringe) };
+  };
+  const message = typedOn
+    ? `You typed ${typed} for ${nameScale(typedOn)}, and this is ${nameScale(syringe)}. Which do you mean?`
+    : `You typed ${typed} with no scale chosen, and units differ between syringes. Do you mean units on ${nameScale(syringe)}?`;
   return {
-    ...unread(
-      reading,
-      'ambiguous',
-      `You typed ${typed} for ${nameScale(typedOn)}, and this is ${nameScale(syringe)}. Which do you mean?`,
-    ),
+    ...unread(reading, 'ambiguous', message),
     offers: [
-      offer(volumeMl, `The same volume: ${writeDraw(volumeMl, syringe)}`),
-      sameDigits && offer(sameDigits, writeDrawInFull(sameDigits, syringe)),
+      typedOn && offer(typedOn, (...draw) => `The same volume: ${writeDraw(...draw)}`),
+      syringe.scale && offer(syringe, writeDrawInFull),
     ].filter(Boolean),
   };
 }
@@ -48,15 +49,13 @@ function askWhichScale(reading, typedOn, syringe) {
 export function readVolume(entry, field, syringe) {
   const reading = readNumber(entry, field);
   if (!reading.value || !isVolume(reading.unit)) return reading;
-  if (reading.unit === 'units') {
-    const typedOn = SYRINGES.find(({ scale }) => scale && scale === entry.scale);
-    if (typedOn && typedOn.scale !== syringe.scale) return askWhichScale(reading, typedOn, syringe);
-    if (!syringe.scale) {
-      const message = `The ${syringe.name} syringe has no units. Use mL, or choose a syringe that has them.`;
-      return unread(reading, 'error', message);
-    }
+  const typedOn = SYRINGES.find(({ scale }) => scale && scale === entry.scale);
+  if (reading.unit === 'mL' || (typedOn && typedOn.scale === syringe.scale)) {
+    return { ...reading, volumeMl: volumeOf(reading, syringe) };
   }
-  return { ...reading, volumeMl: volumeOf(reading, syringe) };
+  if (typedOn || syringe.scale) return askWhichScale(reading, typedOn, syringe);
+  const message = `The ${syringe.name} syringe has no units. Use mL, or choose a syringe that has them.`;
+  return unread(reading, 'error', message);
 }
 
 /** Reads a dose field, and adds the `dose` as an amount. A volume of a blend is of the whole. */

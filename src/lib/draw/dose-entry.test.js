@@ -4,7 +4,7 @@ import { filledEntry } from '../numbers/read';
 import { planCombined } from './combined';
 import { readDose, typedFor, unitsQuestion } from './dose-entry';
 import { planDraw } from './plan';
-import { syringeById, writeDraw } from './syringes';
+import { syringeById, SYRINGES, writeDraw } from './syringes';
 
 const [u100, u40, inMl] = ['u100-1ml', 'u40-1ml', '3ml'].map(syringeById);
 const mixAt = (concentration, more) => ({
@@ -24,12 +24,18 @@ test.each([
   ['25 u', mixAt(500, { unit: 'IU' }), u100, '125 IU'],
   ['250', null, u100, '250 mcg'],
 ])('"%s" is read as an amount, case %#', (text, mix, syringe, dose) => {
-  expect(written(readDose({ text, unit: 'mcg' }, { mix, syringe }))).toBe(dose);
+  expect(written(readDose({ text, unit: 'mcg', scale: syringe.scale }, { mix, syringe }))).toBe(
+    dose,
+  );
 });
 
 test('10 units of a 70 mg blend in 3 mL are 7/3 mg of the whole, and 10 units again', () => {
   const mix = mixAt('70/3', { parts: [{ amount: '50' }, { amount: '20' }] });
-  const { dose } = readDose({ text: '10', unit: 'units' }, { mix, syringe: u100, part: 1 });
+  const { dose } = readDose(typedFor({ text: '10', unit: 'units' }, u100), {
+    mix,
+    syringe: u100,
+    part: 1,
+  });
   expect(dose).toMatchObject({ amount: exact('7/3'), unit: 'mg', part: null });
   const again = readDose(filledEntry(toExactText(dose.amount), 'mg'), { mix, syringe: u100 });
   expect(writeDraw(planDraw({ dose: again.dose, mix, syringe: u100 }).volumeMl, u100)).toBe(
@@ -41,7 +47,7 @@ test.each([
   [null, u100, 'needs a vial’s concentration'],
   [mixAt(10), inMl, 'has no units'],
 ])('units that cannot be converted are an error, case %#', (mix, syringe, cause) => {
-  const reading = readDose({ text: '10', unit: 'units' }, { mix, syringe });
+  const reading = readDose(typedFor({ text: '10', unit: 'units' }, syringe), { mix, syringe });
   expect(reading).toMatchObject({
     status: 'error',
     dose: null,
@@ -61,6 +67,28 @@ test.each([
     expect(reading.offers.map(({ entry }) => written(readDose(entry, source)))).toEqual(doses);
   },
 );
+
+test.each([
+  ['with a syringe marked in mL', typedFor({ text: '20', unit: 'units' }, inMl)],
+  ['in a field that took no units', { text: '20 units', unit: 'mcg' }],
+])('units typed %s ask for their scale, and then keep it', (_, entry) => {
+  const on = (syringe) => ({ mix: mixAt(5), syringe });
+  const { dose, offers } = readDose(entry, on(u40));
+  expect(dose).toBeNull();
+  expect(offers.map(({ label }) => label)).toEqual(['20 units on a U-40 syringe']);
+  expect(written(readDose(offers[0].entry, on(u40)))).toBe('2.5 mg');
+  expect(readDose(offers[0].entry, on(u100)).dose).toBeNull();
+});
+
+test('whatever syringe follows, typed units give the dose that they first gave, or none', () => {
+  for (const typedOn of SYRINGES) {
+    const entry = typedFor({ text: '20', unit: 'units' }, typedOn);
+    const doseOn = (syringe) => written(readDose(entry, { mix: mixAt(5), syringe }));
+    for (const syringe of SYRINGES) {
+      expect(doseOn(syringe)).toBe(syringe.scale === typedOn.scale ? doseOn(typedOn) : null);
+    }
+  }
+});
 
 test('IU are questioned as units only where they cannot come off the vial', () => {
   const asked = (mix) => unitsQuestion({ dose: { amount: '25', unit: 'IU' }, mix, syringe: u100 });

@@ -76,7 +76,7 @@ test('a concentration hidden behind a vial does not come back when the vial goes
 test('a typed dose stays when the vial’s strength comes to be stated in mg', () => {
   const form = typedInto({ ...BLANK_DRAW, vialId: 'v' }, { dose: '300' });
   const after = stockedVial({ concentration: '5', statedUnit: 'mg' });
-  expect(followDraw(form, before, after).dose).toEqual({ text: '300', unit: 'mcg' });
+  expect(followDraw(form, before, after).dose).toMatchObject({ text: '300', unit: 'mcg' });
 });
 
 test('a usual dose goes when the vial turns out to hold another peptide', () => {

@@ -2,17 +2,17 @@ import { BLANK_DRAW, solveDoseToDraw, solveDrawToDose } from '../forms/draw';
 import { BLANK_RECONSTITUTION, solveReconstitution } from '../forms/reconstitution';
 import { syringeById } from '../../draw/syringes';
 
-/** A form with these texts typed into it. Anything but text is set as it is. */
-export function typedInto(form, texts) {
+/** A form with these texts typed into it, for this syringe. Anything but text is set as it is. */
+export function typedInto(form, texts, { scale } = syringeById(null)) {
   const entries = Object.entries(texts).map(([name, text]) => [
     name,
-    typeof text === 'string' && form[name]?.text === '' ? { ...form[name], text } : text,
+    typeof text === 'string' && form[name]?.text === '' ? { ...form[name], text, scale } : text,
   ]);
   return { ...form, ...Object.fromEntries(entries) };
 }
 
 const solver = (solve, form) => (texts, syringeId, stockedMix) =>
-  solve(typedInto(form, texts), syringeById(syringeId), stockedMix);
+  solve(typedInto(form, texts, syringeById(syringeId)), syringeById(syringeId), stockedMix);
 
 export const reconstitute = solver(solveReconstitution, BLANK_RECONSTITUTION);
 export const doseToDraw = solver(solveDoseToDraw, BLANK_DRAW);
