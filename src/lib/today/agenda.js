@@ -1,5 +1,9 @@
 import { dueInjection } from '../doses/due';
-import { missedToShow, todaysGroups } from '../schedule/due';
+import { byDueTime } from '../schedule/agenda';
+import { bySyringe, missedToShow, todaysGroups } from '../schedule/due';
+import { isPending } from '../schedule/pending';
+import { doseFor } from '../schedule/protocols';
+import { tooSoonQuestion } from '../schedule/too-soon';
 import { suggestedSite } from '../sites/rotation';
 import { addDays, dayOf, HOUR, instantOf } from '../time/days';
 
@@ -23,13 +27,38 @@ function takenInjections({ doseLogs }, reminders, now) {
   return [...injections.values()].reverse();
 }
 
+// Two cards for one protocol look like one dose shown twice, so the second waits for its time.
+const followsAnother = ({ protocolId, dueAt }, groups) =>
+  groups
+    .flat()
+    .some((other) => isPending(other) && other.protocolId === protocolId && other.dueAt < dueAt);
+
+/**
+ * The day's groups of reminders, and then those just after midnight that are near already. One that
+ * would invite a second dose, beside an open card or soon after a dose, waits for its own day.
+ */
+function groupsInView(state, now) {
+  const groups = todaysGroups(state, now);
+  const day = dayOf(now + NEAR);
+  if (day === dayOf(now)) return groups;
+  const near = state.reminders
+    .between(day, day)
+    .filter(({ protocolId, dueAt }) => protocolId && dueAt - now <= NEAR)
+    .sort(byDueTime);
+  const wouldRepeat = (reminder) =>
+    isPending(reminder) &&
+    (followsAnother(reminder, [...groups, near]) ||
+      tooSoonQuestion(state, { ...doseFor(state, reminder), takenAt: now }, now));
+  return [...groups, ...bySyringe(state, near).filter((group) => !group.some(wouldRepeat))];
+}
+
 /**
  * The day's doses by how much they ask of the user. Each one that is `due`, `later` or `missed` is
  * {reminders, siteId}: those that share a syringe, and a rested site of their own, which stays when
  * the others are done. A pending one also has what Done would record there, as `offered`.
  */
 export function todaysAgenda(state, now) {
-  const groups = todaysGroups(state, now);
+  const groups = groupsInView(state, now);
   const withStatus = (wanted) => groups.filter(([{ status }]) => status === wanted);
   const pending = withStatus('pending');
   const missed = [...missedToShow(state, now).map((one) => [one]), ...withStatus('missed')];
@@ -37,11 +66,8 @@ export function todaysAgenda(state, now) {
     reminders,
     siteId: suggestedSite(state, place).id,
   }));
-  // Two cards for one protocol look like one dose shown twice, so the second waits for its time.
-  const followsAnother = ({ protocolId, dueAt }) =>
-    pending.flat().some((other) => other.protocolId === protocolId && other.dueAt < dueAt);
   const isDue = ({ reminders: [first] }) =>
-    first.dueAt - now <= (followsAnother(first) ? 0 : NEAR) && !isSnoozed(first, now);
+    first.dueAt - now <= (followsAnother(first, pending) ? 0 : NEAR) && !isSnoozed(first, now);
   const open = waiting
     .slice(0, pending.length)
     .map((entry) => ({ ...entry, offered: dueInjection(state, entry.reminders, entry, now) }));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { dueInjection } from '@/src/lib/doses/due';
 import { SYRINGES } from '@/src/lib/draw/syringes';
-import { snoozeReminder } from '@/src/store/actions/reminders';
+import { skipReminder, snoozeReminder } from '@/src/store/actions/reminders';
 import { pauseProtocol } from '@/src/store/actions/protocols';
 import { rememberSyringe, updateSettings } from '@/src/store/actions/settings';
 import { scheduled } from '@/test/scheduled';
@@ -17,6 +17,53 @@ beforeEach(() => setTimeZone('Europe/Berlin'));
 
 const timesOf = (entries) => entries.map(({ reminders }) => reminders[0].time);
 const ask = ({ tracker }, rule, ...more) => rule(tracker.state, ...more, tracker.clock.now);
+
+describe('a dose just after midnight', () => {
+  async function nightly(times = ['00:15']) {
+    const plan = await scheduled('2027-01-06 13:00', { times });
+    const agenda = () => ask(plan, todaysAgenda);
+    async function shownAt(moment) {
+      await plan.goTo(`2027-01-${moment}`);
+      const { due, later } = agenda();
+      return { due: timesOf(due), later: timesOf(later) };
+    }
+    return { ...plan, agenda, shownAt };
+  }
+  const NOTHING = { due: [], later: [] };
+
+  test('has its card from two hours before, and tomorrow’s other doses have none', async () => {
+    const { shownAt } = await nightly(['00:15', '01:00']);
+    expect(await shownAt('06 22:14')).toEqual(NOTHING);
+    for (const moment of ['06 22:15', '06 23:30']) {
+      expect(await shownAt(moment)).toEqual({ due: ['00:15'], later: [] });
+    }
+  });
+
+  test('is taken once: Done asks nothing, and no card comes back after midnight', async () => {
+    const { shownAt, agenda, done, on } = await nightly();
+    await shownAt('06 23:30');
+    await done(agenda().due[0].reminders[0]);
+    expect(on('2027-01-07')).toEqual(['00:15 completed']);
+    for (const moment of ['06 23:31', '07 00:15']) {
+      expect(await shownAt(moment)).toEqual(NOTHING);
+      expect(agenda().taken).toHaveLength(1);
+    }
+  });
+
+  test('shows as skipped once it is', async () => {
+    const { shownAt, agenda, tracker } = await nightly();
+    await shownAt('06 23:30');
+    await tracker.run(skipReminder, { id: agenda().due[0].reminders[0].id });
+    expect(agenda()).toMatchObject({ due: [], skipped: [{ date: '2027-01-07' }] });
+  });
+
+  test('waits while its protocol’s evening dose is open, or was only just taken', async () => {
+    const { shownAt, agenda, done } = await nightly(['00:15', '18:00']);
+    expect(await shownAt('06 23:30')).toEqual({ due: ['18:00'], later: [] });
+    await done(agenda().due[0].reminders[0]);
+    expect(await shownAt('06 23:31')).toEqual(NOTHING);
+  });
+});
 
 describe('the agenda', () => {
   test.each([
