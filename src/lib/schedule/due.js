@@ -7,6 +7,9 @@ import { currentPhase, doseFor, isRunning } from './protocols';
 
 const MISSED_SHOWN = 7 * DAY;
 
+/** A dose gets its large card this long before it is due, whichever day that is. */
+export const NEAR = 2 * HOUR;
+
 /** The reminders `among` these that are drawn into one syringe with this one, itself included. */
 function drawnWith({ protocols }, reminder, among) {
   const syringeOf = (each) => isPending(each) && protocols.get(each.protocolId)?.sharedSyringe;
@@ -81,7 +84,7 @@ const urgencyOf = (reminder, now) =>
 
 /**
  * The open reminder that a dose taken now would complete, or null. With no peptide given, it is the
- * most pressing of any peptide's that is for today or earlier.
+ * most pressing of any peptide's that is near, or for today or earlier.
  */
 export function dueReminder(state, now, peptideId) {
   if (peptideId) {
@@ -91,6 +94,8 @@ export function dueReminder(state, now, peptideId) {
   const running = state.protocols.all().filter(isRunning);
   const due = [...new Set(running.map((protocol) => protocol.peptideId))]
     .map((id) => dueReminder(state, now, id))
-    .filter((reminder) => reminder && dayOf(now + HOUR) >= reminder.date);
+    .filter(
+      (reminder) => reminder && (reminder.date <= dayOf(now) || reminder.dueAt - now <= NEAR),
+    );
   return due.sort((a, b) => urgencyOf(a, now) - urgencyOf(b, now))[0] ?? null;
 }

@@ -1,14 +1,11 @@
 import { dueInjection } from '../doses/due';
 import { byDueTime } from '../schedule/agenda';
-import { bySyringe, missedToShow, todaysGroups } from '../schedule/due';
+import { bySyringe, missedToShow, NEAR, todaysGroups } from '../schedule/due';
 import { isPending } from '../schedule/pending';
 import { doseFor } from '../schedule/protocols';
 import { tooSoonQuestion } from '../schedule/too-soon';
 import { suggestedSite } from '../sites/rotation';
-import { addDays, dayOf, HOUR, instantOf } from '../time/days';
-
-/** A dose gets its large card this long before it is due. */
-const NEAR = 2 * HOUR;
+import { addDays, dayOf, instantOf } from '../time/days';
 
 export const isSnoozed = ({ snoozedUntil }, now) => snoozedUntil > now;
 

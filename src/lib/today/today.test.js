@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { dueInjection } from '@/src/lib/doses/due';
 import { SYRINGES } from '@/src/lib/draw/syringes';
+import { dueReminder } from '@/src/lib/schedule/due';
 import { skipReminder, snoozeReminder } from '@/src/store/actions/reminders';
 import { pauseProtocol } from '@/src/store/actions/protocols';
 import { rememberSyringe, updateSettings } from '@/src/store/actions/settings';
@@ -48,6 +49,12 @@ describe('a dose just after midnight', () => {
       expect(await shownAt(moment)).toEqual(NOTHING);
       expect(agenda().taken).toHaveLength(1);
     }
+  });
+
+  test('is what Log Dose opens on while it has its card', async () => {
+    const plan = await nightly();
+    await plan.shownAt('06 22:15');
+    expect(ask(plan, dueReminder)).toBe(plan.agenda().due[0].reminders[0]);
   });
 
   test('shows as skipped once it is', async () => {
