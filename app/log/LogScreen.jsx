@@ -62,7 +62,10 @@ function LogForm({ dose: edited, route }) {
     return doses.remove(edited.id);
   }
 
-  const preview = <InjectionPreview review={review} onSyringe={chooseSyringe} />;
+  const isInUnits = slots.some(({ values }) => values.dose.unit === 'units');
+  const preview = (
+    <InjectionPreview review={review} isInUnits={isInUnits} onSyringe={chooseSyringe} />
+  );
   return (
     <Screen
       title={edited ? 'Edit dose' : 'Log Dose'}
@@ -76,7 +79,7 @@ function LogForm({ dose: edited, route }) {
       footer={<SaveFooter slots={slots} review={review} onSave={submit} />}
     >
       {isFirstRun ? <DoseStep draft={only?.reviewed?.draft} leaveFor={leaveFor} /> : null}
-      {!only && review.plans.length > 1 ? <Card>{preview}</Card> : null}
+      {!only && (review.plans.length > 1 || isInUnits) ? <Card>{preview}</Card> : null}
       {slots.map((slot) => (
         <DoseCard key={slot.values.key} slot={slot} now={now}>
           {only ? preview : <VialRow slot={slot} />}

@@ -18,7 +18,10 @@ beforeEach(async () => {
 const vialOf = (vialId) => tracker.state.vials.get(vialId);
 const topUp = (vialId, addedMl) => tracker.run(agreeing(topUpVial), { vialId, addedMl });
 const read = (vialId, text, field) =>
-  readVialAmount({ text, unit: 'mg' }, field, { vial: vialOf(vialId), syringe: syringeById(null) });
+  readVialAmount({ text, unit: 'mg', scale: 'U-100' }, field, {
+    vial: vialOf(vialId),
+    syringe: syringeById(null),
+  });
 
 describe('4.75 mg at 2,500 mcg/mL', () => {
   let vialId, log;
