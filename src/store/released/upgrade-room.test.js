@@ -3,7 +3,7 @@ import { claimRevision } from '@/src/services/other-tabs';
 import { memoryStorage } from '@/test/memory-storage';
 import { contentsOf, openTracker, START } from '@/test/tracker';
 import { ROOT_KEY } from '../disk/keys';
-import { isUpgraded } from '../disk/root';
+import { decodeRoot, isUpgraded } from '../disk/root';
 import { utcMonthOf } from '../records/common';
 import { createStore } from '../store';
 import inUseStore from './store-v1-in-use.json';
@@ -54,6 +54,17 @@ test('ten years that nearly fill a browser’s storage upgrade whole, and then s
   expect((await tracker.reopen()).state.doseLogs.size).toBe(expected.doseLogs.length + 1);
 });
 
+test('so do ten years that have also lost their root', async () => {
+  const values = releasedHistory(3653, 380);
+  const { doseLogs } = await contentsIn(values);
+  values.delete(ROOT_KEY);
+  await createStore({ storage: memoryStorage({ values }), claimRevision }).repair();
+  const tracker = await openSettled({ values });
+  expect(JSON.stringify(tracker.state.doseLogs.all())).toBe(JSON.stringify(doseLogs));
+  await tracker.log('1 mg', { peptideId: doseLogs[0].peptideId });
+  expect((await tracker.reopen()).state.doseLogs.size).toBe(doseLogs.length + 1);
+});
+
 describe('with room for only a few pages', () => {
   const released = releasedHistory(60, 200);
   const quota = sizeOf(released) + 45_000;
@@ -72,6 +83,40 @@ describe('with room for only a few pages', () => {
       const next = await openSettled({ values, quota });
       expect([failing, isUpgraded(rootIn(values))]).toEqual([failing, true]);
       expect(JSON.stringify(contentsOf(next.state))).toBe(JSON.stringify(expected));
+    }
+  });
+
+  test.each([
+    ['lost', null],
+    ['garbled', 'noise'],
+  ])('a store whose root is %s carries on, whichever write its repair dies at', async (_, root) => {
+    const damaged = releasedHistory(120, 200).set(ROOT_KEY, root);
+    if (!root) damaged.delete(ROOT_KEY);
+    damaged.set('tracker/doseLogs/2025-11/0@1', 'more noise');
+    const repair = (options) =>
+      createStore({ storage: memoryStorage(options), claimRevision, clock: () => START }).repair();
+    const roomy = new Map(damaged);
+    await repair({ values: roomy });
+    const expected = await contentsIn(roomy);
+    expect(expected.doseLogs.length).toBeGreaterThan(100);
+
+    const tight = sizeOf(damaged) + 45_000;
+    for (let failing = 0, isDone = false; !isDone; failing++) {
+      const values = new Map(damaged);
+      let writes = 0;
+      const beforeWrite = () => {
+        if (writes++ >= failing) throw new Error('Disk error');
+      };
+      await repair({ values, quota: tight, beforeWrite }).catch(() => null);
+      isDone = writes <= failing;
+      if (!isUpgraded(decodeRoot(values.get(ROOT_KEY) ?? null) ?? {})) {
+        expect(isDone).toBe(false);
+        await repair({ values, quota: tight });
+      }
+      expect(JSON.stringify(await contentsIn(values))).toBe(JSON.stringify(expected));
+      expect([...values.values()]).toEqual(
+        expect.arrayContaining([root ?? 'more noise', 'more noise']),
+      );
     }
   });
 

@@ -1,6 +1,6 @@
 import { layOut } from '../disk/keys';
 import { snapshotOf } from '../disk/snapshot';
-import { FORMAT_VERSION } from '../schema';
+import { byTable, FORMAT_VERSION } from '../schema';
 
 /*
  * A version 1 store that storage cannot hold twice is upgraded a few pages at a time. Each step is
@@ -9,16 +9,26 @@ import { FORMAT_VERSION } from '../schema';
 
 const idsOf = (records) => String(records.map(({ id }) => id).sort());
 
-/** The listed old pages that a page of the state can replace, from the one that frees most room. */
-export const movesIn = ({ root, pages, state }) =>
-  (root ? pages : [])
+/** The old pages that a page of the state can replace, from the one that frees most room. */
+export const movesIn = ({ pages, state }) =>
+  pages
     .filter(({ page, records, isDamaged }) => records && !page && !isDamaged)
     .map((old) => ({ ...old, page: state[old.table].pages.get(old.name) }))
     .filter(({ page, records }) => page && idsOf(page.records) === idsOf(records))
     .map((move) => ({ ...move, growth: move.page.text.length - move.text.length }))
     .sort((a, b) => a.growth - b.growth);
 
-function planStep({ state, root }, moves) {
+/** The pages that were found, as the root that is lost would have listed them. */
+const listOf = (pages) =>
+  byTable((table) =>
+    Object.fromEntries(
+      pages
+        .filter((found) => found.table === table)
+        .map(({ name, entry, text }) => [name, [...entry, text.length]]),
+    ),
+  );
+
+function planStep({ state, root, rootCopy = [] }, moves) {
   const revision = root.revision + 1;
   const tables = { ...root.tables };
   const writes = moves.flatMap(({ table, name, page }) => {
@@ -28,13 +38,15 @@ function planStep({ state, root }, moves) {
   });
   const { settings } = state;
   const next = { version: FORMAT_VERSION, revision, settings, tables, setAside: root.setAside };
-  return { after: snapshotOf(state, { ...next, isUpgrading: true }), writes, isRepair: true };
+  const after = snapshotOf(state, { ...next, isUpgrading: true });
+  return { after, writes: [...rootCopy, ...writes], isRepair: true };
 }
 
 /** Makes these moves in what a `survey` found. It stops if another tab has saved meanwhile. */
 export async function movePages(found, moves, write) {
-  const { state, root, rootText, revision, setAside } = found;
-  let before = { state, rootText, root: { ...root, revision, setAside } };
+  const { state, root, rootText, rootCopy, revision, setAside, pages } = found;
+  const tables = root?.tables ?? listOf(pages);
+  let before = { state, rootText, rootCopy, root: { ...root, tables, revision, setAside } };
   let [done, count] = [0, moves.length];
   while (done < moves.length) {
     const plan = planStep(before, moves.slice(done, done + count));

@@ -13,7 +13,8 @@ const entryOf = ({ entry: [revision, pieces], page }) => [
 
 /**
  * All that `salvage` finds, with what the next root follows on from: the `rootText`, the highest
- * `revision` in storage, and the keys to `setAside` so that they are not swept up.
+ * `revision` in storage, the `rootCopy` to write of a damaged root, and the keys to `setAside` so
+ * that they are not swept up.
  */
 export function survey(values) {
   const found = salvage(values);
@@ -28,7 +29,9 @@ export function survey(values) {
   const isRootChecked = root?.version === FORMAT_VERSION;
   const isKept = (key) =>
     isRootChecked ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
-  return { ...found, rootText, revision, setAside: pageKeys.filter(isKept) };
+  const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
+  const setAside = [...pageKeys.filter(isKept), ...rootCopy.map(([key]) => key)];
+  return { ...found, rootText, revision, rootCopy, setAside };
 }
 
 /**
@@ -36,10 +39,7 @@ export function survey(values) {
  * damaged ones, which the new root lists as set aside.
  */
 export function planRepair(found, now) {
-  const { state, stored, losses, root, rootText, revision, pages } = found;
-  const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
-  const setAside = [...found.setAside, ...rootCopy.map(([key]) => key)];
-
+  const { state, stored, losses, rootText, revision, rootCopy, setAside, pages } = found;
   const tables = byTable((table) => {
     const intact = pages.filter((found) => found.table === table && found.page);
     return Object.fromEntries(intact.map((found) => [found.name, entryOf(found)]));
