@@ -42,7 +42,6 @@ async function furnishSchedules(tracker) {
     await tracker.run(choosing(protocols.saveProtocol), input);
     return input.peptideId;
   };
-  tracker.clock.now = START - 2 * DAY - HOUR;
   const steppedId = await save('Sample S', {
     laterSteps: [{ afterDays: 2, dose: '2', unit: 'mg' }],
   });
@@ -58,6 +57,7 @@ async function furnishSchedules(tracker) {
 /** Gives a tracker something for every action to work on, and answers the ids of those things. */
 export async function furnish(tracker) {
   const run = (action, input) => tracker.run(choosing(action), input);
+  tracker.clock.now = START - 2 * DAY - HOUR;
   const [vialId, otherId] = [await tracker.vial('5 mg'), await tracker.vial('10 mg')];
   const { peptideId } = tracker.state.vials.get(vialId);
   const scheduled = await furnishSchedules(tracker);

@@ -30,6 +30,13 @@ function lifeOf(vial, opening, openedOn) {
   return { useBy: day, useWithinDays, expiresAt: earlierDay(day, vial.printedExpiry) };
 }
 
+/** The vial as mixed or opened on another day. A use-by that was given as a date stays. */
+export const mixedOn = (vial, day) => ({
+  ...vial,
+  ...(vial.useWithinDays !== null && lifeOf(vial, {}, day)),
+  reconstitutedAt: day,
+});
+
 /** The vial in use with this opening. What is left in it never changes. */
 export function opened(vial, opening, now) {
   const given = AMOUNTS.filter((name) => opening[name] !== undefined);
@@ -43,6 +50,7 @@ export function opened(vial, opening, now) {
     syringeId,
     statedUnit,
     reconstitutedAt,
+    ...(reconstitutedAt !== vial.reconstitutedAt && { datedAt: now, doubt: null }),
     state: vial.state === 'on_hand' ? 'in_use' : vial.state,
   };
 }

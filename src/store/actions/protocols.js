@@ -13,6 +13,7 @@ import { newId } from '../ids';
 import { checkDoseAmount, checkDosePart } from './checks';
 import { withPlan, withSuccessorsJoined } from './phases';
 import { withSyringeShared } from './protocol-syringe';
+import { withDoubtHandedOn } from './schedule-doubt';
 import { upToDate } from './upkeep';
 
 const protocolIn = (state, id) => existing(state.protocols.get(id), 'protocol');
@@ -128,7 +129,7 @@ export function deleteProtocol(initial, input, now) {
   const state = endedAfter(DELETING, initial, input, now);
   const protocol = state.protocols.get(id);
   return {
-    ...withDosesKept(state, protocol, { protocolId: null, phase: 0 }),
+    ...withDosesKept(withDoubtHandedOn(state, protocol), protocol, { protocolId: null, phase: 0 }),
     protocols: state.protocols.remove(protocol),
     doseLogs: state.doseLogs.update(state.doseLogs.where('protocolId', id), { protocolId: null }),
   };

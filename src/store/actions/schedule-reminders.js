@@ -17,7 +17,7 @@ import { withPlan } from './phases';
 /* Brings the stored reminders in line with the protocols as they stand. */
 
 // A clock that is decades ahead must not fill the storage with missed reminders.
-const LONGEST_ABSENCE_DAYS = 366;
+const MOST_DAYS_MISSED = 366;
 
 const NO_DOSE_OF_ITS_OWN = { peptideId: null, amount: null, unit: null, part: null };
 
@@ -32,13 +32,22 @@ export function withPhaseStarted(state, protocol, now) {
 function firstDayToFill(state, protocol, now) {
   const yesterday = addDays(dayOf(now), -1);
   const { from, firstSlots } = currentPhase(protocol);
-  const limit = latestOf(firstSlots?.[0]?.date ?? from, addDays(yesterday, -LONGEST_ABSENCE_DAYS));
+  const limit = firstSlots?.[0]?.date ?? from;
   // The first look nearly always finds one, and so reads no older page.
-  for (const first of [latestOf(limit, addDays(yesterday, -7)), limit]) {
+  for (const days of [7, 366, null]) {
+    const first = days ? latestOf(limit, addDays(yesterday, -days)) : limit;
     const last = remindersOf(state, protocol, first, yesterday).at(-1);
     if (last) return last.date;
   }
   return limit;
+}
+
+/** A long absence keeps its start, which ends the streak and the step under way, and its end. */
+function lessMiddleOfAbsence(slots, now) {
+  if (slots.length <= MOST_DAYS_MISSED) return slots;
+  const days = [...new Set(slots.map(({ date }) => date))].filter((day) => day < dayOf(now));
+  const middle = new Set(days.slice(MOST_DAYS_MISSED / 2, -MOST_DAYS_MISSED / 2));
+  return slots.filter(({ date }) => !middle.has(date));
 }
 
 /** Stores the reminders that a protocol's phase gives, as far as its horizon. */
@@ -49,10 +58,10 @@ export function withRemindersStored(state, protocol, now) {
   const first = firstDayToFill(state, protocol, now);
   const last = horizonOf(protocol, now);
   const keys = new Set(remindersOf(state, protocol, first, last).map(slotKey));
-  const add = slotsBetween(protocol, first, last)
+  const lacking = slotsBetween(protocol, first, last)
     .filter((slot) => !keys.has(slotKey(slot)))
-    .filter((slot) => now - slot.dueAt < GRACE || !lapses(protocol, slot))
-    .map((slot) => ({ ...slot, id: newId() }));
+    .filter((slot) => now - slot.dueAt < GRACE || !lapses(protocol, slot));
+  const add = lessMiddleOfAbsence(lacking, now).map((slot) => ({ ...slot, id: newId() }));
   return { ...state, reminders: state.reminders.change({ add }) };
 }
 

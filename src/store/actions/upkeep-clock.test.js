@@ -1,13 +1,24 @@
 import { plannedAlerts } from '@/src/lib/alerts/plan';
+import { periodBetween } from '@/src/lib/insights/period';
 import { streaks } from '@/src/lib/progress/streaks';
+import { nextDose } from '@/src/lib/schedule/agenda';
 import { writeReminderDose } from '@/src/lib/schedule/describe';
 import { doseOn } from '@/src/lib/schedule/protocols';
-import { addDays } from '@/src/lib/time/days';
-import { at, scheduled, endAgreed, weekly } from '@/test/scheduled';
-import { contentsOf } from '@/test/tracker';
+import { stepNotice } from '@/src/lib/schedule/stages';
+import { addDays, dayOf, HOUR } from '@/src/lib/time/days';
+import { at, deleteAgreed, endAgreed, every, scheduled, weekly } from '@/test/scheduled';
+import { contentsOf, openTracker } from '@/test/tracker';
 import { pauseProtocol, resumeProtocol, saveProtocol } from './protocols';
+import { updateSettings } from './settings';
+import { upkeep } from './upkeep';
+import { rateToday } from './wellness';
 
 const NOW = '2027-01-10 09:00';
+
+const STEP = [{ afterDays: 7, dose: '500', unit: 'mcg' }];
+
+const amountsOn = ({ state }, id, days) =>
+  days.map((day) => doseOn(state.protocols.get(id), day).amount);
 
 const missedDays = ({ state }) => state.reminders.where('status', 'missed').map(({ date }) => date);
 
@@ -34,6 +45,7 @@ describe.each([
   ['in 2060', '2060-01-10 09:00'],
   ['a week behind', '2027-01-03 09:00'],
   ['a year behind', '2026-01-10 09:00'],
+  ['reset to 1970', '1970-01-01 00:05'],
 ])('opening once with the clock %s leaves no trace', (_, wrong) => {
   test.each([
     ['an active protocol', {}, null],
@@ -41,6 +53,8 @@ describe.each([
     ['one that has run out', { endDate: '2027-01-08' }, null],
     ['a paused one', {}, pauseProtocol],
     ['an ended one', {}, endAgreed],
+    ['a deleted one', {}, deleteAgreed],
+    ['one with steps and a course', { laterSteps: STEP, course: { weeksOn: 8 } }, null],
   ])('on %s', async (__, fields, stop) => {
     const { tracker, id, goTo } = await usedSince('2026-12-20', fields);
     if (stop) await tracker.run(stop, { id });
@@ -100,6 +114,13 @@ describe.each(['2027-01-12 09:00', '2028-01-10 09:00'])(
     test('so does a pause', async () => {
       const { next } = await doneEarly(({ tracker, id }) => tracker.run(pauseProtocol, { id }));
       expect(next()).toEqual([]);
+    });
+
+    test('so do new steps', async () => {
+      const { tracker, id } = await doneEarly(({ edit }) =>
+        edit({ dose: '300', laterSteps: STEP }),
+      );
+      expect(amountsOn(tracker, id, ['2027-01-16', '2027-01-17'])).toEqual(['300', '500']);
     });
 
     test('a dose leaves the days before it upcoming', async () => {
@@ -183,9 +204,6 @@ describe.each(['2027-01-03 09:00', '2026-12-22 09:00', '2026-01-10 09:00'])(
       return { ...plan, ...result };
     }
 
-    const amountsOn = ({ state }, id, days) =>
-      days.map((day) => doseOn(state.protocols.get(id), day).amount);
-
     test('a new protocol starts on the true day, at its first step', async () => {
       const { tracker, protocolId, reminders } = await doneLate(async (plan) =>
         plan.tracker.run(saveProtocol, {
@@ -208,6 +226,14 @@ describe.each(['2027-01-03 09:00', '2026-12-22 09:00', '2026-01-10 09:00'])(
       expect(next()).toEqual(['01-11 10:00']);
     });
 
+    test('a deletion keeps the missed reminders, with their dose', async () => {
+      const { tracker, reminders } = await doneLate(({ tracker, id }) =>
+        tracker.run(deleteAgreed, { id }),
+      );
+      expect(reminders('2027-01-09')).toMatchObject([{ status: 'missed', amount: '250' }]);
+      expect(streaks(tracker.state).current).toBe(1);
+    });
+
     test('a pause counts from the true day', async () => {
       const { tracker, id, goTo } = await doneLate((plan) =>
         plan.tracker.run(pauseProtocol, { id: plan.id }),
@@ -218,3 +244,188 @@ describe.each(['2027-01-03 09:00', '2026-12-22 09:00', '2026-01-10 09:00'])(
     });
   },
 );
+
+describe.each(['2027-01-11', '2027-01-19', '2028-01-10', '2060-01-10'])(
+  'a protocol made with the clock at %s',
+  (day) => {
+    const madeEarly = (fields) => scheduled(`${day} 07:00`, { laterSteps: STEP, ...fields });
+
+    test('starts on the true day, at its first step, for good', async () => {
+      const { tracker, id, goTo, next } = await madeEarly();
+      await goTo(NOW);
+      expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+      await goTo('2027-01-10 22:00');
+      for (let count = 1; count < 40; count++) await goTo(`${addDays('2027-01-10', count)} 07:00`);
+      expect(amountsOn(tracker, id, ['2027-01-16', '2027-01-17'])).toEqual(['250', '500']);
+      expect(tracker.state.protocols.get(id)).toMatchObject({
+        startDate: '2027-01-10',
+        createdAt: at('2027-01-10 07:00'),
+        doubt: null,
+      });
+    });
+
+    test.each([
+      [{}, '01-12 08:00'],
+      [every(5), '01-15 08:00'],
+    ])('does not offer again the dose that was just taken (%j)', async (fields, atLatest) => {
+      const { goTo, log, next } = await madeEarly(fields);
+      await goTo(`${day} 08:00`);
+      await log();
+      await goTo(NOW);
+      expect(next()[0] > '01-11' && next()[0] <= atLatest).toBe(true);
+    });
+
+    test('keeps the days that it has run', async () => {
+      const { tracker, id, goTo, log } = await madeEarly();
+      await goTo(`${addDays(day, 3)} 08:00`);
+      await log();
+      await goTo('2027-01-10 07:00');
+      expect(amountsOn(tracker, id, ['2027-01-13', '2027-01-14'])).toEqual(['250', '500']);
+      expect(missedDays(tracker).filter((missed) => missed >= '2027-01-10')).toEqual([]);
+    });
+
+    test.each([
+      ['after that date', addDays(day, 7)],
+      ['from a true calendar', '2027-01-17'],
+    ])('keeps a start that was chosen %s, and its end', async (_, startDate) => {
+      const dates = { startDate, endDate: '2061-01-01' };
+      const { tracker, id, goTo } = await madeEarly(dates);
+      await goTo(NOW);
+      const protocol = tracker.state.protocols.get(id);
+      expect(protocol).toMatchObject(dates);
+      expect(nextDose(tracker.state, [protocol])).toMatchObject({ date: startDate });
+      expect(
+        amountsOn(
+          tracker,
+          id,
+          [6, 7].map((days) => addDays(startDate, days)),
+        ),
+      ).toEqual(['250', '500']);
+    });
+  },
+);
+
+test.each([
+  ['a flight west', '2027-01-11 00:30', 'Pacific/Auckland', 'Pacific/Honolulu', HOUR],
+  ['a small correction', '2027-01-11 00:10', 'UTC', 'UTC', -HOUR / 2],
+])('%s into the day before moves no protocol', async (_, moment, from, to, passing) => {
+  const { tracker } = await scheduled(moment, { laterSteps: STEP }, from);
+  const { protocols } = tracker.state;
+  setTimeZone(to);
+  tracker.clock.now += passing;
+  await tracker.run(upkeep);
+  expect(dayOf(tracker.clock.now)).toBe('2027-01-10');
+  expect(tracker.state.protocols).toBe(protocols);
+});
+
+test('a protocol that was run again under a fast clock does not double the one that comes back', async () => {
+  const { tracker, input, goTo, next } = await scheduled(NOW, { endDate: '2027-02-01' });
+  await goTo('2028-01-10 07:00');
+  await tracker.run(saveProtocol, { ...input, startDate: '2028-01-10', endDate: null });
+  await goTo(NOW);
+  expect(next(2)).toEqual(['01-10 08:00', '01-11 08:00']);
+});
+
+test.each([
+  ['a dose', ({ log }) => log()],
+  [
+    'an edit',
+    ({ edit, tracker, id }) =>
+      edit({ times: ['10:00'], startDate: tracker.state.protocols.get(id).startDate }),
+  ],
+])(
+  '%s under a clock from before a protocol was made moves none of its steps',
+  async (_, action) => {
+    const plan = await usedSince('2027-01-05', { laterSteps: STEP });
+    await plan.goTo('2026-01-10 09:00');
+    await action(plan);
+    await plan.goTo('2026-01-20 09:00');
+    await plan.goTo(NOW);
+    expect(plan.tracker.state.protocols.get(plan.id).startDate).toBe('2027-01-05');
+    expect(amountsOn(plan.tracker, plan.id, ['2027-01-11', '2027-01-12'])).toEqual(['250', '500']);
+  },
+);
+
+test('a second edit under a fast clock holds too, while the first is still in doubt', async () => {
+  const { goTo, edit, next } = await usedSince('2027-01-01');
+  for (const [wrong, time] of [
+    ['2028-01-10', '20:00'],
+    ['2027-06-10', '21:00'],
+  ]) {
+    await goTo(`${wrong} 09:00`);
+    await edit({ times: [time] });
+    await goTo(NOW);
+  }
+  expect(next()).toEqual(['01-10 21:00']);
+});
+
+test.each(['2027-01-15', '2028-01-10'])(
+  'a protocol deleted with the clock at %s has missed nothing ahead, then or later',
+  async (day) => {
+    const { tracker, id, goTo, log } = await scheduled('2027-01-10 08:00');
+    await log();
+    await goTo(`${day} 09:00`);
+    await tracker.run(deleteAgreed, { id });
+    for (const moment of [NOW, '2027-01-13 09:00', '2027-02-20 09:00', '2028-02-01 09:00']) {
+      await goTo(moment);
+      const { state } = await tracker.reopen();
+      expect(streaks(state).current).toBe(1);
+      expect(periodBetween(state, '2027-01-01', '2029-01-01').outcomes).toEqual([[1, 1]]);
+    }
+    expect(tracker.state.reminders.size).toBe(1);
+  },
+);
+
+describe('a first protocol made under a slow clock starts on the true day', () => {
+  test.each([
+    [
+      'the notice was accepted',
+      '2026-12-01',
+      (t) => t.run(updateSettings, { disclaimerAcceptedAt: t.clock.now }),
+    ],
+    ['a vial was added', '2026-12-01', (t) => t.vial('5 mg', { diluentMl: null })],
+    ['a day was rated', '2026-12-01', (t) => t.run(rateToday, { energy: 2 })],
+    ['the clock was reset', '2001-01-01', () => null],
+  ])('where %s before', async (_, day, use) => {
+    const tracker = await openTracker({ now: at('2027-01-09 09:00') });
+    await use(tracker);
+    tracker.clock.now = at(`${day} 07:00`);
+    const input = { dose: '250', times: ['08:00'], peptideId: await tracker.peptide('Sample B') };
+    const { protocolId } = await tracker.run(saveProtocol, { ...input, laterSteps: STEP });
+    tracker.clock.now = at(NOW);
+    await tracker.run(upkeep);
+    expect(missedDays(tracker)).toEqual([]);
+    expect(amountsOn(tracker, protocolId, ['2027-01-16', '2027-01-17'])).toEqual(['250', '500']);
+  });
+});
+
+describe('after an absence of three years', () => {
+  async function returned(fields) {
+    const plan = await scheduled('2024-01-10 08:00', fields);
+    await plan.log();
+    await plan.goTo(NOW);
+    const { state } = plan.tracker;
+    await plan.tracker.run(upkeep);
+    expect(plan.tracker.state).toBe(state);
+    return plan;
+  }
+
+  test.each([
+    ['an end date', { endDate: '2024-03-01' }, 51],
+    ['a course', { course: { weeksOn: 8 } }, 55],
+    ['listed dates', { scheduleType: 'custom', customDates: ['2024-01-10', '2025-06-01'] }, 1],
+    ['a weekly dose', weekly(3), 156],
+    // Two weeks were stored before it began.
+    ['a daily dose', {}, 14 + 366],
+  ])('a protocol with %s counts what it missed', async (_, fields, missed) => {
+    const { tracker } = await returned(fields);
+    expect(missedDays(tracker)).toHaveLength(missed);
+    expect(streaks(tracker.state).current).toBe(0);
+  });
+
+  test('a new step counts the doses of the last one that were not taken', async () => {
+    const { tracker, reminders } = await returned({ laterSteps: STEP });
+    const { text } = stepNotice(tracker.state, reminders('2027-01-10')[0]);
+    expect(text).toContain('You took 1 of 7 doses in step 1.');
+  });
+});

@@ -1,4 +1,5 @@
 import { badgeProgress } from '@/src/lib/progress/badges';
+import { IN_DOUBT } from '@/src/lib/schedule/pending';
 import { withEarlyMissesUndone, withStatusByDate } from './schedule-clock';
 import {
   isAheadOfClock,
@@ -6,11 +7,19 @@ import {
   withDoubtRaised,
   withDoubtSettled,
 } from './schedule-doubt';
+import { withOrphansInDoubt } from './schedule-orphans';
 import { withPendingAged, withPhaseStarted, withRemindersStored } from './schedule-reminders';
 import { noteExpiryAlerts } from './vial-alerts';
+import { withVialsRedated } from './vial-clock';
+
+/** While missed reminders are in doubt, the days on either side of them only seem to be one streak. */
+const isStreakInDoubt = ({ protocols, reminders }) =>
+  reminders.pages.has(IN_DOUBT) || protocols.all().some(({ doubt }) => doubt?.missed.length);
 
 function awardBadges(state, now) {
-  const due = badgeProgress(state, now).filter((b) => !b.earnedAt && b.progress === b.target);
+  const due = badgeProgress(state, now)
+    .filter((b) => !b.earnedAt && b.progress === b.target)
+    .filter(({ measure }) => measure !== 'streak' || !isStreakInDoubt(state));
   return state.badges.change({
     remove: due.flatMap(({ code }) => state.badges.where('code', code)),
     add: due.map(({ code }) => ({ id: code, code, earnedAt: now })),
@@ -36,7 +45,7 @@ export function upToDate(initial, now) {
   return { ...state, badges: awardBadges(state, now) };
 }
 
-export const upkeep = (state, input, now) => ({
-  ...upToDate(state, now),
-  ...noteExpiryAlerts(state, now),
-});
+export function upkeep(initial, input, now) {
+  const state = withOrphansInDoubt(withVialsRedated(initial, now), now);
+  return { ...upToDate(state, now), ...noteExpiryAlerts(state, now) };
+}

@@ -1,7 +1,7 @@
 import { patternOf, scheduleOf } from '@/src/lib/schedule/patterns';
 import { currentPhase, doseOn } from '@/src/lib/schedule/protocols';
 import { dayOf } from '@/src/lib/time/days';
-import { blendPart, demandPart, doseUnit, onePage } from './common';
+import { blendPart, demandPart, doseUnit, doubtWith, onePage } from './common';
 import { record, table } from './declare';
 import {
   day,
@@ -63,12 +63,11 @@ const missedReminder = record({
   part: blendPart,
 });
 
-// The clock has been in doubt `since` it read earlier than a record made at `until`.
-const doubt = record({
-  since: instant,
-  until: instant,
+const doubt = doubtWith({
   // A change that lay ahead was made to hold from `since`.
   broughtBack: flag,
+  // Its start date was the clock's own, and moved back.
+  start: optional(record({ from: day, to: day })),
   // The rest is the protocol as it was then, with its missed reminders from then on.
   changedAt: optional(instant),
   pausedAt: optional(instant),
@@ -117,7 +116,7 @@ export const protocols = table({
     createdAt: instant,
     changedAt: optional(instant),
     pausedAt: optional(instant),
-    doubt: optional(doubt),
+    doubt,
     // Only a protocol from before there were phases has this. Its earlier dose was not kept.
     doseChangedAt: optional(instant),
   },

@@ -1,7 +1,7 @@
 import { countOutcomes } from '@/src/lib/progress/outcomes';
-import { summariseMonth } from '@/src/lib/schedule/pending';
+import { IN_DOUBT, summariseMonth } from '@/src/lib/schedule/pending';
 import { dayOf, monthOf, timeOf } from '@/src/lib/time/days';
-import { blendPart, demandPart, doseUnit } from './common';
+import { blendPart, demandPart, doseUnit, doubtWith } from './common';
 import { table } from './declare';
 import {
   day,
@@ -31,7 +31,7 @@ export function withWallClock(reminder, { find }) {
 
 export const reminders = table({
   orderBy: 'date',
-  pageOf: monthOf,
+  pageOf: (date, reminder) => (reminder?.doubt ? IN_DOUBT : monthOf(date)),
   summarise: summariseMonth,
   tally: countOutcomes,
   fields: {
@@ -49,6 +49,8 @@ export const reminders = table({
     amount: optional(positive),
     unit: optional(doseUnit),
     part: blendPart,
+    // Only a missed reminder of a deleted protocol has this.
+    doubt: doubtWith({}),
   },
   check: ({ peptideId, amount, unit }) =>
     demand(!peptideId || (amount && unit), 'names a peptide but no dose'),

@@ -4,7 +4,7 @@ import { EVENT_LISTS } from '@/src/lib/vials/events';
 import { amountLeft } from '@/src/lib/vials/ledger';
 import { defaultThreshold } from '@/src/lib/vials/stock';
 import { agree } from '@/src/lib/vials/top-ups';
-import { utcMonthOf } from './common';
+import { doubtWith, utcMonthOf } from './common';
 import { record, table } from './declare';
 import {
   amount,
@@ -147,6 +147,10 @@ export const vials = table({
     statedPerMl: optional(positive),
     capacityMl: optional(positive),
     reconstitutedAt: optional(day),
+    // What the clock read when that day was given.
+    datedAt: optional(instant),
+    // It holds the day as given, which lay ahead of the clock.
+    doubt: doubtWith({ reconstitutedAt: day }),
     expiresAt: optional(day),
     printedExpiry: optional(day),
     useBy: optional(day),
