@@ -3,7 +3,7 @@ import { isUpgraded } from './disk/root';
 import { blankSnapshot, planCommit, readSnapshot } from './disk/snapshot';
 import { ownKeys, tidy, writeCommit } from './disk/write';
 import { DamagedData } from './errors';
-import { movePages, movesIn } from './rescue/move-pages';
+import { movePages, movesIn, planListing } from './rescue/move-pages';
 import { planRepair, survey } from './rescue/repair';
 import { salvage } from './rescue/salvage';
 import { TABLE_NAMES } from './schema';
@@ -88,13 +88,15 @@ export function createStore({ storage, claimRevision, clock = () => Date.now() }
 
   async function repair() {
     const found = survey(await dump());
-    const { before, plan } = planRepair(found, clock());
+    // A repair that was cut short may have left the pages that it replaced.
+    if (found.root?.isUpgrading) await tidy(storage, found);
+    const { before, plan } = planListing(found) ?? planRepair(found, clock());
     const isWritten = await write(before, plan).catch(async (error) => {
       const moves = error.lacksRoom ? movesIn(found) : [];
       if (!moves.length) throw error;
       await movePages(found, moves, write);
     });
-    if (!isWritten) await repair();
+    if (!isWritten || !isUpgraded(plan.after.root)) await repair();
   }
 
   async function settle() {

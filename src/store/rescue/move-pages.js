@@ -9,26 +9,42 @@ import { byTable, FORMAT_VERSION } from '../schema';
 
 const idsOf = (records) => String(records.map(({ id }) => id).sort());
 
-/** The old pages that a page of the state can replace, from the one that frees most room. */
-export const movesIn = ({ pages, state }) =>
-  pages
-    .filter(({ page, records, isDamaged }) => records && !page && !isDamaged)
+const isOld = ({ page, records }) => records && !page;
+
+/** The listed old pages that a page of the state can replace, from the one that frees most room. */
+export const movesIn = ({ root, pages, state }) =>
+  (root ? pages : [])
+    .filter((found) => isOld(found) && !found.isDamaged)
     .map((old) => ({ ...old, page: state[old.table].pages.get(old.name) }))
     .filter(({ page, records }) => page && idsOf(page.records) === idsOf(records))
     .map((move) => ({ ...move, growth: move.page.text.length - move.text.length }))
     .sort((a, b) => a.growth - b.growth);
 
-/** The pages that were found, as the root that is lost would have listed them. */
-const listOf = (pages) =>
-  byTable((table) =>
-    Object.fromEntries(
-      pages
-        .filter((found) => found.table === table)
-        .map(({ name, entry, text }) => [name, [...entry, text.length]]),
-    ),
-  );
+const halfway = (state, root) =>
+  snapshotOf(state, {
+    version: FORMAT_VERSION,
+    settings: state.settings,
+    ...root,
+    isUpgrading: true,
+  });
 
-function planStep({ state, root, rootCopy = [] }, moves) {
+/**
+ * Old pages with no checked root get one that lists them as they lie, before anything else is written.
+ * Otherwise the copies left by a repair that was cut short could not be told from them, and would
+ * take up the room for good. Null for any other store.
+ */
+export function planListing({ state, root, rootText, rootCopy, revision, setAside, pages }) {
+  if (root?.version === FORMAT_VERSION || !pages.some(isOld)) return null;
+  const entryOf = ({ name, entry, text }) => [name, root ? entry : [...entry, text.length]];
+  const tables = byTable((name) =>
+    Object.fromEntries(pages.filter(({ table }) => table === name).map(entryOf)),
+  );
+  const after = halfway(state, { revision: revision + 1, tables, setAside });
+  const before = { state, rootText, root: { revision, tables } };
+  return { before, plan: { after, writes: rootCopy, isRepair: true } };
+}
+
+function planStep({ state, root }, moves) {
   const revision = root.revision + 1;
   const tables = { ...root.tables };
   const writes = moves.flatMap(({ table, name, page }) => {
@@ -36,17 +52,14 @@ function planStep({ state, root, rootCopy = [] }, moves) {
     tables[table] = { ...tables[table], [name]: entry };
     return pairs;
   });
-  const { settings } = state;
-  const next = { version: FORMAT_VERSION, revision, settings, tables, setAside: root.setAside };
-  const after = snapshotOf(state, { ...next, isUpgrading: true });
-  return { after, writes: [...rootCopy, ...writes], isRepair: true };
+  const after = halfway(state, { revision, tables, setAside: root.setAside });
+  return { after, writes, isRepair: true };
 }
 
 /** Makes these moves in what a `survey` found. It stops if another tab has saved meanwhile. */
 export async function movePages(found, moves, write) {
-  const { state, root, rootText, rootCopy, revision, setAside, pages } = found;
-  const tables = root?.tables ?? listOf(pages);
-  let before = { state, rootText, rootCopy, root: { ...root, tables, revision, setAside } };
+  const { state, root, rootText, revision, setAside } = found;
+  let before = { state, rootText, root: { ...root, revision, setAside } };
   let [done, count] = [0, moves.length];
   while (done < moves.length) {
     const plan = planStep(before, moves.slice(done, done + count));

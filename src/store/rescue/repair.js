@@ -12,8 +12,8 @@ const entryOf = ({ entry: [revision, pieces], page }) => [
 ];
 
 /**
- * All that `salvage` finds, with what the next root follows on from: the `rootText`, the highest
- * `revision` in storage, the `rootCopy` to write of a damaged root, and the keys to `setAside` so
+ * All that `salvage` finds, with what the next root follows on from: the `rootText`, the last
+ * `revision` in use, the `rootCopy` to write of a damaged root, and the keys to `setAside` so
  * that they are not swept up.
  */
 export function survey(values) {
@@ -21,12 +21,14 @@ export function survey(values) {
   const { root, pages } = found;
   const rootText = values[ROOT_KEY] ?? null;
   const pageKeys = Object.keys(values).filter(parseKey);
-  const revision = Math.max(root?.revision ?? 0, ...pageKeys.map((key) => parseKey(key).revision));
+  const isRootChecked = root?.version === FORMAT_VERSION;
+  // After a checked root, a later revision is a commit that died, and the next one clears it away.
+  const unlisted = isRootChecked ? [] : pageKeys.map((key) => parseKey(key).revision);
+  const revision = Math.max(root?.revision ?? 0, ...unlisted);
 
   const keysWhere = (test) => new Set(pages.filter(test).flatMap(({ keys }) => keys));
   const [damaged, whole] = [keysWhere((p) => p.isDamaged), keysWhere((p) => !p.isDamaged)];
   // Without a checked root to tell a dead page from a live one, all that was not used is kept too.
-  const isRootChecked = root?.version === FORMAT_VERSION;
   const isKept = (key) =>
     isRootChecked ? damaged.has(key) || root.setAside?.includes(key) : !whole.has(key);
   const rootCopy = !root && rootText ? layOut('root', 'damaged', revision + 1, rootText).pairs : [];
