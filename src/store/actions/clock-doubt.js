@@ -11,7 +11,7 @@ const LONGEST_DOUBT = 30 * DAY;
 const LONGEST_WRONG_RUN = 366 * DAY;
 
 /** A clock that reads earlier than this has been reset, as by a flat battery. */
-export const EARLIEST_TRUE_TIME = Date.UTC(2020, 0);
+export const EARLIEST_TRUE_TIME = Date.UTC(2010, 0);
 
 export const isLater = (instant, now) => instant > now + ONE_SITTING;
 
