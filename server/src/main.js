@@ -31,9 +31,9 @@ async function serve() {
   const config = readConfig();
   const db = await openDatabase(config);
   const app = await buildApp({ db, config });
-  const address = await app.listen({ port: config.port, host: config.host });
+  await app.listen({ port: config.port, host: config.host });
   ['SIGINT', 'SIGTERM'].forEach((name) => process.on(name, () => stopping.abort()));
-  console.log(`Community server listening at ${address}`);
+  console.log(`Community server listening at ${app.listeningOrigin}`);
   await Promise.all([
     closeOnSignal(app),
     repeat(SWEEP_EVERY_MS, () => sweep(db), app.log),

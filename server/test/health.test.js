@@ -1,5 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import sharp from 'sharp';
@@ -53,4 +58,36 @@ test('a full disk is said as such, and health fails until there is room again', 
   await makeRoom();
   await succeeds(guest('GET', '/health'));
   await succeeds(author.upload(PHOTO));
+});
+
+/** Makes each new upload's file the system's device that is always full. */
+function fillUploadFolder(t) {
+  const { mkdtemp } = fs;
+  return t.mock.method(fs, 'mkdtemp', async (prefix) => {
+    const folder = await mkdtemp(prefix);
+    await fs.symlink('/dev/full', `${folder}/photo`);
+    return folder;
+  });
+}
+
+/** Like a browser or a phone, it sends all of the upload before it reads the answer. */
+async function uploadWhole(url, { token }, bytes) {
+  const form = new FormData();
+  form.append('file', new Blob([bytes]), 'photo.jpg');
+  const body = new Response(form);
+  const headers = { ...Object.fromEntries(body.headers), authorization: `Bearer ${token}` };
+  const payload = Buffer.from(await body.arrayBuffer());
+  const call = request(`${url}/media`, { method: 'POST', headers }).end(payload);
+  const [[response]] = await Promise.all([once(call, 'response'), once(call, 'finish')]);
+  return json(response);
+}
+
+test('so is a full disk under the uploads alone', { skip: !existsSync('/dev/full') }, async (t) => {
+  const { guest, author, url } = await community(t);
+  const full = fillUploadFolder(t);
+  const { error } = await uploadWhole(url, author, Buffer.alloc(10e6));
+  assert.equal(error.code, 'disk_full');
+  await refused(guest('GET', '/health'), 503);
+  full.mock.restore();
+  await succeeds(guest('GET', '/health'));
 });

@@ -6,7 +6,7 @@ import { encodeAfresh, readHeader } from './decode.js';
 
 const MAX_MEGAPIXELS = 50;
 const MAX_SIDE = 20_000;
-const MAX_BYTES_HELD = 200e6;
+const MAX_BYTES_HELD = 160e6;
 const ORDINARY_SIDE = 4096;
 
 const COMMAND = fileURLToPath(new URL('encode-command.js', import.meta.url));

@@ -1,12 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 import { deleteById } from '../db/rows.js';
 import { ApiError, isUnexpected } from '../errors.js';
+import { withScratchFile } from '../photos/scratch-file.js';
 
 // More than any stored photo, which is the largest thing that a request writes.
 const LARGE_PROBE_BYTES = 2 * 1024 * 1024;
 
+/** Writes where uploads wait and to the database, which may be on different disks. */
 async function writeAndErase(db, size) {
   const bytes = randomBytes(size);
+  await withScratchFile((file) => writeFile(file, bytes));
   await db
     .insertInto('healthProbes')
     .values({ id: 'probe', bytes })

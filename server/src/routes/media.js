@@ -1,9 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { invalid, tooLarge } from '../errors.js';
 import { cleanPhoto } from '../photos/clean.js';
+import { withScratchFile } from '../photos/scratch-file.js';
 import { BY_ID } from '../schemas.js';
 import { checkPhotoAllowance, readPhoto, savePhoto } from '../store/photos.js';
 
@@ -21,17 +20,13 @@ async function receiveUpload(request, file) {
   if (part.file.truncated) throw tooLarge(`A photo can be at most ${MAX_MEGABYTES} MB.`);
 }
 
-/** An upload waits for its turn on disk, where it takes no memory, in a folder of this user's alone. */
-async function cleanUpload(request) {
-  const folder = await mkdtemp(path.join(os.tmpdir(), 'community-upload-'));
-  const file = path.join(folder, 'photo');
-  try {
-    await receiveUpload(request, file);
-    return await cleanPhoto(file);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
-}
+/** An upload waits for its turn on disk, where it takes no memory. */
+const cleanUpload = (request) =>
+  withScratchFile(async (file) => {
+    // A client reads no answer until all of its upload has been taken.
+    await receiveUpload(request, file).finally(() => request.raw.unpipe().resume());
+    return cleanPhoto(file);
+  });
 
 export async function mediaRoutes(app, { db }) {
   await app.register(multipart, { limits: LIMITS });
