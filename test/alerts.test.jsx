@@ -178,6 +178,21 @@ test('a tap over an open sheet closes the sheet', async () => {
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
 });
 
+test('a question answered after a tap closes the form that asked it, not the alert’s', async () => {
+  await launchAsNewUser('Allow reminders');
+  await createProtocolAt('1000');
+  const [request] = await scheduled();
+  await openNewProtocol();
+  await press('Back');
+  await act(async () => system.tap(request));
+  await completion();
+  await answerAlert('Leave');
+  await wait();
+  expect(await completion()).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByRole('tab', { name: 'Protocols', selected: true })).toBeOnTheScreen();
+});
+
 test.each([
   ['a reorder alert', { peptideId: 'any' }],
   ['the alert of a vial that is gone', { vialId: 'gone' }],

@@ -8,6 +8,7 @@ import { TodayScreen } from '../today/TodayScreen';
 import { AfterStart, deferredScreen } from './deferred';
 import { linking } from './linking';
 import { Stack, Tab } from './navigators';
+import { ownScreenRouter } from './own-screen-router';
 import { STACKED, TABS } from './routes';
 import { TabDock } from './TabDock';
 import { useAlertTaps } from './useAlertTaps';
@@ -56,7 +57,7 @@ export function Navigator() {
       onReady={() => track(EVENTS.appOpened)}
       onStateChange={() => track(EVENTS.screenViewed)}
     >
-      <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Navigator screenOptions={OWN_HEADERS} UNSTABLE_router={ownScreenRouter}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACKED_SCREENS}
       </Stack.Navigator>
