@@ -284,3 +284,38 @@ test('the longest name stays whole in a post’s menu on a narrow screen', async
   await button(menu, 'Block').click();
   await expect(words(page, `Block ${authorName}?`)).toBeInViewport({ ratio: 1 });
 });
+
+test('posting works at a plain HTTP address, where a browser has no randomUUID', async ({
+  page,
+  context,
+}) => {
+  await context.addInitScript(() => delete Crypto.prototype.randomUUID);
+  const backend = await routeToDouble(context);
+  await joinAsNewUser(page);
+  await post(page, 'Week one');
+  await button(page, 'Comments (0)').click();
+  await comment(page, 'So far so good');
+  await expect(textbox(page, 'Comment')).toHaveValue('');
+  expect(texts(backend.posts[0].comments)).toEqual(['So far so good']);
+});
+
+test('a comment is kept when another tab is the first to find the session expired', async ({
+  page,
+  context,
+}) => {
+  const backend = await routeToDouble(context);
+  backend.addPost({ id: 'post', text: 'Week one' });
+  await joinAsNewUser(page);
+  await button(page, 'Comments (0)').click();
+  await textbox(page, 'Comment').fill('So far so good');
+  await page.route('**/pushes?*', (route) => route.abort());
+  backend.mode = 'expired';
+  await (await context.newPage()).goto('/community');
+  await expect(page.getByRole('alert')).toContainText('Your session has expired.');
+
+  backend.mode = 'up';
+  await textbox(page, 'Email').fill('member@example.com');
+  await textbox(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(textbox(page, 'Comment')).toHaveValue('So far so good');
+});
