@@ -47,7 +47,7 @@ export function useCheckInForm({ firstDate, today }) {
     // A saved weight is restated in the other unit, whereas a typed figure keeps its digits.
     const isTyped = editsOn(edits, shownDate).some((edit) => edit.name === name);
     if (name === 'weight' && !isTyped && value.text === previous.text) return show(shownDate);
-    const next = withChange(edits, savedOn(shownDate), change);
+    const next = withChange(edits, savedOn(shownDate), change, today);
     return form.setValue('edits', next, { shouldDirty: true });
   }
 

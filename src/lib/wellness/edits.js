@@ -5,8 +5,9 @@ import { fromKg } from './weight';
 /*
  * What the user has entered on the check-in form, as edits of {date, name, tag?, value, follows}.
  * `name` is a field of the form, and a symptom's edit has its `tag` and a severity or null.
- * A correction stays with the date that it corrects. What was typed into a blank field `follows`
- * the date picker, since people fill in a form first and choose its date afterwards.
+ * A correction stays with the date that it corrects, and so does an addition to an earlier day's
+ * check-in. Anything else that was typed into a blank field `follows` the date picker, since people
+ * fill in a form first and choose its date afterwards.
  */
 
 /** The form's values for a date as it is saved. */
@@ -15,6 +16,7 @@ export function checkInValues({ wellnessEntries, settings }, date, unit = settin
   const { weightKg, sleepHours, mood = null, energy = null, sleepQuality = null } = entry;
   return {
     date,
+    isSaved: Boolean(entry.id),
     weight: entryOf(weightKg && fromKg(weightKg, unit), unit),
     sleep: entryOf(sleepHours, 'hours'),
     mood,
@@ -60,22 +62,23 @@ export const valuesWithEdits = (savedValues, edits) =>
     { ...savedValues, edits },
   );
 
-function withEdit(edits, savedValues, change) {
+function withEdit(edits, savedValues, change, today) {
   const { date, symptoms } = savedValues;
   const replaced = editsOn(edits, date).find((edit) => isSameField(edit, change));
   const others = edits.filter((edit) => edit !== replaced);
   const savedValue = change.tag ? severityOf(symptoms, change.tag) : savedValues[change.name];
+  if (isBlank(change.value) && isBlank(savedValue)) return others;
+  const isEarlierCheckIn = savedValues.isSaved && date < today;
   // A value brought from another date still hides this date's own, so it is no correction of it.
-  const follows = replaced?.follows ?? isBlank(savedValue);
-  if (follows && isBlank(change.value) && isBlank(savedValue)) return others;
+  const follows = replaced?.follows ?? (isBlank(savedValue) && !isEarlierCheckIn);
   return [...others, { ...change, date: replaced?.date ?? date, follows }];
 }
 
 /** The edits once the form's field `name` has gone from `previous` to `value`. */
-export function withChange(edits, savedValues, { name, value, previous }) {
-  if (name !== 'symptoms') return withEdit(edits, savedValues, { name, value });
+export function withChange(edits, savedValues, { name, value, previous }, today) {
+  if (name !== 'symptoms') return withEdit(edits, savedValues, { name, value }, today);
   return [...new Set([...previous, ...value].map(({ tag }) => tag))]
     .filter((tag) => severityOf(previous, tag) !== severityOf(value, tag))
     .map((tag) => ({ name, tag, value: severityOf(value, tag) }))
-    .reduce((next, change) => withEdit(next, savedValues, change), edits);
+    .reduce((next, change) => withEdit(next, savedValues, change, today), edits);
 }

@@ -15,7 +15,7 @@ function openForm(tracker, firstDate) {
   const savedValues = () => checkInValues(tracker.state, date);
   const values = () => valuesWithEdits(savedValues(), edits);
   const enter = (name, value) => {
-    edits = withChange(edits, savedValues(), { name, value, previous: values()[name] });
+    edits = withChange(edits, savedValues(), { name, value, previous: values()[name] }, TODAY);
   };
   return {
     values,
@@ -45,6 +45,28 @@ test.each([
   expect(form.values().weight.text).toBe('82');
   await form.save();
   expect(weights()).toEqual([kept, '82', undefined]);
+});
+
+test('what is added to an earlier check-in stays with it when another day is picked', async () => {
+  const form = openForm(tracker, TUESDAY);
+  form.enter('energy', 4);
+  form.enter('symptoms', [NAUSEA]);
+  form.pick(MONDAY);
+  form.weigh('80');
+  await form.save();
+  expect(tracker.state.wellnessEntries.all()).toMatchObject([
+    { date: MONDAY, weightKg: '80', energy: null },
+    { date: TUESDAY, weightKg: '82', energy: 4, symptoms: [NAUSEA] },
+  ]);
+});
+
+test('what is typed before the date is chosen comes along, also after today’s quick rating', async () => {
+  await tracker.run(saveCheckIn, { date: TODAY, mood: 2 });
+  const form = openForm(tracker, TODAY);
+  form.enter('energy', 4);
+  form.pick(TUESDAY);
+  await form.save();
+  expect(tracker.state.wellnessEntries.all().map(({ energy }) => energy)).toEqual([null, 4, null]);
 });
 
 test('a slip in a correction that is no longer shown is refused by its date', async () => {
