@@ -6,6 +6,7 @@ import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT, TIGHT_TEXT_SCALE } from '@/constan
 import { themedStyles } from '@/context/palette';
 import { Button } from './Button';
 import { Row } from './layout';
+import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 
 /**
@@ -54,9 +55,11 @@ export function Screen({ title, overline, action, footer, renderBody, scrollRef,
       </Row>
       {renderBody ? renderBody(scrolling) : <ScrollView {...scrolling}>{children}</ScrollView>}
       {footer ? (
-        <View style={[styles.column, styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+        <ScreenFooter
+          style={[styles.column, styles.footer, { paddingBottom: insets.bottom + space.md }]}
+        >
           {footer}
-        </View>
+        </ScreenFooter>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -3,13 +3,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useFooterHeight } from './ScreenFooter';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Floats clear of the tab bar, the keyboard and Save. Taps pass through all but its action. */
+/** Floats clear of the tab bar, the keyboard and a footer. Taps pass through all but its action. */
 export function Toast({ toast, onClose }) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + TAB_BAR_HEIGHT + space.xl;
+  const footerHeight = useFooterHeight(Boolean(toast));
+  const aboveTabs = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.xl;
+  const bottom = useKeyboardHeight() + Math.max(aboveTabs, footerHeight + space.xs);
   return (
     <View role="status" style={[styles.dock, { bottom }]}>
       {toast ? (
