@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { Platform, Text as NativeText } from 'react-native';
-import { textStyles } from '@/constants/tokens';
+import { fonts, textStyles } from '@/constants/tokens';
 import { themedStyles } from '@/context/palette';
+import { isOneAmount } from '@/src/lib/numbers/amounts-in-text';
+import { withWholeAmounts } from './whole-amounts';
 
 /**
  * `variant` names a text style, `tone` a palette colour, and `level` makes it a heading.
@@ -14,16 +16,21 @@ export const Text = memo(function Text({
   centred,
   grow,
   style,
+  children,
   ...props
 }) {
   const styles = useStyles();
   const heading = level ? { role: 'heading', 'aria-level': level } : null;
+  // A large figure by itself wraps only when it is wider than the screen, and must then be let to.
+  const isLoneFigure = textStyles[variant].fontFamily === fonts.figure && isOneAmount(children);
   return (
     <NativeText
       style={[styles[variant], styles[tone], centred && styles.centred, grow && styles.grow, style]}
       {...heading}
       {...props}
-    />
+    >
+      {isLoneFigure ? children : withWholeAmounts(children)}
+    </NativeText>
   );
 });
 
