@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -7,12 +8,15 @@ import { writeDraw } from '@/src/lib/draw/syringes';
 import { writeError } from '@/src/lib/draw/wording';
 import { writeDerived } from '@/src/lib/numbers/write';
 
+const MARK_WIDTH = 110;
+
 /** Names a syringe on which the draw is exact. With `onSyringe(id)`, it offers to switch. */
 export function ExactSyringe({ syringe, onSyringe }) {
+  const styles = useStyles();
   if (!syringe) return null;
   return (
-    <Row nowrap>
-      <Text variant="caption" tone="muted" grow>
+    <Row>
+      <Text variant="caption" tone="muted" grow style={styles.exact}>
         Exact on the {syringe.name} syringe.
       </Text>
       {onSyringe ? (
@@ -30,13 +34,14 @@ export function ExactSyringe({ syringe, onSyringe }) {
 /** For a draw between two marks: both of them, and the dose that each would give. */
 export function NearestMarks({ plan, onSyringe }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { marks, syringe, dose, exactOn } = plan;
   if (!marks.length) return null;
   return (
     <Column gap="xs" testID="nearest-marks">
       <Row style={styles.marks}>
         {marks.map((mark, index) => (
-          <Column key={index} style={styles.mark}>
+          <Column key={index} style={[styles.mark, { flexBasis: MARK_WIDTH * fontScale }]}>
             <Text variant="caption" tone="muted">
               {index ? 'Mark above' : 'Mark below'}
             </Text>
@@ -53,10 +58,12 @@ export function NearestMarks({ plan, onSyringe }) {
 }
 
 const useStyles = themedStyles((palette) => ({
+  exact: { flexBasis: 170 },
   marks: { alignItems: 'stretch' },
   mark: {
     flexGrow: 1,
-    flexBasis: 110,
+    // A browser has no font scale to tell, and then keeps the box as wide as its amount.
+    minWidth: 'auto',
     gap: 0,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

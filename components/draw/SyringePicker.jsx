@@ -42,7 +42,7 @@ export const SyringePicker = memo(function SyringePicker({ value, onChange }) {
 });
 
 const useStyles = themedStyles((palette) => ({
-  target: { alignSelf: 'flex-start', maxWidth: '100%' },
+  target: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: space.sm },
   name: { flexShrink: 1 },
   pill: {
     gap: space.xs,

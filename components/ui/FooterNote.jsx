@@ -8,7 +8,7 @@ import { Text } from './Text';
 /** A line beside a screen's Save button, where it cannot scroll out of sight. */
 export function FooterNote({ text, tone, action, ...props }) {
   return (
-    <Row nowrap {...props}>
+    <Row nowrap={!action} style={styles.note} {...props}>
       {tone ? <Icon name={NOTICE_ICONS[tone]} tone={tone} size={18} /> : null}
       <Text tone={tone} grow style={styles.words}>
         {text}
@@ -19,5 +19,6 @@ export function FooterNote({ text, tone, action, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flexBasis: 0, fontSize: 14, lineHeight: 19 },
+  note: { rowGap: 0 },
+  words: { flexBasis: 180, fontSize: 14, lineHeight: 19 },
 });

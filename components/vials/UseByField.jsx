@@ -42,7 +42,7 @@ export function UseByField({ value, onChange, mixedOn, printedExpiry }) {
           onChange={(picked) => onChange({ ...value, day: picked })}
         />
       )}
-      <Row nowrap>
+      <Row>
         <Text variant="caption" tone="muted" grow style={styles.hint}>
           {describeUseBy(day, printedExpiry)}
         </Text>
@@ -56,4 +56,4 @@ export function UseByField({ value, onChange, mixedOn, printedExpiry }) {
   );
 }
 
-const styles = StyleSheet.create({ days: { flexGrow: 0 }, hint: { flexBasis: 0 } });
+const styles = StyleSheet.create({ days: { flexGrow: 0 }, hint: { flexBasis: 140 } });
