@@ -52,6 +52,7 @@ export class Page {
     this.schema = schema;
     this.decoded = records;
     this.encoded = text;
+    this.isVerified = Boolean(records);
     this.count = count ?? this.records.length;
     this.summary = summary ?? schema.summarise?.(this.records);
     this.tallied = tally;
@@ -59,6 +60,7 @@ export class Page {
   }
 
   get records() {
+    this.verify();
     return (this.decoded ??= decode(this.encoded, this.schema.columns));
   }
 
@@ -76,7 +78,8 @@ export class Page {
   }
 
   verify() {
-    if (!this.decoded && !isIntact(this.encoded)) throw new DamagedData();
+    this.isVerified ||= isIntact(this.encoded);
+    if (!this.isVerified) throw new DamagedData();
   }
 
   /** False only when no record can hold this value. It never decodes the page. */

@@ -1,5 +1,4 @@
 import CRC32 from 'crc-32';
-import { DamagedData } from '../errors';
 
 const LENGTH = 8;
 
@@ -13,7 +12,5 @@ export function seal(value) {
 
 export const isIntact = (text) => text.slice(0, LENGTH) === checksumOf(text.slice(LENGTH));
 
-export function unseal(text) {
-  if (!isIntact(text)) throw new DamagedData();
-  return JSON.parse(text.slice(LENGTH));
-}
+/** The value in a text that `isIntact`. */
+export const unseal = (text) => JSON.parse(text.slice(LENGTH));
