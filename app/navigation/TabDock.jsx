@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -7,42 +8,45 @@ import { themedStyles } from '@/context/palette';
 import { tick } from '@/src/services/haptics';
 import { TABS } from './routes';
 
+const TabButton = memo(function TabButton({ name, selected, navigation }) {
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      aria-label={name}
+      aria-selected={selected}
+      style={useStyles().tab}
+      onPress={() => {
+        tick();
+        navigation.navigate(name);
+      }}
+    >
+      <Icon name={`${TABS[name].icon}${selected ? '' : '-outline'}`} tone={tone} size={22} />
+      <Text
+        variant={selected ? 'captionStrong' : 'caption'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
+
 export function TabDock({ state, navigation, insets }) {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.dock, { bottom: insets.bottom + space.md }]}>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map(({ name }, index) => {
-          const selected = index === state.index;
-          const tone = selected ? 'accent' : 'muted';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={name}
-              aria-selected={selected}
-              style={styles.tab}
-              onPress={() => {
-                tick();
-                navigation.navigate(name);
-              }}
-            >
-              <Icon
-                name={`${TABS[name].icon}${selected ? '' : '-outline'}`}
-                tone={tone}
-                size={22}
-              />
-              <Text
-                variant={selected ? 'captionStrong' : 'caption'}
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {name}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <TabButton
+            key={name}
+            name={name}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

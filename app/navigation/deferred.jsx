@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { usePalette } from '@/context/palette';
 
 // Long enough for Today to be drawn, and shorter than anyone takes to choose what to press.
 const AFTER_START_MS = 100;
@@ -50,7 +51,8 @@ export function deferredScreen(name) {
 /** Loads the rest of the app once it has started, and then listens for the community's replies. */
 export function AfterStart() {
   const [loaded] = useLater(AFTER_START_MS);
-  useEffect(() => loaded?.warmUp(loaded), [loaded]);
+  const palette = usePalette();
+  useEffect(() => loaded?.warmUp(loaded, palette), [loaded, palette]);
   return loaded ? <loaded.ReplyListener /> : null;
 }
 

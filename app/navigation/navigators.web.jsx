@@ -58,5 +58,6 @@ export const Stack = createNavigatorFactory(StackNavigator)();
 export const Tab = createNavigatorFactory(TabNavigator)();
 
 const styles = StyleSheet.create({
-  covered: { visibility: 'hidden', contentVisibility: 'hidden' },
+  // `visibility` is inherited, so it would make the browser style every element inside again.
+  covered: { contentVisibility: 'hidden', zIndex: -1 },
 });

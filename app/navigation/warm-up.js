@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { FlatList, Modal, TextInput } from 'react-native';
 import { object } from 'yup';
+import { styleTasks } from '@/context/palette';
 
 // A module runs when it is first used, so naming it is enough. Several screens share these.
 const LIBRARIES = [
@@ -13,16 +14,24 @@ const LIBRARIES = [
   () => object,
 ];
 
-// A press or a frame gets its turn between two modules.
+// A press or a frame gets its turn between two tasks.
 const PAUSE_MS = 4;
 
-/** Runs the modules of these `screens` one by one, so that none delays its first opening. */
-export function warmUp(screens) {
-  const waiting = [...LIBRARIES, ...Object.keys(screens).map((name) => () => screens[name])];
+function* tasksFor(screens, palette) {
+  yield* LIBRARIES;
+  for (const name of Object.keys(screens)) yield () => screens[name];
+  yield* styleTasks(palette);
+}
+
+/** Runs the modules of these `screens` and builds their styles, so that neither delays an opening. */
+export function warmUp(screens, palette) {
+  const tasks = tasksFor(screens, palette);
   let timer;
   function next() {
-    waiting.shift()();
-    if (waiting.length) timer = setTimeout(next, PAUSE_MS);
+    const { value: task } = tasks.next();
+    if (!task) return;
+    task();
+    timer = setTimeout(next, PAUSE_MS);
   }
   timer = setTimeout(next, PAUSE_MS);
   return () => clearTimeout(timer);

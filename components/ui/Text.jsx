@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Platform, Text as NativeText } from 'react-native';
 import { fonts, textStyles } from '@/constants/tokens';
-import { themedStyles } from '@/context/palette';
+import { colourStyles, themedStyles } from '@/context/palette';
 import { isOneAmount } from '@/src/lib/numbers/amounts-in-text';
 import { withWholeAmounts } from './whole-amounts';
 
@@ -44,7 +44,7 @@ const useStyles = themedStyles((palette) => ({
   ...Object.fromEntries(
     Object.entries(textStyles).map(([name, style]) => [name, withFallback(style)]),
   ),
-  ...Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
+  ...colourStyles(palette),
   centred: { textAlign: 'center' },
   grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 }));
