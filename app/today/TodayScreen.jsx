@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { ExportOffer } from '@/components/backup/ExportOffer';
 import { Screen } from '@/components/ui/Screen';
+import { SecondFrame } from '@/components/ui/SecondFrame';
 import { useNow } from '@/hooks/useNow';
 import { dayOf } from '@/src/lib/time/days';
 import { writeDayAs } from '@/src/lib/time/write';
@@ -13,8 +13,6 @@ import { Sections } from './components/Sections';
 export function TodayScreen() {
   const now = useNow();
   const day = dayOf(now);
-  // What is at the foot waits for the first frame, which then has only the doses to draw.
-  const hasDrawn = useDeferredValue(true, false);
   return (
     <Screen
       title="Today"
@@ -29,8 +27,10 @@ export function TodayScreen() {
       <DoubleTapGuard>
         <Sections now={now} />
       </DoubleTapGuard>
-      {hasDrawn ? <QuickCheck day={day} /> : null}
-      {hasDrawn ? <ExportOffer /> : null}
+      <SecondFrame>
+        <QuickCheck day={day} />
+        <ExportOffer />
+      </SecondFrame>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { SecondFrame } from '@/components/ui/SecondFrame';
 import { usePalette } from '@/context/palette';
 import { describeFill, fits } from '@/src/lib/draw/syringes';
 import { BAND_COLOURS } from './colours';
@@ -54,11 +54,11 @@ function FilledSyringe({ syringe, levelsMl }) {
 
 /** A syringe filled to each of `levelsMl` in turn, a band for each. With none it is empty. */
 export function SyringeDrawing({ syringe, levelsMl }) {
-  // Its first drawing is slow, so the figures show a frame before it. Later ones are never behind.
-  const isDrawn = useDeferredValue(true, false);
   return (
     <View accessible role="img" aria-label={describeFill(levelsMl, syringe)} style={styles.frame}>
-      {isDrawn ? <FilledSyringe syringe={syringe} levelsMl={levelsMl} /> : null}
+      <SecondFrame>
+        <FilledSyringe syringe={syringe} levelsMl={levelsMl} />
+      </SecondFrame>
     </View>
   );
 }

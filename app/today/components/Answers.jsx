@@ -12,7 +12,7 @@ export function Answers({ reminders, injection, subject, quiet }) {
   const navigation = useNavigation();
   const { save } = useDoseActions();
   const skip = useSkip();
-  const { isHeld, guarded } = useDoubleTapGuard();
+  const guarded = useDoubleTapGuard();
   const lesser = quiet ? { kind: 'quiet' } : { grow: true };
 
   function openForm() {
@@ -26,14 +26,12 @@ export function Answers({ reminders, injection, subject, quiet }) {
         title="Done"
         label={`Done: ${subject}`}
         {...(quiet ? lesser : { kind: 'primary', icon: 'checkmark', style: styles.main })}
-        disabled={isHeld}
         onPress={guarded(() => save(injection))}
       />
       <Button
         title="Skip"
         label={`Skip ${subject}`}
         {...lesser}
-        disabled={isHeld}
         onPress={guarded(() => skip(reminders))}
       />
       <Button title="Log…" label={`Log ${subject} with changes`} {...lesser} onPress={openForm} />

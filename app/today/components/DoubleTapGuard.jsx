@@ -1,35 +1,50 @@
-import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from '@/context/data';
 
 const HOLD_MS = 500;
 
 const GuardContext = createContext(null);
 
-/** Gives {isHeld, guarded}. `guarded(answer)` is a press handler, and the hold lets go by itself. */
+/** Gives `guarded(answer)`, a press handler that does nothing just after another answer. */
 export const useDoubleTapGuard = () => useContext(GuardContext);
 
-/** When one dose is answered the next slides under the thumb, so a double tap must not reach it. */
+/** When one dose is answered the next thing slides under the thumb, out of a double tap's reach. */
 export function DoubleTapGuard({ children }) {
   const store = useStore();
   const [isHeld, setHeld] = useState(false);
-  const isAnswering = useRef(false);
-
-  // The hold starts with the save, so that both are drawn in one go.
-  useEffect(() => store.subscribe(() => isAnswering.current && setHeld(true)), [store]);
+  const busy = useRef({ isAnswering: false, isHeld: false }).current;
 
   useEffect(() => {
-    const timer = isHeld && setTimeout(setHeld, HOLD_MS, false);
-    return () => clearTimeout(timer);
-  }, [isHeld]);
-
-  const guard = useMemo(() => {
-    const guarded = (answer) => async () => {
-      if (isAnswering.current) return;
-      isAnswering.current = true;
-      await answer().finally(() => (isAnswering.current = false));
+    let timer;
+    const hold = (holds) => setHeld((busy.isHeld = holds));
+    // The hold starts with the save, so that both are drawn in one go.
+    const stop = store.subscribe(() => {
+      if (!busy.isAnswering || busy.isHeld) return;
+      hold(true);
+      timer = setTimeout(hold, HOLD_MS, false);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
     };
-    return { isHeld, guarded };
-  }, [isHeld]);
+  }, [store, busy]);
 
-  return <GuardContext value={guard}>{children}</GuardContext>;
+  const guarded = useCallback(
+    (answer) => async () => {
+      if (busy.isAnswering || busy.isHeld) return;
+      busy.isAnswering = true;
+      await answer().finally(() => (busy.isAnswering = false));
+    },
+    [busy],
+  );
+
+  return (
+    <GuardContext value={guarded}>
+      {children}
+      {isHeld ? <View collapsable={false} style={styles.shield} /> : null}
+    </GuardContext>
+  );
 }
+
+const styles = StyleSheet.create({ shield: { position: 'absolute', inset: 0, zIndex: 1 } });

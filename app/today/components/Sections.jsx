@@ -22,14 +22,14 @@ import { WaitingDose } from './WaitingDose';
 const section = (height, parts) => ({ height: height * parts.length, parts });
 
 /** What Today lists, most pressing first. The shortcuts never split a section. */
-function sectionsOf(state, now, { agenda, withOutlooks, stockState }) {
+function sectionsOf(state, now, agenda, withStock) {
   const shown = { state, now };
   const { due, later, missed, skipped, taken } = agenda;
-  const notices = stockState ? stockNotices(stockState, now) : [];
+  const notices = withStock ? stockNotices(state, now) : [];
   const badges = newBadges(state, now);
   const step = firstRunStep(state);
   const isStarting = step === 'vial' || step === 'dose';
-  const outlooks = withOutlooks ? peptideOutlooks(state, now) : [];
+  const outlooks = due.length ? [] : peptideOutlooks(state, now);
   const keyOf = ({ reminders }) => reminders[0].id;
 
   return [
@@ -66,21 +66,21 @@ function sectionsOf(state, now, { agenda, withOutlooks, stockState }) {
         <OutlookCard key={outlook.peptide.id} outlook={outlook} soonest={!index} {...shown} />,
       ]),
     ),
-    stockState &&
-      !outlooks.length &&
-      section(HEIGHTS.stock, [<StockCard key="stock" state={stockState} now={now} />]),
+    withStock && !outlooks.length && section(HEIGHTS.stock, [<StockCard key="stock" {...shown} />]),
   ].filter(Boolean);
 }
 
 /** The day's sections, with the shortcuts after as many of them as leaves "Log a dose" in view. */
 export function Sections({ now }) {
-  const state = useData();
+  // These follow a change a frame later, which leaves a Done only its own card to take away.
+  const state = useDeferredValue(useData());
   const agenda = useMemo(() => todaysAgenda(state, now), [state, now]);
-  const isBetweenDoses = !agenda.due.length;
-  // Stock takes a forecast, so it is drawn a frame after the doses, at start and after a Done.
-  const stockState = useDeferredValue(state, isBetweenDoses ? state : null);
-  const withOutlooks = useDeferredValue(isBetweenDoses) && isBetweenDoses;
-  const sections = sectionsOf(state, now, { agenda, withOutlooks, stockState });
+  // Stock takes a forecast, so at the start a dose that is due is drawn before it.
+  const withStock = useDeferredValue(true, !agenda.due.length);
+  const sections = useMemo(
+    () => sectionsOf(state, now, agenda, withStock),
+    [state, now, agenda, withStock],
+  );
   const heights = sections.map(({ height }) => height);
   const above = sectionsThatFit(heights, useRowsAboveShortcuts());
   const parts = sections.map((one) => one.parts);

@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { Card } from '@/components/ui/Card';
 import { supplies } from '@/src/lib/vials/supply';
 import { StockLine } from './StockLine';
 
 /** The stock of each peptide that is scheduled or has a vial open. */
-export const StockCard = memo(function StockCard({ state, now }) {
+export function StockCard({ state, now }) {
   const inUse = supplies(state, now).filter(({ isScheduled, openVial }) => isScheduled || openVial);
   if (!inUse.length) return null;
   return (
@@ -14,4 +13,4 @@ export const StockCard = memo(function StockCard({ state, now }) {
       ))}
     </Card>
   );
-});
+}

@@ -1,4 +1,5 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { useData } from '@/context/data';
 import { dueInjection } from '@/src/lib/doses/due';
 import { writeMoment } from '@/src/lib/time/write';
 import { listOf } from '@/src/lib/words';
@@ -7,10 +8,14 @@ import { DueCard } from './DueCard';
 import { LaterRow } from './LaterRow';
 
 /** A dose that waits for an answer, as a card or, while it is `later`, as a row that opens into one. */
-export const WaitingDose = memo(function WaitingDose(props) {
+export function WaitingDose(props) {
   const { reminders, offered, later, state, now } = props;
   const [chosenSiteId, setChosenSiteId] = useState(null);
   const [opened, setOpened] = useState(false);
+  const [{ id, status }] = reminders;
+  const isAnswered = useData((latest) => latest.reminders.get(id)?.status !== status);
+  if (isAnswered) return null;
+
   const siteId = chosenSiteId ?? props.siteId;
   const due = (!chosenSiteId && offered) || dueInjection(state, reminders, { siteId }, now);
   const names = listOf(due.doses.map(({ peptide }) => peptide.name));
@@ -29,4 +34,4 @@ export const WaitingDose = memo(function WaitingDose(props) {
   ) : (
     <DueCard {...shown} state={state} onSite={setChosenSiteId} />
   );
-});
+}
