@@ -3,9 +3,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { FormField } from '@/components/ui/FormField';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { MomentField } from '@/components/ui/MomentField';
 import { NumberField } from '@/components/ui/NumberField';
-import { Screen } from '@/components/ui/Screen';
 import { RatingField } from '@/components/wellness/RatingField';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
@@ -23,13 +23,14 @@ function CheckInForm({ entry, navigation }) {
   const now = useNow();
   const today = dayOf(now);
   const firstDate = entry?.date ?? today;
-  const { date, edits, fieldProps, submit } = useCheckInForm({ firstDate, today });
+  const { form, date, edits, fieldProps, submit } = useCheckInForm({ firstDate, today });
   const exists = entryOn(entries, date);
   const others = otherDates(edits, date).map((day) => writeDay(day, now));
   const openList = () => navigation.navigate('CheckIns');
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title="Wellness check-in"
       action={
         entries.size && !entry ? (
@@ -63,7 +64,7 @@ function CheckInForm({ entry, navigation }) {
       <Card title="Symptoms">
         <FormField as={SymptomsField} {...fieldProps('symptoms')} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -57,5 +57,5 @@ export function useCheckInForm({ firstDate, today }) {
     onChange: (value, previous) => noteChange({ name, value, previous }),
   });
 
-  return { date: shownDate, edits: form.watch('edits'), fieldProps, submit };
+  return { form, date: shownDate, edits: form.watch('edits'), fieldProps, submit };
 }

@@ -43,7 +43,7 @@ export function HistoryScreen({ navigation }) {
       list={{
         ...logs,
         data: byDay(logs.data),
-        initialNumToRender: 4,
+        initialNumToRender: 2,
         renderItem: ({ item }) => <HistoryDay day={item} sought={words[0]} now={now} />,
         ListEmptyComponent: empty,
       }}

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OpenRow } from '@/components/ui/OpenRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { SecondFrame } from '@/components/ui/SecondFrame';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { periodOf, rangeById, RANGES, WEEK } from '@/src/lib/insights/period';
@@ -45,28 +46,30 @@ export function InsightsScreen({ navigation, route }) {
         weightUnit={weightUnit}
       />
       <WeightCard period={period} weightUnit={weightUnit} />
-      <SymptomsCard period={period} />
-      <TrendCards period={period} />
-      <HalfLifeCard state={state} period={period} />
-      {range === WEEK ? null : (
-        <StatisticsCard
-          title="Weekly summary"
-          period={periodOf(state, WEEK, today)}
-          weightUnit={weightUnit}
-        />
-      )}
-      <RowGroup>
-        <OpenRow
-          icon="list-outline"
-          title="All check-ins"
-          onPress={() => navigation.navigate('CheckIns')}
-        />
-        <OpenRow
-          icon="print-outline"
-          title="Summary for a clinician"
-          onPress={() => navigation.navigate('Summary')}
-        />
-      </RowGroup>
+      <SecondFrame>
+        <SymptomsCard period={period} />
+        <TrendCards period={period} />
+        <HalfLifeCard state={state} period={period} />
+        {range === WEEK ? null : (
+          <StatisticsCard
+            title="Weekly summary"
+            period={periodOf(state, WEEK, today)}
+            weightUnit={weightUnit}
+          />
+        )}
+        <RowGroup>
+          <OpenRow
+            icon="list-outline"
+            title="All check-ins"
+            onPress={() => navigation.navigate('CheckIns')}
+          />
+          <OpenRow
+            icon="print-outline"
+            title="Summary for a clinician"
+            onPress={() => navigation.navigate('Summary')}
+          />
+        </RowGroup>
+      </SecondFrame>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { VolumeField } from '@/components/draw/VolumeField';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { Summary } from '@/components/ui/Summary';
 import { useAct, useData } from '@/context/data';
 import { useScreenForm } from '@/hooks/useScreenForm';
@@ -41,7 +41,11 @@ function AmountForm({ title, vial, task }) {
   const outcome = describeOutcome(reading, field, source);
 
   return (
-    <Screen title={title} footer={<SaveFooter title={task.button} onPress={submit} />}>
+    <FormScreen
+      form={form}
+      title={title}
+      footer={<SaveFooter title={task.button} onPress={submit} />}
+    >
       <Card>
         <VialHeading vial={vial} detail={describeVial(vial)} />
         <FormField
@@ -56,7 +60,7 @@ function AmountForm({ title, vial, task }) {
         />
         {outcome ? <Summary {...outcome} /> : null}
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,6 +1,6 @@
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { useAct } from '@/context/data';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { writeDone, writeProduct } from '@/src/lib/vials/describe';
@@ -23,7 +23,11 @@ function RestockForm({ vial, navigation }) {
     },
   });
   return (
-    <Screen title="Restock" footer={<SaveFooter title="Add sealed vials" onPress={submit} />}>
+    <FormScreen
+      form={form}
+      title="Restock"
+      footer={<SaveFooter title="Add sealed vials" onPress={submit} />}
+    >
       <Card>
         <VialHeading vial={vial} detail={writeProduct(vial)} />
         <CountField form={form} />
@@ -31,7 +35,7 @@ function RestockForm({ vial, navigation }) {
       <Card>
         <PurchaseFields form={form} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

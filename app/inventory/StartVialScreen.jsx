@@ -5,7 +5,7 @@ import { useLabel } from '@/components/labels/useLabel';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FormField } from '@/components/ui/FormField';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
@@ -66,7 +66,8 @@ function StartForm({ title, vial, params }) {
     .join(' ');
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={title}
       footer={<SaveFooter title="Start this vial" warning={warning} onPress={submit} />}
     >
@@ -108,7 +109,7 @@ function StartForm({ title, vial, params }) {
       >
         <DrawingFields form={form} syringe={syringe} />
       </Disclosure>
-    </Screen>
+    </FormScreen>
   );
 }
 

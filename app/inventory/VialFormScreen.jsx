@@ -8,8 +8,8 @@ import { screenOfRecord } from '@/components/screenOfRecord';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FormField } from '@/components/ui/FormField';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData, useStore } from '@/context/data';
@@ -108,7 +108,8 @@ function VialForm({ vial, route }) {
   );
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={vial ? 'Edit vial' : 'Add vial'}
       footer={
         <SaveFooter
@@ -147,7 +148,7 @@ function VialForm({ vial, route }) {
         </Card>
       ) : null}
       <More form={form} syringe={syringe} />
-    </Screen>
+    </FormScreen>
   );
 }
 

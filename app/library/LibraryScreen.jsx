@@ -3,6 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
+import { useIsPastFirstFrame } from '@/components/ui/SecondFrame';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { searchLibrary } from '@/src/lib/library/reference';
@@ -10,6 +11,7 @@ import { factLine } from '@/src/lib/words';
 import { Term } from './components/Term';
 
 const ALIASES_SHOWN = 3;
+const ROWS_IN_VIEW = 9;
 
 export function LibraryScreen({ navigation }) {
   const [query, setQuery] = useState('');
@@ -18,6 +20,8 @@ export function LibraryScreen({ navigation }) {
   // Typing leads to the section with the best match, until the user picks one for that search.
   const stays = chosen.query === query || best.length === 0 || best.includes(chosen.section);
   const section = stays ? chosen.section : best[0];
+
+  const rows = useIsPastFirstFrame() ? found[section] : found[section].slice(0, ROWS_IN_VIEW);
 
   const renderItem = ({ item }) =>
     section === 'Glossary' ? (
@@ -45,7 +49,7 @@ export function LibraryScreen({ navigation }) {
     <ListScreen
       title="Library"
       list={{
-        data: found[section],
+        data: rows,
         renderItem,
         initialNumToRender: 40,
         ListEmptyComponent: nothingFound,

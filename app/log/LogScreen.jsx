@@ -4,8 +4,8 @@ import { useFirstRun } from '@/components/first-run/useFirstRun';
 import { screenOfRecord } from '@/components/screenOfRecord';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
 import { useAct, useData, useStore } from '@/context/data';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { useNow } from '@/hooks/useNow';
@@ -67,7 +67,8 @@ function LogForm({ dose: edited, route }) {
     <InjectionPreview review={review} isInUnits={isInUnits} onSyringe={chooseSyringe} />
   );
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={edited ? 'Edit dose' : 'Log Dose'}
       action={
         edited ? (
@@ -94,7 +95,7 @@ function LogForm({ dose: edited, route }) {
           <ProtocolRow slot={only} review={review} />
         ) : null}
       </RowGroup>
-    </Screen>
+    </FormScreen>
   );
 }
 

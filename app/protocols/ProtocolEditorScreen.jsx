@@ -7,15 +7,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { FormField } from '@/components/ui/FormField';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { MomentField } from '@/components/ui/MomentField';
-import { Screen } from '@/components/ui/Screen';
+import { SecondFrame, useIsPastFirstFrame } from '@/components/ui/SecondFrame';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useData } from '@/context/data';
 import { useNow } from '@/hooks/useNow';
 import { dosesIn } from '@/src/lib/protocols/form';
-import { previewOf } from '@/src/lib/protocols/preview';
+import { NO_PREVIEW, previewOf } from '@/src/lib/protocols/preview';
 import { nameOf } from '@/src/lib/schedule/protocols';
 import { vialOption } from '@/src/lib/vials/names';
 import { capitalise } from '@/src/lib/words';
@@ -43,12 +44,16 @@ function ProtocolEditor({ protocol, route: { params } }) {
   });
   const values = form.watch();
   const doses = dosesIn(values, source);
-  const preview = previewOf(state, { id: protocol?.id, values, source }, now);
+  // Planning the next doses is slow, so the fields are drawn first.
+  const preview = useIsPastFirstFrame()
+    ? previewOf(state, { id: protocol?.id, values, source }, now)
+    : NO_PREVIEW;
   const isStopped = protocol && protocol.status !== 'active';
   const first = !isStopped && preview.next?.[0];
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={protocol ? 'Edit protocol' : 'New protocol'}
       overline={isStopped && capitalise(protocol.status)}
       action={
@@ -99,19 +104,21 @@ function ProtocolEditor({ protocol, route: { params } }) {
           hint="Optional. This day is included."
         />
       </Card>
-      <CourseFields form={form} />
-      <SyringeMates form={form} state={state} id={protocol?.id} />
-      <NextDoses preview={preview} status={protocol?.status} />
-      <Card>
-        <FormField
-          as={TextField}
-          form={form}
-          name="name"
-          label="Name"
-          hint="Optional. The peptide’s name if left blank."
-        />
-      </Card>
-    </Screen>
+      <SecondFrame>
+        <CourseFields form={form} />
+        <SyringeMates form={form} state={state} id={protocol?.id} />
+        <NextDoses preview={preview} status={protocol?.status} />
+        <Card>
+          <FormField
+            as={TextField}
+            form={form}
+            name="name"
+            label="Name"
+            hint="Optional. The peptide’s name if left blank."
+          />
+        </Card>
+      </SecondFrame>
+    </FormScreen>
   );
 }
 

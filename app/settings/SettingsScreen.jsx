@@ -4,6 +4,7 @@ import { SpreadsheetCard } from '@/components/transfer/SpreadsheetCard';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
+import { SecondFrame } from '@/components/ui/SecondFrame';
 import { Segmented } from '@/components/ui/Segmented';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAct, useData } from '@/context/data';
@@ -45,12 +46,14 @@ export function SettingsScreen() {
           />
         </Field>
       </Card>
-      <DataCard />
-      <SpreadsheetCard />
-      <Card title="Privacy">
-        <TelemetryToggles values={settings} onChange={change} />
-      </Card>
-      <AccountCard />
+      <SecondFrame>
+        <DataCard />
+        <SpreadsheetCard />
+        <Card title="Privacy">
+          <TelemetryToggles values={settings} onChange={change} />
+        </Card>
+        <AccountCard />
+      </SecondFrame>
     </Screen>
   );
 }

@@ -12,6 +12,8 @@ import { planProtocol } from './phases';
 
 const DOSES_SHOWN = 3;
 
+export const NO_PREVIEW = { last: null, others: null, next: null, stepStarts: [] };
+
 function planFrom(state, { id, values, source }, now) {
   try {
     const checked = protocolSchema.validateSync(values, { context: { source } });
