@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, space } from '@/constants/tokens';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { noteTyping, useTypingPause } from '@/hooks/useTypingPause';
@@ -11,6 +11,7 @@ import { Segmented } from './Segmented';
 import { Text } from './Text';
 import { TextBox } from './TextField';
 
+const BOX_FONT_SIZE = 17;
 const DIGIT_WIDTH = 10.5;
 const LEAST_DIGITS = 5;
 const BOX_EDGES = 2 * (space.sm + 1);
@@ -54,6 +55,13 @@ export function useNumberEntry(props) {
 const widthOfBox = (text, fontScale, leastDigits = LEAST_DIGITS) =>
   BOX_EDGES + Math.max(text.length, leastDigits) * DIGIT_WIDTH * fontScale;
 
+// A browser has no font scale to tell, so there the digits are measured in the box's own font.
+const shownWidthOfBox = Platform.select({
+  web: (text, _, leastDigits = LEAST_DIGITS) =>
+    `calc(${BOX_EDGES}px + ${(Math.max(text.length, leastDigits) * DIGIT_WIDTH) / BOX_FONT_SIZE}em)`,
+  default: widthOfBox,
+});
+
 export function NumberBox({ entry, leastDigits, style, ref }) {
   const { fontScale } = useWindowDimensions();
   return (
@@ -67,7 +75,7 @@ export function NumberBox({ entry, leastDigits, style, ref }) {
       enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
-      style={[styles.box, { width: widthOfBox(entry.text, fontScale, leastDigits) }, style]}
+      style={[styles.box, { width: shownWidthOfBox(entry.text, fontScale, leastDigits) }, style]}
     />
   );
 }
@@ -114,7 +122,7 @@ export function NumberField(props) {
 
   return (
     <Field label={labelBeside ? null : entry.label} hint={entry.message ? null : hint}>
-      <Row nowrap={labelBeside}>
+      <Row>
         {labelBeside ? <Text style={styles.label}>{entry.label}</Text> : null}
         <NumberBox ref={ref} entry={entry} />
         {units.length > 1 ? <UnitChoice entry={entry} units={units} /> : null}

@@ -13,7 +13,11 @@ import { Text } from './Text';
 export function Segmented({ label, options, value, onChange, snug, style }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, snug && styles.wrapping, style]}
+    >
       {options.map(asOption).map((option) => {
         const chosen = option.value === value;
         return (
@@ -52,6 +56,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.sunken,
   },
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
   snug: { flexGrow: 0 },
   chosen: { backgroundColor: palette.card },
 }));

@@ -24,34 +24,36 @@ export function Stepper({ label, value, onChange, min = 1, max = Infinity, error
 
   return (
     <Field error={error}>
-      <Row nowrap>
+      <Row>
         <Text variant="strong" grow>
           {label}
         </Text>
-        <Button
-          round
-          icon="remove"
-          label={`Decrease ${label.toLowerCase()}`}
-          disabled={value <= min}
-          onPress={stepBy(-1)}
-        />
-        <TextBox
-          ref={ref}
-          label={label}
-          value={String(value ?? '')}
-          onChangeText={type}
-          invalid={Boolean(error)}
-          inputMode="numeric"
-          selectTextOnFocus
-          style={[styles.count, { width: (TOUCH_TARGET + space.sm) * fontScale }]}
-        />
-        <Button
-          round
-          icon="add"
-          label={`Increase ${label.toLowerCase()}`}
-          disabled={value >= max}
-          onPress={stepBy(1)}
-        />
+        <Row nowrap>
+          <Button
+            round
+            icon="remove"
+            label={`Decrease ${label.toLowerCase()}`}
+            disabled={value <= min}
+            onPress={stepBy(-1)}
+          />
+          <TextBox
+            ref={ref}
+            label={label}
+            value={String(value ?? '')}
+            onChangeText={type}
+            invalid={Boolean(error)}
+            inputMode="numeric"
+            selectTextOnFocus
+            style={[styles.count, { width: (TOUCH_TARGET + space.sm) * fontScale }]}
+          />
+          <Button
+            round
+            icon="add"
+            label={`Increase ${label.toLowerCase()}`}
+            disabled={value >= max}
+            onPress={stepBy(1)}
+          />
+        </Row>
       </Row>
     </Field>
   );

@@ -50,6 +50,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   quarter: { flexBasis: 0 },
-  half: { flexDirection: 'row', flexBasis: '45%' },
+  half: { flexDirection: 'row', minWidth: '45%', paddingHorizontal: space.sm },
   title: { flexShrink: 1 },
 }));
