@@ -51,13 +51,14 @@ const dot = (x, y, r = DOT_RADIUS) =>
 /** Triangles as wide as there is room for. One stands for those that it would overlap. */
 function markerPath(markers, x, top) {
   const { room, width } = roomFor(markers, x);
-  const spacing = room < MARKER_WIDTH.least ? 2 * width : 0;
+  const msPerPoint = DAY / (x(DAY) - x(0));
+  const leastGap = room < MARKER_WIDTH.least ? 2 * width * msPerPoint : 0;
   let path = '';
   let last = -Infinity;
-  for (const centre of markers.map(x)) {
-    if (centre - last < spacing) continue;
-    path += `M${centre.toFixed(1)},${top}l${width / 2},8h${-width}z`;
-    last = centre;
+  for (const at of markers) {
+    if (at - last < leastGap) continue;
+    path += `M${x(at).toFixed(1)},${top}l${width / 2},8h${-width}z`;
+    last = at;
   }
   return path;
 }

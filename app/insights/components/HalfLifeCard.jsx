@@ -21,7 +21,7 @@ function Curve({ doseLogs, peptide, period }) {
       {curve.points.length ? (
         <TimeChart
           name="Half-life"
-          points={curve.outline ?? curve.points}
+          points={curve.points}
           unit={curve.unit}
           summary={describeCurve(curve, peptide)}
           period={period}

@@ -3,7 +3,7 @@ import { writeHalfLife } from '../library/reference';
 import { exact } from '../numbers/exact';
 import { writeDerived, writeTyped } from '../numbers/write';
 import { HOUR } from '../time/days';
-import { highest, inSlices, lowest } from './series';
+import { highest } from './series';
 
 export const MODEL_LABEL = 'Educational model — not medical advice';
 
@@ -34,60 +34,78 @@ function inUnit(logs, peptide, unit) {
   return doses;
 }
 
-/** Σ dose × 0.5^(t/h) at even steps, and just before and at each dose, so every peak is true. */
-function levels(doses, halfLife, from, to) {
-  const points = [];
-  let last = { at: -Infinity, value: 0 };
-  const levelAt = (at) => ({ at, value: last.value * 0.5 ** ((at - last.at) / halfLife) });
+/**
+ * Calls `visit(at, value)` with Σ dose × 0.5^(t/h) at even steps, and just before and at each dose,
+ * so every peak is true. It answers the last value.
+ */
+function traceLevels(doses, halfLife, { from, to }, visit) {
+  let [lastAt, lastValue] = [-Infinity, 0];
+  const levelAt = (at) => lastValue * 0.5 ** ((at - lastAt) / halfLife);
   let next = 0;
   for (let step = 0; step <= SAMPLES; step++) {
     const at = from + ((to - from) * step) / SAMPLES;
     for (; doses[next]?.at <= at; next++) {
       const before = levelAt(doses[next].at);
-      last = { at: before.at, value: before.value + doses[next].amount };
-      if (last.at >= from) points.push(before, last);
+      lastAt = doses[next].at;
+      lastValue = before + doses[next].amount;
+      if (lastAt < from) continue;
+      visit(lastAt, before);
+      visit(lastAt, lastValue);
     }
-    points.push(levelAt(at));
+    visit(at, levelAt(at));
   }
-  return points;
+  return levelAt(to);
 }
 
-/** Each slice of time as its peak, with the `low` that it falls to. A slice spans several doses. */
-const outlineOf = (points, period, rises) =>
-  inSlices(points, period, Math.min(Math.floor(rises / 2), MAX_OUTLINE_SLICES)).map((slice) => ({
-    ...highest(slice),
-    low: lowest(slice).value,
-  }));
+const plotInto = (points) => (at, value) => points.push({ at, value });
+
+/** Keeps each slice of time as its peak, with the `low` that it falls to. A slice spans several doses. */
+function outlineInto(points, { from, to }, rises) {
+  const slices = Math.min(Math.floor(rises / 2), MAX_OUTLINE_SLICES);
+  return (at, value) => {
+    const index = Math.min(Math.floor(((at - from) / (to - from)) * slices), slices - 1);
+    const slice = (points[index] ??= { at, value, low: value });
+    if (value > slice.value) Object.assign(slice, { at, value });
+    if (value < slice.low) slice.low = value;
+  };
+}
 
 /**
- * A peptide's modelled amount over time as {points, outline, unit, leftOut}; null with no half-life.
- * Where doses lie too close to tell apart, there is an `outline` to draw in place of the points.
+ * A peptide's modelled amount over time as {points, isOutline, latest, unit, leftOut}; null with no
+ * half-life. Where doses lie too close to tell apart, the points are an outline.
  */
-export function halfLifeCurve(doseLogs, peptide, { from, to }) {
+export function halfLifeCurve(doseLogs, peptide, period) {
   if (peptide.halfLifeHours == null) return null;
   const halfLife = exact(peptide.halfLifeHours).valueOf() * HOUR;
   const logs = doseLogs
-    .between(Math.max(0, from - halfLife * HALF_LIVES_REMEMBERED), to)
+    .between(Math.max(0, period.from - halfLife * HALF_LIVES_REMEMBERED), period.to)
     .filter((log) => log.peptideId === peptide.id);
   const unit = logs.findLast((log) => log.unit !== 'IU')?.unit ?? 'IU';
   const doses = inUnit(logs, peptide, unit);
-  const points = levels(doses, halfLife, from, to);
-  const rises = doses.filter(({ at }) => at >= from).length;
+  const firstRise = doses.findIndex(({ at }) => at >= period.from);
+  const rises = firstRise < 0 ? 0 : doses.length - firstRise;
+  const isOutline = rises > MAX_RISES_DRAWN;
+  const points = [];
+  const visit = isOutline ? outlineInto(points, period, rises) : plotInto(points);
+  const latest = traceLevels(doses, halfLife, period, visit);
   return {
     points: highest(points).value > TRACE * doses.at(-1)?.amount ? points : [],
-    outline: rises > MAX_RISES_DRAWN ? outlineOf(points, { from, to }, rises) : null,
+    isOutline,
+    latest,
     unit,
     leftOut: logs.length - doses.length,
   };
 }
 
-export function describeCurve({ points, outline, unit }, peptide) {
-  const write = ({ value }) => writeDerived(value.toPrecision(12), unit, 3);
+export function describeCurve({ points, isOutline, latest, unit }, peptide) {
+  const write = (value) => writeDerived(value.toPrecision(12), unit, 3);
   const halfLife = writeHalfLife(exact(peptide.halfLifeHours).valueOf());
-  const [latest, peak] = [points.at(-1), highest(points)];
-  const now = latest.value < TRACE * peak.value ? 'next to nothing' : write(latest);
+  const peak = highest(points).value;
+  const now = latest < TRACE * peak ? 'next to nothing' : write(latest);
   const figures = `With a half-life of ${halfLife}, the model gives ${now} now and ${write(peak)} at its highest.`;
-  return outline ? `${figures} The line joins the peaks, and the shade reaches the lows.` : figures;
+  return isOutline
+    ? `${figures} The line joins the peaks, and the shade reaches the lows.`
+    : figures;
 }
 
 export const describeLeftOut = ({ leftOut, unit }) =>

@@ -31,7 +31,7 @@ test.each([8 / 60, 2.4, 13, 168])('equals the sum of doses for a %d hour half-li
 test.each([90, 365, 3650])(
   'an 8 minute peak keeps its height in the outline of %d days',
   (days) => {
-    const { outline } = halfLifeCurve(tableOf(LOGS), peptide('2/15'), lastDays(days));
+    const { points: outline } = halfLifeCurve(tableOf(LOGS), peptide('2/15'), lastDays(days));
     expect(outline.length).toBeLessThanOrEqual(70);
     expect(highest(outline).value).toBeCloseTo(3, 8);
     expect(outline.at(-1).low).toBeCloseTo(0, 8);
@@ -54,7 +54,7 @@ test('sums in one unit, and counts the IU doses that it cannot convert', () => {
     { takenAt: START, amount: '1' },
   ]);
   const curve = halfLifeCurve(logs, peptide('4'), lastDays(7));
-  expect([curve.points.at(-1).value, curve.unit, curve.leftOut]).toEqual([2.5, 'mg', 1]);
+  expect([curve.latest, curve.unit, curve.leftOut]).toEqual([2.5, 'mg', 1]);
 });
 
 test('there is no curve without a half-life', () => {

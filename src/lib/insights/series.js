@@ -52,7 +52,7 @@ function describeSeries(points, unit) {
 }
 
 /** Points that are in order, in groups: one for each of `count` equal spans of the period that has any. */
-export function inSlices(points, { from, to }, count) {
+function inSlices(points, { from, to }, count) {
   const slices = [];
   for (let slice = 1, start = 0; start < points.length; slice++) {
     const until = slice < count ? from + ((to - from) * slice) / count : Infinity;
