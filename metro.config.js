@@ -8,12 +8,18 @@ const config = getDefaultConfig(__dirname);
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(settings.sort());
 
-// The screens that load after the start run their imports at once, which is how they are warmed up.
-const AT_START = /^(today|navigation|onboarding|recovery)\b|^[^/\\]*$/;
-const laterFiles = fs
-  .readdirSync(path.join(__dirname, 'app'), { recursive: true })
-  .filter((file) => !AT_START.test(file))
-  .map((file) => [path.join(__dirname, 'app', file), true]);
+/** The files in the subfolders of `folder`, but for those that Today starts with. */
+const filesAfterStart = (folder, atStart) =>
+  fs
+    .readdirSync(path.join(__dirname, folder), { recursive: true })
+    .filter((file) => file.includes(path.sep) && !atStart.includes(file.split(path.sep)[0]))
+    .map((file) => [path.join(__dirname, folder, file), true]);
+
+// What loads after the start runs its imports at once, which is how it is warmed up.
+const laterFiles = [
+  ...filesAfterStart('app', ['today', 'navigation', 'onboarding', 'recovery']),
+  ...filesAfterStart('components', ['ui', 'syringe', 'doses', 'draw', 'reminders', 'backup']),
+];
 
 // Any other module runs when it is first used, and not at start. This helps Hermes too.
 config.transformer.getTransformOptions = async () => ({

@@ -10,6 +10,7 @@ import { HistoryDay } from './components/HistoryDay';
 import { HistoryFilters } from './components/HistoryFilters';
 
 const EVERYTHING = { peptideId: null, query: '' };
+const DOSES_IN_VIEW = 6;
 
 export function HistoryScreen({ navigation }) {
   const state = useData();
@@ -43,7 +44,7 @@ export function HistoryScreen({ navigation }) {
       list={{
         ...logs,
         data: byDay(logs.data),
-        initialNumToRender: 2,
+        initialNumToRender: byDay(logs.data.slice(0, DOSES_IN_VIEW)).length || 1,
         renderItem: ({ item }) => <HistoryDay day={item} sought={words[0]} now={now} />,
         ListEmptyComponent: empty,
       }}

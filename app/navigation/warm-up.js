@@ -14,8 +14,8 @@ const LIBRARIES = [
   () => object,
 ];
 
-// A press or a frame gets its turn between two tasks.
-const PAUSE_MS = 4;
+// A press or a frame gets its turn after this much work.
+const SLICE_MS = 5;
 
 function* tasksFor(screens, palette) {
   yield* LIBRARIES;
@@ -27,12 +27,15 @@ function* tasksFor(screens, palette) {
 export function warmUp(screens, palette) {
   const tasks = tasksFor(screens, palette);
   let timer;
-  function next() {
-    const { value: task } = tasks.next();
-    if (!task) return;
-    task();
-    timer = setTimeout(next, PAUSE_MS);
+  function work() {
+    const start = performance.now();
+    do {
+      const { value: task } = tasks.next();
+      if (!task) return;
+      task();
+    } while (performance.now() - start < SLICE_MS);
+    timer = setTimeout(work);
   }
-  timer = setTimeout(next, PAUSE_MS);
+  timer = setTimeout(work);
   return () => clearTimeout(timer);
 }

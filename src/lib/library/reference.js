@@ -28,8 +28,9 @@ const findsAny = (match) => SECTIONS.some((section) => match(section).length);
 
 /** Answers each section's matches, best first, and the sections that hold the best of all. */
 export function searchLibrary(query) {
+  const readings = query.trim() ? readingsOf(query) : [[({ items }) => items]];
   // A plural or a typo is assumed only where nothing matches as it is spelt.
-  const matchers = readingsOf(query).find((reading) => reading.some(findsAny)) ?? [];
+  const matchers = readings.find((reading) => reading.some(findsAny)) ?? [];
   const bestMatcher = matchers.find(findsAny);
   const listed = (section) => [...new Set(matchers.flatMap((match) => match(section)))];
   return {
