@@ -1,8 +1,8 @@
-import { getRandomValues } from 'expo-crypto';
+import { randomBytes } from './random';
 
 /** A browser has `randomUUID` only over HTTPS or on loopback, so not at the address of `--lan`. */
 export function newUuid() {
-  const bytes = getRandomValues(new Uint8Array(16));
+  const bytes = randomBytes(16);
   // The bits that mark a random (version 4) UUID.
   bytes[6] = (bytes[6] & 0x0f) | 0x40;
   bytes[8] = (bytes[8] & 0x3f) | 0x80;
