@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
+import { useIsPastFirstFrame } from '@/components/ui/SecondFrame';
 import { useData } from '@/context/data';
 import { todaysAgenda } from '@/src/lib/today/agenda';
 import { firstRunStep } from '@/src/lib/today/first-run';
@@ -76,7 +77,7 @@ export function Sections({ now }) {
   const state = useDeferredValue(useData());
   const agenda = useMemo(() => todaysAgenda(state, now), [state, now]);
   // Stock takes a forecast, so at the start a dose that is due is drawn before it.
-  const withStock = useDeferredValue(true, !agenda.due.length);
+  const withStock = useIsPastFirstFrame() || !agenda.due.length;
   const sections = useMemo(
     () => sectionsOf(state, now, agenda, withStock),
     [state, now, agenda, withStock],
