@@ -20,7 +20,7 @@ import {
 
 jest.mock('axios', () => require('./community-phone').axiosToDouble(jest.requireActual('axios')));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => require('./community-phone').secureStore);
 jest.mock('expo-file-system', () => require('./community-phone').fileSystem);
 jest.mock('expo-image-picker', () => require('./community-phone').imagePicker);

@@ -1,11 +1,3 @@
-import { randomBytes } from './random';
+import { randomUUID } from 'expo-crypto';
 
-/** A browser has `randomUUID` only over HTTPS or on loopback, so not at the address of `--lan`. */
-export function newUuid() {
-  const bytes = randomBytes(16);
-  // The bits that mark a random (version 4) UUID.
-  bytes[6] = (bytes[6] & 0x0f) | 0x40;
-  bytes[8] = (bytes[8] & 0x3f) | 0x80;
-  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-}
+export const newUuid = () => randomUUID();
