@@ -111,6 +111,20 @@ test('a double tap on Done does not answer the card that slides under it', async
   await expect(shown(page, 'due-card')).toHaveCount(1);
 });
 
+test('a double tap on Done does not open what slides under it', async ({ page }) => {
+  await openTodayOf(page, await weeklyUser(), at('02-01 20:00'));
+  await answer(page, 'Done').waitFor();
+  await page.clock.pauseAt(at('02-01 20:05'));
+  await answer(page, 'Done').click();
+  await expect(shown(page, 'last-dose')).toContainText('At 20:05');
+  await button(page, 'Log a dose').click({ force: true });
+  await expect(page).toHaveURL(/today$/);
+
+  await page.clock.resume();
+  await button(page, 'Log a dose').click();
+  await expect(page).toHaveURL(/log$/);
+});
+
 test('the site changes on the card, and Done records that one', async ({ page }) => {
   await openTodayOf(page, await weeklyUser(), at('02-01 20:00'));
   await answer(page, 'Site:').click();

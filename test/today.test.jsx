@@ -84,3 +84,13 @@ test('Skip answers both doses of a shared syringe', async () => {
   expect(screen.getAllByTestId('reminder-row')).toHaveLength(2);
   expect(screen.getAllByTestId('later-dose')).toHaveLength(1);
 });
+
+test('a second answer is ignored for half a second, and then taken', async () => {
+  await openTodayOf(await dailyUser(), '01-12 08:00');
+  await press(/^Done/);
+  await press(/^Done/);
+  expect(screen.getAllByTestId('taken-dose')).toHaveLength(1);
+  await wait(500);
+  await press(/^Done/);
+  expect(screen.getAllByTestId('taken-dose')).toHaveLength(2);
+});
