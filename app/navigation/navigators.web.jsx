@@ -4,7 +4,7 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,16 +14,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
  */
 
 /** A covered screen keeps its layout, so that a long list keeps its place. */
+function Scene({ isCovered, children }) {
+  // `visibility` is inherited. Set at once, it has a closing sheet restyle all of the screen.
+  const isHidden = useDeferredValue(isCovered) && isCovered;
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={[StyleSheet.absoluteFill, isCovered && styles.covered, isHidden && styles.hidden]}
+    >
+      {children}
+    </View>
+  );
+}
+
 function Scenes({ routes, state, descriptors }) {
   const shownKey = state.routes[state.index].key;
   return routes.map(({ key }) => (
-    <View
-      key={key}
-      aria-hidden={key !== shownKey}
-      style={[StyleSheet.absoluteFill, key !== shownKey && styles.covered]}
-    >
+    <Scene key={key} isCovered={key !== shownKey}>
       {descriptors[key].render()}
-    </View>
+    </Scene>
   ));
 }
 
@@ -58,6 +67,6 @@ export const Stack = createNavigatorFactory(StackNavigator)();
 export const Tab = createNavigatorFactory(TabNavigator)();
 
 const styles = StyleSheet.create({
-  // `visibility` is inherited, so it would make the browser style every element inside again.
   covered: { contentVisibility: 'hidden', zIndex: -1 },
+  hidden: { visibility: 'hidden' },
 });
