@@ -221,15 +221,20 @@ test('a server error is said as such, and the draft is kept', async ({ page, con
   await expect(words(page, "You're offline")).toBeHidden();
 });
 
-test('a session that expires under a comment says so, and keeps the words', async ({
-  page,
-  context,
-}) => {
+async function typeComment(page, context) {
   const backend = await routeToDouble(context);
   backend.addPost({ id: 'post', text: 'Week one' });
   await joinAsNewUser(page);
   await button(page, 'Comments (0)').click();
   await textbox(page, 'Comment').fill('So far so good');
+  return backend;
+}
+
+test('a session that expires under a comment says so, and keeps the words', async ({
+  page,
+  context,
+}) => {
+  const backend = await typeComment(page, context);
   backend.beforeAnswer = (route) => route.endsWith('/comments') && (backend.mode = 'expired');
   await button(page, 'Send comment').click();
   await expect(page.getByRole('alert')).toContainText('Your session has expired. Sign in again.');
@@ -303,11 +308,7 @@ test('a comment is kept when another tab is the first to find the session expire
   page,
   context,
 }) => {
-  const backend = await routeToDouble(context);
-  backend.addPost({ id: 'post', text: 'Week one' });
-  await joinAsNewUser(page);
-  await button(page, 'Comments (0)').click();
-  await textbox(page, 'Comment').fill('So far so good');
+  const backend = await typeComment(page, context);
   await page.route('**/pushes?*', (route) => route.abort());
   backend.mode = 'expired';
   await (await context.newPage()).goto('/community');
