@@ -24,6 +24,8 @@ async function saveVial(page, form, peptide, label) {
   await startingWith(page, form).click();
   await textbox(page, 'Search peptides').fill(peptide);
   await startingWith(page.getByRole('dialog'), peptide).first().click();
+  // The sheet holds the focus until the peptide is saved.
+  await expect(page.getByRole('dialog')).toBeHidden();
   for (const [name, text] of Object.entries(label)) await textbox(page, name).fill(text);
   await button(page, 'Save vial').click();
 }
