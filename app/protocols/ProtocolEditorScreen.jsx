@@ -94,15 +94,17 @@ function ProtocolEditor({ protocol, route: { params } }) {
       <Card title="Schedule">
         <PatternFields form={form} />
         <TimeFields form={form} />
-        <FormField as={MomentField} form={form} name="startDate" label="Start date" />
-        <FormField
-          as={MomentField}
-          form={form}
-          name="endDate"
-          label="End date"
-          optional
-          hint="Optional. This day is included."
-        />
+        <SecondFrame>
+          <FormField as={MomentField} form={form} name="startDate" label="Start date" />
+          <FormField
+            as={MomentField}
+            form={form}
+            name="endDate"
+            label="End date"
+            optional
+            hint="Optional. This day is included."
+          />
+        </SecondFrame>
       </Card>
       <SecondFrame>
         <CourseFields form={form} />
